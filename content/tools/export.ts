@@ -1,0 +1,3 @@
+import { readCourse } from './readCourse';
+
+console.log(JSON.stringify({ ...readCourse('content'), removed: [], cursor: '' }));

@@ -1,0 +1,2 @@
+export const TRACKS = ['RBT', 'BCBA'] as const;
+export type Track = (typeof TRACKS)[number];
