@@ -1,0 +1,8 @@
+- {id: bcba-b1-c01, front: "One instance of a behavior", back: "Response"}
+- {id: bcba-b1-c02, front: "Responses that differ in form but have the same effect", back: "Response class"}
+- {id: bcba-b1-c03, front: "The physical form of a response", back: "Topography"}
+- {id: bcba-b1-c04, front: "All of the things that a person is able to do", back: "Repertoire"}
+- {id: bcba-b1-c05, front: "Rule of thumb that rejects “does not call out” as a behavior", back: "Dead man’s test"}
+- {id: bcba-b1-c06, front: "Whining, then yelling, then hitting, each tried when the last fails to get the tablet", back: "Response class hierarchy"}
+- {id: bcba-b1-c07, front: "Silently rehearsing a phone number is this kind of behavior", back: "Covert behavior"}
+- {id: bcba-b1-c08, front: "What members of a functional response class share", back: "Their effect on the environment"}

@@ -1,0 +1,10 @@
+- {term: "Behavior", definition: "Anything a living organism does in interaction with its environment, including acts that only the person can observe, such as thinking."}
+- {term: "Response", definition: "One instance of a behavior, with a beginning and an end."}
+- {term: "Response class", aliases: ["Functional response class"], definition: "A group of responses that have the same effect on the environment, even if they look different."}
+- {term: "Topography", aliases: ["Response topography"], definition: "The physical form of a behavior: what it looks or sounds like."}
+- {term: "Repertoire", aliases: ["Behavioral repertoire"], definition: "Everything a person is able to do, or the set of skills that they have for one kind of task."}
+- {term: "Dead man’s test", definition: "A rule of thumb for choosing targets: if a corpse could do it, as with lying still or not complying, it is not behavior."}
+- {term: "Response class hierarchy", definition: "The predictable order in which responses with the same function appear, usually from the least effortful to the most, when earlier ones fail."}
+- {term: "Topographical response class", definition: "A group of responses that share a physical form, whatever effects they have."}
+- {term: "Covert behavior", definition: "Activity that only the person doing it can detect, such as silently rehearsing a phone number."}
+- {term: "Overt behavior", definition: "Activity that another person could see, hear or otherwise detect."}

@@ -1,0 +1,8 @@
+- {id: bcba-b10-c01, front: "Two schedules available at once for different responses", back: "Concurrent schedule"}
+- {id: bcba-b10-c02, front: "Schedules take turns, each with its own signal", back: "Multiple schedule"}
+- {id: bcba-b10-c03, front: "Schedules take turns with no signals", back: "Mixed schedule"}
+- {id: bcba-b10-c04, front: "Signaled requirements in order, with one reinforcer at the end", back: "Chained schedule"}
+- {id: bcba-b10-c05, front: "Unsignaled requirements in order, with one reinforcer at the end", back: "Tandem schedule"}
+- {id: bcba-b10-c06, front: "Meeting either the ratio or the interval earns the reinforcer", back: "Alternative schedule"}
+- {id: bcba-b10-c07, front: "Both the ratio and the interval must be met, in any order", back: "Conjunctive schedule"}
+- {id: bcba-b10-c08, front: "Behavior put on extinction at school rises at home, where nothing changed", back: "Behavioral contrast"}

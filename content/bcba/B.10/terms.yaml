@@ -1,0 +1,11 @@
+- {term: "Compound schedule", definition: "An arrangement that combines two or more basic schedules, at the same time or one after another."}
+- {term: "Concurrent schedule", definition: "Two or more independent schedules that are available at the same time for different responses."}
+- {term: "Multiple schedule", definition: "Two or more schedules that alternate, each with its own signal and its own outcome."}
+- {term: "Mixed schedule", definition: "Two or more schedules that alternate, each with its own outcome, with nothing to signal which is in effect."}
+- {term: "Chained schedule", definition: "Two or more signaled requirements that must be completed in a set order to earn one final reinforcer."}
+- {term: "Tandem schedule", definition: "Two or more unsignaled requirements that must be completed in a set order to earn one final reinforcer."}
+- {term: "Alternative schedule", definition: "A ratio and an interval requirement run together, and meeting either one produces the reinforcer."}
+- {term: "Conjunctive schedule", definition: "Two or more requirements run together, and all must be met, in any order, to produce the reinforcer."}
+- {term: "Behavioral contrast", definition: "A change in consequences in one setting moves behavior in the opposite direction in another setting, where nothing changed."}
+- {term: "Second-order schedule", definition: "An arrangement that treats completing one schedule as a single unit of behavior and reinforces those units on another schedule."}
+- {term: "Adjunctive behavior", aliases: ["Schedule-induced behavior"], definition: "Activity, such as pacing or sipping, that appears between reinforcers as a by-product of a schedule for some other behavior."}

@@ -1,0 +1,8 @@
+- {id: bcba-b11-c01, front: "A response no longer produces its maintaining reinforcer", back: "Operant extinction"}
+- {id: bcba-b11-c02, front: "A conditioned stimulus is repeatedly presented alone", back: "Respondent extinction"}
+- {id: bcba-b11-c03, front: "Extinction as an operation, for an operant", back: "Withholding the maintaining reinforcer"}
+- {id: bcba-b11-c04, front: "Extinction as a process", back: "The resulting decline in responding"}
+- {id: bcba-b11-c05, front: "A brief rise in responding when reinforcement first stops", back: "Extinction burst"}
+- {id: bcba-b11-c06, front: "An extinguished response returns after time away", back: "Spontaneous recovery"}
+- {id: bcba-b11-c07, front: "Schedule history that makes behavior slower to extinguish", back: "Intermittent reinforcement"}
+- {id: bcba-b11-c08, front: "The only case in which ignoring is extinction", back: "When attention maintains the behavior"}

@@ -1,0 +1,8 @@
+- {term: "Extinction", aliases: ["Operant extinction"], definition: "No longer delivering the reinforcer that maintained a behavior, so that the behavior decreases."}
+- {term: "Respondent extinction", definition: "Presenting a conditioned stimulus repeatedly without the unconditioned stimulus, until it stops eliciting the response."}
+- {term: "Extinction burst", definition: "A temporary rise in the rate, force or length of a behavior just after its reinforcer is first withheld."}
+- {term: "Spontaneous recovery", definition: "The brief return of an extinguished behavior after time has passed, although it is still not reinforced."}
+- {term: "Resistance to extinction", definition: "How much or how long a behavior continues once its reinforcer has stopped."}
+- {term: "Partial reinforcement extinction effect", aliases: ["PREE"], definition: "The finding that behavior reinforced only some of the time outlasts behavior reinforced every time, once reinforcement stops."}
+- {term: "Behavioral operation", definition: "Something done to the environment, such as withholding a reinforcer, as distinct from its effect on behavior."}
+- {term: "Behavioral process", definition: "The change in responding that results from something done to the environment."}

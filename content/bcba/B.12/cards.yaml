@@ -1,0 +1,8 @@
+- {id: bcba-b12-c01, front: "Behavior differs depending on whether an antecedent is present", back: "Stimulus control"}
+- {id: bcba-b12-c02, front: "An antecedent that signals reinforcement is available for a response", back: "Discriminative stimulus (SD)"}
+- {id: bcba-b12-c03, front: "An “Out of order” sign, for putting coins in a machine", back: "S-delta"}
+- {id: bcba-b12-c04, front: "A learner picks whichever card the teacher glances at", back: "Faulty stimulus control"}
+- {id: bcba-b12-c05, front: "Of two new cues, the more intense one takes control", back: "Overshadowing"}
+- {id: bcba-b12-c06, front: "A cue learned earlier keeps an added cue from gaining control", back: "Stimulus blocking"}
+- {id: bcba-b12-c07, front: "Only one part of a complex stimulus controls the response", back: "Stimulus overselectivity"}
+- {id: bcba-b12-c08, front: "The history that creates an SD", back: "Differential reinforcement in its presence"}

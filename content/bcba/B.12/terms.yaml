@@ -1,0 +1,10 @@
+- {term: "Stimulus control", definition: "A behavior’s rate, latency, duration or strength differs depending on whether a certain antecedent is present."}
+- {term: "Discriminative stimulus", aliases: ["SD"], definition: "An antecedent that evokes a response because that response has been reinforced in its presence and not in its absence."}
+- {term: "S-delta", aliases: ["Stimulus delta"], definition: "An antecedent in whose presence a response has not been reinforced, or has been reinforced less."}
+- {term: "Stimulus salience", definition: "How much a stimulus stands out to a particular learner."}
+- {term: "Overshadowing", definition: "When two cues are trained together, the more noticeable one keeps the other from gaining control."}
+- {term: "Stimulus blocking", aliases: ["Blocking effect"], definition: "A cue that already controls a response keeps a newly added cue from gaining control."}
+- {term: "Masking", definition: "A competing stimulus keeps a cue from evoking a response that the cue already controls at other times."}
+- {term: "Stimulus overselectivity", aliases: ["Restricted stimulus control", "Overselectivity"], definition: "Responding to just one part of a complex stimulus when several parts matter."}
+- {term: "Faulty stimulus control", definition: "A response is governed by an irrelevant feature, such as a card’s position or a teacher’s glance."}
+- {term: "Compound stimulus", definition: "Two or more cues presented together, such as a picture with a printed word."}

@@ -1,0 +1,8 @@
+- {id: bcba-b13-c01, front: "Responding differently to different stimuli", back: "Stimulus discrimination"}
+- {id: bcba-b13-c02, front: "The correct choice depends on a sample or instruction", back: "Conditional discrimination"}
+- {id: bcba-b13-c03, front: "One stimulus is always correct, whatever other cues are present", back: "Simple discrimination"}
+- {id: bcba-b13-c04, front: "Choosing between stimuli that are present together", back: "Simultaneous discrimination"}
+- {id: bcba-b13-c05, front: "Judging stimuli that appear one at a time", back: "Successive discrimination"}
+- {id: bcba-b13-c06, front: "What a steep generalization gradient shows", back: "Sharp discrimination, tight stimulus control"}
+- {id: bcba-b13-c07, front: "The top of a gradient moves away from the S-delta", back: "Peak shift"}
+- {id: bcba-b13-c08, front: "The best non-examples for teaching a fine discrimination", back: "Differ only in the critical feature"}

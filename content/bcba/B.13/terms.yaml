@@ -1,0 +1,8 @@
+- {term: "Stimulus discrimination", aliases: ["Discrimination"], definition: "Responding differently in the presence of different stimuli."}
+- {term: "Discriminated operant", definition: "A behavior that occurs more often under some antecedent conditions than others because of its history of consequences."}
+- {term: "Simple discrimination", definition: "Responding that depends on a single antecedent whose role does not change with any other cue."}
+- {term: "Conditional discrimination", definition: "Responding in which the correct choice among stimuli depends on another stimulus, such as a sample or an instruction."}
+- {term: "Simultaneous discrimination", definition: "Choosing among stimuli that are present at the same time."}
+- {term: "Successive discrimination", definition: "Responding differently to stimuli that appear one at a time."}
+- {term: "Concept formation", definition: "Learning to respond alike to all members of a class and differently to things outside it."}
+- {term: "Peak shift", definition: "After discrimination training, the strongest responding moves from the trained value to one farther from the S-delta."}

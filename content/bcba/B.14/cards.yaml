@@ -1,0 +1,8 @@
+- {id: bcba-b14-c01, front: "The trained response occurs with new, similar stimuli", back: "Stimulus generalization"}
+- {id: bcba-b14-c02, front: "Untrained responses with the same function appear", back: "Response generalization"}
+- {id: bcba-b14-c03, front: "Taught to say “Thanks,” a learner starts saying “I appreciate it”", back: "Response generalization (new form)"}
+- {id: bcba-b14-c04, front: "Taught to use one microwave, a learner uses another", back: "Stimulus generalization (new materials)"}
+- {id: bcba-b14-c05, front: "A child calls every round fruit “apple”", back: "Overgeneralization"}
+- {id: bcba-b14-c06, front: "Graph of responding against similarity to the trained stimulus", back: "Generalization gradient"}
+- {id: bcba-b14-c07, front: "What a flat, high generalization gradient shows", back: "Broad generalization, weak stimulus control"}
+- {id: bcba-b14-c08, front: "Generalization within a class plus discrimination between classes", back: "Concept formation"}

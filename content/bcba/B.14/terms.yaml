@@ -1,0 +1,4 @@
+- {term: "Stimulus generalization", definition: "A response learned with one stimulus also occurs with similar stimuli that were never trained."}
+- {term: "Response generalization", aliases: ["Response induction"], definition: "Untrained responses appear that serve the same function as a trained one."}
+- {term: "Generalization gradient", aliases: ["Stimulus generalization gradient"], definition: "A graph of how responding falls off as a test stimulus becomes less like the trained one."}
+- {term: "Overgeneralization", definition: "A learned response occurs with stimuli that resemble the trained ones but for which it is wrong."}

@@ -1,0 +1,8 @@
+- {id: bcba-b15-c01, front: "A behavior continues after the intervention has ended", back: "Response maintenance"}
+- {id: bcba-b15-c02, front: "A check of a mastered skill weeks later, without teaching supports", back: "Maintenance probe"}
+- {id: bcba-b15-c03, front: "What must take over for a skill to last after tokens end", back: "Natural contingencies of reinforcement"}
+- {id: bcba-b15-c04, front: "A contingency that a practitioner sets up for teaching", back: "Contrived contingency"}
+- {id: bcba-b15-c05, front: "Responding continues for a while with no reinforcement at all", back: "Resistance to extinction"}
+- {id: bcba-b15-c06, front: "Schedule change that prepares a skill to last", back: "Gradual thinning to intermittent reinforcement"}
+- {id: bcba-b15-c07, front: "How to keep a rarely needed emergency skill", back: "Schedule periodic practice"}
+- {id: bcba-b15-c08, front: "A skill taught at school never once appears at home: what failed?", back: "Generalization, not maintenance"}

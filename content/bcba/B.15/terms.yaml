@@ -1,0 +1,3 @@
+- {term: "Maintenance", aliases: ["Response maintenance"], definition: "A learned behavior continues after some or all of the teaching has ended."}
+- {term: "Natural contingency", aliases: ["Naturally existing contingency"], definition: "A relation between behavior and consequence that operates in everyday life without a practitioner arranging it."}
+- {term: "Contrived contingency", definition: "A relation between behavior and consequence that a practitioner sets up in order to change behavior."}

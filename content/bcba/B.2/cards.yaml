@@ -1,0 +1,8 @@
+- {id: bcba-b2-c01, front: "An event that can affect an organism through its senses", back: "Stimulus"}
+- {id: bcba-b2-c02, front: "Stimuli that evoke one response and share a physical property", back: "Feature stimulus class"}
+- {id: bcba-b2-c03, front: "“12,” “twelve” and “a dozen” form this kind of class", back: "Arbitrary stimulus class"}
+- {id: bcba-b2-c04, front: "Three ways to group stimuli into classes", back: "By form, timing or function"}
+- {id: bcba-b2-c05, front: "The two temporal classes of stimuli", back: "Antecedents and consequences"}
+- {id: bcba-b2-c06, front: "Receptors that detect a full bladder or nausea", back: "Interoceptors"}
+- {id: bcba-b2-c07, front: "Receptors that detect the position of the limbs", back: "Proprioceptors"}
+- {id: bcba-b2-c08, front: "Stimuli grouped by a shared effect on behavior", back: "Functional stimulus class"}

@@ -1,0 +1,13 @@
+- {term: "Stimulus", aliases: ["Stimuli"], definition: "Any event or change in energy, outside or inside the body, that can affect an organism through its senses."}
+- {term: "Stimulus class", definition: "A group of stimuli that share a physical form, a position in time relative to behavior, or an effect on behavior."}
+- {term: "Environment", definition: "All of the physical conditions and events that can affect behavior, including those inside the skin."}
+- {term: "Antecedent", definition: "A condition or event that is present or happens before a behavior."}
+- {term: "Consequence", definition: "A change in the environment that follows a behavior."}
+- {term: "Feature stimulus class", definition: "Stimuli that evoke the same response and share a physical property or relation, such as all red things."}
+- {term: "Arbitrary stimulus class", definition: "Stimuli that evoke the same response although they share no defining physical property, such as “half”, “50%” and “0.5”."}
+- {term: "Functional stimulus class", definition: "Stimuli grouped together because they have the same effect on behavior."}
+- {term: "Formal stimulus class", definition: "Stimuli grouped together by physical properties such as size, color or loudness, whatever their effects."}
+- {term: "Temporal stimulus class", definition: "Stimuli grouped together by when they occur relative to a behavior: before it or after it."}
+- {term: "Exteroceptor", aliases: ["Exteroceptive stimulation"], definition: "A sense organ that responds to events outside the body, as in seeing, hearing, smelling, tasting and touch."}
+- {term: "Interoceptor", aliases: ["Interoceptive stimulation"], definition: "A receptor that responds to conditions of the internal organs, as in nausea or a full bladder."}
+- {term: "Proprioceptor", aliases: ["Proprioceptive stimulation"], definition: "A receptor in muscles, tendons or joints that responds to the body’s position and movement."}

@@ -1,0 +1,8 @@
+- {id: bcba-b3-c01, front: "Learning through the pairing of two stimuli", back: "Respondent conditioning"}
+- {id: bcba-b3-c02, front: "Learning through the consequences of behavior", back: "Operant conditioning"}
+- {id: bcba-b3-c03, front: "Verb for what a stimulus does to a reflex response", back: "Elicit"}
+- {id: bcba-b3-c04, front: "Verb for what an antecedent does to an operant", back: "Evoke"}
+- {id: bcba-b3-c05, front: "A startle fades as the same bang is repeated", back: "Habituation"}
+- {id: bcba-b3-c06, front: "A neutral stimulus is paired with a conditioned stimulus only", back: "Higher-order conditioning"}
+- {id: bcba-b3-c07, front: "Salivating at the sound of a snack wrapper", back: "Conditioned response"}
+- {id: bcba-b3-c08, front: "A stimulus that elicits a reflex with no learning", back: "Unconditioned stimulus"}

@@ -1,0 +1,23 @@
+- {term: "Respondent behavior", definition: "Reflexive activity, such as startling or salivating, that is drawn out by a preceding stimulus."}
+- {term: "Respondent conditioning", aliases: ["Classical conditioning", "Pavlovian conditioning"], definition: "Learning in which a neutral stimulus comes to elicit a response because it has predicted a stimulus that already does."}
+- {term: "Operant behavior", aliases: ["Operant"], definition: "Activity whose future frequency depends on the consequences that it has produced."}
+- {term: "Operant conditioning", definition: "Learning in which consequences make behavior more or less likely under similar conditions."}
+- {term: "Reflex", definition: "A reliable relation between a stimulus and the response that it elicits, such as bright light and pupil constriction."}
+- {term: "Unconditioned stimulus", definition: "An event that elicits a reflex response with no prior learning."}
+- {term: "Unconditioned response", aliases: ["UR"], definition: "The unlearned reaction in a reflex, such as blinking at a puff of air."}
+- {term: "Neutral stimulus", aliases: ["NS"], definition: "An event that does not yet have any effect on the response of interest."}
+- {term: "Conditioned stimulus", aliases: ["CS"], definition: "A once-neutral event that elicits a response because it has been paired with an eliciting stimulus."}
+- {term: "Conditioned response", aliases: ["CR"], definition: "The reaction elicited by a once-neutral stimulus after pairing."}
+- {term: "Higher-order conditioning", aliases: ["Second-order conditioning"], definition: "Learning in which a neutral stimulus comes to elicit a response through pairing with a conditioned stimulus alone."}
+- {term: "Habituation", definition: "A weakening of a reflex response when its eliciting stimulus is presented again and again."}
+- {term: "Sensitization", definition: "A strengthening of a reflex response after exposure to an intense or repeated stimulus."}
+- {term: "Elicit", definition: "To draw out a reflex response. The word is reserved for respondent relations."}
+- {term: "Evoke", definition: "To make an operant response more likely right now, as a discriminative stimulus or establishing operation does."}
+- {term: "Three-term contingency", definition: "The relation among an antecedent, a behavior and its consequence: the basic unit of operant analysis."}
+- {term: "Contingency", definition: "An if-then dependency between events, most often between a response and a consequence."}
+- {term: "Temporal contiguity", aliases: ["Contiguity"], definition: "Closeness in time between two events, whether or not one depends on the other."}
+- {term: "Law of effect", definition: "Thorndike’s principle that acts followed by satisfying results become more likely in that situation."}
+- {term: "Delay conditioning", definition: "A respondent arrangement in which the signal starts first and is still present when the unconditioned stimulus arrives."}
+- {term: "Trace conditioning", definition: "A respondent arrangement in which the signal ends, and a gap passes, before the unconditioned stimulus arrives."}
+- {term: "Backward conditioning", definition: "A respondent arrangement in which the unconditioned stimulus comes before the neutral one. It usually produces little conditioned responding."}
+- {term: "Conditioned taste aversion", definition: "Learned rejection of a flavor that was followed by illness, often after one pairing and a delay of hours."}

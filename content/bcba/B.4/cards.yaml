@@ -1,0 +1,8 @@
+- {id: bcba-b4-c01, front: "A response adds a stimulus and becomes more likely", back: "Positive reinforcement"}
+- {id: bcba-b4-c02, front: "A response removes a stimulus and becomes more likely", back: "Negative reinforcement"}
+- {id: bcba-b4-c03, front: "A response ends an aversive event already under way", back: "Escape"}
+- {id: bcba-b4-c04, front: "A response during a warning signal prevents an aversive event", back: "Discriminated avoidance"}
+- {id: bcba-b4-c05, front: "Saving a file often in case of a crash that gives no warning", back: "Free-operant avoidance"}
+- {id: bcba-b4-c06, front: "A more probable activity can reinforce a less probable one", back: "Premack principle"}
+- {id: bcba-b4-c07, front: "An activity restricted below its baseline level can reinforce", back: "Response deprivation hypothesis"}
+- {id: bcba-b4-c08, front: "What “positive” and “negative” mean in a contingency", back: "Stimulus added, stimulus removed"}

@@ -1,0 +1,11 @@
+- {term: "Reinforcement", definition: "The process in which a consequence makes the behavior that produced it more likely in the future."}
+- {term: "Reinforcer", definition: "A stimulus change that follows a behavior and makes that behavior more likely in the future."}
+- {term: "Positive reinforcement", definition: "A response adds or intensifies a stimulus, and that kind of response becomes more likely."}
+- {term: "Negative reinforcement", definition: "A response removes, reduces or postpones a stimulus, and that kind of response becomes more likely."}
+- {term: "Escape contingency", definition: "An arrangement in which a response ends or reduces an aversive stimulus that is already present."}
+- {term: "Avoidance contingency", definition: "An arrangement in which a response prevents or postpones an aversive stimulus that has not yet begun."}
+- {term: "Discriminated avoidance", aliases: ["Signaled avoidance"], definition: "Responding during a warning signal, which prevents the aversive event that the signal predicts."}
+- {term: "Free-operant avoidance", aliases: ["Sidman avoidance", "Unsignaled avoidance"], definition: "Responding at any time, with no warning signal, which postpones an aversive event."}
+- {term: "Aversive stimulus", definition: "An event whose removal reinforces behavior or whose presentation punishes it."}
+- {term: "Premack principle", definition: "The chance to do a more probable activity can reinforce a less probable one."}
+- {term: "Response deprivation hypothesis", definition: "The proposal that any activity can reinforce another if the contingency restricts it below its free baseline level."}

@@ -1,0 +1,8 @@
+- {id: bcba-b5-c01, front: "A response adds a stimulus and becomes less likely", back: "Positive punishment"}
+- {id: bcba-b5-c02, front: "A response removes a stimulus and becomes less likely", back: "Negative punishment"}
+- {id: bcba-b5-c03, front: "Two procedures based on negative punishment", back: "Response cost and time-out"}
+- {id: bcba-b5-c04, front: "The evidence needed to call a consequence a punisher", back: "The behavior decreases in the future"}
+- {id: bcba-b5-c05, front: "Behavior returns to baseline after fines are dropped", back: "Recovery from punishment"}
+- {id: bcba-b5-c06, front: "A patrol car, in whose presence speeding has been ticketed", back: "Discriminative stimulus for punishment"}
+- {id: bcba-b5-c07, front: "What keeps an adult shouting when it brings only brief quiet", back: "Negative reinforcement of shouting"}
+- {id: bcba-b5-c08, front: "How extinction differs from negative punishment", back: "Reinforcer is withheld, not taken away"}

@@ -1,0 +1,6 @@
+- {term: "Punishment", definition: "The process in which a consequence makes the behavior that produced it less likely in the future."}
+- {term: "Punisher", definition: "A stimulus change that follows a behavior and makes that behavior less likely in the future."}
+- {term: "Positive punishment", aliases: ["Type I punishment"], definition: "A response adds or intensifies a stimulus, and that kind of response becomes less likely."}
+- {term: "Negative punishment", aliases: ["Type II punishment"], definition: "A response removes or reduces a stimulus, and that kind of response becomes less likely."}
+- {term: "Recovery from punishment", definition: "The return of a suppressed behavior, sometimes above its earlier level, once the suppressing consequence stops."}
+- {term: "Discriminative stimulus for punishment", aliases: ["SDp"], definition: "A stimulus in whose presence a response has been punished, and which now makes that response less likely."}

@@ -1,0 +1,8 @@
+- {id: bcba-b6-c01, front: "The response itself produces the consequence", back: "Automatic contingency"}
+- {id: bcba-b6-c02, front: "Another person delivers or removes the consequence", back: "Socially mediated contingency"}
+- {id: bcba-b6-c03, front: "Rubbing a sore neck eases the ache, and rubbing increases", back: "Automatic negative reinforcement"}
+- {id: bcba-b6-c04, front: "Singing alone is maintained by how it sounds", back: "Automatic positive reinforcement"}
+- {id: bcba-b6-c05, front: "Grabbing a thorny stem hurts, and grabbing decreases", back: "Automatic positive punishment"}
+- {id: bcba-b6-c06, front: "Groaning gets a roommate to take over the chore", back: "Socially mediated negative reinforcement"}
+- {id: bcba-b6-c07, front: "Best evidence that behavior is automatically reinforced", back: "It persists during long periods alone"}
+- {id: bcba-b6-c08, front: "First step when sudden self-injury may be easing pain", back: "Refer for a medical evaluation"}

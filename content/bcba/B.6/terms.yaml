@@ -1,0 +1,6 @@
+- {term: "Automatic reinforcement", definition: "Strengthening of a behavior by a consequence that it produces directly, with no other person delivering it."}
+- {term: "Automatic punishment", definition: "Weakening of a behavior by a consequence that it produces directly, such as a burn from touching a pan."}
+- {term: "Automatic contingency", definition: "A relation in which a response produces its consequence directly, with no action by anyone else."}
+- {term: "Socially mediated contingency", definition: "A relation in which another person’s action delivers or removes the consequence of a response."}
+- {term: "Automatic negative reinforcement", definition: "Strengthening of a behavior because it directly reduces stimulation, as scratching reduces an itch."}
+- {term: "Automatic positive reinforcement", definition: "Strengthening of a behavior because it directly produces stimulation, as humming produces sound."}

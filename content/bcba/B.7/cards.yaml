@@ -1,0 +1,8 @@
+- {id: bcba-b7-c01, front: "A consequence that strengthens behavior with no learning history", back: "Unconditioned reinforcer"}
+- {id: bcba-b7-c02, front: "A clicker sound that has always come just before food", back: "Conditioned reinforcer"}
+- {id: bcba-b7-c03, front: "A learned reinforcer backed by many different reinforcers", back: "Generalized conditioned reinforcer"}
+- {id: bcba-b7-c04, front: "How a neutral stimulus becomes a reinforcer", back: "Pairing with an existing reinforcer"}
+- {id: bcba-b7-c05, front: "Why money resists satiation", back: "It depends on no single MO"}
+- {id: bcba-b7-c06, front: "What happens to tokens that can no longer be exchanged", back: "They lose their reinforcing effect"}
+- {id: bcba-b7-c07, front: "Another name for an unconditioned reinforcer", back: "Primary reinforcer"}
+- {id: bcba-b7-c08, front: "A once-neutral warning light that people work to turn off", back: "Conditioned negative reinforcer"}

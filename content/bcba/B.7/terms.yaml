@@ -1,0 +1,4 @@
+- {term: "Unconditioned reinforcer", aliases: ["Primary reinforcer"], definition: "A consequence that can strengthen behavior with no prior learning, such as food, water or warmth."}
+- {term: "Conditioned reinforcer", aliases: ["Secondary reinforcer"], definition: "A once-neutral consequence that strengthens behavior because it has been paired with other reinforcers."}
+- {term: "Generalized conditioned reinforcer", aliases: ["Generalized reinforcer"], definition: "A learned consequence, such as money, that has been paired with many reinforcers and so works under many states of motivation."}
+- {term: "Conditioned negative reinforcer", aliases: ["Conditioned aversive stimulus"], definition: "A once-neutral event whose removal strengthens behavior because it has been paired with aversive events."}

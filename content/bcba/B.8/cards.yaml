@@ -1,0 +1,8 @@
+- {id: bcba-b8-c01, front: "A consequence that weakens behavior with no learning history", back: "Unconditioned punisher"}
+- {id: bcba-b8-c02, front: "A once-neutral beep reduces behavior after being paired with fines", back: "Conditioned punisher"}
+- {id: bcba-b8-c03, front: "Disapproval that has preceded many kinds of loss and discomfort", back: "Generalized conditioned punisher"}
+- {id: bcba-b8-c04, front: "How a neutral stimulus becomes a punisher", back: "Pairing with an existing punisher"}
+- {id: bcba-b8-c05, front: "What happens to a reprimand that is never backed up", back: "It loses its punishing effect"}
+- {id: bcba-b8-c06, front: "What a scolding can become if comfort always follows it", back: "A conditioned reinforcer"}
+- {id: bcba-b8-c07, front: "Another name for a conditioned punisher", back: "Secondary punisher"}
+- {id: bcba-b8-c08, front: "Risk to a clinician who mostly delivers corrections", back: "Becoming a conditioned aversive stimulus"}

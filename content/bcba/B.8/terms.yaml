@@ -1,0 +1,3 @@
+- {term: "Unconditioned punisher", aliases: ["Primary punisher"], definition: "A consequence that can weaken behavior with no prior learning, such as pain or extreme heat."}
+- {term: "Conditioned punisher", aliases: ["Secondary punisher"], definition: "A once-neutral consequence that weakens behavior because it has been paired with other punishers."}
+- {term: "Generalized conditioned punisher", aliases: ["Generalized punisher"], definition: "A learned consequence, such as disapproval, that has been paired with many punishers and so weakens behavior under most conditions."}

@@ -1,0 +1,9 @@
+- {id: bcba-b9-c01, front: "Schedule that reinforces every response", back: "Continuous reinforcement (FR 1)"}
+- {id: bcba-b9-c02, front: "Schedule that produces a pause and then a fast run", back: "Fixed ratio"}
+- {id: bcba-b9-c03, front: "Schedule that produces fast, steady responding", back: "Variable ratio"}
+- {id: bcba-b9-c04, front: "Schedule that produces a scalloped cumulative record", back: "Fixed interval"}
+- {id: bcba-b9-c05, front: "Schedule that produces steady responding at a moderate rate", back: "Variable interval"}
+- {id: bcba-b9-c06, front: "Responding breaks down after a jump from FR 3 to FR 30", back: "Ratio strain"}
+- {id: bcba-b9-c07, front: "A reinforcer stays available for only a short window", back: "Limited hold"}
+- {id: bcba-b9-c08, front: "The response that an interval schedule reinforces", back: "The first after the interval ends"}
+- {id: bcba-b9-c09, front: "Effect of a larger fixed ratio on the postreinforcement pause", back: "The pause gets longer"}

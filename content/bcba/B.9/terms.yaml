@@ -1,0 +1,12 @@
+- {term: "Schedule of reinforcement", aliases: ["Reinforcement schedule"], definition: "The rule that says which responses will produce a reinforcer."}
+- {term: "Continuous reinforcement", aliases: ["CRF"], definition: "A schedule in which every occurrence of the response produces the reinforcer."}
+- {term: "Intermittent reinforcement", definition: "Any schedule in which some occurrences of the response produce the reinforcer and others do not."}
+- {term: "Fixed ratio", aliases: ["FR", "Fixed-ratio schedule"], definition: "A schedule that delivers the reinforcer after the same number of responses each time."}
+- {term: "Variable ratio", aliases: ["VR", "Variable-ratio schedule"], definition: "A schedule that delivers the reinforcer after a number of responses that changes around an average."}
+- {term: "Fixed interval", aliases: ["FI", "Fixed-interval schedule"], definition: "A schedule that reinforces the first response after a set amount of time has passed."}
+- {term: "Variable interval", aliases: ["VI", "Variable-interval schedule"], definition: "A schedule that reinforces the first response after an amount of time that changes around an average."}
+- {term: "Postreinforcement pause", aliases: ["Pre-ratio pause"], definition: "A break in responding just after a reinforcer, typical of fixed schedules."}
+- {term: "Fixed-interval scallop", aliases: ["Scallop"], definition: "A curve on a cumulative record made by a pause after each reinforcer and then gradually faster responding."}
+- {term: "Ratio strain", definition: "Long pauses and breakdown of responding when a response requirement is raised too far or too fast."}
+- {term: "Ratio run", definition: "The fast, steady burst of responses that follows the pause and completes a fixed-ratio requirement."}
+- {term: "Limited hold", definition: "A window of time in which a response must occur once a reinforcer becomes available, or the reinforcer is lost."}
