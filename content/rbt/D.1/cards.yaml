@@ -1,0 +1,10 @@
+- {id: rbt-d1-c01, front: "The four common functions of behavior", back: "Attention, escape, tangible, automatic"}
+- {id: rbt-d1-c02, front: "The payoff that keeps a behavior going", back: "Its function"}
+- {id: rbt-d1-c03, front: "Likely function: a child yells when a parent is on the phone and gets scolded", back: "Attention"}
+- {id: rbt-d1-c04, front: "Likely function: a student swears at math and is sent out of class", back: "Escape"}
+- {id: rbt-d1-c05, front: "Likely function: crying at the checkout ends with candy", back: "Access to tangibles"}
+- {id: rbt-d1-c06, front: "Likely function: rocking goes on when the person is alone", back: "Automatic reinforcement"}
+- {id: rbt-d1-c07, front: "The type of reinforcement behind escape-maintained behavior", back: "Negative reinforcement"}
+- {id: rbt-d1-c08, front: "What a behavior looks like, which does not reveal its function", back: "Topography"}
+- {id: rbt-d1-c09, front: "Type of reinforcement when scratching relieves an itch", back: "Automatic negative reinforcement"}
+- {id: rbt-d1-c10, front: "Typical antecedent for behavior with a tangible function", back: "An item is removed or denied"}

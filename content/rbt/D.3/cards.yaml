@@ -1,0 +1,10 @@
+- {id: rbt-d3-c01, front: "A token for every five minutes with no hitting", back: "DRO"}
+- {id: rbt-d3-c02, front: "Reinforcing hand raising while calling out goes unanswered", back: "DRA"}
+- {id: rbt-d3-c03, front: "Reinforcing hands in pockets to reduce hair pulling", back: "DRI"}
+- {id: rbt-d3-c04, front: "A reward for asking three or fewer questions per class", back: "DRL"}
+- {id: rbt-d3-c05, front: "Teaching a request that gets the same reinforcer as the problem behavior", back: "Functional communication training"}
+- {id: rbt-d3-c06, front: "How often a new request is reinforced at the start of FCT", back: "Every time, right away"}
+- {id: rbt-d3-c07, front: "What you do when the target behavior occurs in a resetting DRO", back: "Restart the timer"}
+- {id: rbt-d3-c08, front: "DRO that checks only the instant when the interval ends", back: "Momentary DRO"}
+- {id: rbt-d3-c09, front: "Why DRL does not suit dangerous behavior", back: "It allows some of the behavior"}
+- {id: rbt-d3-c10, front: "The two processes combined in differential reinforcement", back: "Reinforcement and extinction"}

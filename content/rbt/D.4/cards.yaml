@@ -1,0 +1,10 @@
+- {id: rbt-d4-c01, front: "No longer delivering the reinforcer that maintained a behavior", back: "Extinction"}
+- {id: rbt-d4-c02, front: "What you must know about a behavior before extinction can be planned", back: "Its function"}
+- {id: rbt-d4-c03, front: "Extinction for attention-maintained behavior", back: "Planned ignoring"}
+- {id: rbt-d4-c04, front: "The task stays in place after problem behavior", back: "Escape extinction"}
+- {id: rbt-d4-c05, front: "Padding a table so that banging makes no sound", back: "Sensory extinction"}
+- {id: rbt-d4-c06, front: "Extinction for behavior with a tangible function", back: "The behavior no longer gets the item"}
+- {id: rbt-d4-c07, front: "The schedule you create by giving in now and then", back: "Intermittent reinforcement"}
+- {id: rbt-d4-c08, front: "How long a behavior persists once reinforcement stops", back: "Resistance to extinction"}
+- {id: rbt-d4-c09, front: "The one case in which ignoring is extinction", back: "When attention maintains the behavior"}
+- {id: rbt-d4-c10, front: "What a good plan pairs with extinction", back: "Reinforcement of an alternative behavior"}

@@ -1,0 +1,10 @@
+- {id: rbt-d5-c01, front: "Something is added after a behavior, and the behavior decreases", back: "Positive punishment"}
+- {id: rbt-d5-c02, front: "Something is removed after a behavior, and the behavior decreases", back: "Negative punishment"}
+- {id: rbt-d5-c03, front: "Losing two tokens for swearing", back: "Response cost"}
+- {id: rbt-d5-c04, front: "A brief period with no access to reinforcement after a behavior", back: "Time-out"}
+- {id: rbt-d5-c05, front: "Sitting out and watching the others play", back: "Contingent observation"}
+- {id: rbt-d5-c06, front: "The function for which time-out tends to backfire", back: "Escape"}
+- {id: rbt-d5-c07, front: "Cleaning up your own mess, and then the rest of the room", back: "Restitutional overcorrection"}
+- {id: rbt-d5-c08, front: "Walking the hall five times after running in it", back: "Positive practice overcorrection"}
+- {id: rbt-d5-c09, front: "The reinforcing setting that makes time-out effective", back: "Time-in"}
+- {id: rbt-d5-c10, front: "What an RBT needs before using any punishment procedure", back: "An approved written plan and training"}

@@ -1,0 +1,10 @@
+- {id: rbt-d6-c01, front: "A temporary rise in behavior just after its reinforcement stops", back: "Extinction burst"}
+- {id: rbt-d6-c02, front: "An extinguished behavior reappears after time has passed", back: "Spontaneous recovery"}
+- {id: rbt-d6-c03, front: "Old hitting returns when break requests stop being honored", back: "Resurgence"}
+- {id: rbt-d6-c04, front: "An extinguished behavior returns in a different setting", back: "Renewal"}
+- {id: rbt-d6-c05, front: "Trying new responses when the usual one stops working", back: "Extinction-induced variability"}
+- {id: rbt-d6-c06, front: "Behavior falls where it is punished and rises where it isn’t", back: "Behavioral contrast"}
+- {id: rbt-d6-c07, front: "What giving in during an extinction burst reinforces", back: "A more intense form of the behavior"}
+- {id: rbt-d6-c08, front: "Side effect: a client hides from the person who delivers punishment", back: "Avoidance"}
+- {id: rbt-d6-c09, front: "Why adults tend to overuse reprimands", back: "The quick relief negatively reinforces them"}
+- {id: rbt-d6-c10, front: "Three dimensions that can rise in an extinction burst", back: "Frequency, duration and intensity"}

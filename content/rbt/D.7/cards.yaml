@@ -1,0 +1,10 @@
+- {id: rbt-d7-c01, front: "What makes a situation a behavioral crisis", back: "Imminent risk of serious harm"}
+- {id: rbt-d7-c02, front: "The order of priorities in an emergency", back: "Safety, notification, documentation"}
+- {id: rbt-d7-c03, front: "Written steps for keeping one client safe in a dangerous episode", back: "Crisis plan"}
+- {id: rbt-d7-c04, front: "Calm voice, few words and more space", back: "De-escalation"}
+- {id: rbt-d7-c05, front: "Moving everyone else out, and leaving the upset client with staff", back: "Room clear"}
+- {id: rbt-d7-c06, front: "The factual record written after an injury or emergency", back: "Incident report"}
+- {id: rbt-d7-c07, front: "What staff do if a person in a hold has trouble breathing", back: "Release at once and get medical help"}
+- {id: rbt-d7-c08, front: "The first call in a life-threatening emergency", back: "911"}
+- {id: rbt-d7-c09, front: "Pacing that reliably comes before a client’s aggression", back: "Precursor behavior"}
+- {id: rbt-d7-c10, front: "The team’s review after a crisis, aimed at prevention", back: "Debriefing"}
