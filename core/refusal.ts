@@ -1,0 +1,13 @@
+/** A "no" with a reason. It travels as an HTTP status and `{code, message}`. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const isRefusal = (error: unknown, ...codes: string[]): error is Refusal =>
+  error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));

@@ -1,0 +1,125 @@
+import { once, sortBy } from 'es-toolkit';
+import { tallyOn } from '../ledger/books';
+import { dailySetOn } from '../ledger/history';
+import { DAILY_GOAL } from '../ledger/post';
+import { shuffled } from '../random';
+import { domainTallies, topicsMet, weakestFirst } from '../readiness/mastery';
+import { dueDay, questionReview, type ReviewState } from '../review/reviewState';
+import { GRADES } from '../review/sm2';
+import { dayNumber } from '../time/dates';
+import type { ItemRef } from '../wire/fields';
+import { spreadAcrossTopics } from './freshness';
+import type { StudyDay } from './studyDay';
+
+const RESERVED = { card: 2, standard: 2, scenario: 1 };
+const RECENT_MISS_DAYS = 7;
+
+interface Candidate {
+  id: string;
+  taskId: string;
+  kind: keyof typeof RESERVED;
+  review?: ReviewState;
+  seenAt?: number;
+  /** Whether its latest answer or rating was a miss. */
+  missed: boolean;
+}
+
+const refOf = ({ id, kind }: Candidate): ItemRef => ({
+  type: kind === 'card' ? 'card' : 'question',
+  id,
+});
+
+function candidatesOf({ ledger, catalog }: StudyDay): Candidate[] {
+  return [
+    ...catalog.questions.map(({ id, taskId, kind }) => {
+      const answers = ledger.answers.get(id);
+      const last = answers?.at(-1);
+      return {
+        id,
+        taskId,
+        kind,
+        review: questionReview(answers),
+        seenAt: last?.at,
+        missed: last?.correct === false,
+      };
+    }),
+    ...catalog.flashcards.map(({ id, taskId }) => {
+      const review = ledger.cards.get(id);
+      return {
+        id,
+        taskId,
+        kind: 'card' as const,
+        review,
+        seenAt: review?.answeredAt,
+        missed: review?.grade === GRADES.again,
+      };
+    }),
+  ];
+}
+
+/** Every item by need: overdue, missed this week, new from the weakest domain, then longest unseen. */
+function byNeed(day: StudyDay): Candidate[] {
+  const { ledger, catalog, track, today } = day;
+  const seed = `${ledger.standing.userId}/${track}/${today}`;
+  const todayNumber = dayNumber(today);
+  const overdue: (Candidate & { due: number })[] = [];
+  const missed: Candidate[] = [];
+  const unseen: Candidate[] = [];
+  const rest: Candidate[] = [];
+  for (const candidate of shuffled(candidatesOf(day), seed)) {
+    const { review, seenAt } = candidate;
+    const due = review ? dueDay(review) : Infinity;
+    if (due <= todayNumber) overdue.push({ ...candidate, due });
+    else if (candidate.missed && review && todayNumber - dayNumber(review.date) <= RECENT_MISS_DAYS)
+      missed.push(candidate);
+    else (seenAt === undefined ? unseen : rest).push(candidate);
+  }
+
+  const domainIds = weakestFirst(domainTallies(ledger, catalog)).map(domain => domain.id);
+  const met = topicsMet(ledger, catalog);
+  const newItemTier = ({ taskId }: Candidate) =>
+    2 * domainIds.indexOf(catalog.task(taskId)?.domainId ?? '') + Number(met.has(taskId));
+  return [
+    ...overdue.sort((a, b) => a.due - b.due),
+    ...missed,
+    ...spreadAcrossTopics(unseen, newItemTier, seed),
+    ...sortBy(rest, ['seenAt']),
+  ];
+}
+
+export function buildDailySet(day: StudyDay): ItemRef[] {
+  const ranked = byNeed(day);
+  const reserved = Object.entries(RESERVED).flatMap(([kind, count]) =>
+    ranked.filter(item => item.kind === kind).slice(0, count),
+  );
+  const chosen = [...new Set([...reserved, ...ranked.slice(0, DAILY_GOAL)])].slice(0, DAILY_GOAL);
+  return ranked.filter(item => chosen.includes(item)).map(refOf);
+}
+
+export const dailyTenProgress = ({ ledger, today }: StudyDay) =>
+  tallyOn(ledger, today).dailyTenIds.length;
+
+/**
+ * What is left of today's set, in order. Daily answers from another device or track fill slots too.
+ * A card stands in for a retired item, and for each question once the quota is used up.
+ */
+export function dailyTenRemaining(day: StudyDay, questionsLeft: number): ItemRef[] {
+  const { ledger, catalog, track, today } = day;
+  const done = tallyOn(ledger, today).dailyTenIds;
+  const set = dailySetOn(ledger, today, track) ?? buildDailySet(day);
+  const spareCards = once(() =>
+    byNeed(day)
+      .filter(
+        ({ id, kind }) => kind === 'card' && !done.includes(id) && !set.some(ref => ref.id === id),
+      )
+      .map(refOf),
+  );
+  const canServe = ({ type, id }: ItemRef) =>
+    type === 'card'
+      ? catalog.flashcard(id)
+      : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id);
+  return set
+    .filter(ref => !done.includes(ref.id))
+    .slice(0, DAILY_GOAL - done.length)
+    .flatMap(ref => (canServe(ref) ? ref : (spareCards().shift() ?? [])));
+}

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { courseSchema, questionSchema, trackSchema } from '../content/schema';
+
+export const contentQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{0,15}$/, 'Not a cursor from this server')
+    .optional(),
+  track: z
+    .string()
+    .transform(track => track.toUpperCase() || undefined)
+    .pipe(trackSchema.optional())
+    .optional(),
+  /** Without it, one reply holds everything. */
+  limit: z.coerce.number().int().min(1).max(10_000).optional(),
+});
+
+export const contentReplySchema = courseSchema.extend({
+  removed: z.array(z.string()),
+  retiredQuestions: z.array(questionSchema),
+  cursor: z.string(),
+  /** How many changed items are left after this reply. */
+  remaining: z.int(),
+});
+
+export type ContentQuery = z.infer<typeof contentQuerySchema>;
+export type ContentReply = z.infer<typeof contentReplySchema>;
