@@ -1,0 +1,8 @@
+- {id: bcba-b16-c01, front: "The two effects of every motivating operation", back: "Value-altering and behavior-altering"}
+- {id: bcba-b16-c02, front: "An event that makes a reinforcer more effective for the moment", back: "Establishing operation"}
+- {id: bcba-b16-c03, front: "A big meal, for behavior reinforced by food", back: "Abolishing operation"}
+- {id: bcba-b16-c04, front: "A warning stimulus makes its own removal reinforcing", back: "Reflexive CMO (CMO-R)"}
+- {id: bcba-b16-c05, front: "A locked door makes a key valuable", back: "Transitive CMO (CMO-T)"}
+- {id: bcba-b16-c06, front: "A stimulus paired with an MO takes on that MO’s effects", back: "Surrogate CMO (CMO-S)"}
+- {id: bcba-b16-c07, front: "A momentary decrease in behavior caused by an MO", back: "Abative effect"}
+- {id: bcba-b16-c08, front: "Pain, cold and sleep loss are this kind of MO", back: "Unconditioned motivating operation"}

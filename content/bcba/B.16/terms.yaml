@@ -1,0 +1,14 @@
+- {term: "Motivating operation", aliases: ["MO"], definition: "An event or condition that changes, for the moment, how effective a consequence is and how likely the behavior that has produced it is."}
+- {term: "Establishing operation", aliases: ["EO"], definition: "An event or condition that makes a consequence more effective for the moment. For a reinforcer, it evokes behavior that has produced it."}
+- {term: "Abolishing operation", aliases: ["AO"], definition: "An event or condition that makes a consequence less effective for the moment. For a reinforcer, it abates behavior that has produced it."}
+- {term: "Value-altering effect", definition: "The rise or fall in a consequence’s effectiveness that a motivating operation causes."}
+- {term: "Behavior-altering effect", definition: "The rise or fall in the current frequency of behavior that a motivating operation causes."}
+- {term: "Evocative effect", definition: "A momentary increase in behavior caused by an antecedent."}
+- {term: "Abative effect", definition: "A momentary decrease in behavior caused by an antecedent."}
+- {term: "Unconditioned motivating operation", aliases: ["UMO"], definition: "A condition that changes the value of a consequence with no learning, such as lack of sleep or the onset of pain."}
+- {term: "Conditioned motivating operation", aliases: ["CMO"], definition: "A condition that changes the value of a consequence because of the person’s learning history."}
+- {term: "Reflexive conditioned motivating operation", aliases: ["CMO-R", "Reflexive CMO"], definition: "A stimulus that has preceded worsening and so makes its own removal a reinforcer. One that has preceded improvement makes its removal a punisher."}
+- {term: "Transitive conditioned motivating operation", aliases: ["CMO-T", "Transitive CMO"], definition: "A condition that makes some other stimulus valuable through learning, as a locked door does for a key."}
+- {term: "Surrogate conditioned motivating operation", aliases: ["CMO-S", "Surrogate CMO"], definition: "A once-neutral stimulus that has been paired with a motivating operation and now has the same effects."}
+- {term: "Deprivation", definition: "Time spent without a reinforcer, which tends to make it more effective."}
+- {term: "Satiation", definition: "A drop in a reinforcer’s effectiveness after a lot of recent contact with it."}

@@ -1,0 +1,8 @@
+- {id: bcba-b17-c01, front: "Antecedent that changes a reinforcer’s value", back: "Motivating operation"}
+- {id: bcba-b17-c02, front: "Antecedent correlated with a reinforcer’s availability", back: "Discriminative stimulus"}
+- {id: bcba-b17-c03, front: "A headache, for taking a painkiller", back: "An establishing operation, not an SD"}
+- {id: bcba-b17-c04, front: "A hard task, for behavior maintained by escape", back: "The MO that makes breaks valuable"}
+- {id: bcba-b17-c05, front: "The one aide who grants breaks, for asking for a break", back: "The SD for asking"}
+- {id: bcba-b17-c06, front: "A thirsty child does not ask the adult who always refuses. That adult is", back: "An S-delta"}
+- {id: bcba-b17-c07, front: "What MOs and SDs both do", back: "Alter the current frequency of behavior"}
+- {id: bcba-b17-c08, front: "A reinforcer is more likely with a stimulus than without it", back: "Differential availability"}

@@ -1,0 +1,2 @@
+- {term: "Function-altering effect", aliases: ["Repertoire-altering effect"], definition: "A lasting change in how a person will respond to antecedents in the future, as produced by reinforcement, punishment or extinction."}
+- {term: "Differential availability", definition: "A reinforcer is more likely to follow a response when a certain stimulus is present than when it is absent."}

@@ -1,0 +1,8 @@
+- {id: bcba-b18-c01, front: "Behavior controlled by a verbal description of a contingency", back: "Rule-governed behavior"}
+- {id: bcba-b18-c02, front: "Behavior learned through direct contact with consequences", back: "Contingency-shaped behavior"}
+- {id: bcba-b18-c03, front: "Following a rule because the rule giver rewards compliance", back: "Pliance"}
+- {id: bcba-b18-c04, front: "Following a rule because it matches how the world works", back: "Tracking"}
+- {id: bcba-b18-c05, front: "A rule changes the value of a consequence", back: "Augmenting"}
+- {id: bcba-b18-c06, front: "How a bonus paid weeks later affects today’s work", back: "Through a rule, not direct reinforcement"}
+- {id: bcba-b18-c07, front: "Main drawback of instructed behavior", back: "Insensitivity to changed contingencies"}
+- {id: bcba-b18-c08, front: "Outcomes that make a rule hard to follow", back: "Improbable, or small and cumulative"}

@@ -1,0 +1,9 @@
+- {term: "Rule-governed behavior", aliases: ["Verbally governed behavior"], definition: "Behavior controlled by a verbal description of a contingency, which the person need never have experienced."}
+- {term: "Contingency-shaped behavior", definition: "Behavior learned and maintained through direct contact with its consequences."}
+- {term: "Rule", aliases: ["Contingency-specifying stimulus"], definition: "A verbal statement that describes a behavior and its circumstances or consequences."}
+- {term: "Pliance", definition: "Following a rule because other people have delivered consequences for doing as told."}
+- {term: "Tracking", definition: "Following a rule because such rules have matched the way the world works."}
+- {term: "Augmenting", aliases: ["Augmental"], definition: "Following a rule that changes how reinforcing or punishing some consequence is."}
+- {term: "Direct-acting contingency", definition: "A relation in which the outcome follows the response quickly enough to reinforce or punish it without any verbal help."}
+- {term: "Indirect-acting contingency", definition: "A relation whose outcome is too delayed to reinforce or punish the response, and which works through a rule."}
+- {term: "Schedule insensitivity", definition: "Continuing to follow an instruction after the contingencies that it described have changed."}

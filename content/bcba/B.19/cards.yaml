@@ -1,0 +1,9 @@
+- {id: bcba-b19-c01, front: "Verbal operant evoked by an MO and reinforced by what it specifies", back: "Mand"}
+- {id: bcba-b19-c02, front: "Verbal operant evoked by a nonverbal stimulus", back: "Tact"}
+- {id: bcba-b19-c03, front: "Hearing “shoe” and saying “shoe”", back: "Echoic"}
+- {id: bcba-b19-c04, front: "Hearing “Ready, set” and saying “go”", back: "Intraverbal"}
+- {id: bcba-b19-c05, front: "Seeing a printed word and saying it", back: "Textual"}
+- {id: bcba-b19-c06, front: "Hearing a word and writing it", back: "Transcription"}
+- {id: bcba-b19-c07, front: "The parts of a response match the parts of its verbal stimulus", back: "Point-to-point correspondence"}
+- {id: bcba-b19-c08, front: "Stimulus and response share a mode and resemble each other", back: "Formal similarity"}
+- {id: bcba-b19-c09, front: "“I think” in “I think it’s raining”", back: "Autoclitic"}

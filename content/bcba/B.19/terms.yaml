@@ -1,0 +1,23 @@
+- {term: "Verbal behavior", definition: "Behavior reinforced through the actions of a listener who has learned to respond to it. It includes speech, signs, writing and picture exchange."}
+- {term: "Verbal operant", definition: "A unit of language defined by its antecedent and consequence, not by its form."}
+- {term: "Mand", definition: "A verbal response evoked by a motivating operation and reinforced by the specific thing that it asks for."}
+- {term: "Tact", definition: "A verbal response evoked by a nonverbal stimulus and maintained by generalized reinforcement, as in naming what one sees or hears."}
+- {term: "Echoic", definition: "A spoken response that repeats, and is evoked by, someone’s speech."}
+- {term: "Intraverbal", definition: "A verbal response evoked by other words that it does not match, as in answering a question."}
+- {term: "Textual", aliases: ["Textual behavior"], definition: "Saying the words that are written, with or without understanding them."}
+- {term: "Transcription", aliases: ["Taking dictation"], definition: "Writing, typing or fingerspelling the words that someone speaks."}
+- {term: "Copying a text", definition: "Writing that reproduces a written model."}
+- {term: "Point-to-point correspondence", definition: "The beginning, middle and end of a verbal stimulus each control the matching part of the response."}
+- {term: "Formal similarity", definition: "A verbal stimulus and the product of the response are in the same sense mode and physically resemble each other."}
+- {term: "Duplic", definition: "A verbal response that matches its stimulus part for part and resembles it, as in echoing, copying text or copying a sign."}
+- {term: "Codic", definition: "A verbal response that matches its stimulus part for part without resembling it, as in reading aloud or taking dictation."}
+- {term: "Autoclitic", definition: "A verbal response that depends on the speaker’s other verbal behavior and changes its effect on the listener, such as “I think”."}
+- {term: "Speaker", definition: "The person who emits a verbal response, whether by voice, sign, writing or device."}
+- {term: "Listener", definition: "The person who responds to and provides consequences for someone’s verbal behavior."}
+- {term: "Listener responding", aliases: ["Receptive language"], definition: "Acting nonverbally in response to someone’s words, as in following a direction or pointing to a named item."}
+- {term: "Verbal community", definition: "The people whose reinforcing practices shape and maintain a speaker’s language."}
+- {term: "Generic tact extension", definition: "Naming a new example that has all of the defining features of the examples already learned."}
+- {term: "Metaphorical tact extension", definition: "Naming a new stimulus that has some, but not all, of the defining features of the original."}
+- {term: "Metonymical tact extension", definition: "Naming a stimulus that has none of the defining features of the original but has often accompanied it."}
+- {term: "Mimetic", definition: "A signed response that copies, and is evoked by, another person’s sign."}
+- {term: "Magical mand", definition: "A request that has never been reinforced by what it specifies and could not be, such as telling the rain to stop."}

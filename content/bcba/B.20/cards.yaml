@@ -1,0 +1,8 @@
+- {id: bcba-b20-c01, front: "Several variables strengthen one verbal response", back: "Convergent multiple control"}
+- {id: bcba-b20-c02, front: "One variable strengthens several verbal responses", back: "Divergent multiple control"}
+- {id: bcba-b20-c03, front: "A response controlled by both an object and an MO", back: "Impure tact"}
+- {id: bcba-b20-c04, front: "Using different words for one thing with different listeners", back: "Audience control"}
+- {id: bcba-b20-c05, front: "A rehearsed word and a tact coincide and evoke a selection", back: "Joint control"}
+- {id: bcba-b20-c06, front: "One word in a question changes what another word evokes", back: "Verbal conditional discrimination"}
+- {id: bcba-b20-c07, front: "“Name some fruits” evokes “apple, pear, mango”", back: "Divergent control"}
+- {id: bcba-b20-c08, front: "How to find which variables control a verbal response", back: "Remove one source at a time"}

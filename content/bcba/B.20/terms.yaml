@@ -1,0 +1,8 @@
+- {term: "Multiple control", aliases: ["Multiple causation"], definition: "One response is affected by several variables, or one variable affects several responses."}
+- {term: "Convergent multiple control", aliases: ["Convergent control"], definition: "Several variables combine to strengthen a single verbal response."}
+- {term: "Divergent multiple control", aliases: ["Divergent control"], definition: "A single variable strengthens several different verbal responses."}
+- {term: "Impure tact", definition: "A verbal response controlled by both a nonverbal stimulus and a motivating operation, so that it is partly a mand."}
+- {term: "Audience control", definition: "The effect of who is listening on whether a person speaks, and on the language, words and topics used."}
+- {term: "Joint control", definition: "A rehearsed word and the tact of a stimulus have the same form at the same moment, and that match evokes a selection."}
+- {term: "Verbal conditional discrimination", definition: "One word in a verbal stimulus changes what another word evokes, as in “hot drink” and “cold drink”."}
+- {term: "Disguised mand", aliases: ["Soft mand"], definition: "A response that has the form of a comment but is controlled by a motivating operation and reinforced like a request."}

@@ -1,0 +1,8 @@
+- {id: bcba-b21-c01, front: "Untaught matching of A to A", back: "Reflexivity"}
+- {id: bcba-b21-c02, front: "Taught A to B, the learner matches B to A", back: "Symmetry"}
+- {id: bcba-b21-c03, front: "Taught A to B and B to C, the learner matches A to C", back: "Transitivity"}
+- {id: bcba-b21-c04, front: "Taught A to B and B to C: the probe that combines symmetry and transitivity", back: "C to A"}
+- {id: bcba-b21-c05, front: "Taught “big dog” and “small cup,” a learner says “big cup”", back: "Recombinative generalization"}
+- {id: bcba-b21-c06, front: "Listener training yields speaker behavior, and the reverse", back: "Bidirectional naming"}
+- {id: bcba-b21-c07, front: "From “X is faster than Y,” deriving “Y is slower than X”", back: "Mutual entailment"}
+- {id: bcba-b21-c08, front: "A word becomes frightening through its derived relation to something feared", back: "Transformation of stimulus function"}

@@ -1,0 +1,14 @@
+- {term: "Emergent relation", aliases: ["Derived relation", "Derived stimulus relation"], definition: "A relation between stimuli that a learner shows without its having been directly taught or reinforced."}
+- {term: "Stimulus equivalence", definition: "Physically different stimuli become interchangeable, as shown by untrained reflexivity, symmetry and transitivity."}
+- {term: "Reflexivity", definition: "Matching a stimulus to an identical one without having been taught to."}
+- {term: "Symmetry", definition: "After learning to pick B when given A, picking A when given B without teaching."}
+- {term: "Transitivity", definition: "After learning A to B and B to C, picking C when given A without teaching."}
+- {term: "Generative performance", aliases: ["Generative learning"], definition: "New, untaught responding that arises from skills that were taught."}
+- {term: "Recombinative generalization", definition: "Responding correctly to a new combination of parts that were learned in other combinations."}
+- {term: "Relational frame theory", aliases: ["RFT"], definition: "An account of language that treats relating stimuli, by sameness, comparison, opposition and so on, as learned operant behavior."}
+- {term: "Mutual entailment", definition: "A learned relation in one direction yields a relation in the other: if A is more than B, then B is less than A."}
+- {term: "Combinatorial entailment", definition: "Two learned relations combine to yield a third: if A is more than B and B is more than C, then A is more than C."}
+- {term: "Transformation of stimulus function", definition: "A stimulus gains or changes its effect on behavior because of its derived relation to another stimulus."}
+- {term: "Bidirectional naming", aliases: ["BiN"], definition: "Learning a word as a listener yields its use as a speaker, and the reverse, without separate teaching."}
+- {term: "Contingency adduction", definition: "Skills learned separately combine into a new performance, which a new contingency then selects."}
+- {term: "Arbitrarily applicable relational responding", aliases: ["AARR"], definition: "Relating stimuli according to social cues and not their physical properties, as in treating a dime as more than a nickel."}

@@ -1,0 +1,8 @@
+- {id: bcba-b22-c01, front: "Persistence under disruption that grows with reinforcement in a context", back: "Behavioral momentum"}
+- {id: bcba-b22-c02, front: "In the momentum metaphor, velocity stands for", back: "Response rate"}
+- {id: bcba-b22-c03, front: "In the momentum metaphor, mass shows itself as", back: "Resistance to change"}
+- {id: bcba-b22-c04, front: "Three common disruptors in momentum research", back: "Extinction, satiation and distraction"}
+- {id: bcba-b22-c05, front: "How resistance to change is expressed", back: "As a proportion of baseline"}
+- {id: bcba-b22-c06, front: "Relation that sets persistence in momentum theory", back: "Stimulus-reinforcer relation"}
+- {id: bcba-b22-c07, front: "Two effects that free reinforcers can have on a target behavior", back: "Lower rate, greater persistence"}
+- {id: bcba-b22-c08, front: "Procedure often loosely called “behavioral momentum”", back: "High-probability instructional sequence"}

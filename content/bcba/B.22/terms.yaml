@@ -1,0 +1,6 @@
+- {term: "Behavioral momentum", definition: "The tendency of behavior to persist through disruption, which grows with the rate of reinforcement in its context."}
+- {term: "Resistance to change", aliases: ["Response persistence"], definition: "How much of its baseline rate a behavior keeps when something disrupts it."}
+- {term: "Behavioral mass", definition: "In the momentum metaphor, the staying power that a history of reinforcement in a context gives to behavior."}
+- {term: "Disruptor", definition: "An event, such as extinction, satiation or distraction, used to test how well behavior persists."}
+- {term: "Stimulus-reinforcer relation", definition: "The link between a context and all of the reinforcers delivered in it, whether or not a response earned them."}
+- {term: "Response-reinforcer relation", definition: "The dependency between a behavior and the reinforcers that it earns, which mainly sets its ongoing rate."}

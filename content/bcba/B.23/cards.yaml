@@ -1,0 +1,8 @@
+- {id: bcba-b23-c01, front: "The share of behavior equals the share of reinforcement", back: "Matching law"}
+- {id: bcba-b23-c02, front: "Schedule arrangement used to study matching", back: "Concurrent VI VI schedules"}
+- {id: bcba-b23-c03, front: "One option earns 9 reinforcers and the other 1. Predicted split of behavior", back: "90% and 10%"}
+- {id: bcba-b23-c04, front: "Behavior is split more evenly than reinforcement", back: "Undermatching"}
+- {id: bcba-b23-c05, front: "Behavior favors the richer option more than predicted", back: "Overmatching"}
+- {id: bcba-b23-c06, front: "A steady preference that reinforcement rates do not explain", back: "Bias"}
+- {id: bcba-b23-c07, front: "Typical choice between two unequal ratio schedules", back: "Nearly all to the smaller ratio"}
+- {id: bcba-b23-c08, front: "A brief time after a switch when no response is reinforced", back: "Changeover delay"}

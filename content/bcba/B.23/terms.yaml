@@ -1,0 +1,8 @@
+- {term: "Matching law", definition: "When options are available together, the share of behavior given to each tends to equal the share of reinforcement obtained from it."}
+- {term: "Response allocation", definition: "How a person divides responses or time among the options available."}
+- {term: "Undermatching", definition: "Dividing behavior more evenly between options than their shares of reinforcement predict."}
+- {term: "Overmatching", definition: "Favoring the richer option more than its share of reinforcement predicts."}
+- {term: "Bias in matching", definition: "A steady preference for one option that rates of reinforcement do not explain, often due to effort or quality."}
+- {term: "Generalized matching law", definition: "An equation for choice that adds terms for sensitivity to reinforcement and for a constant preference."}
+- {term: "Changeover delay", aliases: ["COD"], definition: "A short time after switching between options during which no response is reinforced."}
+- {term: "Delay discounting", aliases: ["Temporal discounting"], definition: "The loss in a consequence’s present value as the wait for it grows."}

@@ -1,0 +1,8 @@
+- {id: bcba-b24-c01, front: "A response that matches, closely follows and is controlled by a model", back: "Imitation"}
+- {id: bcba-b24-c02, front: "Behavior changes after seeing another’s behavior and its outcome", back: "Observational learning"}
+- {id: bcba-b24-c03, front: "Copying new actions that were never taught or reinforced", back: "Generalized imitation"}
+- {id: bcba-b24-c04, front: "A student volunteers more after seeing a peer praised for it", back: "Vicarious reinforcement"}
+- {id: bcba-b24-c05, front: "A driver slows after seeing another car pulled over", back: "Vicarious punishment"}
+- {id: bcba-b24-c06, front: "Why two people ducking at the same bang is not imitation", back: "Neither is controlled by a model"}
+- {id: bcba-b24-c07, front: "A learner copies peers’ right and wrong answers alike. Missing skill", back: "Discriminating the model’s consequences"}
+- {id: bcba-b24-c08, front: "What keeps behavior going once it is learned by watching", back: "Direct reinforcement for the observer"}

@@ -1,0 +1,6 @@
+- {term: "Imitation", definition: "Behavior that is evoked by another’s action, resembles it and follows it closely."}
+- {term: "Generalized imitation", definition: "Copying new models that have never been taught or reinforced."}
+- {term: "Observational learning", definition: "A change in behavior that results from watching another person’s behavior and its consequences."}
+- {term: "Vicarious reinforcement", definition: "An observer’s behavior increases after seeing someone else’s similar behavior reinforced."}
+- {term: "Vicarious punishment", definition: "An observer’s behavior decreases after seeing someone else’s similar behavior punished."}
+- {term: "Unplanned model", definition: "An action in everyday life that someone copies although nobody arranged it for teaching."}
