@@ -115,7 +115,7 @@ function judgeMockStep(
   if (!mock.questionIds.includes(step.questionId)) {
     throw new Refusal(400, 'not_in_mock', `Question ${step.questionId} is not in this mock.`);
   }
-  const at = boundedTime(answeredAt, context);
+  const at = Math.max(mock.startedAt, boundedTime(answeredAt, context));
   const submitted = mock.result?.state === 'submitted';
   const late = at > deadlineOf(mock);
   if (step.chosenId) {
@@ -133,7 +133,7 @@ function judgeMockSubmit(
 ): LogRecord | null {
   const mock = mockIn(context.books, mockId);
   const deadline = deadlineOf(mock);
-  const at = Math.min(boundedTime(submittedAt, context), deadline);
+  const at = clamp(boundedTime(submittedAt, context), mock.startedAt, deadline);
   const state = timeUp || at === deadline ? 'expired' : 'submitted';
   const isSettled = mock.result?.state === 'submitted' || mock.result?.state === state;
   return isSettled ? null : scoreMock(mock, { id, at, state }, context);

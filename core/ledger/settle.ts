@@ -4,51 +4,24 @@ import { streakAt } from '../account/streak';
 import { rescoreMocks } from '../mocks/sitting';
 import { isRefusal } from '../refusal';
 import { isoTime } from '../time/dates';
-import { entrySchemas, PARTS, type Entry } from '../wire/entries';
-import { describeIssues } from '../wire/issues';
 import type { LogRecord } from '../wire/records';
 import type { SyncReply } from '../wire/syncReply';
 import type { SyncRequest } from '../wire/syncRequest';
-import { formatCursor, positionAfter, type LogPosition } from './cursor';
+import type { Batch } from './batch';
+import { formatCursor, positionAfter } from './cursor';
 import { append, type Journal } from './journal';
 import { boundedTime, judge, type TimeBounds } from './judge';
+import { pageAfter, type StoredLog } from './page';
 
 type Verdicts = Pick<SyncReply, 'accepted' | 'notCounted' | 'rejected'>;
-
-export interface Batch {
-  entries: Entry[];
-  malformed: Verdicts['rejected'];
-}
 
 /** When each of a learner's devices last had an empty outbox, by device id. */
 export type DeviceFloors = Record<string, number>;
 
 const MAX_DEVICES = 20;
 
-export function readBatch(request: SyncRequest): Batch {
-  const batch: Batch = { entries: [], malformed: [] };
-  for (const part of PARTS) {
-    const entries: Entry[] = [];
-    for (const sent of request[part] ?? []) {
-      const { data: item, error } = entrySchemas[part].safeParse(sent);
-      if (error)
-        batch.malformed.push({
-          id: sent.id,
-          code: 'invalid_item',
-          message: describeIssues(error.issues),
-        });
-      else entries.push({ part, item } as Entry);
-    }
-    // The quota goes to the answers that were given first.
-    const givenAt = (entry: Entry) =>
-      entry.part === 'attempts' ? Date.parse(entry.item.answeredAt) : 0;
-    batch.entries.push(...entries.sort((a, b) => givenAt(a) - givenAt(b)));
-  }
-  return batch;
-}
-
 /** Judges a batch. An entry whose record is among `stored` gets its first verdict again, and no second effect. */
-export function settle(
+function settle(
   journal: Journal,
   { profile }: SyncRequest,
   batch: Batch,
@@ -80,7 +53,7 @@ export function settle(
   return verdicts;
 }
 
-export function raiseDeviceFloor(
+function raiseDeviceFloor(
   floors: DeviceFloors,
   { device }: SyncRequest,
   bounds: TimeBounds,
@@ -94,35 +67,48 @@ export function raiseDeviceFloor(
   return Object.fromEntries(latestFirst.slice(0, MAX_DEVICES));
 }
 
-export interface LogPage {
-  start: LogPosition;
-  records: LogRecord[];
-  logLength: number;
+/** What a backend keeps of a learner beside the books. */
+export interface SyncSubject {
+  createdAt: number;
+  deviceFloors: DeviceFloors;
+  log: StoredLog;
+  courseRevision: number;
+  /** The records already stored under ids in the batch. */
+  stored: LogRecord[];
 }
 
-export function syncReply(
-  { books, now }: Journal,
-  verdicts: Verdicts,
-  { start, records, logLength }: LogPage,
-  createdAt: number,
-): SyncReply {
-  const { standing } = books;
+/** All of `POST /sync` but its storage: the caller keeps the journal and the new floors. */
+export async function answerSync(
+  journal: Journal,
+  request: SyncRequest,
+  batch: Batch,
+  subject: SyncSubject,
+): Promise<{ reply: SyncReply; deviceFloors: DeviceFloors }> {
+  const { books, now } = journal;
+  journal.earliest = subject.deviceFloors[request.device?.id ?? ''] ?? subject.createdAt;
+  const verdicts = settle(journal, request, batch, subject.stored);
+  const { start, records, logLength } = await pageAfter(request.cursor, subject.log, journal.added);
   const end = positionAfter(start, records);
+  const { userId, preferences, xp, paidPeriods } = books.standing;
   return {
-    ...verdicts,
-    counters: countersAt(books, now),
-    profile: {
-      userId: standing.userId,
-      ...standing.preferences,
-      xp: standing.xp,
-      ...streakAt(standing, now),
-      createdAt: isoTime(createdAt),
+    deviceFloors: raiseDeviceFloor(subject.deviceFloors, request, journal),
+    reply: {
+      ...verdicts,
+      counters: countersAt(books, now),
+      profile: {
+        userId,
+        ...preferences,
+        xp,
+        ...streakAt(books.standing, now),
+        createdAt: isoTime(subject.createdAt),
+      },
+      entitlement: entitlementOf(paidPeriods, now),
+      records,
+      offset: start.count,
+      cursor: formatCursor(end),
+      hasMore: end.count < logLength,
+      contentCursor: String(subject.courseRevision),
+      serverTime: isoTime(now),
     },
-    entitlement: entitlementOf(standing.paidPeriods, now),
-    records,
-    offset: start.count,
-    cursor: formatCursor(end),
-    hasMore: end.count < logLength,
-    serverTime: isoTime(now),
   };
 }

@@ -28,7 +28,10 @@ const token = z.string().min(1).max(200);
 /** A browser asks for the refresh token in an HttpOnly cookie instead of the body. */
 const delivery = { cookie: z.boolean().optional() };
 
-export const magicLinkRequestSchema = z.object({ email: emailSchema });
+export const magicLinkRequestSchema = z.object({
+  email: emailSchema,
+  opens: z.enum(['app', 'admin']).default('app'),
+});
 export const verifyRequestSchema = z.object({ token, ...delivery });
 export const codeRequestSchema = z.object({ email: emailSchema, code: codeSchema, ...delivery });
 export const appleRequestSchema = z.object({

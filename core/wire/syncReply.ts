@@ -28,6 +28,8 @@ export const syncReplySchema = z.object({
   offset: z.int(),
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** A device whose course is at another cursor has changes to fetch. */
+  contentCursor: z.string(),
   serverTime: timeSchema,
 });
 

@@ -1,0 +1,66 @@
+import { emptyLedger, withRecords } from '../ledger/ledger';
+import { dueDay, questionReview, type ReviewState } from '../review/reviewState';
+import { dateOfDay, isoTime } from '../time/dates';
+import type { Account } from '../wire/auth';
+import type { LogRecord } from '../wire/records';
+import { entitlementOf } from './entitlement';
+import { streakAt } from './streak';
+
+function describeReview(
+  itemType: 'card' | 'question',
+  itemId: string,
+  state: ReviewState | undefined,
+) {
+  return state
+    ? [
+        {
+          itemType,
+          itemId,
+          ...state.schedule,
+          dueDate: dateOfDay(dueDay(state)),
+          answeredAt: isoTime(state.answeredAt),
+        },
+      ]
+    : [];
+}
+
+/** A learner's data to take away: a readable summary, and the whole log that it follows from. */
+export function exportData({ userId, email }: Account, log: LogRecord[], now: number) {
+  const { standing, answers, cards, mocks } = withRecords(emptyLedger(userId), log);
+  return {
+    exportedAt: isoTime(now),
+    profile: {
+      userId,
+      email,
+      ...standing.preferences,
+      xp: standing.xp,
+      ...streakAt(standing, now),
+    },
+    entitlement: entitlementOf(standing.paidPeriods, now),
+    attempts: [...answers.values()]
+      .flat()
+      .sort((a, b) => a.at - b.at)
+      .map(({ questionId, chosenId, correct, source, at }) => ({
+        questionId,
+        chosenId,
+        correct,
+        source,
+        answeredAt: isoTime(at),
+      })),
+    reviewStates: [
+      ...[...cards].flatMap(([id, state]) => describeReview('card', id, state)),
+      ...[...answers].flatMap(([id, given]) =>
+        describeReview('question', id, questionReview(given)),
+      ),
+    ],
+    mocks: [...mocks.values()].map(({ id, kind, track, startedAt, result }) => ({
+      id,
+      kind,
+      track,
+      startedAt: isoTime(startedAt),
+      state: result?.state ?? 'in_progress',
+      score: result?.score ?? null,
+    })),
+    log,
+  };
+}

@@ -1,0 +1,54 @@
+import type { ContentQuery, ContentReply } from '../wire/content';
+import type { Catalog } from './catalog';
+import { noChanges, type CourseChanges } from './changes';
+import type { ContentItem, ContentKind } from './schema';
+import type { Track } from './tracks';
+
+export interface PublishedItem {
+  kind: ContentKind;
+  item: ContentItem;
+  retired: boolean;
+  revision: number;
+}
+
+export function changesOf(items: readonly PublishedItem[]): CourseChanges {
+  const changes = noChanges();
+  for (const { kind, item, retired } of items) {
+    const live: ContentItem[] = changes[kind];
+    if (retired) changes.removed.push(item.id);
+    else live.push(item);
+    if (retired && 'correctId' in item) changes.retiredQuestions.push(item);
+  }
+  return changes;
+}
+
+/** Empty for a glossary term, which serves both tracks, and for an item whose topic is retired. */
+export function tracksOf(item: ContentItem, catalog: Catalog): Track[] {
+  const ofTask = (taskId: string) => catalog.domainOfTask(taskId)?.track ?? [];
+  if ('track' in item) return [item.track];
+  if ('domainId' in item) return [catalog.domain(item.domainId)?.track ?? []].flat();
+  if ('taskId' in item) return [item.taskId].flatMap(ofTask);
+  return 'taskIds' in item ? item.taskIds.flatMap(ofTask) : [];
+}
+
+/** The reply to `GET /content`, from all published items in the order of their revisions. */
+export function contentSince(
+  items: readonly PublishedItem[],
+  catalog: Catalog,
+  { since, track, limit }: ContentQuery,
+): ContentReply {
+  const latest = items.at(-1)?.revision ?? 0;
+  // A cursor from the future means that the server was restored from a backup.
+  const after = Number(since) <= latest ? Number(since) : 0;
+  const onTrack = (tracks: Track[]) => !track || tracks.length === 0 || tracks.includes(track);
+  const changed = items.filter(
+    ({ revision, item }) => revision > after && onTrack(tracksOf(item, catalog)),
+  );
+  const piece = changed.slice(0, limit);
+  const remaining = changed.length - piece.length;
+  return {
+    ...changesOf(piece),
+    cursor: String(remaining > 0 ? piece.at(-1)?.revision : latest),
+    remaining,
+  };
+}

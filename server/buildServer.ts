@@ -1,0 +1,33 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
+import { MINUTE } from '../core/time/dates';
+import { LIMITS } from '../core/wire/limits';
+import { api } from './api';
+import { keepHouse } from './housekeeping';
+import { sendError } from './http/errors';
+import { logSerializers } from './http/logging';
+import { securityHeaders } from './http/securityHeaders';
+import type { Services } from './services';
+
+/** The API, without pages. The caller adds those, and listens. */
+export function buildServer(
+  services: Services,
+  log: Pick<FastifyLoggerOptions, 'level' | 'stream'> = {},
+): FastifyInstance {
+  const app = fastify({
+    logger: { ...log, serializers: logSerializers },
+    trustProxy: services.settings.TRUST_PROXY,
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.register(helmet, securityHeaders(services));
+  app.register(cookie);
+  app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  app.register(api, { services });
+  keepHouse(app, services);
+  return app;
+}

@@ -1,0 +1,63 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { noop } from 'es-toolkit';
+import { Pool, type PoolClient } from 'pg';
+
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = NodePgDatabase & { $client: PoolClient };
+export type Queryable = Database | Transaction;
+
+const MIGRATION_LOCK = 1;
+const COURSE_LOCK = 2;
+const casing = 'snake_case';
+
+/**
+ * Edits to the course take turns, and wait for the answers being graded. So revisions commit
+ * in order, and no answer is graded by a key that has already been corrected.
+ */
+const OPENINGS = {
+  plain: 'begin',
+  readingCourse: `begin; select pg_advisory_xact_lock_shared(${COURSE_LOCK})`,
+  editingCourse: `begin; select pg_advisory_xact_lock(${COURSE_LOCK})`,
+};
+
+export function connect(connectionString: string): Database {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // A lost connection fails its own query and leaves the pool; unheard, its event would end the process.
+  pool.on('error', noop);
+  pool.on('connect', client => client.on('error', noop));
+  return drizzle({ client: pool, casing });
+}
+
+export async function transact<Result>(
+  database: Database,
+  opening: keyof typeof OPENINGS,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    await client.query(OPENINGS[opening]);
+    const result = await work(drizzle({ client, casing }));
+    await client.query('commit');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
+}
+
+/** Several instances may start at once; they migrate in turn. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
+    await migrate(drizzle({ client }), { migrationsFolder: 'server/migrations' });
+  } finally {
+    client.release(true);
+  }
+}

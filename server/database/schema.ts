@@ -1,0 +1,173 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { ContentItem, ContentKind } from '../../core/content/schema';
+import type { DayTally, Standing } from '../../core/ledger/books';
+import type { DeviceFloors } from '../../core/ledger/settle';
+import type { LogRecord, RecordOf } from '../../core/wire/records';
+
+const time = () => timestamp({ withTimezone: true });
+
+/** Every row about a learner goes when the learner does. */
+const learnerId = () =>
+  uuid()
+    .notNull()
+    .references(() => learners.id, { onDelete: 'cascade' });
+const editorId = () => uuid().references(() => learners.id, { onDelete: 'set null' });
+
+export const learners = pgTable('learners', {
+  id: uuid().primaryKey(),
+  email: text().unique(),
+  appleSubject: text().unique('learners_apple_subject_unique'),
+  createdAt: time().notNull(),
+  standing: json().$type<Standing>().notNull(),
+  deviceFloors: json().$type<DeviceFloors>().notNull().default({}),
+  openMockIds: json().$type<string[]>().notNull().default([]),
+  logLength: integer().notNull().default(0),
+  lastRecordId: text().notNull().default(''),
+});
+
+/** The append-only log. The standing, the days and the seen questions all follow from it. */
+export const records = pgTable(
+  'records',
+  {
+    learnerId: learnerId(),
+    position: integer().notNull(),
+    id: uuid().notNull(),
+    type: text().$type<LogRecord['type']>().notNull(),
+    mockId: uuid(),
+    body: json().$type<LogRecord>().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.learnerId, table.position] }),
+    uniqueIndex('records_by_id').on(table.learnerId, table.id),
+    index('records_by_mock')
+      .on(table.learnerId, table.mockId)
+      .where(sql`mock_id is not null`),
+  ],
+);
+
+export const days = pgTable(
+  'days',
+  { learnerId: learnerId(), date: date().notNull(), tally: json().$type<DayTally>().notNull() },
+  table => [primaryKey({ columns: [table.learnerId, table.date] })],
+);
+
+export const seenQuestions = pgTable(
+  'seen_questions',
+  {
+    learnerId: learnerId(),
+    questionId: text().notNull(),
+    lastSeenMs: bigint({ mode: 'number' }).notNull(),
+    /** Null for a question that was served in a mock and never answered. */
+    firstChoice: text(),
+    firstAnsweredMs: bigint({ mode: 'number' }),
+  },
+  table => [primaryKey({ columns: [table.learnerId, table.questionId] })],
+);
+
+/** Learners whose answers still await a corrected key. */
+export const pendingRegrades = pgTable(
+  'pending_regrades',
+  { learnerId: learnerId(), questionId: text().notNull() },
+  table => [primaryKey({ columns: [table.learnerId, table.questionId] })],
+);
+
+export const reports = pgTable('reports', {
+  id: uuid().primaryKey().defaultRandom(),
+  learnerId: learnerId(),
+  itemId: text().notNull(),
+  reason: text().$type<RecordOf<'report'>['reason']>().notNull(),
+  note: text(),
+  createdAt: time().notNull(),
+  status: text().$type<'open' | 'resolved' | 'dismissed'>().notNull().default('open'),
+});
+
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    tokenHash: text().primaryKey(),
+    codeHash: text(),
+    email: text().notNull(),
+    ipHash: text().notNull(),
+    wrongTries: integer().notNull().default(0),
+    createdAt: time().notNull(),
+    spent: boolean().notNull().default(false),
+  },
+  table => [index('links_by_email').on(table.email), index('links_by_ip').on(table.ipHash)],
+);
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text().primaryKey(),
+    kind: text().$type<'session' | 'refresh'>().notNull(),
+    /** Null once the account is deleted: the hash then answers 410. */
+    learnerId: uuid().references(() => learners.id, { onDelete: 'set null' }),
+    /** Shared by all the tokens that stem from one sign-in. */
+    family: uuid().notNull(),
+    expiresAt: time().notNull(),
+    rotatedAt: time(),
+  },
+  table => [
+    index('tokens_by_learner').on(table.learnerId),
+    index('tokens_by_family').on(table.family),
+  ],
+);
+
+export const spentNonces = pgTable('spent_nonces', {
+  hash: text().primaryKey(),
+  expiresAt: time().notNull(),
+});
+
+/** A store purchase unlocks one account. */
+export const purchases = pgTable('purchases', { id: text().primaryKey(), learnerId: learnerId() });
+
+export const contentItems = pgTable(
+  'content_items',
+  {
+    id: text().primaryKey(),
+    kind: text().$type<ContentKind>().notNull(),
+    /** As last published; null if it never was. */
+    live: jsonb().$type<ContentItem>(),
+    /** An editor's unpublished work. Learners keep the live version meanwhile. */
+    draft: jsonb().$type<ContentItem>(),
+    retired: boolean().notNull(),
+    /** Once an editor has touched an item, the course files no longer decide it. */
+    edited: boolean().notNull(),
+    version: integer().notNull(),
+    /** Orders the changes that learners can see; 0 until the first. The content cursor is one of these. */
+    revision: bigint({ mode: 'number' }).notNull(),
+    updatedAt: time().notNull(),
+  },
+  table => [index('content_by_revision').on(table.revision)],
+);
+
+export const contentVersions = pgTable(
+  'content_versions',
+  {
+    itemId: text()
+      .notNull()
+      .references(() => contentItems.id),
+    version: integer().notNull(),
+    action: text().$type<'publish' | 'draft' | 'retire'>().notNull(),
+    item: jsonb().$type<ContentItem>().notNull(),
+    fromFiles: boolean().notNull(),
+    editorId: editorId(),
+    createdAt: time().notNull(),
+  },
+  table => [primaryKey({ columns: [table.itemId, table.version] })],
+);

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { emailSchema } from '../core/wire/auth';
+
+const list = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .default('')
+    .transform(text => text.split(/[,;\s]+/).filter(Boolean))
+    .pipe(z.array(item));
+
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `Give an address such as ${example}` });
+
+/** `true`, `false` or the proxies' addresses. */
+const trustProxy = z.union(
+  [z.stringbool(), list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))],
+  'Give true, false or a list of proxy addresses',
+);
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string('Required')
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'Give an address such as postgres://user:password@localhost:5432/celerate',
+    ),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address(/^https?$/, 'https://celerate.example').transform(url => new URL(url).origin),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example:465'),
+  MAIL_FROM: z
+    .string('Required')
+    .includes('@', 'Give a sender such as Celerate <hello@celerate.example>'),
+  EDITOR_EMAILS: list(emailSchema),
+  APPLE_CLIENT_IDS: list(z.string()),
+  COACH_MODEL_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
+  COACH_MODEL_NAME: z.string().optional(),
+  COACH_MODEL_KEY: z.string().optional(),
+  TRUST_PROXY: trustProxy.default(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A fault that the operator can mend, told without a stack trace. */
+export class StartupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!error) return data;
+  throw new StartupError(
+    [
+      'These settings need attention:',
+      ...error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`),
+    ].join('\n'),
+  );
+}

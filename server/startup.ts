@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import { readCourse } from '../content/tools/readCourse';
+import { applePublicKeys } from './auth/apple';
+import { smtpMailer } from './auth/mailer';
+import { createCourseCache } from './content/courseCache';
+import { loadCourse } from './content/loadCourse';
+import { connect, migrateDatabase } from './database/database';
+import { describeError } from './http/logging';
+import type { Services, World } from './services';
+import { StartupError, type Settings } from './settings';
+
+export function realWorld(settings: Settings): World {
+  return {
+    settings,
+    database: connect(settings.DATABASE_URL),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    appleKeys: applePublicKeys(),
+    now: Date.now,
+  };
+}
+
+export function databaseUnreachable(error: unknown): never {
+  const { message, code } = describeError(error);
+  throw new StartupError(
+    `Cannot use PostgreSQL (${message || String(code)}). Start the server, and set DATABASE_URL to its address and login, as in postgres://user:password@localhost:5432/celerate`,
+  );
+}
+
+/** Migrates the database and loads the course files into it. */
+export async function prepare(world: World): Promise<Services> {
+  await world.database.$client.query('select 1').catch(databaseUnreachable);
+  await migrateDatabase(world.database);
+  await loadCourse(world, readCourse('content'));
+  const course = createCourseCache();
+  await course.current(world.database);
+  return { ...world, course };
+}
+
+/** Listens until told to stop, then finishes the requests under way. */
+export async function serve(app: FastifyInstance, { settings, database }: World): Promise<void> {
+  app.addHook('onClose', () => database.$client.end());
+  await app.listen({ port: settings.PORT, host: settings.HOST }).catch(error => {
+    throw new StartupError(`Cannot listen (${describeError(error).message}). Check PORT and HOST.`);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+}
+
+export function exitWith(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

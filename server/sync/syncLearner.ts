@@ -1,0 +1,48 @@
+import { answeredAtOf, readBatch } from '../../core/ledger/batch';
+import { answerSync } from '../../core/ledger/settle';
+import type { Entry } from '../../core/wire/entries';
+import type { SyncReply } from '../../core/wire/syncReply';
+import type { SyncRequest } from '../../core/wire/syncRequest';
+import type { Needs } from '../learners/loadBooks';
+import { readLog } from '../learners/readLog';
+import { withJournal } from '../learners/withJournal';
+import type { Services } from '../services';
+
+function needsOf(entries: Entry[]): Needs {
+  const claimsMock = entries.some(
+    entry => entry.part === 'attempts' && entry.item.source === 'mock',
+  );
+  return {
+    since: Math.min(...entries.map(entry => answeredAtOf(entry) ?? Infinity)),
+    mockIds: entries.flatMap(({ item }) => ('mockId' in item ? item.mockId : [])),
+    mocks: claimsMock ? 'open' : undefined,
+    recordIds: entries.map(({ item }) => item.id),
+  };
+}
+
+export function syncLearner(
+  services: Services,
+  learnerId: string,
+  request: SyncRequest,
+): Promise<SyncReply> {
+  const batch = readBatch(request);
+  return withJournal(
+    services,
+    learnerId,
+    needsOf(batch.entries),
+    async (journal, { transaction, learner, stored }) => {
+      const { reply, deviceFloors } = await answerSync(journal, request, batch, {
+        createdAt: learner.createdAt.getTime(),
+        deviceFloors: learner.deviceFloors,
+        courseRevision: learner.courseRevision,
+        stored,
+        log: {
+          end: { count: learner.logLength, lastId: learner.lastRecordId },
+          slice: (...range) => readLog(transaction, learnerId, { range }),
+        },
+      });
+      learner.deviceFloors = deviceFloors;
+      return reply;
+    },
+  );
+}

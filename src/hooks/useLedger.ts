@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
+import { quotasAt, type Quotas } from '../../core/account/quotas';
+import { streakAt, type Streak } from '../../core/account/streak';
+import type { Ledger } from '../../core/ledger/ledger';
+import { useLearner } from '../store/learner';
+import { now } from '../store/study';
+
+/** A covered screen keeps the ledger that it last showed, so an answer redraws only the screen in front. */
+export function useLedger(): Ledger {
+  const focused = useIsFocused();
+  const shown = useRef(useLearner.getState().ledger);
+  return useLearner(state => (focused ? (shown.current = state.ledger) : shown.current));
+}
+
+function useRedrawOnNewDayOrPlan(): void {
+  useLearner(state => state.today + state.plan);
+}
+
+export function useQuotas(): Quotas {
+  useRedrawOnNewDayOrPlan();
+  return quotasAt(useLedger(), now());
+}
+
+export function useStreak(): Streak {
+  useRedrawOnNewDayOrPlan();
+  return streakAt(useLedger().standing, now());
+}

@@ -1,0 +1,22 @@
+import type { Track } from '../../../core/content/tracks';
+
+/** The cache can always be fetched again, so a new version simply drops the old one. */
+const CACHE_VERSION = 1;
+/** The outbox cannot. A new version needs a migration. */
+const OUTBOX_VERSION = 1;
+
+export const ALL_CACHES = 'cache/';
+export const CACHE = `${ALL_CACHES}v${CACHE_VERSION}/`;
+export const COURSES = `${CACHE}course/`;
+
+/** Every key that the app stores under. One that ends in a slash is a folder of small pieces. */
+export const KEYS = {
+  account: 'account',
+  signOutOwed: 'sign-out-owed',
+  theme: 'theme',
+  course: (track: Track) => `${COURSES}${track}/`,
+  log: (userId: string) => `${CACHE}log/${userId}/`,
+  learner: (userId: string) => `learner/${userId}/`,
+  outbox: (userId: string) => `learner/${userId}/outbox/v${OUTBOX_VERSION}/`,
+  syncNotes: (userId: string) => `learner/${userId}/sync`,
+};

@@ -1,0 +1,94 @@
+import { attempt } from 'es-toolkit';
+import { LOG_START, positionAfter } from '../../../core/ledger/cursor';
+import { emptyLedger, withRecords, type Ledger } from '../../../core/ledger/ledger';
+import type { LogRecord } from '../../../core/wire/records';
+import type { Documents } from '../storage/documents';
+
+interface Page {
+  start: number;
+  records: LogRecord[];
+}
+
+/** Small enough to rewrite after every sync, and far below the 2 MB that Android can read back. */
+const PAGE_CHARACTERS = 64_000;
+
+/** Pages may overlap, since two tabs cut them differently. The log ends at the first gap. */
+function joinPages(pages: Page[]): Page {
+  const records: LogRecord[] = [];
+  let lastStart = 0;
+  for (const page of pages.sort((a, b) => a.start - b.start)) {
+    if (!(page.start <= records.length)) break;
+    records.push(...page.records.slice(records.length - page.start));
+    lastStart = page.start;
+  }
+  return { start: lastStart, records };
+}
+
+/** The device's copy of the server's log. Whatever is missing or damaged is fetched again. */
+export class LogCache {
+  ledger: Ledger;
+  end = LOG_START;
+  private readonly ids = new Set<string>();
+  /** The last stored page, and everything after it. */
+  private tail: Page = { start: 0, records: [] };
+  private savedEnd = LOG_START;
+  private storedPagesAreStale = false;
+
+  constructor(
+    private readonly documents: Documents,
+    private readonly folder: string,
+    private readonly userId: string,
+  ) {
+    this.ledger = emptyLedger(userId);
+  }
+
+  has = (id: string) => this.ids.has(id);
+
+  async load(): Promise<void> {
+    const pages = await this.documents.readFolder<Page>(this.folder);
+    const [damage] = attempt(() => {
+      const { start, records } = joinPages(pages);
+      this.append(records);
+      this.tail = { start, records: records.slice(start) };
+      this.savedEnd = this.end;
+    });
+    if (damage) this.startOver();
+  }
+
+  append(records: LogRecord[]): void {
+    if (records.length === 0) return;
+    this.ledger = withRecords(this.ledger, records);
+    this.end = positionAfter(this.end, records);
+    this.tail.records = this.tail.records.concat(records);
+    for (const { id } of records) this.ids.add(id);
+  }
+
+  startOver(): void {
+    this.ledger = emptyLedger(this.userId);
+    this.end = LOG_START;
+    this.ids.clear();
+    this.tail = { start: 0, records: [] };
+    this.storedPagesAreStale = true;
+  }
+
+  async save(): Promise<void> {
+    if (this.storedPagesAreStale) await this.documents.removeFolder(this.folder);
+    this.storedPagesAreStale = false;
+    const { end, tail } = this;
+    while (this.savedEnd !== end) {
+      let size = 0;
+      const fullAt = tail.records.findIndex(
+        record => (size += JSON.stringify(record).length) > PAGE_CHARACTERS,
+      );
+      const records = fullAt < 0 ? tail.records : tail.records.slice(0, fullAt + 1);
+      const isLast = records.length === tail.records.length;
+      await this.documents.write(this.folder + tail.start, { start: tail.start, records });
+      if (isLast) this.savedEnd = end;
+      else
+        Object.assign(tail, {
+          start: tail.start + records.length,
+          records: tail.records.slice(records.length),
+        });
+    }
+  }
+}

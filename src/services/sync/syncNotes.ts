@@ -1,0 +1,27 @@
+import { v4 as newId } from 'uuid';
+import type { Entry } from '../../../core/wire/entries';
+
+export interface RefusedEntry {
+  entry: Entry;
+  message: string;
+}
+
+/** What a device remembers about its syncing, for one learner. */
+export interface SyncNotes {
+  deviceId: string;
+  /** Add this to the device's clock to get the server's. */
+  clockOffset: number;
+  /** Null until this device has had the whole log once. */
+  lastSyncedAt: number | null;
+  /** The zone last reported, so that two devices in different zones do not keep overruling each other. */
+  zone: string | null;
+  refused: RefusedEntry[];
+}
+
+export const newSyncNotes = (): SyncNotes => ({
+  deviceId: newId(),
+  clockOffset: 0,
+  lastSyncedAt: null,
+  zone: null,
+  refused: [],
+});

@@ -1,0 +1,142 @@
+import { noop, throttle } from 'es-toolkit';
+import { planOf } from '../../core/account/entitlement';
+import { isRefusal } from '../../core/refusal';
+import { dateAt } from '../../core/time/calendar';
+import { SECOND } from '../../core/time/dates';
+import type { Entry } from '../../core/wire/entries';
+import type { LearnerBackend } from '../services/backend/Backend';
+import { CourseCopy } from '../services/course/CourseCopy';
+import { Replica } from '../services/sync/Replica';
+import { Retrier } from '../services/sync/Retrier';
+import { onReconnect, useConnection } from './connection';
+import { documents, environment } from './environment';
+import { onForeground } from './foreground';
+import { useLearner, type LearnerState } from './learner';
+import { endSession, type SessionEnd } from './session';
+
+/** Quick taps share one request. */
+const GATHER_TIME = 0.4 * SECOND;
+/** How soon midnight, or the end of a plan, shows on an idle screen. */
+const CLOCK_TICK = 15 * SECOND;
+
+let current: LearnerSession | undefined;
+
+export function learnerSession(): LearnerSession {
+  if (!current) throw new Error('No learner is signed in');
+  return current;
+}
+
+/** Keeps the signed-in learner's replica and course in sync, and shows them in `useLearner`. */
+export class LearnerSession {
+  private course?: CourseCopy;
+  private readonly retrier = new Retrier(() => this.syncOnce());
+  private readonly syncSoon = throttle(() => this.syncQuietly(), GATHER_TIME, {
+    edges: ['trailing'],
+  });
+  private stops: (() => void)[] = [];
+  private closed = false;
+
+  private constructor(
+    readonly userId: string,
+    readonly backend: LearnerBackend,
+    private readonly replica: Replica,
+  ) {}
+
+  /** Reads the device's storage; nothing shows or syncs until `start`. */
+  static async load(userId: string): Promise<LearnerSession> {
+    const { storage, clock } = environment();
+    const backend = environment().backend.as(userId);
+    return new LearnerSession(
+      userId,
+      backend,
+      await Replica.open({ userId, backend, storage, clock }),
+    );
+  }
+
+  static start(session: LearnerSession): void {
+    current = session;
+    useLearner.setState(useLearner.getInitialState());
+    const tick = setInterval(() => session.publish(), CLOCK_TICK);
+    const wake = () => {
+      session.replica.checkZone();
+      session.publish();
+      session.syncQuietly();
+    };
+    session.replica.onChange = () => session.publish();
+    session.stops = [() => clearInterval(tick), onForeground(wake), onReconnect(wake)];
+    wake();
+  }
+
+  now(): number {
+    return this.replica.now();
+  }
+
+  enter(entry: Entry): void {
+    this.replica.enter(entry, this.course?.view.catalog ?? undefined);
+    if (!this.retrier.isBackingOff) this.syncSoon();
+  }
+
+  /** Sends the outbox and brings the log and the course up to date. Rejects if that fails. */
+  sync(): Promise<void> {
+    return this.retrier.run();
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    this.retrier.stop();
+    this.syncSoon.cancel();
+    for (const stop of this.stops.splice(0)) stop();
+    await this.replica.close();
+  }
+
+  async end(reason: SessionEnd): Promise<void> {
+    await this.close();
+    await endSession(this.userId, reason);
+    await environment().reminders?.replaceAll([]);
+  }
+
+  private syncQuietly(): void {
+    this.sync().catch(noop);
+  }
+
+  private async syncOnce(): Promise<void> {
+    this.publish({ syncing: true });
+    try {
+      const { contentCursor } = await this.replica.sync();
+      useConnection.setState({ reachable: true });
+      await this.course?.update(this.backend, contentCursor);
+      this.publish({ syncing: false, syncFailure: null });
+    } catch (error) {
+      if (!this.closed) await this.fail(error);
+      throw error;
+    }
+  }
+
+  private async fail(error: unknown): Promise<void> {
+    useConnection.setState({ reachable: !isRefusal(error, 'unreachable') });
+    this.publish({
+      syncing: false,
+      syncFailure: error instanceof Error ? error : new Error(String(error)),
+    });
+    if (isRefusal(error, 'account_deleted')) await this.end('deleted');
+    if (isRefusal(error, 'unauthorized')) await this.end('expired');
+  }
+
+  private publish(change: Partial<LearnerState> = {}): void {
+    if (this.closed) return;
+    const {
+      preferences: { track },
+      calendar,
+      paidPeriods,
+    } = this.replica.view.ledger.standing;
+    if (track && track !== this.course?.track)
+      this.course = new CourseCopy(track, documents(), () => this.publish());
+    useLearner.setState({
+      ...this.replica.view,
+      ...(this.course && { course: this.course.view }),
+      today: dateAt(calendar, this.now()),
+      plan: planOf(paidPeriods, this.now()),
+      ...change,
+    });
+  }
+}

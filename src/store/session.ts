@@ -1,0 +1,65 @@
+import { noop } from 'es-toolkit';
+import { create } from 'zustand';
+import type { Account } from '../../core/wire/auth';
+import type { SignInProof } from '../services/backend/Backend';
+import { ALL_CACHES, COURSES, KEYS } from '../services/storage/keys';
+import { documents, environment } from './environment';
+
+/** `expired` keeps the outbox for the learner's return. The others erase it. */
+export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
+
+interface SessionState {
+  /** Undefined until the device's storage has been read. */
+  account: Account | null | undefined;
+  lastEnd: SessionEnd | null;
+}
+
+export const useSession = create<SessionState>(() => ({ account: undefined, lastEnd: null }));
+
+/** Drops the caches of older formats, and the logs of whoever used this device before. */
+async function dropStaleCaches(account: Account | null): Promise<void> {
+  const kept = account ? [COURSES, KEYS.log(account.userId)] : [COURSES];
+  const keys = await documents().keysIn(ALL_CACHES);
+  await documents().remove(keys.filter(key => !kept.some(folder => key.startsWith(folder))));
+}
+
+/** Storage decides who is signed in, so a sign-out holds offline, after a reload and in other tabs. */
+export async function restoreSession(): Promise<void> {
+  const account = await documents().read<Account>(KEYS.account);
+  const shown = useSession.getState().account;
+  if (shown !== undefined && shown?.userId === account?.userId) return;
+  useSession.setState({ account });
+  dropStaleCaches(account).catch(noop);
+}
+
+/** A sign-out made offline reaches the server later. */
+export async function deliverSignOut(): Promise<void> {
+  if (!(await documents().read(KEYS.signOutOwed))) return;
+  await environment().backend.signOut();
+  await documents().remove([KEYS.signOutOwed]);
+}
+
+export const requestLink = (email: string) => environment().backend.requestLink(email);
+
+export async function signIn(proof: SignInProof): Promise<void> {
+  await deliverSignOut();
+  const account = await environment().backend.signIn(proof);
+  await dropStaleCaches(account);
+  await documents().write(KEYS.account, account);
+  useSession.setState({ account, lastEnd: null });
+}
+
+/** The learner's replica must be closed first. */
+export async function endSession(userId: string, end: SessionEnd): Promise<void> {
+  const stored = await documents().read<Account>(KEYS.account);
+  // Another tab may have signed someone else in meanwhile.
+  const successor = stored?.userId === userId ? null : stored;
+  if (!successor) await documents().remove([KEYS.account]);
+  await documents().removeFolder(KEYS.log(userId));
+  if (end !== 'expired') {
+    await documents().removeFolder(KEYS.learner(userId));
+    if (!successor) await documents().write(KEYS.signOutOwed, true);
+    deliverSignOut().catch(noop);
+  }
+  useSession.setState({ account: successor, lastEnd: end });
+}

@@ -1,0 +1,90 @@
+import { v4 as newId } from 'uuid';
+import { dailySetOn, type MarkKind } from '../../core/ledger/history';
+import { NEW_SCHEDULE, type Grade } from '../../core/review/sm2';
+import { buildDailySet } from '../../core/study/dailyTen';
+import type { StudyDay } from '../../core/study/studyDay';
+import { isoTime } from '../../core/time/dates';
+import type { EntryItem, Part } from '../../core/wire/entries';
+import { useLearner } from './learner';
+import { learnerSession } from './LearnerSession';
+
+// Each action shows its effect in `useLearner` before it returns, and waits for no request.
+
+type Details<Of extends Part, Time extends keyof EntryItem<Of>> = Omit<EntryItem<Of>, 'id' | Time>;
+
+/** The device's time, corrected by the server's. */
+export const now = () => learnerSession().now();
+const stamp = () => isoTime(now());
+
+export function answerQuestion(answer: Details<'attempts', 'answeredAt'>): void {
+  learnerSession().enter({
+    part: 'attempts',
+    item: { ...answer, id: newId(), answeredAt: stamp() },
+  });
+}
+
+export function rateCard(
+  cardId: string,
+  grade: Grade,
+  source: EntryItem<'ratings'>['source'],
+): void {
+  const before = useLearner.getState().ledger.cards.get(cardId)?.schedule ?? NEW_SCHEDULE;
+  learnerSession().enter({
+    part: 'ratings',
+    item: { id: newId(), cardId, grade, source, before, answeredAt: stamp() },
+  });
+}
+
+/** From here on, the day's set stays the same whatever else the learner studies. */
+export function fixDailySet(day: StudyDay): void {
+  const { ledger, track, today } = day;
+  if (dailySetOn(ledger, today, track)) return;
+  learnerSession().enter({
+    part: 'dailySets',
+    item: { id: newId(), date: today, track, itemRefs: buildDailySet(day), createdAt: stamp() },
+  });
+}
+
+export function recordSprint(run: Details<'sprintRuns', 'startedAt'>, startedAt: number): void {
+  learnerSession().enter({
+    part: 'sprintRuns',
+    item: { ...run, id: newId(), startedAt: isoTime(startedAt) },
+  });
+}
+
+export function setMark(kind: MarkKind, itemId: string, on: boolean): void {
+  learnerSession().enter({
+    part: 'marks',
+    item: { id: newId(), kind, itemId, on, markedAt: stamp() },
+  });
+}
+
+export function reportProblem(report: Details<'reports', 'reportedAt'>): void {
+  learnerSession().enter({
+    part: 'reports',
+    item: { ...report, id: newId(), reportedAt: stamp() },
+  });
+}
+
+export function changePreferences(changes: Details<'profileChanges', 'updatedAt'>): void {
+  learnerSession().enter({
+    part: 'profileChanges',
+    item: { ...changes, id: newId(), updatedAt: stamp() },
+  });
+}
+
+/** Throws a Refusal for an answer after the deadline, or to a submitted mock. */
+export function takeMockStep(step: Details<'mockSteps', 'answeredAt'>): void {
+  learnerSession().enter({
+    part: 'mockSteps',
+    item: { ...step, id: newId(), answeredAt: stamp() },
+  });
+}
+
+/** Works offline, and a repeat changes nothing. */
+export function finishMock(mockId: string, { timeUp }: { timeUp: boolean }): void {
+  learnerSession().enter({
+    part: 'mockSubmits',
+    item: { id: newId(), mockId, timeUp, submittedAt: stamp() },
+  });
+}
