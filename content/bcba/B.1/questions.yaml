@@ -56,7 +56,7 @@
     - {text: "Response class", whyWrong: "That would group the wave with other acts having the same effect."}
   rationale: "Arm and finger position are the physical form of the response and say nothing about its effect."
 - id: bcba-b1-q07
-  level: analyze
+  level: apply
   vignette: "A trainee watches a toddler say “up” and get lifted. She writes, “Being lifted strengthened that response.” Her instructor says that the sentence is not technically accurate."
   stem: "What was strengthened, strictly speaking?"
   options:

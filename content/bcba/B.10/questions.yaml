@@ -50,7 +50,7 @@
     - {text: "From a chained to a tandem schedule", whyWrong: "The periods alternate and are not links, and losing signals would not sharpen responding."}
   rationale: "Responding came to differ between alternating components, which is what adding a signal to each produces."
 - id: bcba-b10-q06
-  level: analyze
+  level: apply
   vignette: "Gaspard’s repeated questions used to be answered both at his day program and at home. Program staff stop answering, and the questions there decline. His family answers exactly as before, yet questions at home climb from 10 to 25 an evening and stay there."
   stem: "What does the change at home illustrate?"
   options:
@@ -60,7 +60,7 @@
     - {text: "Resurgence", whyWrong: "That is the return of an extinguished response when a newer one stops working."}
   rationale: "Reduced reinforcement in one setting was followed by the opposite change in a setting where the contingency was untouched."
 - id: bcba-b10-q07
-  level: analyze
+  level: apply
   vignette: "A student earns a break with the first problem he finishes once two conditions are met: 10 minutes have passed and he has done at least 15 problems. The timer and the count start together."
   stem: "Which schedule has his teacher set up?"
   options:

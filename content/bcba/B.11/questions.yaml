@@ -9,7 +9,7 @@
     - {text: "Negative punishment", whyWrong: "Nothing was taken away as a result of his heart pounding."}
   rationale: "A conditioned stimulus, the board, occurred repeatedly without the pain that it had been paired with."
 - id: bcba-b11-q02
-  level: analyze
+  level: apply
   vignette: "A client’s banging on the office door stopped producing staff attention in session 5, and integrity checks confirm that it has produced none since. The gap in the graph is a weeklong closure. The setting, staff and other programs were the same afterward."
   figure: {type: line, alt: "Baseline: 10, 9, 11, 10. Extinction: 17, 13, 7, 3, 1, 0, then a gap, then 6 in session 12, followed by 2 and 0.", xLabel: "Sessions", yLabel: "Bangs on the door", panels: [{phases: [{label: "Baseline", values: [10, 9, 11, 10]}, {label: "Extinction", values: [17, 13, 7, 3, 1, 0, null, 6, 2, 0]}]}]}
   stem: "What does session 12 show?"
@@ -40,7 +40,7 @@
     - {text: "“Staff now hand over the remote before any yelling starts.”", whyWrong: "Giving the reinforcer in advance changes motivation and withholds nothing."}
   rationale: "The operation is the change made to the environment: the reinforcer no longer follows the response."
 - id: bcba-b11-q05
-  level: analyze
+  level: apply
   vignette: "Marguerite’s shoving of worksheets is maintained by getting out of the work. Her aide begins turning away in silence for two minutes after each shove, leaving the sheet on the floor. After three weeks shoving has not declined."
   stem: "What best explains the result?"
   options:

@@ -9,7 +9,7 @@
     - {text: "Neutral stimulus", whyWrong: "The lowered awning plainly affects whether he knocks."}
   rationale: "Knocking has gone unreinforced in the presence of the lowered awning and no longer occurs there."
 - id: bcba-b12-q02
-  level: analyze
+  level: apply
   vignette: "Suvi picks the named coin from three on 95% of trials with one technician, who tends to rest a hand near the correct coin. Positions are rotated. When the same technician keeps both hands in her lap, accuracy is 35%."
   stem: "What was most likely controlling Suvi’s choices?"
   options:

@@ -39,7 +39,7 @@
     - {text: "To pick the item that she likes better", whyWrong: "A steady preference would not have switched from cup to shoe."}
   rationale: "Blocks of one request can be passed with a simple discrimination. The spoken word never had to control her choice."
 - id: bcba-b13-q05
-  level: analyze
+  level: apply
   vignette: "A pigeon’s pecks were reinforced when a key was lit at 550 nanometers and never when it was lit at 560. The graph shows a later test across several wavelengths."
   figure: {type: bar, alt: "Pecks at each wavelength: 40 at 520, 130 at 530, 220 at 540, 160 at 550, 15 at 560 and 5 at 570.", xLabel: "Wavelength (nm)", yLabel: "Pecks", bars: [{label: "520", value: 40}, {label: "530", value: 130}, {label: "540", value: 220}, {label: "550", value: 160}, {label: "560", value: 15}, {label: "570", value: 5}]}
   stem: "What is the result at 540 called?"

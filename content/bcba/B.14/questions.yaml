@@ -49,7 +49,7 @@
     - {text: "Thin the reinforcement for using the correct bin", whyWrong: "Thinning supports maintenance and teaches no difference between containers."}
   rationale: "This is overgeneralization, which is corrected by discrimination training with close non-examples."
 - id: bcba-b14-q06
-  level: analyze
+  level: apply
   vignette: "Teo mastered zipping his jacket at school but did not do it at home. His mother then used the school’s prompts and reinforcers for a week, and he now zips it at home. The progress report says that the skill “generalized to the home.”"
   stem: "How should the supervisor correct the report?"
   options:

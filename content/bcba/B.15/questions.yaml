@@ -9,7 +9,7 @@
     - {text: "Spontaneous recovery", whyWrong: "The behavior would have had to extinguish first and then return."}
   rationale: "The trained behavior has continued for months after the intervention was withdrawn."
 - id: bcba-b15-q02
-  level: analyze
+  level: apply
   vignette: "Isaura learned to prepare her weekly pill organizer, a task that must be done at 90% or better to be useful. Teaching then ended, and she was checked at home, where she had been taught."
   figure: {type: line, alt: "Baseline: 20, 15, 20. Teaching: 50, 75, 95, 100, 100. Spaced follow-up checks: 85, 70 and 55.", xLabel: "Weeks", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Baseline", values: [20, 15, 20]}, {label: "Teaching", values: [50, 75, 95, 100, 100]}, {label: "Follow-up", values: [null, 85, null, 70, null, 55]}]}]}
   stem: "Which summary fits the data?"
@@ -29,7 +29,7 @@
     - {text: "Reciting the steps of a tornado drill", whyWrong: "The occasion is rare, and reciting has no payoff of its own."}
   rationale: "Behavior lasts when a natural reinforcer takes over, and starting a video produces one every time."
 - id: bcba-b15-q04
-  level: analyze
+  level: apply
   vignette: "Six months after training ended, Bartholomew still runs the training center’s dishwasher without error. He has never run the different model at his restaurant job correctly, including on his first day, right after training."
   stem: "How should these results be described?"
   options:

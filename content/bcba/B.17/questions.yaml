@@ -64,9 +64,9 @@
   stem: "What most likely controls his saying “puzzle”?"
   options:
     - {text: "Cues that signal the availability of praise", correct: true}
-    - {text: "Deprivation of time with the puzzle", whyWrong: "He would play with it if going without had made it valuable."}
+    - {text: "Deprivation of play with the puzzle", whyWrong: "He would play with it if going without had made it valuable."}
     - {text: "A transitive MO that makes the puzzle valuable", whyWrong: "Nothing he is doing requires the puzzle, and he discards it."}
-    - {text: "Satiation from time with the puzzle", whyWrong: "Satiation abates requests and could not evoke this response."}
+    - {text: "Satiation from constant availability of toys", whyWrong: "Satiation abates requests and could not evoke this response."}
   rationale: "The word occurs only with the item and question, and the item is not a reinforcer. The response is under discriminative control and is not a true request."
 - id: bcba-b17-q08
   level: recall

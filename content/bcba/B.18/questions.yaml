@@ -72,7 +72,7 @@
   stem: "Which change is most likely to help him?"
   options:
     - {text: "Deliver a reinforcer right after each chore", correct: true}
-    - {text: "Explain the Friday exchange to him each morning", whyWrong: "More explanation relies on the very repertoire that he lacks."}
-    - {text: "Double the points that count toward the Friday exchange", whyWrong: "He never sees the points, and the outcome would be just as late."}
+    - {text: "Explain the system to him each morning", whyWrong: "More explanation relies on the very repertoire that he lacks."}
+    - {text: "Double the points that are logged after each chore", whyWrong: "He never sees the points, and the outcome would be just as late."}
     - {text: "Add new items to the Friday exchange", whyWrong: "He already takes the current items eagerly."}
   rationale: "A consequence delayed by days works through rules. A person who does not follow such rules needs a direct-acting contingency."

@@ -76,7 +76,7 @@
     - {text: "Listener responding", whyWrong: "That is nonverbal action in response to another person’s words."}
   rationale: "The words tell the listener how strongly the stimulus controls the accompanying tact, “buoy.”"
 - id: bcba-b19-q09
-  level: analyze
+  level: apply
   vignette: "Benicio signs “cracker” whenever he is shown one in a lesson. At snack time, hungry and with the crackers out of sight, he cries and pulls at the cupboard but does not sign."
   stem: "Which explanation fits best?"
   options:

@@ -28,7 +28,7 @@
     - {text: "Socially mediated", whyWrong: "No other person supplied a cue about her knee."}
   rationale: "Receptors in muscles, tendons and joints supply stimulation about position and movement."
 - id: bcba-b2-q04
-  level: analyze
+  level: apply
   vignette: "Mrs. Adeyemi’s pill dispenser gives a high beep at noon. For three weeks, aides have guided her to it after each beep and served her favorite tea afterward, but she never goes unprompted. An audiogram shows that she hears nothing at that pitch. She promptly answers her low-pitched doorbell."
   stem: "Which account of the failure is best?"
   options:

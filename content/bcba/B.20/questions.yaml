@@ -34,9 +34,9 @@
   stem: "Which teaching plan addresses the source of her errors?"
   options:
     - {text: "Mix questions that share some words but need different answers", correct: true}
-    - {text: "Drill each question in its own block until it is mastered", whyWrong: "Within a block she can repeat one answer without attending to the other words."}
-    - {text: "Drill each question with a stronger reinforcer for “soap”", whyWrong: "That strengthens the response that is already occurring too widely."}
-    - {text: "Drill new questions that each have a unique key word", whyWrong: "One word would again be enough, so control by several would not develop."}
+    - {text: "Teach each question in its own block until it is mastered", whyWrong: "Within a block she can repeat one answer without attending to the other words."}
+    - {text: "Use a stronger reinforcer for correct answers of “soap”", whyWrong: "That strengthens the response that is already occurring too widely."}
+    - {text: "Switch to questions that have unique key words", whyWrong: "One word would again be enough, so control by several would not develop."}
   rationale: "Only “wash” controls her answer. Overlapping questions in mixed order require several words to control it together."
 - id: bcba-b20-q05
   level: apply

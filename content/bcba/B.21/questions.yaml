@@ -29,7 +29,7 @@
     - {text: "Show the pie chart and have him select a fraction", whyWrong: "This relation was directly taught."}
   rationale: "Going from the last stimulus back to the first requires both reversing the taught relations and linking them."
 - id: bcba-b21-q04
-  level: analyze
+  level: apply
   vignette: "Odhran, who knew none of these words, is taught to follow “push car,” “shake bell” and “drop block.” His analyst wants to probe for recombinative generalization."
   stem: "Which instruction would test it?"
   options:

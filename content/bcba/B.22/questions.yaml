@@ -37,8 +37,8 @@
   options:
     - {text: "Teach the request first in a new setting", correct: true}
     - {text: "Add free attention throughout the day in the classroom", whyWrong: "That puts still more reinforcement into the context associated with screaming."}
-    - {text: "Use a higher-quality reinforcer in the classroom", whyWrong: "Better reinforcers in the same context should add to persistence."}
-    - {text: "Reinforce both responses for a while in the classroom", whyWrong: "This enriches the context and directly strengthens screaming too."}
+    - {text: "Use a higher-quality reinforcer for the request", whyWrong: "Better reinforcers in the same context should add to persistence."}
+    - {text: "Reinforce both responses for the first few weeks", whyWrong: "This enriches the context and directly strengthens screaming too."}
   rationale: "Persistence depends on reinforcement in a stimulus context. Building the alternative elsewhere avoids enriching the context in which screaming was learned."
 - id: bcba-b22-q05
   level: apply

@@ -35,9 +35,9 @@
   stem: "Which explanation fits the whole pattern?"
   options:
     - {text: "Pressing takes less effort than signing", correct: true}
-    - {text: "She is insensitive to the rate of reinforcement", whyWrong: "Her use of the button climbs from 50% to 90% as its payoff grows."}
-    - {text: "She overmatches to the higher rate of reinforcement", whyWrong: "She would then strongly favor signing in the first condition."}
-    - {text: "She strictly matches the rate of reinforcement", whyWrong: "The two columns would then be equal."}
+    - {text: "Pressing is insensitive to its payoff", whyWrong: "Her use of the button climbs from 50% to 90% as its payoff grows."}
+    - {text: "She overmatches to whichever request pays more", whyWrong: "She would then strongly favor signing in the first condition."}
+    - {text: "Pressing and signing strictly match their rates of reinforcement", whyWrong: "The two columns would then be equal."}
   rationale: "The button gets more than its share in every condition, even when the payoffs are equal. That is bias, which comes from a factor such as effort."
 - id: bcba-b23-q05
   level: analyze

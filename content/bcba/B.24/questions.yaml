@@ -28,7 +28,7 @@
     - {text: "Name and show each action again after two weeks", whyWrong: "That tests maintenance without revealing which cue is in control."}
   rationale: "Imitation requires control by the model. The spoken names must be removed to see whether the movement alone evokes the match."
 - id: bcba-b24-q04
-  level: analyze
+  level: apply
   vignette: "Imitation of trained actions is reinforced in every session. Each session also includes probes of actions that Zainab has never been shown before, with no prompts or reinforcement."
   figure: {type: line, alt: "Trained actions rise from 40 to 100 percent correct by session 4 and stay there. New actions are at 0 to 10 percent through session 5, then rise to 40, 70, 80, 90 and 90.", xLabel: "Sessions", yLabel: "Percent copied correctly", yMax: 100, panels: [{phases: [{label: "Training", series: {"Trained": [40, 60, 85, 100, 100, 100, 100, 100, 100, 100], "New": [0, 0, 0, 10, 10, 40, 70, 80, 90, 90]}}]}]}
   stem: "What is evident by session 10 that was not evident at session 5?"
@@ -55,8 +55,8 @@
   options:
     - {text: "Bram’s clearing will decline", correct: true}
     - {text: "Bram’s clearing will last as long as Odette is praised", whyWrong: "Seeing another’s reinforcer can start a behavior but seldom sustains it alone."}
-    - {text: "Bram’s clearing will last longer than Odette’s does", whyWrong: "He has no history of intermittent reinforcement for it, only none at all."}
-    - {text: "Bram’s clearing will rise as long as Odette is praised", whyWrong: "A continuing rise would need some reinforcement of his own behavior."}
+    - {text: "Bram’s clearing will decline only if Odette’s does", whyWrong: "His behavior depends on its own consequences, and it has none even while hers continues."}
+    - {text: "Bram’s clearing will keep increasing", whyWrong: "A continuing rise would need some reinforcement of his own behavior."}
   rationale: "Observed reinforcement works as an antecedent. Without direct reinforcement, the observer’s behavior extinguishes."
 - id: bcba-b24-q07
   level: analyze

@@ -38,7 +38,7 @@
     - {text: "Sensitization", whyWrong: "That would be a stronger flinch with repeated crashes."}
   rationale: "An unconditioned reflex weakened as its eliciting stimulus was repeated."
 - id: bcba-b3-q05
-  level: analyze
+  level: apply
   vignette: "In a laboratory, a tone precedes a puff of air until a volunteer blinks at the tone. Next, with the air switched off, a blue square appears just before the tone on several trials. The volunteer begins to blink at the square."
   stem: "What accounts for blinking at the square?"
   options:

@@ -58,7 +58,7 @@
     - {text: "His checking has turned into a conditioned reflex", whyWrong: "Proofreading is operant, and long practice does not make it respondent."}
   rationale: "Successful avoidance is followed by no reprimand whether or not the threat still exists, so the end of the contingency is never experienced."
 - id: bcba-b4-q07
-  level: analyze
+  level: apply
   vignette: "A clinic gives a coffee voucher to staff each time they submit notes on time. Staff rate the vouchers highly and use them all. On-time notes averaged 62% before the program and 61% over its three months."
   stem: "Which conclusion is supported?"
   options:

@@ -28,7 +28,7 @@
     - {text: "A cook comes in late, and his share of tips is cut", whyWrong: "Someone has to dock the tips, so the loss is socially mediated."}
   rationale: "The sting follows directly from the response, with nobody delivering it."
 - id: bcba-b6-q04
-  level: analyze
+  level: apply
   vignette: "Zuleika’s finger flicking occurred in every condition of a functional analysis. The analyst then ran a series of sessions in which she was alone and watched by camera."
   figure: {type: line, alt: "Responses per minute over ten alone sessions: 7, 8, 6, 8, 7, 7, 8, 7, 8, 7.", xLabel: "Sessions", yLabel: "Responses per minute", yMax: 10, panels: [{phases: [{label: "Alone", values: [7, 8, 6, 8, 7, 7, 8, 7, 8, 7]}]}]}
   stem: "Which interpretation fits the graph best?"
@@ -39,7 +39,7 @@
     - {text: "The behavior is maintained by adult attention", whyWrong: "With no attention for ten sessions, some decline would be expected."}
   rationale: "Steady responding over repeated sessions without social consequences points to automatic reinforcement."
 - id: bcba-b6-q05
-  level: analyze
+  level: apply
   vignette: "Assessment shows that Corwin’s loud tapping on his desk is maintained by the sound that it makes. His teacher proposes that everyone ignore the tapping “to put it on extinction.”"
   stem: "What should the analyst expect from this plan?"
   options:

@@ -28,7 +28,7 @@
     - {text: "A low grade on an essay", whyWrong: "A letter on a page has no effect until it is linked to other outcomes."}
   rationale: "Very intense stimulation, such as a painfully loud sound, punishes without prior learning."
 - id: bcba-b8-q04
-  level: analyze
+  level: apply
   vignette: "In September, a teacher wrote a student’s name on the board after a disruption and then shortened that student’s recess. Disruptions fell. Since November she has written names just as consistently but never shortened recess. Disruptions have slowly returned."
   stem: "What best accounts for the return?"
   options:

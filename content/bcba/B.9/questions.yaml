@@ -50,7 +50,7 @@
     - {text: "Fixed interval", whyWrong: "Replies would become available after the same wait each time."}
   rationale: "The first check after an unpredictable amount of time is reinforced."
 - id: bcba-b9-q06
-  level: analyze
+  level: apply
   vignette: "Tobiah folded towels steadily when every 4 towels earned a token. On Monday the requirement went to 25. He now stops for long stretches partway through and sometimes walks off. He still spends his tokens eagerly."
   stem: "What is the best next step?"
   options:

@@ -1,0 +1,8 @@
+- {id: bcba-a1-c01, front: "The three goals of science", back: "Description, prediction and control"}
+- {id: bcba-a1-c02, front: "Level of understanding given by a count of what happened", back: "Description"}
+- {id: bcba-a1-c03, front: "Level of understanding given by two events that reliably covary", back: "Prediction"}
+- {id: bcba-a1-c04, front: "Level of understanding that requires manipulating a variable", back: "Control"}
+- {id: bcba-a1-c05, front: "Changing one variable reliably changes another", back: "Functional relation"}
+- {id: bcba-a1-c06, front: "Two reasons that a correlation does not show cause", back: "A third variable, or reversed direction"}
+- {id: bcba-a1-c07, front: "The method needed to demonstrate control", back: "Experimentation"}
+- {id: bcba-a1-c08, front: "Two events vary together, with nothing manipulated", back: "Correlation"}

@@ -1,0 +1,6 @@
+- {term: "Description", definition: "The level of scientific understanding that consists of accurate, measured accounts of what was observed."}
+- {term: "Prediction", definition: "Stating what will probably be observed from what has been observed, as when two events reliably go together or a baseline is projected forward."}
+- {term: "Control", aliases: ["Scientific control"], definition: "The level of scientific understanding at which changing one event reliably changes another."}
+- {term: "Correlation", aliases: ["Covariation"], definition: "Two events vary together in a regular way, which does not show that either causes the other."}
+- {term: "Functional relation", definition: "A demonstration by experiment that changing one variable reliably changes another, and that other causes are unlikely."}
+- {term: "Experimentation", aliases: ["Experiment"], definition: "Comparing measures of an event under conditions that are made to differ in one factor at a time."}

@@ -1,0 +1,8 @@
+- {id: bcba-a2-c01, front: "The assumption that behavior is lawful and has causes", back: "Determinism"}
+- {id: bcba-a2-c02, front: "Basing knowledge on objective observation and measurement", back: "Empiricism"}
+- {id: bcba-a2-c03, front: "Ruling out simple explanations before complex ones", back: "Parsimony"}
+- {id: bcba-a2-c04, front: "Judging an explanation by the effective action it allows", back: "Pragmatism"}
+- {id: bcba-a2-c05, front: "Forms of behavior evolve through variation and consequences", back: "Selectionism"}
+- {id: bcba-a2-c06, front: "The three levels of selection", back: "Phylogenic, ontogenic and cultural"}
+- {id: bcba-a2-c07, front: "Treating every conclusion as open to revision", back: "Philosophic doubt"}
+- {id: bcba-a2-c08, front: "Selection of behavior within one lifetime", back: "Ontogeny"}

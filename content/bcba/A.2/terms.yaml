@@ -1,0 +1,11 @@
+- {term: "Determinism", definition: "The assumption that events, including behavior, are lawful results of other events."}
+- {term: "Empiricism", definition: "The practice of basing knowledge on objective observation and measurement."}
+- {term: "Parsimony", definition: "Ruling out simple, established explanations before turning to ones that need more assumptions."}
+- {term: "Pragmatism", definition: "Judging an explanation by how well it lets one act effectively."}
+- {term: "Selectionism", aliases: ["Selection by consequences"], definition: "The view that species, individual behavior and cultural practices all evolve as variations are kept or lost through their consequences."}
+- {term: "Philosophic doubt", definition: "Treating all findings, including one’s own, as open to revision by new evidence."}
+- {term: "Phylogeny", aliases: ["Phylogenic selection"], definition: "The evolutionary history of a species, which selects inherited traits and reflexes."}
+- {term: "Ontogeny", aliases: ["Ontogenic selection"], definition: "The history of one individual, during which consequences select that individual’s behavior."}
+- {term: "Cultural selection", definition: "The spread and survival of a group’s practices, passed from person to person, because of their results for the group."}
+- {term: "Metacontingency", definition: "A relation between the interlocking behavior of several people, its joint product and the consequence that selects it."}
+- {term: "Functional contextualism", definition: "A pragmatic philosophy that studies acts in their setting and history, with the aim of predicting and influencing them."}

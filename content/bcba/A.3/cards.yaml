@@ -1,0 +1,8 @@
+- {id: bcba-a3-c01, front: "Philosophy that treats thoughts and feelings as behavior to be explained", back: "Radical behaviorism"}
+- {id: bcba-a3-c02, front: "Philosophy that excludes whatever two observers cannot confirm", back: "Methodological behaviorism"}
+- {id: bcba-a3-c03, front: "Explaining behavior by an inner, nonphysical cause", back: "Mentalism"}
+- {id: bcba-a3-c04, front: "A name for behavior that is offered as its cause", back: "Explanatory fiction"}
+- {id: bcba-a3-c05, front: "A stimulus or response that only one person can observe", back: "Private event"}
+- {id: bcba-a3-c06, front: "A presumed inner entity that nobody can observe", back: "Hypothetical construct"}
+- {id: bcba-a3-c07, front: "“He hits because he’s aggressive; we know because he hits”", back: "Circular reasoning"}
+- {id: bcba-a3-c08, front: "A visible scrape lets a parent teach the word “hurts”", back: "Public accompaniment"}

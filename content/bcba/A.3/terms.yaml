@@ -1,0 +1,12 @@
+- {term: "Radical behaviorism", definition: "Skinner’s philosophy, which treats thoughts and feelings as natural events to be explained by the same principles as public behavior."}
+- {term: "Methodological behaviorism", definition: "A philosophy that leaves events out of science unless more than one person can observe them."}
+- {term: "Private event", definition: "A stimulus or response that only the person experiencing it can observe, such as a toothache or a thought."}
+- {term: "Mentalism", definition: "Explaining behavior by causes in an inner, nonphysical dimension, such as a mind or a will."}
+- {term: "Explanatory fiction", definition: "A supposed cause that is only another name for the behavior that it claims to explain."}
+- {term: "Hypothetical construct", definition: "An entity or process that is presumed to exist but cannot be observed or manipulated."}
+- {term: "Circular reasoning", definition: "Inferring a cause from a behavior and then using that cause to explain the same behavior."}
+- {term: "Public accompaniment", definition: "An observable event, such as a scrape, that goes with a private stimulus and lets others teach a person to name it."}
+- {term: "Collateral response", definition: "An observable reaction, such as wincing, from which others infer a private stimulus and teach a person to name it."}
+- {term: "Reification", definition: "Treating an abstraction or a summary label as though it were a thing."}
+- {term: "Stimulus-response psychology", aliases: ["S-R behaviorism", "Watsonian behaviorism"], definition: "Watson’s early account, which explained behavior by the stimuli that precede it."}
+- {term: "Learning history", aliases: ["History of reinforcement"], definition: "All of a person’s past experience with contingencies, which accounts for much of how they respond now."}

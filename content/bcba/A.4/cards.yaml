@@ -1,0 +1,8 @@
+- {id: bcba-a4-c01, front: "The philosophy of the science of behavior", back: "Behaviorism"}
+- {id: bcba-a4-c02, front: "Basic research on principles, using convenient responses", back: "Experimental analysis of behavior"}
+- {id: bcba-a4-c03, front: "Experiments on improving socially important behavior", back: "Applied behavior analysis"}
+- {id: bcba-a4-c04, front: "Using established methods to help a particular client", back: "Professional practice"}
+- {id: bcba-a4-c05, front: "Research that bridges the laboratory and the clinic", back: "Translational research"}
+- {id: bcba-a4-c06, front: "The classic measure in basic operant research", back: "Rate of response"}
+- {id: bcba-a4-c07, front: "Reinforcement is a principle. A token economy is a", back: "Behavior-change tactic"}
+- {id: bcba-a4-c08, front: "What separates applied from basic research", back: "The social importance of the behavior"}

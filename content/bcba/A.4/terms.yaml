@@ -1,0 +1,9 @@
+- {term: "Behaviorism", definition: "The philosophy of the science of behavior: its assumptions, its subject matter and what it accepts as an explanation."}
+- {term: "Behavior analysis", definition: "The natural science of how environment and behavior are related, together with its philosophy and its practice."}
+- {term: "Experimental analysis of behavior", aliases: ["EAB"], definition: "Basic research that seeks the fundamental principles of behavior under tightly controlled conditions."}
+- {term: "Applied behavior analysis", aliases: ["ABA"], definition: "The science that uses principles of behavior to improve socially important behavior and shows by experiment what caused the change."}
+- {term: "Professional practice", aliases: ["Practice guided by behavior analysis"], definition: "Delivering services to clients with methods drawn from basic and applied behavioral research."}
+- {term: "Translational research", definition: "Studies that carry basic findings toward practical problems, or take practical problems into the laboratory."}
+- {term: "Operant chamber", aliases: ["Skinner box"], definition: "A controlled enclosure that presents stimuli, records a simple response and delivers consequences automatically."}
+- {term: "Principle of behavior", definition: "A relation between behavior and environment that has held across many species, settings and responses, such as reinforcement."}
+- {term: "Behavior-change tactic", definition: "A method for changing behavior that is derived from a basic principle and supported by research."}

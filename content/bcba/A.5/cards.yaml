@@ -1,0 +1,8 @@
+- {id: bcba-a5-c01, front: "Dimension of ABA: the target matters to the person", back: "Applied"}
+- {id: bcba-a5-c02, front: "Dimension of ABA: the actual behavior of concern is measured", back: "Behavioral"}
+- {id: bcba-a5-c03, front: "Dimension of ABA: the intervention is shown to cause the change", back: "Analytic"}
+- {id: bcba-a5-c04, front: "Dimension of ABA: a reader could repeat the procedure", back: "Technological"}
+- {id: bcba-a5-c05, front: "Dimension of ABA: procedures are tied to basic principles", back: "Conceptually systematic"}
+- {id: bcba-a5-c06, front: "Dimension of ABA: the change is large enough to matter", back: "Effective"}
+- {id: bcba-a5-c07, front: "Dimension of ABA: the change lasts and spreads", back: "Generality"}
+- {id: bcba-a5-c08, front: "Authors of the 1968 paper on the seven dimensions", back: "Baer, Wolf and Risley"}

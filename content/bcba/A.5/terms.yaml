@@ -1,0 +1,7 @@
+- {term: "Applied dimension", aliases: ["Applied"], definition: "The standard that the behavior chosen for change matters to the person and to those around them."}
+- {term: "Behavioral dimension", aliases: ["Behavioral"], definition: "The standard that the actual behavior of concern is measured precisely, and that it is clear whose behavior changed."}
+- {term: "Analytic dimension", aliases: ["Analytic"], definition: "The standard that a study shows convincingly that the intervention caused the change."}
+- {term: "Technological dimension", aliases: ["Technological"], definition: "The standard that procedures are described well enough for a trained reader to repeat them."}
+- {term: "Conceptually systematic dimension", aliases: ["Conceptually systematic"], definition: "The standard that procedures and results are explained in terms of basic principles of behavior."}
+- {term: "Effective dimension", aliases: ["Effective"], definition: "The standard that behavior changes enough to make a practical difference."}
+- {term: "Generality", definition: "The standard that a behavior change lasts, appears in other settings or spreads to related behavior."}

@@ -1,0 +1,9 @@
+- {id: bcba-f3-c01, front: "Assessment that compares a learner with same-age peers", back: "Norm-referenced"}
+- {id: bcba-f3-c02, front: "Assessment that compares each skill with a mastery standard", back: "Criterion-referenced"}
+- {id: bcba-f3-c03, front: "Brief, repeated probes of the material being taught", back: "Curriculum-based assessment"}
+- {id: bcba-f3-c04, front: "Listing the skills that a client’s next setting demands", back: "Ecological inventory"}
+- {id: bcba-f3-c05, front: "Scores jump when a reward is offered, with no teaching", back: "Performance deficit"}
+- {id: bcba-f3-c06, front: "Scores stay low even with a strong incentive", back: "Skill deficit"}
+- {id: bcba-f3-c07, front: "Task analysis probe that stops at the first error", back: "Single-opportunity method"}
+- {id: bcba-f3-c08, front: "What must be present to assess a mand", back: "A relevant motivating operation"}
+- {id: bcba-f3-c09, front: "An isolated ability far ahead of related skills", back: "Splinter skill"}

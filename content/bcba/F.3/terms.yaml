@@ -1,0 +1,13 @@
+- {term: "Skills assessment", aliases: ["Skill assessment"], definition: "A systematic look at what a person can and cannot yet do, used to choose what to teach."}
+- {term: "Criterion-referenced assessment", definition: "A test that compares performance with a fixed standard of mastery for each skill."}
+- {term: "Norm-referenced assessment", definition: "A standardized test that compares a person’s score with the scores of a representative group."}
+- {term: "Curriculum-based assessment", definition: "Direct, repeated measurement of performance on the material that a learner is being taught."}
+- {term: "Ecological inventory", definition: "A list of the activities and skills that a person’s current or next settings demand, made by observing those settings."}
+- {term: "Discrepancy analysis", definition: "Comparing what a setting or task requires with what a person now does, to find what to teach or adapt."}
+- {term: "Skill deficit", definition: "A person does not perform a behavior because they have not learned how."}
+- {term: "Performance deficit", definition: "A person is able to perform a behavior but does not under the current conditions."}
+- {term: "Prerequisite skill", definition: "Something a learner must be able to do before a more advanced skill can be taught."}
+- {term: "Splinter skill", definition: "An isolated ability that is far ahead of the related skills that usually come with it."}
+- {term: "Adaptive behavior", definition: "The everyday communication, self-care, social and community skills that a person uses to live independently."}
+- {term: "Age-equivalent score", definition: "The age at which a given raw score is typical in a test’s comparison group. It does not describe the whole person."}
+- {term: "Standard score", definition: "A test result rescaled to show its distance from the average of a comparison group, often with a mean of 100."}
