@@ -5,22 +5,14 @@ import { termNames } from '../../core/content/terms';
 import { COURSE_CHECKS } from './courseChecks';
 import { chanceOfGuessing, guesserScore, WORDING_GUESSERS as GUESSERS } from './guessers';
 import { readCourse } from './readCourse';
+import { asIdPrefix, scopeOf } from './scope';
 
 const { values: flags, positionals } = parseArgs({
   allowPositionals: true,
   options: { terms: { type: 'boolean' }, show: { type: 'string' }, misses: { type: 'string' } },
 });
 
-const asIdPrefix = (folder: string) =>
-  folder
-    .toLowerCase()
-    .replace(/^content\//, '')
-    .replace('.', '')
-    .replaceAll('/', '-');
-const scopes = positionals
-  .map(asIdPrefix)
-  .map(prefix => (/\d$/.test(prefix) ? `${prefix}-` : prefix));
-const inScope = (id: string) => scopes.length === 0 || scopes.some(prefix => id.startsWith(prefix));
+const inScope = scopeOf(positionals);
 
 const problems: string[] = [];
 const course = readCourse('content', (file, message) => {
