@@ -1,0 +1,3 @@
+- {term: "Onset and offset criteria", aliases: ["Offset criterion", "Onset criterion"], definition: "Rules that state when an episode of behavior starts and how long it must stop before a new episode is counted."}
+- {term: "Function-based definition", definition: "A description that counts responses by their common effect on the environment, whatever they look like."}
+- {term: "Topography-based definition", aliases: ["Topographical definition"], definition: "A description that counts responses by their shape or form, whatever effect they have."}

@@ -1,0 +1,8 @@
+- {id: bcba-c10-c01, front: "What slope shows on a cumulative record", back: "Response rate"}
+- {id: bcba-c10-c02, front: "What a flat stretch means on a cumulative record", back: "No responding"}
+- {id: bcba-c10-c03, front: "Display for comparing separate categories", back: "Bar graph"}
+- {id: bcba-c10-c04, front: "What a bar graph of phase means hides", back: "Trend and variability"}
+- {id: bcba-c10-c05, front: "Axis on which 2 to 4 spans the same distance as 50 to 100", back: "Ratio (logarithmic) axis"}
+- {id: bcba-c10-c06, front: "Vertical line on a graph marking a new condition", back: "Phase change line"}
+- {id: bcba-c10-c07, front: "How to graph a missed session", back: "Leave a gap in the path"}
+- {id: bcba-c10-c08, front: "Rate during one portion of a cumulative record", back: "Local response rate"}

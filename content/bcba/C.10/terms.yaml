@@ -1,0 +1,7 @@
+- {term: "Equal-interval graph", definition: "A display on which the same distance along an axis always stands for the same amount."}
+- {term: "Scale break", definition: "A mark on an axis showing that part of its range has been left out."}
+- {term: "Cumulative record", aliases: ["Cumulative graph"], definition: "A graph of the running total of responses over time. Its slope shows rate, and a flat stretch shows no responding."}
+- {term: "Local response rate", definition: "How fast responding occurs during one portion of a longer observation."}
+- {term: "Overall response rate", definition: "The total number of responses divided by the whole time observed."}
+- {term: "Semilogarithmic chart", aliases: ["Ratio chart"], definition: "A graph on which equal vertical distances stand for equal proportional changes, so that every doubling looks the same size."}
+- {term: "Standard Celeration Chart", aliases: ["SCC"], definition: "A ratio chart with fixed proportions that plots count per minute against calendar time, so that a given slope always means the same growth."}

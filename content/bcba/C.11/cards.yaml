@@ -1,0 +1,8 @@
+- {id: bcba-c11-c01, front: "Where data sit on the vertical axis", back: "Level"}
+- {id: bcba-c11-c02, front: "The overall direction of a data path", back: "Trend"}
+- {id: bcba-c11-c03, front: "How much data points bounce around their trend", back: "Variability"}
+- {id: bcba-c11-c04, front: "How quickly data change after a phase line", back: "Immediacy of effect"}
+- {id: bcba-c11-c05, front: "Share of treatment points better than the best baseline point", back: "Percentage of nonoverlapping data"}
+- {id: bcba-c11-c06, front: "Better summary of level when a phase has an outlier", back: "The median"}
+- {id: bcba-c11-c07, front: "A baseline that is moving away from the goal", back: "Countertherapeutic trend"}
+- {id: bcba-c11-c08, front: "Usual decision when a baseline is already improving", back: "Keep collecting baseline data"}

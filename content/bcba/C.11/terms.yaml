@@ -1,0 +1,9 @@
+- {term: "Outlier", definition: "A data point that lies far from the others in its condition."}
+- {term: "Split-middle line of progress", aliases: ["Split-middle method"], definition: "A trend line drawn through the medians of the two halves of a phase, then shifted so that half the points lie on each side."}
+- {term: "Cyclical variability", definition: "A pattern of highs and lows in data that repeats on a regular schedule, such as every Monday."}
+- {term: "Immediacy of effect", definition: "How quickly data change after a new condition begins."}
+- {term: "Overlap", definition: "The extent to which data points in one condition fall within the range of another."}
+- {term: "Consistency of data patterns", definition: "The extent to which data look alike in phases that share the same condition."}
+- {term: "Therapeutic trend", definition: "Movement of data in the direction of the treatment goal."}
+- {term: "Countertherapeutic trend", definition: "Movement of data away from the treatment goal."}
+- {term: "Percentage of nonoverlapping data", aliases: ["PND"], definition: "The share of treatment data points that are better than the best baseline point."}

@@ -1,0 +1,8 @@
+- {id: bcba-c12-c01, front: "The extent to which a plan is carried out as written", back: "Procedural integrity"}
+- {id: bcba-c12-c02, front: "Whose behavior an integrity check measures", back: "The implementer’s"}
+- {id: bcba-c12-c03, front: "How much of an intervention a client actually receives", back: "Dosage"}
+- {id: bcba-c12-c04, front: "Integrity error: skipping a required step", back: "Error of omission"}
+- {id: bcba-c12-c05, front: "Integrity error: adding something the plan does not call for", back: "Error of commission"}
+- {id: bcba-c12-c06, front: "What a high overall integrity score can hide", back: "One essential step done poorly"}
+- {id: bcba-c12-c07, front: "How to score an integrity step that had no opportunity", back: "Leave it out of the calculation"}
+- {id: bcba-c12-c08, front: "Next step when integrity is high and progress is poor", back: "Revise the plan"}

@@ -1,0 +1,5 @@
+- {term: "Integrity checklist", aliases: ["Fidelity checklist"], definition: "A list of a procedure’s observable steps, on which an observer scores whether each was carried out correctly."}
+- {term: "Component integrity", definition: "The percentage of opportunities on which one particular step of a procedure is carried out correctly."}
+- {term: "Error of omission", aliases: ["Omission error"], definition: "Leaving out a step that a plan requires, such as failing to deliver an earned reinforcer."}
+- {term: "Error of commission", aliases: ["Commission error"], definition: "Doing something that a plan does not call for, such as reinforcing the problem behavior."}
+- {term: "Dosage", aliases: ["Treatment intensity"], definition: "The amount of an intervention that a person receives, in hours, sessions or trials."}

@@ -1,0 +1,8 @@
+- {id: bcba-c2-c01, front: "Recording the very behavior that you want to draw conclusions about", back: "Direct measurement"}
+- {id: bcba-c2-c02, front: "Interviews, rating scales and recall are this kind of measurement", back: "Indirect measurement"}
+- {id: bcba-c2-c03, front: "A lasting change in the environment, measured after the behavior", back: "Permanent product"}
+- {id: bcba-c2-c04, front: "An audio file made only so that speech can be scored later", back: "Contrived permanent product"}
+- {id: bcba-c2-c05, front: "Gym check-ins used to stand for exercise", back: "Proxy measure"}
+- {id: bcba-c2-c06, front: "Error when someone else creates the product credited to a learner", back: "False positive"}
+- {id: bcba-c2-c07, front: "Error when a response occurs but leaves no product", back: "False negative"}
+- {id: bcba-c2-c08, front: "What a caregiver’s rating measures directly", back: "The caregiver’s verbal behavior"}

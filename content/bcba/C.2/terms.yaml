@@ -1,0 +1,9 @@
+- {term: "Direct measurement", aliases: ["Direct measure"], definition: "Recording the very behavior that conclusions will be drawn about, instead of a report or a stand-in."}
+- {term: "Indirect measurement", aliases: ["Indirect measure"], definition: "Recording something other than the behavior of interest, such as a rating or a recollection, and inferring the behavior from it."}
+- {term: "Rating scale", definition: "A form on which someone scores statements about behavior along a range, such as from never to always."}
+- {term: "Self-report", definition: "A person’s own account of what they did, thought or felt, used as a source of data."}
+- {term: "Proxy measure", definition: "A stand-in that is recorded because it is thought to go along with the behavior of interest, such as gym check-ins for exercise."}
+- {term: "Natural permanent product", definition: "A lasting result that a behavior leaves in the ordinary course of events, such as washed dishes."}
+- {term: "Contrived permanent product", definition: "A lasting record of behavior arranged only so that it can be measured, such as an audio recording."}
+- {term: "False negative", definition: "A result indicating that a behavior, preference or function is absent when it is really present."}
+- {term: "False positive", definition: "A result indicating that a behavior, preference or function is present when it is really absent."}

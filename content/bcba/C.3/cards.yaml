@@ -1,0 +1,8 @@
+- {id: bcba-c3-c01, front: "Count divided by observation time", back: "Rate"}
+- {id: bcba-c3-c02, front: "Change in rate over time, stated as a factor per week", back: "Celeration"}
+- {id: bcba-c3-c03, front: "Best measure when a response needs an occasion and occasions vary", back: "Percentage of opportunities"}
+- {id: bcba-c3-c04, front: "15 responses in 30 minutes, as a rate per minute", back: "0.5 per minute"}
+- {id: bcba-c3-c05, front: "How to get one overall rate from sessions of unequal length", back: "Total count divided by total time"}
+- {id: bcba-c3-c06, front: "Why rate misleads in discrete trials", back: "The instructor’s pace limits responding"}
+- {id: bcba-c3-c07, front: "Property of behavior that makes it countable", back: "Repeatability"}
+- {id: bcba-c3-c08, front: "What percent correct cannot show once it reaches 100%", back: "Gains in speed, or fluency"}

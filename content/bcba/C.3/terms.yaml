@@ -1,0 +1,5 @@
+- {term: "Repeatability", aliases: ["Countability"], definition: "The property of behavior that lets it occur again and again, so that it can be counted."}
+- {term: "Dimensional quantity", definition: "A measurable aspect of behavior expressed in standard units, such as count, duration or latency."}
+- {term: "Free operant", definition: "A brief response that can be made at almost any moment and repeated without waiting for another opportunity."}
+- {term: "Restricted operant", aliases: ["Opportunity-bound behavior"], definition: "A response that can occur only when an opportunity is presented, such as answering a question."}
+- {term: "Celeration", definition: "Change in response rate over time, usually stated as the factor by which rate multiplies or divides each week."}

@@ -1,0 +1,8 @@
+- {id: bcba-c4-c01, front: "Time from a stimulus to the start of the response", back: "Latency"}
+- {id: bcba-c4-c02, front: "Time between two consecutive responses of one class", back: "Interresponse time"}
+- {id: bcba-c4-c03, front: "Timing measure that separates many short bouts from a few long ones", back: "Duration per occurrence"}
+- {id: bcba-c4-c04, front: "What happens to mean IRT when rate is halved", back: "It roughly doubles"}
+- {id: bcba-c4-c05, front: "Property of behavior that latency and IRT both measure", back: "Temporal locus"}
+- {id: bcba-c4-c06, front: "Property of behavior that duration measures", back: "Temporal extent"}
+- {id: bcba-c4-c07, front: "Quick estimate of mean IRT for brief responses", back: "Observation time divided by count"}
+- {id: bcba-c4-c08, front: "How to compare total duration across sessions of unequal length", back: "Convert to percentage of session time"}

@@ -1,0 +1,4 @@
+- {term: "Temporal extent", definition: "The property of behavior that each response takes up some amount of time. Duration measures it."}
+- {term: "Temporal locus", definition: "The property of behavior that each response occurs at a point in time relative to other events. Latency and interresponse time measure it."}
+- {term: "Total duration", definition: "All the time spent in a behavior during an observation, added together."}
+- {term: "Duration per occurrence", definition: "The length of each separate episode of a behavior."}

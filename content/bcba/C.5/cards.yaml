@@ -1,0 +1,8 @@
+- {id: bcba-c5-c01, front: "Measurement that records every instance in the observation period", back: "Continuous measurement"}
+- {id: bcba-c5-c02, front: "Measurement in which some instances can go unrecorded", back: "Discontinuous measurement"}
+- {id: bcba-c5-c03, front: "Unit in which interval and time-sampling data are reported", back: "Percentage of intervals"}
+- {id: bcba-c5-c04, front: "Tallying every response in one 10-minute session: continuous or discontinuous?", back: "Continuous, despite the short session"}
+- {id: bcba-c5-c05, front: "Why partial-interval recording is discontinuous even with unbroken watching", back: "Many responses earn only one mark"}
+- {id: bcba-c5-c06, front: "Recording method for rare, dangerous, discrete behavior", back: "Event recording"}
+- {id: bcba-c5-c07, front: "Interval data stay near 100% although the rate has halved", back: "Ceiling effect"}
+- {id: bcba-c5-c08, front: "How to check that a sampling method is good enough", back: "Compare it with a continuous record"}

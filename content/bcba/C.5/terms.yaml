@@ -1,0 +1,4 @@
+- {term: "Percentage of intervals", definition: "The number of intervals marked for a behavior, divided by the number observed and multiplied by 100."}
+- {term: "Ceiling effect", definition: "Scores bunch at the top of a measure’s range, so that real differences or changes cannot show."}
+- {term: "Floor effect", definition: "Scores bunch at the bottom of a measure’s range, so that real differences or further decreases cannot show."}
+- {term: "Measurement sensitivity", definition: "How well a measure registers small but real changes in behavior."}

@@ -1,0 +1,8 @@
+- {id: bcba-c6-c01, front: "Interval method that tends to overestimate duration", back: "Partial-interval recording"}
+- {id: bcba-c6-c02, front: "Interval method that tends to underestimate duration", back: "Whole-interval recording"}
+- {id: bcba-c6-c03, front: "Sampling method with no consistent bias in estimating duration", back: "Momentary time sampling"}
+- {id: bcba-c6-c04, front: "Counting how many group members are engaged at set moments", back: "Planned activity check (PLACHECK)"}
+- {id: bcba-c6-c05, front: "A distortion in data produced by the way they were measured", back: "Measurement artifact"}
+- {id: bcba-c6-c06, front: "Effect of longer intervals on partial-interval scores", back: "Scores are pushed higher"}
+- {id: bcba-c6-c07, front: "Effect of longer intervals on whole-interval scores", back: "Scores are pushed lower"}
+- {id: bcba-c6-c08, front: "Kind of behavior that momentary time sampling tends to miss", back: "Brief or infrequent behavior"}

@@ -1,0 +1,2 @@
+- {term: "Measurement artifact", definition: "A feature of the data that comes from the way they were collected and not from the behavior."}
+- {term: "Observe-record interval", definition: "An arrangement in which each period of watching is followed by a short, unscored pause for writing."}

@@ -1,0 +1,8 @@
+- {id: bcba-c7-c01, front: "Number of response opportunities needed to reach mastery", back: "Trials to criterion"}
+- {id: bcba-c7-c02, front: "Total teaching time needed to reach mastery", back: "Training duration"}
+- {id: bcba-c7-c03, front: "Weighing what a procedure uses up against what it returns", back: "Cost-benefit analysis"}
+- {id: bcba-c7-c04, front: "Fairer efficiency measure when two methods’ trials differ in length", back: "Minutes of instruction to mastery"}
+- {id: bcba-c7-c05, front: "Efficiency measure that matters most when mistakes evoke problem behavior", back: "Errors to criterion"}
+- {id: bcba-c7-c06, front: "What falling trials to criterion across similar target sets shows", back: "Learning is getting faster"}
+- {id: bcba-c7-c07, front: "Two things to hold equal when comparing teaching efficiency", back: "Target difficulty and mastery criterion"}
+- {id: bcba-c7-c08, front: "How a program’s net benefit is computed", back: "Benefits minus costs"}

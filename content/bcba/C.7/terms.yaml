@@ -1,0 +1,6 @@
+- {term: "Instructional efficiency", definition: "How much is learned in relation to the time, trials, errors or money spent on teaching."}
+- {term: "Sessions to criterion", definition: "The number of teaching sessions that a learner needs to reach a preset standard."}
+- {term: "Errors to criterion", definition: "The number of incorrect responses that a learner makes before reaching a preset standard."}
+- {term: "Learning set", aliases: ["Learning to learn"], definition: "Faster mastery of each new problem of a given kind as a result of experience with earlier ones."}
+- {term: "Training duration", definition: "The total time spent teaching before a skill is mastered."}
+- {term: "Cost-benefit analysis", definition: "Weighing the time, money, effort and risk that a procedure takes against the gains that it produces."}

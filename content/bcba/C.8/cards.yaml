@@ -1,0 +1,9 @@
+- {id: bcba-c8-c01, front: "Data match the true value", back: "Accuracy"}
+- {id: bcba-c8-c02, front: "Measuring the same event again gives the same value", back: "Reliability"}
+- {id: bcba-c8-c03, front: "Data reflect the behavior and dimension that matter", back: "Validity"}
+- {id: bcba-c8-c04, front: "Strictest IOA method for count data", back: "Exact count-per-interval IOA"}
+- {id: bcba-c8-c05, front: "IOA method for interval data on rare behavior", back: "Scored-interval IOA"}
+- {id: bcba-c8-c06, front: "IOA method for interval data on very frequent behavior", back: "Unscored-interval IOA"}
+- {id: bcba-c8-c07, front: "Gradual, unnoticed change in how an observer applies a definition", back: "Observer drift"}
+- {id: bcba-c8-c08, front: "Formula for total count IOA", back: "Smaller count over larger, times 100"}
+- {id: bcba-c8-c09, front: "Scoring more carefully when one knows the data will be checked", back: "Observer reactivity"}

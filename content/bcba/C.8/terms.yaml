@@ -1,0 +1,15 @@
+- {term: "True value", definition: "The best available measure of an event, obtained by a separate and especially careful procedure and used to check accuracy."}
+- {term: "Calibration", definition: "Comparing an observer or instrument with a known standard and correcting any error found."}
+- {term: "Observer reactivity", definition: "A change in how someone records data when they know that their records will be checked."}
+- {term: "Naive observer", aliases: ["Blind observer"], definition: "A data collector who is not told a study’s purpose or which condition is in effect."}
+- {term: "Believability", definition: "The extent to which others have reason to trust a set of data enough to act on it."}
+- {term: "Total count IOA", definition: "Agreement found by dividing the smaller of two observers’ session totals by the larger."}
+- {term: "Mean count-per-interval IOA", aliases: ["Proportional agreement"], definition: "Agreement found by dividing the smaller count by the larger in each interval and averaging the results."}
+- {term: "Exact count-per-interval IOA", aliases: ["Exact agreement"], definition: "The percentage of intervals in which two observers recorded the same number of responses."}
+- {term: "Trial-by-trial IOA", definition: "The percentage of discrete trials that two observers scored the same way."}
+- {term: "Total duration IOA", definition: "Agreement found by dividing the shorter of two observers’ total times by the longer."}
+- {term: "Mean duration-per-occurrence IOA", definition: "Agreement found by dividing the shorter timing by the longer for each episode and averaging the results."}
+- {term: "Interval-by-interval IOA", aliases: ["Point-by-point agreement"], definition: "The percentage of all intervals in which two observers agreed that a behavior did or did not occur."}
+- {term: "Scored-interval IOA", aliases: ["Occurrence agreement"], definition: "Agreement computed only on intervals in which at least one observer recorded the behavior. It is the stricter check for rare behavior."}
+- {term: "Unscored-interval IOA", aliases: ["Nonoccurrence agreement"], definition: "Agreement computed only on intervals in which at least one observer recorded no behavior. It is the stricter check for very frequent behavior."}
+- {term: "Chance agreement", definition: "Matching scores that two observers would produce by luck, which are most common when a behavior is very rare or very frequent."}

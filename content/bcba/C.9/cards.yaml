@@ -1,0 +1,8 @@
+- {id: bcba-c9-c01, front: "The feature of behavior that must change to solve the problem", back: "Critical dimension"}
+- {id: bcba-c9-c02, front: "Measure for a referral that says “takes forever to get started”", back: "Latency"}
+- {id: bcba-c9-c03, front: "Dimension at issue when speech is too quiet to hear", back: "Magnitude"}
+- {id: bcba-c9-c04, front: "Data that reflect behavior under the usual, relevant conditions", back: "Representative data"}
+- {id: bcba-c9-c05, front: "Method for a busy observer estimating an ongoing behavior", back: "Momentary time sampling"}
+- {id: bcba-c9-c06, front: "Measure to consider when nobody can watch but the behavior leaves a result", back: "Permanent product"}
+- {id: bcba-c9-c07, front: "More representative: one long observation or several short ones?", back: "Several short, varied observations"}
+- {id: bcba-c9-c08, front: "What event recording requires of each response", back: "A clear start and end"}

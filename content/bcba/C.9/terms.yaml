@@ -1,0 +1,3 @@
+- {term: "Critical dimension", definition: "The feature of a behavior, such as its rate, length or force, that has to change for a problem to be solved."}
+- {term: "Magnitude", aliases: ["Response magnitude", "Intensity"], definition: "The force or strength of a response, such as the loudness of speech."}
+- {term: "Representative data", definition: "Measurements that reflect a behavior as it usually occurs across the times, places and people that matter."}

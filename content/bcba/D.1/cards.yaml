@@ -1,0 +1,7 @@
+- {id: bcba-d1-c01, front: "The variable that an experimenter manipulates", back: "Independent variable"}
+- {id: bcba-d1-c02, front: "The measured dimension of behavior in an experiment", back: "Dependent variable"}
+- {id: bcba-d1-c03, front: "Where the dependent variable appears on a line graph", back: "On the y-axis"}
+- {id: bcba-d1-c04, front: "Where the independent variable appears on a line graph", back: "In the condition labels"}
+- {id: bcba-d1-c05, front: "Any outside factor that an experimenter must hold constant", back: "Extraneous variable"}
+- {id: bcba-d1-c06, front: "Data showing that the independent variable was delivered as planned", back: "Procedural integrity data"}
+- {id: bcba-d1-c07, front: "Role of teacher praise in a study of how coaching affects praise", back: "It is the dependent variable"}

@@ -1,0 +1,5 @@
+- {term: "Independent variable", aliases: ["IV"], definition: "The part of the environment that an experimenter deliberately changes, usually the intervention."}
+- {term: "Dependent variable", aliases: ["DV"], definition: "The measure of behavior that an experimenter watches for an effect."}
+- {term: "Extraneous variable", definition: "Any factor other than the intervention that could affect behavior in a study and should be held constant."}
+- {term: "Collateral measure", definition: "Data on a behavior that is not being treated but might change as a side effect."}
+- {term: "Research question", definition: "A statement of what a study is meant to find out, usually naming what will be changed and what will be measured."}

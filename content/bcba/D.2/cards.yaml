@@ -1,0 +1,7 @@
+- {id: bcba-d2-c01, front: "Confidence that the intervention, and nothing else, caused the change", back: "Internal validity"}
+- {id: bcba-d2-c02, front: "How far a finding extends to other people, settings and behaviors", back: "External validity"}
+- {id: bcba-d2-c03, front: "Repeating an experiment as exactly as possible", back: "Direct replication"}
+- {id: bcba-d2-c04, front: "Repeating an experiment with planned differences", back: "Systematic replication"}
+- {id: bcba-d2-c05, front: "Which must be established first, internal or external validity?", back: "Internal validity comes first"}
+- {id: bcba-d2-c06, front: "A study of whether a treatment works under everyday conditions", back: "Effectiveness study"}
+- {id: bcba-d2-c07, front: "What a sound but failed systematic replication reveals", back: "A boundary of the finding"}

@@ -1,0 +1,7 @@
+- {term: "Internal validity", definition: "The degree to which a study shows that the intervention, and nothing else, caused a change."}
+- {term: "External validity", definition: "The degree to which a study’s finding holds for other people, settings, behaviors or implementers."}
+- {term: "Direct replication", definition: "Repeating an experiment as exactly as possible, with the same or similar participants."}
+- {term: "Systematic replication", definition: "Repeating an experiment with planned differences, to learn how far its finding extends."}
+- {term: "Boundary condition", definition: "A circumstance beyond which an established effect no longer holds."}
+- {term: "Efficacy study", definition: "A test of whether a treatment works under ideal, tightly controlled conditions."}
+- {term: "Effectiveness study", definition: "A test of whether a treatment works with ordinary implementers in everyday settings."}

@@ -1,0 +1,8 @@
+- {id: bcba-d3-c01, front: "Validity threat: an outside event coincides with treatment", back: "History"}
+- {id: bcba-d3-c02, front: "Validity threat: the participant grows or develops during the study", back: "Maturation"}
+- {id: bcba-d3-c03, front: "Validity threat: the definition, observer or device changes", back: "Instrumentation"}
+- {id: bcba-d3-c04, front: "Validity threat: practice with the probe raises scores", back: "Testing effect"}
+- {id: bcba-d3-c05, front: "Validity threat: treatment starts right after an extreme score", back: "Regression to the mean"}
+- {id: bcba-d3-c06, front: "Validity threat: treatment leaks into the baseline condition", back: "Diffusion of treatment"}
+- {id: bcba-d3-c07, front: "Validity threat: participants drop out", back: "Attrition"}
+- {id: bcba-d3-c08, front: "An uncontrolled factor that changes along with the independent variable", back: "Confounding variable"}

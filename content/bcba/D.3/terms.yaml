@@ -1,0 +1,13 @@
+- {term: "Threat to internal validity", definition: "Any plausible explanation for a study’s results other than the intervention."}
+- {term: "Confounding variable", aliases: ["Confound"], definition: "An uncontrolled factor that changes along with the intervention, so that their effects cannot be separated."}
+- {term: "History threat", aliases: ["History"], definition: "An outside event that coincides with an intervention and could explain the change in behavior."}
+- {term: "Maturation", definition: "Change within a person over time, such as growth or fatigue, that could be mistaken for a treatment effect."}
+- {term: "Testing effect", aliases: ["Practice effect"], definition: "A change in performance caused by being measured repeatedly."}
+- {term: "Instrumentation", definition: "A change in the definition, observer or device during a study that could be mistaken for a change in behavior."}
+- {term: "Regression to the mean", aliases: ["Statistical regression"], definition: "The tendency for an unusually high or low score to be followed by a more typical one."}
+- {term: "Attrition", definition: "The loss of participants during a study, which can distort results if those who leave differ from those who stay."}
+- {term: "Selection bias", definition: "A difference between groups that exists before treatment because of how their members were chosen."}
+- {term: "Diffusion of treatment", definition: "The leaking of an intervention into a condition or group that was meant to be without it."}
+- {term: "Sequence effect", aliases: ["Order effect"], definition: "An influence on behavior in one condition that comes from having experienced an earlier condition."}
+- {term: "Carryover effect", definition: "The lingering of one session’s influence into the next session, which has a different condition."}
+- {term: "Counterbalancing", definition: "Spreading factors such as order, therapist or time of day evenly across conditions so that they favor none."}

@@ -1,0 +1,8 @@
+- {id: bcba-d4-c01, front: "The three elements of baseline logic", back: "Prediction, verification and replication"}
+- {id: bcba-d4-c02, front: "Expecting data to continue unchanged if conditions stay the same", back: "Prediction"}
+- {id: bcba-d4-c03, front: "Showing that baseline would have continued without the intervention", back: "Verification"}
+- {id: bcba-d4-c04, front: "Reproducing an effect by introducing the intervention again", back: "Replication"}
+- {id: bcba-d4-c05, front: "What serves as the control in a single-case design", back: "The participant’s own behavior"}
+- {id: bcba-d4-c06, front: "Source of verification in a multiple baseline design", back: "Untreated tiers stay unchanged"}
+- {id: bcba-d4-c07, front: "Staying in a condition until responding varies little", back: "Steady state strategy"}
+- {id: bcba-d4-c08, front: "“If it works, behavior will change; it changed; so it works”", back: "Affirmation of the consequent"}

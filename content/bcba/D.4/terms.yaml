@@ -1,0 +1,11 @@
+- {term: "Single-case design", aliases: ["Single-subject design", "Single-case experimental design"], definition: "An experiment in which one person or unit is measured repeatedly and compared with itself across conditions."}
+- {term: "Repeated measures", definition: "Recording the same behavior many times within each condition."}
+- {term: "Steady state strategy", definition: "Keeping a condition in place until behavior is stable before changing to the next."}
+- {term: "Steady state responding", aliases: ["Stable responding"], definition: "A pattern of behavior that varies little from one measurement to the next."}
+- {term: "Transition state", definition: "The period in which behavior is moving from one stable pattern to another."}
+- {term: "Baseline logic", definition: "The reasoning behind single-case experiments, made up of prediction, verification and replication."}
+- {term: "Baseline prediction", definition: "The expectation that data would continue in their present pattern if conditions did not change."}
+- {term: "Affirmation of the consequent", definition: "Reasoning that a treatment may be the cause because behavior changed as it would if the treatment worked. It does not exclude other causes."}
+- {term: "Verification", definition: "Showing that behavior would have stayed at its baseline level had the intervention not been introduced."}
+- {term: "Replication", definition: "Repeating a condition or an experiment and obtaining the same effect again."}
+- {term: "A-B design", definition: "One baseline phase followed by one treatment phase. It can show a change but cannot establish its cause."}

@@ -1,0 +1,11 @@
+- {term: "Group design", aliases: ["Between-groups design"], definition: "An experiment that compares the combined scores of sets of people who receive different conditions."}
+- {term: "Randomized controlled trial", aliases: ["RCT"], definition: "An experiment in which people are placed by chance in a treatment group or a comparison group."}
+- {term: "Control group", definition: "Participants who do not receive the treatment under study and whose results serve as the comparison."}
+- {term: "Random assignment", definition: "Using chance to decide which condition each participant receives, so that groups start out comparable."}
+- {term: "Random sampling", definition: "Using chance to draw participants from a population, so that they are likely to represent it."}
+- {term: "Inferential statistics", definition: "Methods that use probability to draw conclusions about a population from a sample."}
+- {term: "Statistical significance", definition: "A finding that a difference as large as the one observed would be unlikely if there were no real effect."}
+- {term: "Effect size", definition: "A number that expresses how large a change or difference is."}
+- {term: "Actuarial question", definition: "A question about proportions or averages in a population, such as how many people a program will help."}
+- {term: "Type I error", definition: "Concluding that an intervention had an effect when it did not."}
+- {term: "Type II error", definition: "Concluding that an intervention had no effect when it did."}

@@ -1,0 +1,8 @@
+- {id: bcba-d6-c01, front: "Usual number of demonstrations needed to claim a functional relation", back: "Three, at different points in time"}
+- {id: bcba-d6-c02, front: "Demonstrations of effect in an A-B design", back: "Only one"}
+- {id: bcba-d6-c03, front: "Sign of control in a multielement graph", back: "Consistent separation between data paths"}
+- {id: bcba-d6-c04, front: "Sign of control in a multiple baseline graph", back: "Each tier changes only when treated"}
+- {id: bcba-d6-c05, front: "Sign of control in a changing criterion graph", back: "Behavior closely tracks each criterion"}
+- {id: bcba-d6-c06, front: "Verdict when behavior fails to reverse in an A-B-A-B design", back: "Control is not demonstrated"}
+- {id: bcba-d6-c07, front: "Checking untreated tiers at the moment another tier starts treatment", back: "Vertical analysis"}
+- {id: bcba-d6-c08, front: "Whether a change is large enough to matter in the person’s life", back: "Clinical significance"}

@@ -1,0 +1,6 @@
+- {term: "Experimental control", definition: "A demonstration that behavior changes predictably when, and only when, the independent variable is changed."}
+- {term: "Demonstration of effect", definition: "One instance of behavior changing in the expected direction when a condition changes."}
+- {term: "Irreversibility", definition: "The failure of behavior to return to its earlier level when the earlier conditions are restored, as with a learned skill."}
+- {term: "Vertical analysis", definition: "Checking whether the untreated tiers of a multiple baseline stay steady when another tier begins treatment."}
+- {term: "Differentiation", aliases: ["Separation of data paths"], definition: "On a graph, a consistent gap between the data from different conditions."}
+- {term: "Clinical significance", definition: "The extent to which a change is large enough to make a practical difference in a person’s life."}

@@ -1,0 +1,9 @@
+- {id: bcba-d7-c01, front: "Design that introduces, withdraws and reintroduces treatment", back: "Reversal design"}
+- {id: bcba-d7-c02, front: "Design that staggers one treatment across behaviors, settings or people", back: "Multiple baseline design"}
+- {id: bcba-d7-c03, front: "Design that rapidly alternates two or more conditions", back: "Multielement design"}
+- {id: bcba-d7-c04, front: "Design that moves the requirement for reinforcement in steps", back: "Changing criterion design"}
+- {id: bcba-d7-c05, front: "Multiple baseline variation with only occasional baseline measurements", back: "Multiple probe design"}
+- {id: bcba-d7-c06, front: "Reversal variation that begins with treatment", back: "B-A-B design"}
+- {id: bcba-d7-c07, front: "Main risk of rapidly alternating treatments", back: "Multiple treatment interference"}
+- {id: bcba-d7-c08, front: "Design comparing teaching methods on separate, matched target sets", back: "Adapted alternating treatments design"}
+- {id: bcba-d7-c09, front: "Control phase that keeps the reinforcer but removes the contingency", back: "NCR reversal"}

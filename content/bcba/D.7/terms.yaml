@@ -1,0 +1,15 @@
+- {term: "Reversal design", aliases: ["Withdrawal design", "A-B-A-B design"], definition: "An experiment that introduces, removes and reintroduces a treatment to see whether behavior follows each change."}
+- {term: "A-B-A design", definition: "An experiment with a baseline, a treatment phase and a return to baseline, which ends without treatment in place."}
+- {term: "B-A-B design", definition: "An experiment that begins with treatment, withdraws it and then restores it."}
+- {term: "Multiple treatment reversal design", definition: "An experiment that compares two or more treatments with baseline or each other in successive, repeated phases."}
+- {term: "NCR reversal", definition: "A control phase in which the reinforcer is given on a time schedule, to show that its dependence on behavior is what matters."}
+- {term: "DRO reversal", definition: "A control phase in which the reinforcer is given when the target behavior is not occurring."}
+- {term: "Multiple baseline design", definition: "An experiment that starts one treatment at staggered times across behaviors, settings or participants."}
+- {term: "Tier", definition: "One of the behaviors, settings or participants in a multiple baseline design, drawn in its own panel."}
+- {term: "Multiple probe design", definition: "A staggered design in which untreated tiers are measured occasionally instead of in every session."}
+- {term: "Delayed multiple baseline design", definition: "A staggered design in which measurement of later tiers begins after the first is already under way."}
+- {term: "Nonconcurrent multiple baseline design", definition: "A series of baseline-then-treatment comparisons run with different participants at different times, using baselines of different lengths."}
+- {term: "Multielement design", aliases: ["Alternating treatments design"], definition: "An experiment that switches rapidly among two or more conditions and compares their data paths."}
+- {term: "Multiple treatment interference", definition: "An influence of one treatment on the results of another that the same person is receiving."}
+- {term: "Adapted alternating treatments design", definition: "A comparison of teaching methods in which each is rapidly alternated and has its own, equally difficult set of targets."}
+- {term: "Changing criterion design", definition: "An experiment in which the requirement for a consequence shifts in steps, and control is shown when behavior follows each step."}

@@ -1,0 +1,7 @@
+- {id: bcba-d8-c01, front: "Analysis that asks which of two treatments works better", back: "Comparative analysis"}
+- {id: bcba-d8-c02, front: "Analysis that asks which parts of a package matter", back: "Component analysis"}
+- {id: bcba-d8-c03, front: "Analysis that asks how much of a variable is best", back: "Parametric analysis"}
+- {id: bcba-d8-c04, front: "Starting with a full package and removing parts one at a time", back: "Drop-out component analysis"}
+- {id: bcba-d8-c05, front: "Testing parts alone or in growing combinations before the full package", back: "Add-in component analysis"}
+- {id: bcba-d8-c06, front: "A treatment part whose removal makes the effect disappear", back: "A necessary component"}
+- {id: bcba-d8-c07, front: "A treatment part that produces the full effect alone", back: "A sufficient component"}

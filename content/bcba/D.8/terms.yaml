@@ -1,0 +1,7 @@
+- {term: "Comparative analysis", definition: "An experiment that tests two or more different treatments against each other."}
+- {term: "Component analysis", definition: "An experiment that finds which parts of a treatment package produce its effect."}
+- {term: "Treatment package", definition: "An intervention made up of several procedures used together."}
+- {term: "Drop-out component analysis", definition: "Starting with a whole intervention and removing one part at a time to see which are needed."}
+- {term: "Add-in component analysis", definition: "Testing the parts of an intervention alone or in growing combinations before using the whole."}
+- {term: "Parametric analysis", definition: "An experiment that compares different amounts or values of one independent variable."}
+- {term: "Dose-response relation", definition: "The way in which the size of an effect changes with the amount of the intervention."}

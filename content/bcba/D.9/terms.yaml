@@ -1,0 +1,3 @@
+- {term: "Response-guided experimentation", definition: "Deciding when to change conditions by looking at the data as they come in."}
+- {term: "Stability criterion", definition: "A rule, set in advance, for when data are steady enough to begin the next condition."}
+- {term: "Combined design", definition: "An experiment that joins features of two or more single-case designs, such as a reversal within a multiple baseline."}

@@ -1,0 +1,9 @@
+- {id: bcba-f4-c01, front: "Preference format for a person who cannot choose between items", back: "Single stimulus"}
+- {id: bcba-f4-c02, front: "Preference format that presents every item with every other", back: "Paired stimulus"}
+- {id: bcba-f4-c03, front: "Quick ranking format in which each chosen item is removed", back: "Multiple stimulus without replacement"}
+- {id: bcba-f4-c04, front: "Preference format least likely to evoke behavior maintained by tangibles", back: "Free operant"}
+- {id: bcba-f4-c05, front: "Number of distinct pairs in a paired-stimulus assessment of six items", back: "15 pairs"}
+- {id: bcba-f4-c06, front: "Always choosing the item on one side", back: "Position bias"}
+- {id: bcba-f4-c07, front: "Why food and leisure items are assessed separately", back: "Food tends to displace leisure items"}
+- {id: bcba-f4-c08, front: "Last requirement completed on a progressive-ratio schedule", back: "Breakpoint"}
+- {id: bcba-f4-c09, front: "Test of whether a preferred item really strengthens behavior", back: "Reinforcer assessment"}

@@ -1,0 +1,8 @@
+- {id: bcba-f5-c01, front: "Observing behavior in its natural context with nothing manipulated", back: "Descriptive assessment"}
+- {id: bcba-f5-c02, front: "Grid that shows when in the day behavior clusters", back: "Scatterplot"}
+- {id: bcba-f5-c03, front: "Open-ended notes made only when the target behavior occurs", back: "ABC narrative recording"}
+- {id: bcba-f5-c04, front: "Coding events throughout an observation, whether or not the target occurs", back: "ABC continuous recording"}
+- {id: bcba-f5-c05, front: "The chance of an event given that the behavior occurred", back: "Conditional probability"}
+- {id: bcba-f5-c06, front: "What a conditional probability must be compared with", back: "Background probability"}
+- {id: bcba-f5-c07, front: "Function most often falsely suggested by descriptive data", back: "Attention"}
+- {id: bcba-f5-c08, front: "Antecedents are arranged, but consequences occur naturally", back: "Structured descriptive assessment"}

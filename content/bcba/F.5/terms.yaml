@@ -1,0 +1,7 @@
+- {term: "ABC narrative recording", definition: "Describing in open-ended words what came before and after each instance of a target behavior."}
+- {term: "ABC continuous recording", definition: "Coding selected antecedents, behaviors and consequences throughout an observation, whether or not the target behavior occurs."}
+- {term: "Structured descriptive assessment", definition: "An observation in which caregivers present planned antecedents and respond to behavior as they usually would."}
+- {term: "Conditional probability", definition: "The likelihood of one event given that another has occurred, such as attention given a scream."}
+- {term: "Background probability", aliases: ["Unconditional probability"], definition: "The likelihood of an event during an observation regardless of whether the target behavior occurred."}
+- {term: "Positive contingency", definition: "A relation in which an event is more likely after a behavior than in its absence."}
+- {term: "Negative contingency", definition: "A relation in which an event is less likely after a behavior than in its absence."}

@@ -1,0 +1,10 @@
+- {id: bcba-f6-c01, front: "Control condition in a standard functional analysis", back: "Play condition"}
+- {id: bcba-f6-c02, front: "Consequence for the target behavior in the demand condition", back: "A brief break from the task"}
+- {id: bcba-f6-c03, front: "Function suggested when behavior persists across repeated alone sessions", back: "Automatic reinforcement"}
+- {id: bcba-f6-c04, front: "What each test condition of a functional analysis is compared with", back: "The control condition"}
+- {id: bcba-f6-c05, front: "Functional analysis in which each session ends at the first response", back: "Latency-based functional analysis"}
+- {id: bcba-f6-c06, front: "Functional analysis of a mild behavior that precedes a dangerous one", back: "Precursor functional analysis"}
+- {id: bcba-f6-c07, front: "Functional analysis embedded in daily routines as short segments", back: "Trial-based functional analysis"}
+- {id: bcba-f6-c08, front: "Test condition most likely to create a false positive", back: "Tangible condition"}
+- {id: bcba-f6-c09, front: "Preset rules for stopping a session to prevent injury", back: "Session termination criteria"}
+- {id: bcba-f6-c10, front: "What a synthesized contingency analysis cannot isolate", back: "Which single reinforcer matters"}

@@ -1,0 +1,21 @@
+- {term: "Test condition", definition: "A part of a functional analysis that arranges the motivation for one suspected reinforcer and, if it is social, delivers it after the target behavior."}
+- {term: "Control condition", definition: "A comparison arrangement from which the variable being tested is absent."}
+- {term: "Attention condition", definition: "A functional analysis test in which an adult is occupied and responds briefly only after the target behavior."}
+- {term: "Escape condition", aliases: ["Demand condition"], definition: "A functional analysis test in which tasks are presented and briefly removed after the target behavior."}
+- {term: "Tangible condition", definition: "A functional analysis test in which a preferred item is withheld and briefly returned after the target behavior."}
+- {term: "Alone condition", definition: "A functional analysis test for automatic reinforcement, with little to do and nobody to respond to the behavior."}
+- {term: "Ignore condition", aliases: ["No-interaction condition"], definition: "A test for automatic reinforcement in which an adult stays in the room but does not respond to the behavior."}
+- {term: "Play condition", definition: "The usual control in a functional analysis, with preferred items, frequent attention and no demands."}
+- {term: "Multiply controlled behavior", definition: "Behavior that is maintained by more than one kind of reinforcer, such as both escape and attention."}
+- {term: "Extended alone condition", definition: "A run of consecutive sessions without social consequences, used to see whether a behavior persists."}
+- {term: "Undifferentiated results", definition: "Assessment data in which no test condition separates consistently from the control."}
+- {term: "Pairwise functional analysis", definition: "An assessment that alternates a single test condition with the control condition."}
+- {term: "Idiosyncratic variable", definition: "An antecedent or consequence peculiar to one person that standard assessment conditions leave out."}
+- {term: "Brief functional analysis", definition: "An experimental assessment with only one or two short sessions of each condition, often completed in a single visit."}
+- {term: "Contingency reversal", definition: "Switching a reinforcer from one response to another and back, to show that behavior follows it."}
+- {term: "Trial-based functional analysis", definition: "An experimental assessment made of short test and control segments embedded in everyday routines."}
+- {term: "Latency-based functional analysis", definition: "An experimental assessment in which each session ends at the first target response and the time to that response is compared across conditions."}
+- {term: "Precursor functional analysis", definition: "An experimental assessment of a milder behavior that reliably comes just before a dangerous one."}
+- {term: "Interview-informed synthesized contingency analysis", aliases: ["IISCA"], definition: "An experimental assessment that combines the triggers and reinforcers named by caregivers in one test and compares it with a matched control."}
+- {term: "Risk assessment", definition: "A review of the harms that a procedure could cause, how likely they are and how they can be reduced, made before deciding to use it."}
+- {term: "Session termination criteria", definition: "Rules set in advance for stopping a session to protect the client or others."}
