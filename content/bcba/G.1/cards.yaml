@@ -1,0 +1,7 @@
+- {id: bcba-g1-c01, front: "Where to set the first criterion for reinforcement", back: "Between baseline average and baseline best"}
+- {id: bcba-g1-c02, front: "The amount or duration of a reinforcer per delivery", back: "Reinforcer magnitude"}
+- {id: bcba-g1-c03, front: "How preferred one reinforcer is compared with others", back: "Reinforcer quality"}
+- {id: bcba-g1-c04, front: "Opening the box itself gives access to the snack inside", back: "Direct reinforcement contingency"}
+- {id: bcba-g1-c05, front: "Responding fades within each session and earned snacks go uneaten", back: "Satiation"}
+- {id: bcba-g1-c06, front: "On-time reports increase when they cancel a meeting", back: "Negative reinforcement (avoidance)"}
+- {id: bcba-g1-c07, front: "What a delayed reinforcer tends to strengthen", back: "Whatever occurred just before delivery"}

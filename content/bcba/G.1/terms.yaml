@@ -1,0 +1,6 @@
+- {term: "Reinforcer immediacy", definition: "How soon a consequence follows the response that earned it. Even short delays can weaken its effect."}
+- {term: "Reinforcer quality", definition: "How strongly a person prefers one consequence compared with others."}
+- {term: "Reinforcer magnitude", definition: "The amount, intensity or length of access given in a single delivery."}
+- {term: "Direct reinforcement contingency", definition: "An arrangement in which the response itself gives access to the reinforcer, as when opening a box reveals a snack."}
+- {term: "Open economy", definition: "An arrangement in which a reinforcer earned in sessions can also be had outside them without the target response."}
+- {term: "Closed economy", definition: "An arrangement in which the target response is the only way to get a particular reinforcer."}

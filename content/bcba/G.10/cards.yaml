@@ -1,0 +1,7 @@
+- {id: bcba-g10-c01, front: "Three things a complete rule states", back: "Behavior, occasion or deadline, consequence"}
+- {id: bcba-g10-c02, front: "Following a rule for the rule giver’s approval", back: "Pliance"}
+- {id: bcba-g10-c03, front: "Following a rule for the natural result it describes", back: "Tracking"}
+- {id: bcba-g10-c04, front: "Reinforcing a match between saying and doing", back: "Correspondence training"}
+- {id: bcba-g10-c05, front: "A reminder just before the situation where errors usually occur", back: "Precorrection"}
+- {id: bcba-g10-c06, front: "Outcomes that make a rule hard to follow", back: "Small and cumulative, or improbable"}
+- {id: bcba-g10-c07, front: "A drawback of teaching by rule when conditions later change", back: "Insensitivity to the new contingency"}

@@ -1,0 +1,5 @@
+- {term: "Contingency contract", aliases: ["Behavioral contract"], definition: "A written agreement that states a task, the reward for doing it and how both will be recorded."}
+- {term: "Instructional control", definition: "The reliable effect of a person’s directions on a learner, built by a history in which following them paid off."}
+- {term: "Precorrection", definition: "A reminder of the expected behavior, given just before a situation in which errors are likely."}
+- {term: "Correspondence training", aliases: ["Say-do training"], definition: "Reinforcing a match between what people say they will do, or have done, and what they actually do."}
+- {term: "Self-instruction", definition: "Statements that people make to themselves, aloud or silently, to prompt their own next actions."}

@@ -1,0 +1,7 @@
+- {id: bcba-g11-c01, front: "Reinforcing “b,” then “ba,” then “ball”", back: "Shaping across topographies"}
+- {id: bcba-g11-c02, front: "Reinforcing the same word spoken louder and louder", back: "Shaping within a topography"}
+- {id: bcba-g11-c03, front: "The final performance that a shaping program aims for", back: "Terminal behavior"}
+- {id: bcba-g11-c04, front: "The effect of extinction that supplies new approximations", back: "Increased response variability"}
+- {id: bcba-g11-c05, front: "Reinforce a response if it beats a set share of recent ones", back: "Percentile schedule"}
+- {id: bcba-g11-c06, front: "What to do when responding collapses after a shaping step", back: "Drop back, then take smaller steps"}
+- {id: bcba-g11-c07, front: "Two requirements for a first approximation in shaping", back: "Already occurs and resembles the goal"}

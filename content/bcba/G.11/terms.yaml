@@ -1,0 +1,5 @@
+- {term: "Terminal behavior", definition: "The final performance that a shaping program is meant to reach."}
+- {term: "Response differentiation", definition: "The shift toward reinforced forms of a behavior, and away from unreinforced ones, that differential reinforcement produces."}
+- {term: "Shaping across topographies", definition: "Reinforcing a series of different response forms, each closer to the goal, as in “b,” “ba” and “ball.”"}
+- {term: "Shaping within a topography", definition: "Keeping the form of a response while gradually changing the required force, duration, latency or rate."}
+- {term: "Percentile schedule", definition: "A rule that reinforces a response if it beats a set share of the learner’s most recent responses."}

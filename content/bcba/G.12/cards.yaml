@@ -1,0 +1,7 @@
+- {id: bcba-g12-c01, front: "A chain assessment that ends at the first error", back: "Single-opportunity method"}
+- {id: bcba-g12-c02, front: "The assessor completes missed steps so the learner can try the rest", back: "Multiple-opportunity method"}
+- {id: bcba-g12-c03, front: "Two functions of each stimulus change inside a chain", back: "Conditioned reinforcer and SD"}
+- {id: bcba-g12-c04, front: "Chaining method for a learner who already has most of the steps", back: "Total-task chaining"}
+- {id: bcba-g12-c05, front: "The learner’s first taught step produces the finished product", back: "Backward chaining"}
+- {id: bcba-g12-c06, front: "Teaching from the end of a chain without training the known steps", back: "Backward chaining with leap-aheads"}
+- {id: bcba-g12-c07, front: "A sequence must be finished correctly within a set time", back: "Behavior chain with a limited hold"}

@@ -1,0 +1,4 @@
+- {term: "Single-opportunity method", definition: "Assessing a chain by stopping at the first error and scoring all remaining steps as incorrect."}
+- {term: "Multiple-opportunity method", definition: "Assessing a chain by completing each missed step for the learner, so that every later step can still be attempted."}
+- {term: "Backward chaining with leap-aheads", definition: "Teaching a sequence from its end while giving no separate training on steps that the learner can already do."}
+- {term: "Behavior chain with a limited hold", definition: "A sequence that must be completed correctly within a set time to earn reinforcement."}

@@ -1,0 +1,7 @@
+- {id: bcba-g13-c01, front: "A response the learner can repeat at any time, at any pace", back: "Free operant"}
+- {id: bcba-g13-c02, front: "Why rate is a poor measure in discrete trials", back: "The teacher controls the pace"}
+- {id: bcba-g13-c03, front: "Accuracy combined with speed", back: "Fluency"}
+- {id: bcba-g13-c04, front: "Holding the same rate over a longer timing", back: "Endurance"}
+- {id: bcba-g13-c05, front: "Holding the same rate after weeks without practice", back: "Retention"}
+- {id: bcba-g13-c06, front: "What to check when an accurate composite skill will not speed up", back: "The rates of its component skills"}
+- {id: bcba-g13-c07, front: "The child initiates, the adult asks for more, the item follows", back: "Incidental teaching"}

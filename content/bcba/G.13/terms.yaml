@@ -1,0 +1,12 @@
+- {term: "Massed trials", definition: "Several teaching opportunities in a row on the same target."}
+- {term: "Distributed trials", definition: "Teaching opportunities on one target that are separated by other tasks or spread across the day."}
+- {term: "Mand-model procedure", definition: "A naturalistic method in which the adult notices a child’s interest, asks for a response, demonstrates it if needed and then gives the item."}
+- {term: "Fluency", definition: "Performance that is both accurate and quick, without hesitation."}
+- {term: "Precision teaching", definition: "A system of short daily timings and standard charting of count per minute, used to decide when instruction should change."}
+- {term: "Fluency aim", aliases: ["Frequency aim"], definition: "The count per minute that a learner works toward, chosen because it predicts that the skill will last and be usable."}
+- {term: "Retention", definition: "Keeping the same speed and accuracy after a period without practice."}
+- {term: "Endurance", definition: "Keeping the same speed and accuracy over longer stretches of work."}
+- {term: "Component skill", definition: "A basic performance, such as writing digits, that is one part of a more complex one."}
+- {term: "Composite skill", definition: "A complex performance, such as long division, that is built from several simpler ones."}
+- {term: "Direct Instruction", definition: "A scripted, field-tested teaching system that uses carefully sequenced examples, brisk pacing, group responding and immediate correction."}
+- {term: "Personalized System of Instruction", aliases: ["PSI", "Keller Plan"], definition: "A self-paced course format in which students must master each small unit, with feedback from proctors, before starting the next."}

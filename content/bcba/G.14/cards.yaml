@@ -1,0 +1,7 @@
+- {id: bcba-g14-c01, front: "One criterion for all; each person earns for himself or herself", back: "Independent group contingency"}
+- {id: bcba-g14-c02, front: "One member’s performance earns the reward for everyone", back: "Dependent group contingency"}
+- {id: bcba-g14-c03, front: "The class average decides whether everyone earns", back: "Interdependent group contingency"}
+- {id: bcba-g14-c04, front: "Classroom teams win by staying under a limit of rule violations", back: "Good Behavior Game"}
+- {id: bcba-g14-c05, front: "Remedy for a student who sabotages the team on purpose", back: "A team of one"}
+- {id: bcba-g14-c06, front: "How to reduce blame in a dependent group contingency", back: "Keep the target member anonymous"}
+- {id: bcba-g14-c07, front: "What a good group average can hide", back: "Individuals who are not improving"}

@@ -1,0 +1,7 @@
+- {term: "Group contingency", definition: "An arrangement in which a common consequence depends on the behavior of one member, some members or all members."}
+- {term: "Independent group contingency", definition: "The same criterion is offered to everyone, and just those who meet it earn the consequence."}
+- {term: "Dependent group contingency", aliases: ["Hero procedure"], definition: "Everyone’s consequence rests on the performance of one member or a few."}
+- {term: "Interdependent group contingency", definition: "Members earn a consequence together by meeting a criterion as a whole, such as a total, an average or a minimum for each."}
+- {term: "Good Behavior Game", aliases: ["GBG"], definition: "A classroom procedure in which teams get marks for rule violations and win by having the fewest or staying under a limit."}
+- {term: "Scapegoating", definition: "Blaming or mistreating a member who is seen as having cost the others a shared reward."}
+- {term: "Mystery motivator", definition: "A reward that stays hidden until it is earned, often available on days that learners cannot predict."}

@@ -1,0 +1,7 @@
+- {id: bcba-g15-c01, front: "Practicing with the real restaurant’s menus in the classroom", back: "Programming common stimuli"}
+- {id: bcba-g15-c02, front: "Varying noncritical features such as tone, seating and time", back: "Training loosely"}
+- {id: bcba-g15-c03, front: "Choosing examples that sample the full range of real variations", back: "General case analysis"}
+- {id: bcba-g15-c04, front: "The learner cannot tell which occasion will be reinforced", back: "Indiscriminable contingency"}
+- {id: bcba-g15-c05, front: "Reinforcing a response only if it differs from recent ones", back: "Lag schedule"}
+- {id: bcba-g15-c06, front: "What to add to teaching when a skill overgeneralizes", back: "Negative teaching examples"}
+- {id: bcba-g15-c07, front: "Teaching a skill with no plan for its spread", back: "Train and hope"}

@@ -1,0 +1,11 @@
+- {term: "Train and hope", definition: "Teaching a skill with no plan for making it spread to other situations."}
+- {term: "Multiple-exemplar training", aliases: ["MET"], definition: "Teaching with a variety of stimulus examples or response forms so that the skill extends to untaught ones."}
+- {term: "General case analysis", aliases: ["General case programming"], definition: "Surveying how real situations differ and choosing teaching examples that sample that whole range."}
+- {term: "Negative teaching example", definition: "A practice situation in which the learner should withhold the target response."}
+- {term: "Programming common stimuli", definition: "Bringing important features of the everyday setting into the teaching setting."}
+- {term: "Training loosely", aliases: ["Teaching loosely"], definition: "Varying unimportant features of instruction, such as wording and seating, so that none of them gains control."}
+- {term: "Recruiting reinforcement", definition: "Politely drawing others’ attention to one’s own good work so that they respond to it."}
+- {term: "Indiscriminable contingency", definition: "An arrangement in which the learner cannot tell which response, occasion or setting will earn the reinforcer."}
+- {term: "Mediated generalization", definition: "Carrying a skill into new settings by means of something that travels with the learner, such as a checklist or a self-cue."}
+- {term: "Lag schedule", definition: "A rule that reinforces a response only if it differs from a set number of the responses just before it."}
+- {term: "Generalization probe", definition: "A test of a skill with untaught people, places or materials, given without help."}

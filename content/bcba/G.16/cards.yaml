@@ -1,0 +1,7 @@
+- {id: bcba-g16-c01, front: "Behavior continues after the intervention has been withdrawn", back: "Maintenance"}
+- {id: bcba-g16-c02, front: "Pausing and irritability after a schedule is thinned too fast", back: "Ratio strain"}
+- {id: bcba-g16-c03, front: "An easy entry response leads into rich natural reinforcement", back: "Behavior trap"}
+- {id: bcba-g16-c04, front: "Brief retraining after a follow-up probe shows decline", back: "Booster session"}
+- {id: bcba-g16-c05, front: "Thinning requests by signaling when they will and will not work", back: "Multiple schedule"}
+- {id: bcba-g16-c06, front: "Thinning break requests by requiring more and more work first", back: "Chained schedule"}
+- {id: bcba-g16-c07, front: "Continued practice after the mastery criterion is met", back: "Overlearning"}

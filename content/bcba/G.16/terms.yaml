@@ -1,0 +1,5 @@
+- {term: "Behavior trap", definition: "A natural contingency that is entered with one easy response and then builds and maintains many related skills."}
+- {term: "Delay and denial tolerance training", aliases: ["Tolerance training"], definition: "Teaching a person to accept “not now” calmly and to do something appropriate until the reinforcer is available."}
+- {term: "Overlearning", definition: "Continued practice of a skill after the mastery criterion has been met."}
+- {term: "Maintenance probe", definition: "A check of a mastered skill under everyday conditions, some time after teaching has ended."}
+- {term: "Self-management", definition: "Applying behavior-change tactics, such as recording, cues and rewards, to one’s own behavior."}

@@ -1,0 +1,7 @@
+- {id: bcba-g17-c01, front: "Repairing the damage and then improving the setting further", back: "Restitutional overcorrection"}
+- {id: bcba-g17-c02, front: "Repeating the correct behavior several times after a misbehavior", back: "Positive practice overcorrection"}
+- {id: bcba-g17-c03, front: "Sitting out briefly while watching the activity continue", back: "Contingent observation"}
+- {id: bcba-g17-c04, front: "Fines come out of an extra allowance given for free", back: "Bonus response cost"}
+- {id: bcba-g17-c05, front: "The function for which time-out is likely to backfire", back: "Escape"}
+- {id: bcba-g17-c06, front: "What time-out needs in order to work", back: "A reinforcing time-in"}
+- {id: bcba-g17-c07, front: "Required physical effort unrelated to the problem behavior", back: "Contingent exercise"}

@@ -1,0 +1,3 @@
+- {term: "Bonus response cost", definition: "Fining from an extra supply of reinforcers that was given freely for the purpose, leaving earned ones untouched."}
+- {term: "Negative practice", definition: "Requiring a person to repeat the problem behavior itself many times after it occurs."}
+- {term: "Contingent exercise", definition: "Requiring brief physical movements, unrelated to the problem behavior, after it occurs."}

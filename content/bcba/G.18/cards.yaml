@@ -1,0 +1,7 @@
+- {id: bcba-g18-c01, front: "Striking anything nearby right after pain, with no payoff", back: "Elicited aggression"}
+- {id: bcba-g18-c02, front: "Hitting that persists because it makes a procedure stop", back: "Operant aggression"}
+- {id: bcba-g18-c03, front: "A racing heart at the sight of a room paired with punishment", back: "Conditioned emotional response"}
+- {id: bcba-g18-c04, front: "The kind of activity change most likely to bring pausing and protest", back: "Rich-to-lean transition"}
+- {id: bcba-g18-c05, front: "Observable signs, such as smiling, used to estimate mood", back: "Indices of happiness"}
+- {id: bcba-g18-c06, front: "Pairing a feared stimulus with pleasant events", back: "Counterconditioning"}
+- {id: bcba-g18-c07, front: "Ongoing work stops during a signal for an unavoidable aversive event", back: "Conditioned suppression"}

@@ -1,0 +1,8 @@
+- {term: "Elicited aggression", aliases: ["Respondent aggression"], definition: "Attack on any nearby person or object that is triggered directly by pain or other aversive stimulation, whatever its results."}
+- {term: "Operant aggression", definition: "Attack that continues because of what it produces, such as the end of a demand."}
+- {term: "Conditioned emotional response", aliases: ["CER"], definition: "A learned reaction, such as trembling or a racing heart, to something that has been paired with an emotionally arousing event."}
+- {term: "Conditioned suppression", definition: "A drop in ongoing behavior during a signal that has preceded an unavoidable aversive event."}
+- {term: "Counterconditioning", definition: "Changing the reaction to a stimulus by pairing it with events that produce an opposite reaction."}
+- {term: "Systematic desensitization", definition: "Reducing fear by practicing relaxation while moving through a ranked series of feared situations, from mildest to strongest."}
+- {term: "Rich-to-lean transition", definition: "A signaled move from a better-paying activity to a poorer one, which often brings pausing or problem behavior."}
+- {term: "Indices of happiness", definition: "Observable signs, such as smiling or laughing, that are defined for an individual and measured to estimate mood."}

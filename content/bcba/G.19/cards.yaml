@@ -1,0 +1,7 @@
+- {id: bcba-g19-c01, front: "Teach the diagonal of a grid and probe the other cells", back: "Matrix training"}
+- {id: bcba-g19-c02, front: "Taught “red cup” and “blue hat,” a child says “red hat”", back: "Recombinative generalization"}
+- {id: bcba-g19-c03, front: "A stimulus linked by training to two or more others in a class", back: "Node"}
+- {id: bcba-g19-c04, front: "Extra information added after a correct response, with no response required", back: "Instructive feedback"}
+- {id: bcba-g19-c05, front: "Listener training yields the speaker response, and the reverse", back: "Bidirectional naming"}
+- {id: bcba-g19-c06, front: "How probes for emergent relations must be run", back: "Without prompts or feedback"}
+- {id: bcba-g19-c07, front: "Equivalence training in which one sample is related to several comparisons", back: "One-to-many training"}

@@ -1,0 +1,9 @@
+- {term: "Generative instruction", definition: "Teaching a selected set of skills or relations so that others appear without being taught."}
+- {term: "Equivalence-based instruction", aliases: ["EBI"], definition: "Teaching a few overlapping matching relations so that the remaining relations among the stimuli emerge."}
+- {term: "Node", aliases: ["Nodal stimulus"], definition: "A stimulus that is linked by training to two or more others in an equivalence class."}
+- {term: "Linear series training", definition: "An equivalence structure in which each taught comparison becomes the sample for the next relation."}
+- {term: "One-to-many training", aliases: ["Sample-as-node"], definition: "An equivalence structure in which a single sample is related to several different comparisons."}
+- {term: "Many-to-one training", aliases: ["Comparison-as-node"], definition: "An equivalence structure in which several different samples are related to a single comparison."}
+- {term: "Matrix training", definition: "Arranging components in a grid, teaching some combinations and probing for the rest."}
+- {term: "Multiple-exemplar instruction", aliases: ["MEI"], definition: "Rotating listener, speaker and matching trials with the same items until learning a word in one way yields the others."}
+- {term: "Instructive feedback", definition: "Extra information added after a learner’s response, with no requirement to repeat it."}

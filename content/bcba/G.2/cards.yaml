@@ -1,0 +1,7 @@
+- {id: bcba-g2-c01, front: "Basis for the first DRO interval", back: "Mean baseline IRT, or slightly less"}
+- {id: bcba-g2-c02, front: "Reinforcer if the behavior is absent just as the timer ends", back: "Momentary DRO"}
+- {id: bcba-g2-c03, front: "Reinforcer for a response that follows a minimum pause", back: "Spaced-responding DRL"}
+- {id: bcba-g2-c04, front: "Reinforcer for five or fewer call-outs in the whole class period", back: "Full-session DRL"}
+- {id: bcba-g2-c05, front: "Differential reinforcement for a skill that is accurate but slow", back: "DRH"}
+- {id: bcba-g2-c06, front: "How to make DRA work without extinction", back: "Pay the alternative sooner, longer and better"}
+- {id: bcba-g2-c07, front: "Each problem response restarts the omission timer", back: "Resetting DRO"}

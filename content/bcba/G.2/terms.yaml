@@ -1,0 +1,6 @@
+- {term: "Differential negative reinforcement of alternative behavior", aliases: ["DNRA"], definition: "Giving a break or other relief for an appropriate response, such as working or asking, in place of giving it for problem behavior."}
+- {term: "Full-session DRL", definition: "Delivering a reinforcer if the total number of responses in a whole session is at or below a limit."}
+- {term: "Interval DRL", definition: "Dividing a session into equal periods and delivering a reinforcer after each one in which responding stayed at or below a limit."}
+- {term: "Spaced-responding DRL", definition: "Reinforcing a response only when a minimum time has passed since the previous one."}
+- {term: "Differential reinforcement of diminishing rates", aliases: ["DRD"], definition: "Reinforcing totals that stay under a limit, and lowering that limit step by step."}
+- {term: "Differential reinforcement of high rates", aliases: ["DRH"], definition: "Reinforcing responding only when it meets or exceeds a set number in a set time."}

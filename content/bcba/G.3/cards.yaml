@@ -1,0 +1,7 @@
+- {id: bcba-g3-c01, front: "Attention every 3 minutes, whatever the person is doing", back: "Fixed-time schedule"}
+- {id: bcba-g3-c02, front: "Free deliveries at changing intervals around a mean", back: "Variable-time schedule"}
+- {id: bcba-g3-c03, front: "Breaks from work given by the clock", back: "Noncontingent escape"}
+- {id: bcba-g3-c04, front: "Why dense NCR can work even without extinction", back: "It acts as an abolishing operation"}
+- {id: bcba-g3-c05, front: "A timed delivery happens to follow problem behavior and strengthens it", back: "Adventitious reinforcement"}
+- {id: bcba-g3-c06, front: "What to do when an NCR delivery falls due during problem behavior", back: "Hold it briefly until the behavior stops"}
+- {id: bcba-g3-c07, front: "Free items that give the same kind of sensation as the behavior", back: "Matched stimulation"}

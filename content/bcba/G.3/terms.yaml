@@ -1,0 +1,5 @@
+- {term: "Fixed-time schedule", aliases: ["FT"], definition: "Delivery of a stimulus after equal periods, with no response required."}
+- {term: "Variable-time schedule", aliases: ["VT"], definition: "Delivery of a stimulus after periods that vary around an average, with no response required."}
+- {term: "Noncontingent escape", aliases: ["NCE"], definition: "Breaks from a task that are given by the clock, whatever the person is doing."}
+- {term: "Matched stimulation", definition: "Items or activities that give the same kind of sensation that an automatically reinforced behavior seems to produce."}
+- {term: "Adventitious reinforcement", aliases: ["Accidental reinforcement"], definition: "Strengthening of a response that happened to come just before a reinforcer but did not produce it."}

@@ -1,0 +1,7 @@
+- {id: bcba-g4-c01, front: "The schedule that sets how many responses earn a token", back: "Token-production schedule"}
+- {id: bcba-g4-c02, front: "The schedule that sets when tokens can be traded", back: "Exchange-production schedule"}
+- {id: bcba-g4-c03, front: "The schedule that sets the token price of each backup", back: "Token-exchange schedule"}
+- {id: bcba-g4-c04, front: "Best order of events when conditioning a new reinforcer", back: "Neutral stimulus, then established reinforcer"}
+- {id: bcba-g4-c05, front: "What frees a token from dependence on any one MO", back: "Many different backup reinforcers"}
+- {id: bcba-g4-c06, front: "First step with a learner who has never used tokens", back: "Trade one token immediately"}
+- {id: bcba-g4-c07, front: "Proof that pairing created a conditioned reinforcer", back: "The stimulus alone strengthens a response"}

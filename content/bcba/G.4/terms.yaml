@@ -1,0 +1,5 @@
+- {term: "Stimulus-stimulus pairing", definition: "Presenting a neutral event just before or along with an established reinforcer, with no response required, so that it takes on a similar function."}
+- {term: "Token-production schedule", definition: "The rule for how much behavior earns one token."}
+- {term: "Exchange-production schedule", definition: "The rule for when a learner gets the chance to trade tokens, such as after earning ten or at noon."}
+- {term: "Token-exchange schedule", definition: "The price, in tokens, of each backup reinforcer."}
+- {term: "Level system", definition: "A program in which people move through tiers as they meet criteria, gaining privileges and independence while contrived rewards are reduced."}

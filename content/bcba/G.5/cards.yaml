@@ -1,0 +1,7 @@
+- {id: bcba-g5-c01, front: "Serving soup with no spoon in order to teach a request", back: "Contriving an MO"}
+- {id: bcba-g5-c02, front: "Teaching “water” when a child comes in thirsty from recess", back: "Capturing an MO"}
+- {id: bcba-g5-c03, front: "Several quick, easy, reinforced requests, then a hard one", back: "High-probability instructional sequence"}
+- {id: bcba-g5-c04, front: "Removing most instructions, then adding them back gradually", back: "Demand fading"}
+- {id: bcba-g5-c05, front: "What turns a signal into an SD", back: "Reinforcement differs in its presence and absence"}
+- {id: bcba-g5-c06, front: "Main limit of treating behavior by changing an MO alone", back: "Temporary effect, no new skill"}
+- {id: bcba-g5-c07, front: "A nap offered after a bad night, before any demands", back: "Neutralizing routine"}

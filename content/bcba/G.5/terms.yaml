@@ -1,0 +1,4 @@
+- {term: "Captured motivating operation", definition: "A naturally arising moment of wanting something, such as thirst after exercise, that a teacher uses for instruction."}
+- {term: "Contrived motivating operation", definition: "A situation set up on purpose to make something valuable, such as serving yogurt with no spoon."}
+- {term: "Interrupted chain procedure", aliases: ["Behavior chain interruption strategy"], definition: "Withholding an item or blocking a step in a familiar routine so that the learner has a reason to make a request."}
+- {term: "Neutralizing routine", definition: "An activity, such as a nap after a poor night, placed between an earlier upsetting event and later demands to undo that event’s motivating effect."}

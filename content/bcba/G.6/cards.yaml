@@ -1,0 +1,7 @@
+- {id: bcba-g6-c01, front: "The correct choice changes with a sample or context", back: "Conditional discrimination"}
+- {id: bcba-g6-c02, front: "The same stimulus is the correct one on every trial", back: "Simple discrimination"}
+- {id: bcba-g6-c03, front: "Matching a printed word to a photo", back: "Arbitrary matching"}
+- {id: bcba-g6-c04, front: "A learner picks the left card on nearly every trial", back: "Position bias"}
+- {id: bcba-g6-c05, front: "Repeating the spoken sample before choosing a picture", back: "Differential observing response"}
+- {id: bcba-g6-c06, front: "The items a learner chooses among in matching to sample", back: "Comparison stimuli"}
+- {id: bcba-g6-c07, front: "A teaching item that lacks just one critical feature of the concept", back: "Close-in nonexample"}

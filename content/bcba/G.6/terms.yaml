@@ -1,0 +1,11 @@
+- {term: "Matching to sample", aliases: ["MTS"], definition: "A task in which the learner is given one stimulus and must select the one that goes with it from several choices."}
+- {term: "Sample stimulus", definition: "In a matching task, the word, picture or object that determines which choice is correct on that trial."}
+- {term: "Comparison stimulus", definition: "One of the items that the learner chooses among in a matching task."}
+- {term: "Identity matching", definition: "Selecting the item that is physically the same as the sample."}
+- {term: "Arbitrary matching", aliases: ["Symbolic matching"], definition: "Selecting an item that goes with the sample but does not resemble it, such as a printed word for a photo."}
+- {term: "Delayed matching to sample", definition: "A task in which the first stimulus is removed for a time before the choices appear."}
+- {term: "Conditional-only method", definition: "Teaching several listener or matching targets mixed together from the start, with no stage in which each is taught alone."}
+- {term: "Close-in nonexample", definition: "A teaching item that has all but one of a concept’s critical features."}
+- {term: "Position bias", aliases: ["Side bias"], definition: "A tendency to choose whatever is in a particular spot, whichever item is there."}
+- {term: "Differential observing response", aliases: ["DOR"], definition: "An action required before choosing that differs for each sample, such as repeating the spoken word. It shows that the samples were told apart."}
+- {term: "Differential outcomes procedure", definition: "Giving each kind of correct response its own distinct reinforcer, which can speed discrimination learning."}

@@ -1,0 +1,7 @@
+- {id: bcba-g7-c01, front: "The least intrusive help that reliably produces the response", back: "Controlling prompt"}
+- {id: bcba-g7-c02, front: "Exaggerating the tail that separates Q from O", back: "Within-stimulus prompt"}
+- {id: bcba-g7-c03, front: "Placing a star above the correct letter", back: "Extra-stimulus prompt"}
+- {id: bcba-g7-c04, front: "Prompt sequence for a new skill when errors are costly", back: "Most-to-least"}
+- {id: bcba-g7-c05, front: "Prompt sequence that opens every trial with a chance to respond alone", back: "Least-to-most"}
+- {id: bcba-g7-c06, front: "Skill a learner needs before model prompts can work", back: "Imitation"}
+- {id: bcba-g7-c07, front: "How to avoid over-helping in most-to-least prompting", back: "Run occasional unprompted probes"}

@@ -1,0 +1,4 @@
+- {term: "Within-stimulus prompt", definition: "Help that changes a feature of the target item itself, ideally by exaggerating the part that distinguishes it."}
+- {term: "Extra-stimulus prompt", definition: "Help that adds a separate cue to the materials, such as a dot above the correct letter."}
+- {term: "Controlling prompt", definition: "The least intrusive form of help that reliably gets a particular learner to respond correctly."}
+- {term: "No-no prompting", definition: "A procedure that allows two unaided attempts, each followed by brief feedback if wrong, before help is given on the third."}

@@ -1,0 +1,7 @@
+- {id: bcba-g8-c01, front: "The wait before the prompt grows from 0 to 1, 2 and 3 seconds", back: "Progressive time delay"}
+- {id: bcba-g8-c02, front: "After zero-second trials, the prompt always comes at 4 seconds", back: "Constant time delay"}
+- {id: bcba-g8-c03, front: "A physical prompt moves from hand to wrist to elbow", back: "Spatial fading"}
+- {id: bcba-g8-c04, front: "An instructor’s hands follow the learner’s closely without touching", back: "Shadowing"}
+- {id: bcba-g8-c05, front: "A picture is gradually redrawn into a printed word", back: "Stimulus shaping"}
+- {id: bcba-g8-c06, front: "Remedy when a capable learner always waits for the prompt", back: "Reinforce independent responses more richly"}
+- {id: bcba-g8-c07, front: "In time delay, what errors after the prompt call for", back: "A stronger controlling prompt"}

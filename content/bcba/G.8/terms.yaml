@@ -1,0 +1,8 @@
+- {term: "Constant time delay", aliases: ["Constant prompt delay"], definition: "A fading method that starts with immediate help and then moves to one fixed wait before help is given."}
+- {term: "Progressive time delay", aliases: ["Progressive prompt delay"], definition: "A fading method that starts with immediate help and lengthens the wait before help in small steps."}
+- {term: "Simultaneous prompting", definition: "Giving help right after the cue on every teaching trial, and testing for learning in separate unaided probes."}
+- {term: "Graduated guidance", definition: "Physical help that is increased or reduced from moment to moment as the learner needs it."}
+- {term: "Spatial fading", definition: "Moving a physical prompt step by step away from the body part doing the task, as from hand to wrist to elbow."}
+- {term: "Shadowing", definition: "Following a learner’s movements closely with your hands, without touching, so that you can help at once if needed."}
+- {term: "Stimulus shaping", aliases: ["Stimulus shape transformation"], definition: "Gradually changing the form of a cue that already works until it becomes the target cue."}
+- {term: "Transfer trial", definition: "A second presentation right after a prompted response, with the help reduced or removed."}

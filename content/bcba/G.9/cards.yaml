@@ -1,0 +1,7 @@
+- {id: bcba-g9-c01, front: "Copying new models that were never trained or reinforced", back: "Generalized imitation"}
+- {id: bcba-g9-c02, front: "Watch a clip of one step, do it, then watch the next", back: "Video prompting"}
+- {id: bcba-g9-c03, front: "Watching edited footage of yourself succeeding", back: "Video self-modeling"}
+- {id: bcba-g9-c04, front: "A demonstration filmed through the performer’s eyes", back: "Point-of-view video modeling"}
+- {id: bcba-g9-c05, front: "A demonstrator who starts out hesitant and works through it", back: "Coping model"}
+- {id: bcba-g9-c06, front: "Why imitation trials use “Do this” and not the action’s name", back: "So the model controls the response"}
+- {id: bcba-g9-c07, front: "Behavior changes after seeing another person’s consequences", back: "Observational learning"}

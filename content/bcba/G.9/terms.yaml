@@ -1,0 +1,6 @@
+- {term: "Mastery model", definition: "A demonstrator who performs the skill smoothly and calmly from the start."}
+- {term: "Coping model", definition: "A demonstrator who begins with hesitation or mistakes and is seen to work through them."}
+- {term: "Video modeling", definition: "Teaching by having the learner watch a recording of a whole skill before attempting it."}
+- {term: "Video prompting", definition: "Teaching with a short clip of each step, which the learner performs before seeing the next."}
+- {term: "Video self-modeling", definition: "Having learners watch footage of themselves that has been edited to show successful performance."}
+- {term: "Point-of-view video modeling", definition: "A recorded demonstration filmed as the performer would see it, often showing just hands and materials."}

@@ -1,0 +1,8 @@
+- {id: bcba-h1-c01, front: "Four parts of a behavioral objective", back: "Learner, condition, behavior, criterion"}
+- {id: bcba-h1-c02, front: "The part of an objective that begins “Given a shopping list”", back: "The condition"}
+- {id: bcba-h1-c03, front: "The check failed by the goal “will not disturb others”", back: "Dead man’s test"}
+- {id: bcba-h1-c04, front: "Two things every mastery criterion states", back: "Level and consistency of performance"}
+- {id: bcba-h1-c05, front: "Mastery level for the critical steps of a safety skill", back: "100% correct"}
+- {id: bcba-h1-c06, front: "Setting a goal from the performance of competent peers", back: "Normative comparison"}
+- {id: bcba-h1-c07, front: "What a goal of “50% reduction” needs in order to be measurable", back: "A stated baseline"}
+- {id: bcba-h1-c08, front: "Measure for a goal when chances to respond vary from day to day", back: "Percentage of opportunities"}

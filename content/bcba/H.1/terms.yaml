@@ -1,0 +1,4 @@
+- {term: "Behavioral objective", definition: "A statement of who will do what, under which conditions and to what standard."}
+- {term: "Mastery criterion", aliases: ["Mastery criteria"], definition: "The level and consistency of performance at which a skill counts as learned."}
+- {term: "Short-term objective", definition: "A measurable step between present performance and a larger aim."}
+- {term: "Long-term goal", definition: "The measurable outcome that a series of smaller objectives leads to, usually over several months."}

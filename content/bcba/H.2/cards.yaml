@@ -1,0 +1,7 @@
+- {id: bcba-h2-c01, front: "Match between a plan and its implementers’ skills, values and resources", back: "Contextual fit"}
+- {id: bcba-h2-c02, front: "Three things that evidence-based practice combines", back: "Research, expertise, client values and context"}
+- {id: bcba-h2-c03, front: "A client picks a cue and then receives the treatment linked to it", back: "Concurrent-chains arrangement"}
+- {id: bcba-h2-c04, front: "First step when problem behavior starts suddenly with signs of pain", back: "Medical evaluation"}
+- {id: bcba-h2-c05, front: "Which of several equally effective procedures to try first", back: "The least restrictive"}
+- {id: bcba-h2-c06, front: "A person can do the task on request but usually does not", back: "Performance deficit"}
+- {id: bcba-h2-c07, front: "A treatment built on the reinforcer that maintains the behavior", back: "Function-based intervention"}

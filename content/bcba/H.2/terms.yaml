@@ -1,0 +1,5 @@
+- {term: "Evidence-based practice", aliases: ["EBP"], definition: "Making decisions by combining the best available research with professional judgment and the client’s values and context."}
+- {term: "Function-based intervention", definition: "A treatment designed around the reinforcer that maintains a problem behavior."}
+- {term: "Least restrictive alternative", definition: "Among the options likely to work, the one that intrudes least on a person’s freedom and rights."}
+- {term: "Treatment acceptability", definition: "How fair, reasonable and suitable a procedure seems to the people who receive it or carry it out."}
+- {term: "Contextual fit", definition: "The match between a plan and the values, skills, resources and routines of those who will use it."}

@@ -1,0 +1,7 @@
+- {id: bcba-h3-c01, front: "Two different responses produce the same reinforcer", back: "Functional equivalence"}
+- {id: bcba-h3-c02, front: "Three main parts of response efficiency", back: "Effort, delay and schedule of reinforcement"}
+- {id: bcba-h3-c03, front: "For each behavior you decrease, choose one to increase", back: "Fair pair rule"}
+- {id: bcba-h3-c04, front: "One request, such as “my way,” that produces several reinforcers", back: "Omnibus mand"}
+- {id: bcba-h3-c05, front: "Replacement request when only difficult tasks evoke escape", back: "Asking for help"}
+- {id: bcba-h3-c06, front: "Diagram of problem, replacement and desired behavior with their consequences", back: "Competing behavior pathway"}
+- {id: bcba-h3-c07, front: "When to require a longer, more polite replacement request", back: "After problem behavior is reliably low"}

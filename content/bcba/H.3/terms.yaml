@@ -1,0 +1,5 @@
+- {term: "Fair pair rule", definition: "The practice of choosing at least one behavior to strengthen for each behavior to be reduced."}
+- {term: "Functional equivalence", definition: "The relation between different responses that produce the same reinforcer."}
+- {term: "Competing behavior pathway", definition: "A planning diagram that shows a problem behavior, a replacement and a desired behavior with their antecedents and consequences."}
+- {term: "Response efficiency", definition: "How well a behavior pays compared with others, judged by its effort and by how soon and how reliably it is reinforced."}
+- {term: "Omnibus mand", definition: "One general request, such as “my way,” that produces several reinforcers at once."}

@@ -1,0 +1,7 @@
+- {id: bcba-h4-c01, front: "Behavior drops in the treated setting and rises in an unchanged one", back: "Behavioral contrast"}
+- {id: bcba-h4-c02, front: "Best way to make an extinction burst less likely", back: "Reinforce an alternative response"}
+- {id: bcba-h4-c03, front: "What giving in during a burst reinforces", back: "A more intense form of the behavior"}
+- {id: bcba-h4-c04, front: "Why people tend to overuse punishment", back: "Quick relief negatively reinforces using it"}
+- {id: bcba-h4-c05, front: "One response is suppressed and another with the same function rises", back: "Response covariation"}
+- {id: bcba-h4-c06, front: "How to prevent behavioral contrast", back: "Use the plan in all relevant settings"}
+- {id: bcba-h4-c07, front: "Fines for blurting also reduce appropriate speaking", back: "Generalized suppression"}

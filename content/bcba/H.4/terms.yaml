@@ -1,0 +1,2 @@
+- {term: "Generalized suppression", definition: "The spread of a punisher’s effect to other behavior, including appropriate responses that resemble the target."}
+- {term: "Response covariation", definition: "A change in one behavior that accompanies the treatment of another, as when hitting rises after yelling stops working."}

@@ -1,0 +1,8 @@
+- {id: bcba-h5-c01, front: "Old behavior returns when its replacement stops paying", back: "Resurgence"}
+- {id: bcba-h5-c02, front: "Treated behavior returns in a different setting despite perfect integrity", back: "Renewal"}
+- {id: bcba-h5-c03, front: "Extinguished behavior returns after free delivery of its old reinforcer", back: "Reinstatement"}
+- {id: bcba-h5-c04, front: "Extinguished behavior returns briefly after each weekend", back: "Spontaneous recovery"}
+- {id: bcba-h5-c05, front: "Learned at home, treated in a clinic, returns at home", back: "ABA renewal"}
+- {id: bcba-h5-c06, front: "Learned at home, treated in a clinic, returns at a new school", back: "ABC renewal"}
+- {id: bcba-h5-c07, front: "Main safeguard against renewal", back: "Treat in multiple contexts"}
+- {id: bcba-h5-c08, front: "An extinguished behavior is reinforced again and relearned quickly", back: "Rapid reacquisition"}

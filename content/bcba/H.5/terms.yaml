@@ -1,0 +1,8 @@
+- {term: "Treatment relapse", aliases: ["Relapse"], definition: "The return of a behavior after an intervention had successfully reduced it."}
+- {term: "Reinstatement", definition: "The return of an extinguished behavior after its former reinforcer is delivered again, often independently of responding."}
+- {term: "Rapid reacquisition", definition: "Unusually quick relearning of an extinguished behavior once it is reinforced again."}
+- {term: "ABA renewal", definition: "Relapse on going back to the setting where a behavior was learned, after treatment somewhere else."}
+- {term: "ABC renewal", definition: "Relapse in a new, third setting after a behavior was learned in one place and treated in another."}
+- {term: "AAB renewal", definition: "Relapse in a new setting after a behavior was both learned and treated in the same place."}
+- {term: "Relapse prevention plan", definition: "A written guide to likely triggers, early signs and what to do if a treated behavior returns."}
+- {term: "Treatment challenge", definition: "A planned, safe test of whether gains survive a disruption, such as a new adult or a missed reinforcer."}

@@ -1,0 +1,1 @@
+- {term: "Global integrity", definition: "One overall score for implementation: correct steps divided by all opportunities, across the whole procedure."}

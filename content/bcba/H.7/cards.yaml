@@ -1,0 +1,7 @@
+- {id: bcba-h7-c01, front: "A line from current performance to the goal on its target date", back: "Aim line"}
+- {id: bcba-h7-c02, front: "“Change the program after three straight points below the line”", back: "A decision rule"}
+- {id: bcba-h7-c03, front: "Two things to verify before changing a plan that seems to fail", back: "Data quality and procedural integrity"}
+- {id: bcba-h7-c04, front: "Whether a change is large enough to matter in daily life", back: "Clinical significance"}
+- {id: bcba-h7-c05, front: "What highly variable treatment data call for", back: "A search for the uncontrolled variable"}
+- {id: bcba-h7-c06, front: "Which part of a successful treatment package to fade first", back: "The most restrictive component"}
+- {id: bcba-h7-c07, front: "Likely cause of no learning despite good integrity and strong reinforcers", back: "A missing prerequisite skill"}

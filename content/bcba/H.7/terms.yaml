@@ -1,0 +1,2 @@
+- {term: "Data-based decision making", definition: "Using regular review of measured results to continue, change or end an intervention."}
+- {term: "Aim line", aliases: ["Goal line"], definition: "A path drawn on a graph from present performance to the target on its due date, showing the pace of progress needed."}

@@ -1,0 +1,7 @@
+- {id: bcba-h8-c01, front: "A team whose professionals assess and treat separately", back: "Multidisciplinary team"}
+- {id: bcba-h8-c02, front: "A team that plans shared goals while members keep their own roles", back: "Interdisciplinary team"}
+- {id: bcba-h8-c03, front: "A team whose specialists coach one main provider", back: "Transdisciplinary team"}
+- {id: bcba-h8-c04, front: "First question about a colleague’s nonbehavioral recommendation", back: "Is it safe for the client?"}
+- {id: bcba-h8-c05, front: "An analyst’s contribution to a medication review", back: "Data on behavior and side effects"}
+- {id: bcba-h8-c06, front: "What is needed before sharing a plan with an outside provider", back: "Consent from the client or guardian"}
+- {id: bcba-h8-c07, front: "First step when a trained caregiver is not using the plan", back: "Identify the barriers"}

@@ -1,0 +1,4 @@
+- {term: "Caregiver adherence", definition: "The extent to which family members keep carrying out an agreed plan in daily life."}
+- {term: "Multidisciplinary team", definition: "Professionals from different fields who serve the same client but assess and treat separately."}
+- {term: "Transdisciplinary team", definition: "Professionals from different fields who train one another and share roles, often working through one main provider."}
+- {term: "Role release", definition: "Handing some of one’s professional tasks to a teammate from another field, with training and continued support."}
