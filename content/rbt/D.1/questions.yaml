@@ -43,7 +43,7 @@
   figure: {type: table, title: "ABC record", alt: "Four entries. Told to wash, spits, washing put off. Given spelling, spits, sent to hall. Told to dress, spits, parent leaves. Given a broom, spits, broom taken.", columns: ["Before", "Behavior", "After"], rows: [["Told to wash", "Spits", "Washing put off"], ["Given spelling", "Spits", "Sent to hall"], ["Told to dress", "Spits", "Parent leaves"], ["Given a broom", "Spits", "Broom taken"]]}
   stem: "Which hypothesis fits all four entries?"
   options:
-    - {text: "Spitting gets demands removed", correct: true}
+    - {text: "Spitting gets him out of a demand", correct: true}
     - {text: "Spitting gets adults to come closer", whyWrong: "Adults are already engaged before each entry, and in two entries they end up farther away."}
     - {text: "Spitting gets items returned", whyWrong: "No entry starts with a lost item, and the one object mentioned, the broom, is taken away."}
     - {text: "Spitting gets a pleasant sensation", whyWrong: "A sensory payoff would not explain why each entry begins with an instruction."}
@@ -101,7 +101,7 @@
   vignette: "When coworkers sit down and start talking to Devraj in the lunchroom, he curses. They pick up their trays and move. He then finishes his meal calmly, and the cursing has become more frequent."
   stem: "What is the likely payoff for cursing?"
   options:
-    - {text: "Escape from social interaction", correct: true}
+    - {text: "Getting away from a conversation", correct: true}
     - {text: "Attention from his coworkers", whyWrong: "He has their attention first and loses it by cursing."}
     - {text: "Escape from job duties", whyWrong: "It happens over lunch, and no work is canceled or delayed."}
     - {text: "Access to preferred food", whyWrong: "He has the same meal whether he curses or not."}
@@ -158,7 +158,7 @@
   vignette: "As soon as her father picks up the toothbrush, Wren starts telling jokes, hides under the table or asks for water. He has been playing with her all evening, and she leaves the water untouched. Each of these puts off brushing by several minutes."
   stem: "How are the three behaviors best understood?"
   options:
-    - {text: "They share an avoidance function", correct: true}
+    - {text: "They are all ways to put off a task", correct: true}
     - {text: "They share a tangible function", whyWrong: "Only the request produces an item, and Wren does not drink it."}
     - {text: "They each have a separate function", whyWrong: "They look different, but one event sets them off and one result follows them."}
     - {text: "They are each a bid for more attention", whyWrong: "She has had her father all evening; the toothbrush is what changes."}

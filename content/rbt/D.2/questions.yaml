@@ -33,8 +33,8 @@
   stem: "A client’s table flipping is maintained by escape. Which arrangement is noncontingent reinforcement matched to that function?"
   options:
     - {text: "A break every three minutes", correct: true}
-    - {text: "A compliment every three minutes", whyWrong: "This is time-based, but it supplies attention and leaves the work in place."}
-    - {text: "A break for each finished page", whyWrong: "This break has to be earned, so it is contingent."}
+    - {text: "A compliment on a regular timer", whyWrong: "This is time-based, but it supplies attention and leaves the work in place."}
+    - {text: "A rest for each finished page", whyWrong: "This break has to be earned, so it is contingent."}
     - {text: "A snack for each calm page", whyWrong: "This is earned, and food is not what table flipping produces."}
   rationale: "Function-matched NCR gives the maintaining reinforcer, here escape, by the clock."
 - id: rbt-d2-q05
@@ -100,7 +100,7 @@
   vignette: "Bao’s plan says to offer a choice of two tasks to prevent refusal. His technician usually just hands him a task. When he throws it, she says, “Would you like to do the other one instead?” Throwing is increasing."
   stem: "What is wrong with how the choice is being used?"
   options:
-    - {text: "It comes too late", correct: true}
+    - {text: "It comes after he has thrown", correct: true}
     - {text: "It has too few options", whyWrong: "Two tasks is what the plan specifies, and more would still follow the throw."}
     - {text: "It is spoken, not pictured", whyWrong: "Nothing suggests that Bao fails to understand the offer."}
     - {text: "It is offered too often", whyWrong: "A choice before each task would be more frequent than this, and correct."}

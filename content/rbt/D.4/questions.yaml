@@ -3,7 +3,7 @@
   vignette: "Casimir sweeps his worksheet onto the floor, and in the past this ended the lesson. His plan now calls for extinction of this behavior. He has just swept the sheet off the desk."
   stem: "Which response follows the plan?"
   options:
-    - {text: "Present the work again", correct: true}
+    - {text: "Put the sheet back on the desk", correct: true}
     - {text: "Turn away until he is calm", whyWrong: "While the technician looks away, Casimir is not working, so he gets his escape."}
     - {text: "Remove one of his tokens", whyWrong: "That is response cost, and it does not address the end of the lesson."}
     - {text: "Move him to the quiet area", whyWrong: "Leaving the desk is the very payoff that has maintained the behavior."}
@@ -12,7 +12,7 @@
   level: apply
   stem: "A client’s burping is maintained by staff reactions. Which response to a burp is extinction?"
   options:
-    - {text: "Continuing with no comment", correct: true}
+    - {text: "Going on with no look or comment", correct: true}
     - {text: "Saying “I am ignoring that”", whyWrong: "Announcing that you are ignoring someone is itself a reaction."}
     - {text: "Giving a brief, stern look", whyWrong: "A look is silent, but it is still attention produced by the burp."}
     - {text: "Asking him to say “excuse me”", whyWrong: "A manners prompt starts an interaction each time he burps."}
@@ -147,7 +147,7 @@
   vignette: "Marguerite’s plan uses planned ignoring for whining and attention for appropriate talk. She whines for two minutes, pauses, and then says in an ordinary voice, “Look at my drawing.”"
   stem: "How should the technician respond?"
   options:
-    - {text: "Admire the picture right away", correct: true}
+    - {text: "Talk with her about the picture", correct: true}
     - {text: "Stay silent for two more minutes", whyWrong: "That would put her appropriate bid on extinction along with the whining."}
     - {text: "Explain why she was being ignored", whyWrong: "A talk about whining gives that behavior attention after all."}
     - {text: "Ask for an apology first", whyWrong: "This adds a requirement that is not in the plan and delays reinforcement."}

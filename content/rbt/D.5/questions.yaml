@@ -80,7 +80,7 @@
   vignette: "Nalani enjoys talking with adults. During each of her time-outs, the technician sits next to her and gently discusses better choices. The behavior that leads to time-out has not decreased."
   stem: "What is the most likely reason?"
   options:
-    - {text: "Reinforcement is available during the time-out", correct: true}
+    - {text: "She gets a reinforcer in the time-out", correct: true}
     - {text: "The time-out is too short to have an effect", whyWrong: "A longer one would just give Nalani more conversation."}
     - {text: "The discussion is too gentle to be a deterrent", whyWrong: "A sterner talk would still be one-to-one adult attention."}
     - {text: "The activity that she leaves is too reinforcing", whyWrong: "A rich activity makes time-out more effective, not less."}
@@ -90,7 +90,7 @@
   vignette: "Gideon’s plan sets a fine of one token for each instance of throwing, and no other fines. He throws a marker once, loses a token, and then complains loudly that it is unfair."
   stem: "What should the technician do next?"
   options:
-    - {text: "Continue with the activity", correct: true}
+    - {text: "Go on with the activity", correct: true}
     - {text: "Remove a second token", whyWrong: "Complaining is not a behavior that his plan fines."}
     - {text: "Return the token if he apologizes", whyWrong: "A refund undoes the cost and teaches him to bargain."}
     - {text: "Talk it over until he agrees", whyWrong: "A debate gives the complaint attention and delays the task."}

@@ -43,7 +43,7 @@
   vignette: "On the second day of extinction, Jericho’s shouting for the remote is louder and longer than ever. Nobody is in danger. The supervisor has said to expect this and will review the data on Friday."
   stem: "What should the technician do?"
   options:
-    - {text: "Keep withholding the remote", correct: true}
+    - {text: "Hold on to the remote as planned", correct: true}
     - {text: "Pause the plan until the supervisor visits", whyWrong: "Pausing would let the louder shouting pay off, over a reaction that was predicted."}
     - {text: "Offer the remote for just a minute", whyWrong: "Even brief access reinforces shouting at its new intensity."}
     - {text: "Add a token fine for the loudest shouts", whyWrong: "A technician cannot add a punishment procedure."}
@@ -121,7 +121,7 @@
   vignette: "Henrietta’s plan says to honor every request for help. Her technician notices that he missed several requests today while setting up materials. Her desk kicking, absent for weeks, has reappeared."
   stem: "Besides noting this for the supervisor, what should he do?"
   options:
-    - {text: "Answer every request promptly again", correct: true}
+    - {text: "Help her each time that she asks", correct: true}
     - {text: "Give help as soon as she kicks", whyWrong: "That would restore kicking as the response that works."}
     - {text: "Teach her a different way to request", whyWrong: "Her request is fine; the listener was the part that failed."}
     - {text: "Withhold help for the rest of the task", whyWrong: "That keeps the replacement on extinction, which caused the problem."}

@@ -12,7 +12,7 @@
   vignette: "During a snack at the park, Rohan’s lips swell and he struggles to breathe. He has no known allergy and no medication with him. The technician is the only adult present."
   stem: "Whom should the technician call first?"
   options:
-    - {text: "Emergency services", correct: true}
+    - {text: "The 911 dispatcher", correct: true}
     - {text: "The supervising BCBA", whyWrong: "A supervisor cannot treat a closing airway and is told once help is coming."}
     - {text: "Rohan’s parents", whyWrong: "They need to know soon, but permission is not needed to summon an ambulance."}
     - {text: "Rohan’s doctor", whyWrong: "An office line is too slow for trouble breathing."}
@@ -51,7 +51,7 @@
   vignette: "Two trained staff members are using an approved emergency hold with Marcellus. He gasps, “I can’t breathe.” He has sometimes made untrue statements to get out of tasks."
   stem: "What should they do?"
   options:
-    - {text: "Release him immediately", correct: true}
+    - {text: "Let go of him immediately", correct: true}
     - {text: "Hold until he has been calm briefly", whyWrong: "A calmness criterion does not apply once there is a sign of medical distress."}
     - {text: "Watch his color for another minute", whyWrong: "A minute of restricted breathing can be fatal, and being able to speak does not show that he is safe."}
     - {text: "Ask a supervisor whether to let go", whyWrong: "Ending a hold for a breathing complaint needs nobody’s approval."}

@@ -1,0 +1,5 @@
+- {term: "Function of behavior", aliases: ["Behavioral function"], definition: "The consequence that keeps a behavior going: what the person gets, or gets away from, by doing it."}
+- {term: "Attention function", aliases: ["Attention-maintained behavior"], definition: "The case in which a behavior is kept going by other people’s reactions, including scolding and laughter."}
+- {term: "Escape function", aliases: ["Escape-maintained behavior"], definition: "The case in which a behavior is kept going because it ends, shortens or delays a task or other unwanted event."}
+- {term: "Tangible function", aliases: ["Access to tangibles"], definition: "The case in which a behavior is kept going because it produces an item, food or activity."}
+- {term: "Functional behavior assessment", aliases: ["FBA"], definition: "The process of finding out what triggers and maintains a behavior, using interviews, direct observation and sometimes experimental tests."}

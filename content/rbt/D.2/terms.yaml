@@ -1,0 +1,11 @@
+- {term: "Antecedent intervention", aliases: ["Antecedent strategy"], definition: "A change made before a behavior occurs, to its triggers or the motivation for it, so that it becomes more or less likely."}
+- {term: "Noncontingent reinforcement", aliases: ["NCR"], definition: "Delivering a known reinforcer on a time schedule, whatever the person is doing, to lower the motivation for problem behavior."}
+- {term: "High-probability instructional sequence", aliases: ["High-probability request sequence", "High-probability sequence", "High-p sequence"], definition: "Several quick requests that a person nearly always follows, each reinforced, given just before one that is often refused."}
+- {term: "Demand fading", aliases: ["Instructional fading"], definition: "Removing most or all work at first, then bringing it back in small steps while problem behavior stays low."}
+- {term: "Visual schedule", aliases: ["Activity schedule"], definition: "A series of pictures or words that shows which activities are coming and in what order."}
+- {term: "Transition warning", definition: "Advance notice, by words or a timer, that one activity is about to end and another begin."}
+- {term: "Priming", definition: "A relaxed preview of an activity or its materials before the person has to take part in it."}
+- {term: "Task interspersal", definition: "Mixing easy, mastered items in among new or difficult ones during teaching."}
+- {term: "Environmental enrichment", definition: "Making preferred items, activities and interaction freely available in a setting, so that they compete with problem behavior."}
+- {term: "First-then board", definition: "A two-part display that shows a required activity followed by the preferred one that it earns."}
+- {term: "Redirection", definition: "Prompting a person toward an appropriate activity as a problem behavior is about to start or has just begun."}

@@ -1,0 +1,11 @@
+- {term: "Replacement behavior", definition: "An acceptable response that is taught because it gets the same reinforcer as a problem behavior."}
+- {term: "Differential reinforcement", definition: "Reinforcing some responses while withholding or minimizing reinforcement for others."}
+- {term: "Differential reinforcement of alternative behavior", aliases: ["DRA"], definition: "Reinforcing a specific acceptable response in place of a problem behavior, which gets little or no reinforcement."}
+- {term: "Differential reinforcement of incompatible behavior", aliases: ["DRI"], definition: "Reinforcing a response that physically cannot occur at the same time as the problem behavior."}
+- {term: "Differential reinforcement of other behavior", aliases: ["DRO", "Omission training"], definition: "Delivering a reinforcer when the target behavior has not occurred during an interval or at a set moment."}
+- {term: "Differential reinforcement of low rates", aliases: ["DRL"], definition: "Reinforcing a behavior only when it stays at or below a limit or is spaced far enough apart, to reduce it without ending it."}
+- {term: "Functional communication training", aliases: ["FCT"], definition: "Teaching a person to request the reinforcer that has maintained a problem behavior, so that asking takes its place."}
+- {term: "Interval DRO", aliases: ["Whole-interval DRO"], definition: "An arrangement in which the reinforcer is earned only if the target behavior was absent for the entire period."}
+- {term: "Momentary DRO", definition: "An arrangement in which the reinforcer is earned if the target behavior is absent at the instant that a period ends."}
+- {term: "Resetting DRO", definition: "An arrangement for reinforcing the absence of a behavior in which each occurrence restarts the timer at once."}
+- {term: "Schedule thinning", definition: "Gradually requiring more responses or more time for each reinforcer once a behavior is well established."}

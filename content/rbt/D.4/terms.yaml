@@ -1,0 +1,4 @@
+- {term: "Planned ignoring", definition: "Deliberately withholding talk, eye contact and other reactions after a behavior. It works as extinction only if attention maintains that behavior."}
+- {term: "Escape extinction", definition: "Keeping a task or situation in place after a behavior that used to end or delay it."}
+- {term: "Sensory extinction", definition: "Masking or removing the sound, sight or feel that a behavior produces, so that it is no longer automatically reinforced."}
+- {term: "Response blocking", definition: "Physically stopping a behavior as it begins, so that it cannot be completed."}

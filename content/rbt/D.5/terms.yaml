@@ -1,0 +1,10 @@
+- {term: "Response cost", definition: "The loss of a set amount of a reinforcer, such as tokens or money, after a behavior, in order to reduce it."}
+- {term: "Time-out", aliases: ["Time-out from positive reinforcement"], definition: "A brief period after a behavior in which the person cannot get or earn reinforcers, used to reduce that behavior."}
+- {term: "Nonexclusionary time-out", aliases: ["Nonexclusion time-out"], definition: "A brief loss of access to reinforcement during which the person stays in the activity setting."}
+- {term: "Exclusionary time-out", aliases: ["Exclusion time-out"], definition: "A brief loss of access to reinforcement during which the person is moved out of the activity area."}
+- {term: "Contingent observation", definition: "Having a person sit briefly at the edge of an activity after a problem behavior, able to watch but not take part."}
+- {term: "Time-in", definition: "The ordinary, reinforcing situation that a person is removed from during time-out. The richer it is, the better time-out works."}
+- {term: "Reprimand", definition: "A brief statement of disapproval after a behavior. It may punish the behavior, or reinforce it with attention."}
+- {term: "Overcorrection", definition: "A positive punishment procedure that requires effortful activity directly related to the problem behavior."}
+- {term: "Restitutional overcorrection", definition: "Requiring a person to repair the effects of a behavior and then make the setting better than it was before."}
+- {term: "Positive practice overcorrection", aliases: ["Positive practice"], definition: "Requiring a person to repeat the appropriate form of a behavior several times after a problem behavior."}

@@ -1,0 +1,5 @@
+- {term: "Extinction-induced variability", aliases: ["Response variation"], definition: "The appearance of new or different forms of behavior when the usual response stops being reinforced."}
+- {term: "Extinction-induced aggression", definition: "Attacks on people or objects that appear when a behavior stops producing its usual reinforcer."}
+- {term: "Emotional responding", definition: "Crying, shouting and similar signs of upset that can accompany extinction or punishment."}
+- {term: "Resurgence", definition: "The return of a previously reinforced behavior when reinforcement for the behavior that replaced it stops or gets worse."}
+- {term: "Renewal", definition: "The return of an extinguished behavior when the setting or other context changes."}

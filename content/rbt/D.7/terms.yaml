@@ -1,0 +1,12 @@
+- {term: "Behavioral crisis", definition: "A situation in which a person’s actions create an immediate risk of serious harm to that person or to others."}
+- {term: "Crisis plan", definition: "Written steps for keeping everyone safe during a client’s dangerous episode, including when it starts, who does what and when it ends."}
+- {term: "De-escalation", definition: "Steps that help an agitated person settle, such as giving space, speaking little and reducing noise and demands."}
+- {term: "Room clear", definition: "Moving bystanders out of an area during a dangerous episode, so that the person in crisis need not be moved."}
+- {term: "Physical restraint", definition: "Holding a person so as to limit their movement. Where permitted, it is a last resort for imminent serious harm, used only by trained staff."}
+- {term: "Seclusion", definition: "Confining a person alone in a space that they are prevented from leaving. It is tightly restricted and often banned."}
+- {term: "Emergency protocol", definition: "A workplace’s set procedure for an event such as a fire, a medical crisis or a missing client."}
+- {term: "Elopement", definition: "Leaving a supervised area or a caregiver without permission or notice."}
+- {term: "Incident report", definition: "A formal, factual record of an injury, emergency or other serious event, including what staff did and who was notified."}
+- {term: "Post-incident debriefing", definition: "A team review after a crisis that looks at what led to it, how the response went and how to prevent another."}
+- {term: "Behavior intervention plan", aliases: ["BIP"], definition: "A written document that tells a team how to prevent a problem behavior, what to teach in its place and how to respond when it occurs."}
+- {term: "Precursor behavior", definition: "A milder response that reliably comes just before a more severe one, such as pacing before hitting."}

@@ -1,0 +1,9 @@
+- {id: rbt-e1-c01, front: "Who decides whether a teacher’s suggestion goes into the behavior plan", back: "The supervising behavior analyst"}
+- {id: rbt-e1-c02, front: "What an RBT runs while a team member’s suggestion is being considered", back: "The current written plan"}
+- {id: rbt-e1-c03, front: "When to relay a caregiver’s report of a safety risk", back: "Right away, by phone"}
+- {id: rbt-e1-c04, front: "What a relayed concern should contain", back: "Who said what, when, and your reply"}
+- {id: rbt-e1-c05, front: "First step when a caregiver’s concern is vague", back: "Ask for an example"}
+- {id: rbt-e1-c06, front: "What an RBT can promise a parent who wants a new goal", back: "To pass the request on"}
+- {id: rbt-e1-c07, front: "Someone besides the client who is involved in or affected by services", back: "Stakeholder"}
+- {id: rbt-e1-c08, front: "How to report something that you were told but did not see", back: "Name the source"}
+- {id: rbt-e1-c09, front: "A guardian withdraws consent for one procedure. What does the RBT do?", back: "Stop using it and call the supervisor"}

@@ -1,0 +1,4 @@
+- {term: "Interdisciplinary team", definition: "Professionals from several fields who plan and coordinate one person’s services together with that person and their family."}
+- {term: "Caregiver", definition: "A parent, relative or paid helper who looks after a client from day to day."}
+- {term: "Speech-language pathologist", aliases: ["SLP", "Speech therapist"], definition: "A licensed professional who assesses and treats problems with communication and swallowing."}
+- {term: "Occupational therapist", aliases: ["OT"], definition: "A licensed professional who helps people take part in daily activities, often by working on motor skills or adapting tasks and equipment."}

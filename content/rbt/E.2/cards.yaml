@@ -1,0 +1,9 @@
+- {id: rbt-e2-c01, front: "A supervisor’s guidance on how to serve a particular client", back: "Clinical direction"}
+- {id: rbt-e2-c02, front: "The order in which you take a workplace problem to people", back: "Chain of command"}
+- {id: rbt-e2-c03, front: "Where to look before asking a routine question about a procedure", back: "The written plan"}
+- {id: rbt-e2-c04, front: "Whom to contact with an urgent question when your supervisor is away", back: "The backup or on-call clinician"}
+- {id: rbt-e2-c05, front: "An impossible value or an unexplained gap in the records", back: "Data irregularity"}
+- {id: rbt-e2-c06, front: "Which questions for a supervisor come first", back: "Those involving risk of harm"}
+- {id: rbt-e2-c07, front: "Two actions that never wait on the chain of command", back: "Calling 911 and reporting suspected abuse"}
+- {id: rbt-e2-c08, front: "When to raise a training need", back: "Before running the procedure"}
+- {id: rbt-e2-c09, front: "Next step when repeated, documented requests for direction get no action", back: "Go up one level"}

@@ -1,0 +1,9 @@
+- {id: rbt-e3-c01, front: "An earlier condition, such as poor sleep, that affects behavior for hours", back: "Setting event"}
+- {id: rbt-e3-c02, front: "When to report a client’s medication change", back: "The day you learn of it"}
+- {id: rbt-e3-c03, front: "Who answers a family’s question about a dose", back: "The prescriber"}
+- {id: rbt-e3-c04, front: "What an RBT writes in place of a diagnosis", back: "The signs that were observed"}
+- {id: rbt-e3-c05, front: "What to do with data from a day when the client was unwell", back: "Keep them and add a note"}
+- {id: rbt-e3-c06, front: "The evidence needed for a mandated report", back: "Reasonable suspicion"}
+- {id: rbt-e3-c07, front: "Four parts of a note about a change in a client’s life", back: "What, when, source and your observations"}
+- {id: rbt-e3-c08, front: "What sudden self-injury aimed at one body part may signal", back: "Pain or illness"}
+- {id: rbt-e3-c09, front: "A new medicine starts on the same day as a new intervention", back: "Confounding variable"}

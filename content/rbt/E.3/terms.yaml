@@ -1,0 +1,5 @@
+- {term: "Setting event", definition: "An earlier or ongoing condition, such as illness or poor sleep, that changes how a person responds to everyday antecedents and consequences."}
+- {term: "Psychotropic medication", definition: "A drug prescribed to affect mood, thinking or behavior, such as a stimulant or an antipsychotic."}
+- {term: "Neglect", definition: "A responsible person’s failure to provide the food, shelter, supervision or care that a child or dependent adult needs."}
+- {term: "Child protective services", aliases: ["CPS"], definition: "The government agency that receives and investigates reports that a minor is being abused or neglected."}
+- {term: "Adult protective services", aliases: ["APS"], definition: "The government agency that receives and investigates reports that an older or disabled person is being abused, neglected or exploited."}

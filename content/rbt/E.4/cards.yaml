@@ -1,0 +1,10 @@
+- {id: rbt-e4-c01, front: "Wording that reports what could be seen, heard or counted", back: "Objective language"}
+- {id: rbt-e4-c02, front: "The kind of wording in “He was lazy today”", back: "Subjective language"}
+- {id: rbt-e4-c03, front: "How to fix an error in a paper note", back: "One line, correction, initials and date"}
+- {id: rbt-e4-c04, front: "A dated addition that corrects a signed note", back: "Addendum"}
+- {id: rbt-e4-c05, front: "Which start and end times go in a session note", back: "The actual ones, not the scheduled ones"}
+- {id: rbt-e4-c06, front: "How another client is named in a session note", back: "As “a peer”"}
+- {id: rbt-e4-c07, front: "How a client’s feelings can appear in an objective note", back: "As a quotation of the client’s words"}
+- {id: rbt-e4-c08, front: "A note copied from an earlier session", back: "Cloned note"}
+- {id: rbt-e4-c09, front: "The label for a note written after its deadline", back: "Late entry"}
+- {id: rbt-e4-c10, front: "Who writes and signs a session note", back: "The person who gave the service"}

@@ -1,0 +1,10 @@
+- {term: "Session note", definition: "The signed record of one visit, giving its time and place, the services delivered and how the client responded."}
+- {term: "Third-party payer", aliases: ["Funder"], definition: "An insurer, government program or other organization that pays for a client’s services and sets conditions for payment."}
+- {term: "Objective language", definition: "Wording that reports only what could be seen, heard or counted, so that another observer could confirm it."}
+- {term: "Subjective language", definition: "Wording that gives the writer’s opinions, or guesses about another person’s feelings and motives."}
+- {term: "Audit", definition: "A formal check of records by a funder, employer or credentialing body to confirm that requirements were met."}
+- {term: "Record retention", definition: "Keeping documents securely for the period that law, funders and professional rules require before they may be destroyed."}
+- {term: "Cloned note", definition: "Documentation copied from another visit or client, which therefore fails to show what happened in the session that it is filed for."}
+- {term: "Addendum", definition: "A signed, dated addition that corrects or completes a finished record while leaving the original intact."}
+- {term: "Late entry", definition: "Documentation written after its deadline and labeled with both the date of the service and the date of writing."}
+- {term: "SOAP note", definition: "A clinical record in four parts: subjective reports, objective observations, the clinician’s assessment and the plan."}

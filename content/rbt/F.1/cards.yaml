@@ -1,0 +1,9 @@
+- {id: rbt-f1-c01, front: "Core principle: protect the client’s welfare and do no harm", back: "Benefit others"}
+- {id: rbt-f1-c02, front: "Core principle: admit and correct your own data error", back: "Behave with integrity"}
+- {id: rbt-f1-c03, front: "Core principle: close the door while a client changes clothes", back: "Compassion, dignity and respect"}
+- {id: rbt-f1-c04, front: "Core principle: get trained before running a new procedure", back: "Ensure your competence"}
+- {id: rbt-f1-c05, front: "A client’s own willingness to take part, shown by words or actions", back: "Assent"}
+- {id: rbt-f1-c06, front: "A person’s right to make choices about their own life", back: "Self-determination"}
+- {id: rbt-f1-c07, front: "An RBT’s deadline for self-reporting an event to the board", back: "Within 30 days"}
+- {id: rbt-f1-c08, front: "The duty to avoid causing harm", back: "Nonmaleficence"}
+- {id: rbt-f1-c09, front: "What respect calls for before you physically guide a client", back: "Say what you are about to do"}

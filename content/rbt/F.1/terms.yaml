@@ -1,0 +1,4 @@
+- {term: "RBT Ethics Code", definition: "The certification board’s standards of conduct for behavior technicians, covering general duties, service delivery and duties to the board and supervisor."}
+- {term: "Behavior Analyst Certification Board", aliases: ["BACB"], definition: "The private nonprofit body that issues the RBT, BCaBA and BCBA credentials and enforces their ethics codes."}
+- {term: "Client dignity", definition: "A person’s right to be treated as worthy of respect during services, including privacy, choice and age-appropriate treatment."}
+- {term: "Professional integrity", definition: "Being honest, keeping commitments and taking responsibility for one’s own work and mistakes."}

@@ -1,0 +1,9 @@
+- {id: rbt-f10-c01, front: "Ongoing self-reflection, with each family as the expert on its life", back: "Cultural humility"}
+- {id: rbt-f10-c02, front: "Adapting your work to a family’s values, language and customs", back: "Cultural responsiveness"}
+- {id: rbt-f10-c03, front: "Assuming that a person fits a belief about their group", back: "Stereotype"}
+- {id: rbt-f10-c04, front: "A leaning that affects your behavior without your noticing", back: "Implicit bias"}
+- {id: rbt-f10-c05, front: "Judging other ways of life by the standard of your own", back: "Ethnocentrism"}
+- {id: rbt-f10-c06, front: "Who should translate important information for a family", back: "A qualified interpreter"}
+- {id: rbt-f10-c07, front: "What an RBT does when a goal conflicts with a family’s values", back: "Bring their view to the supervisor"}
+- {id: rbt-f10-c08, front: "A better test for bias than your intentions", back: "Comparing your behavior across clients"}
+- {id: rbt-f10-c09, front: "What to do after a cultural misstep", back: "Apologize briefly and change"}

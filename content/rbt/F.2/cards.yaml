@@ -1,0 +1,9 @@
+- {id: rbt-f2-c01, front: "What anyone with a given credential is allowed to do", back: "Scope of practice"}
+- {id: rbt-f2-c02, front: "What you personally have been trained and checked to do well", back: "Scope of competence"}
+- {id: rbt-f2-c03, front: "How an RBT shows competence in a procedure", back: "By performing it while a supervisor observes"}
+- {id: rbt-f2-c04, front: "Who writes and changes behavior plans", back: "The supervising behavior analyst"}
+- {id: rbt-f2-c05, front: "An RBT’s part in assessments", back: "Assisting, not interpreting"}
+- {id: rbt-f2-c06, front: "What an RBT needs before serving an unfamiliar population", back: "Training and a check of competence"}
+- {id: rbt-f2-c07, front: "What an RBT does when asked to work beyond the role", back: "Decline and tell the supervisor"}
+- {id: rbt-f2-c08, front: "Why passing a quiz does not prove competence", back: "It shows knowing, not doing"}
+- {id: rbt-f2-c09, front: "Training that continues until a performance standard is met", back: "Competency-based training"}

@@ -1,0 +1,1 @@
+- {term: "Registered Behavior Technician", aliases: ["RBT"], definition: "A certified paraprofessional who carries out behavior-analytic services under close, ongoing supervision."}

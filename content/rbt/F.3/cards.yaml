@@ -1,0 +1,10 @@
+- {id: rbt-f3-c01, front: "Minimum share of an RBT’s monthly service hours that must be supervised", back: "5%"}
+- {id: rbt-f3-c02, front: "Minimum face-to-face supervision contacts for an RBT", back: "Two per month"}
+- {id: rbt-f3-c03, front: "What a supervisor must watch at least once a month", back: "The RBT providing services"}
+- {id: rbt-f3-c04, front: "Size of a small group for RBT supervision", back: "2 to 10 RBTs"}
+- {id: rbt-f3-c05, front: "Minimum RBT supervision for 80 service hours in a month", back: "4 hours"}
+- {id: rbt-f3-c06, front: "The remote format that counts as a face-to-face supervision contact", back: "Live video"}
+- {id: rbt-f3-c07, front: "Who can supervise an RBT", back: "A BCBA or BCaBA with supervision training"}
+- {id: rbt-f3-c08, front: "How long RBT supervision records are kept", back: "Seven years"}
+- {id: rbt-f3-c09, front: "How the 5% rule applies to an RBT with two employers", back: "Separately at each one"}
+- {id: rbt-f3-c10, front: "The BCBA who oversees supervision for all of an organization’s RBTs", back: "RBT Requirements Coordinator"}

@@ -1,0 +1,7 @@
+- {term: "Supervision contact", definition: "A face-to-face, real-time meeting or observation between a technician and a qualified supervisor, in person or by live video."}
+- {term: "Small-group supervision", definition: "An interactive meeting of a supervisor with 2 to 10 technicians. It cannot replace the monthly individual contact."}
+- {term: "RBT Supervisor", definition: "A BCBA or BCaBA who has completed the 8-hour supervision training and is responsible for a technician’s work."}
+- {term: "RBT Requirements Coordinator", definition: "A BCBA who makes sure that all of an organization’s technicians get the supervision that the board requires."}
+- {term: "Board Certified Behavior Analyst", aliases: ["BCBA"], definition: "A graduate-level, independent practitioner who assesses behavior, designs interventions and supervises those who carry them out."}
+- {term: "Board Certified Assistant Behavior Analyst", aliases: ["BCaBA"], definition: "An undergraduate-level practitioner who works under a BCBA’s supervision and may supervise technicians."}
+- {term: "Supervision log", definition: "A running record of service hours and of each meeting with a supervisor, with its date, length and format and whether work was observed."}

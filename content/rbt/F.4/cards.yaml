@@ -1,0 +1,9 @@
+- {id: rbt-f4-c01, front: "The four parts of behavioral skills training", back: "Instructions, modeling, rehearsal, feedback"}
+- {id: rbt-f4-c02, front: "Training step: the supervisor demonstrates the procedure", back: "Modeling"}
+- {id: rbt-f4-c03, front: "Training step: you practice the procedure in role-play", back: "Rehearsal"}
+- {id: rbt-f4-c04, front: "Training step: you hear what was right and what to change", back: "Feedback"}
+- {id: rbt-f4-c05, front: "Training step: the supervisor describes the steps and the reason", back: "Instructions"}
+- {id: rbt-f4-c06, front: "When rehearsal and feedback stop repeating", back: "When the mastery criterion is met"}
+- {id: rbt-f4-c07, front: "Three marks of useful feedback", back: "Specific, prompt and about behavior"}
+- {id: rbt-f4-c08, front: "What a supervisor measures with a checklist of a plan’s steps", back: "Procedural integrity"}
+- {id: rbt-f4-c09, front: "Small, unnoticed changes in how a procedure is run over time", back: "Treatment drift"}

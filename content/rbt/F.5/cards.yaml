@@ -1,0 +1,9 @@
+- {id: rbt-f5-c01, front: "The US law that protects health information", back: "HIPAA"}
+- {id: rbt-f5-c02, front: "The US law that protects student education records", back: "FERPA"}
+- {id: rbt-f5-c03, front: "Sharing only what a person needs for the purpose", back: "Minimum necessary standard"}
+- {id: rbt-f5-c04, front: "A signed form that allows records to be shared with a named party", back: "Release of information"}
+- {id: rbt-f5-c05, front: "Two times when an RBT may disclose without permission", back: "Suspected abuse and emergencies"}
+- {id: rbt-f5-c06, front: "When to report a lost data sheet or work device", back: "As soon as you notice"}
+- {id: rbt-f5-c07, front: "What happens to confidentiality after services end", back: "The duty continues"}
+- {id: rbt-f5-c08, front: "What to do on seeing a client’s family in public", back: "Let them greet you first"}
+- {id: rbt-f5-c09, front: "Whose records an RBT may open", back: "Only those of clients they serve"}

@@ -1,0 +1,2 @@
+- {term: "Identifying information", definition: "Any detail, or set of details, that would let someone work out who a client is, such as a name, image, school or rare condition."}
+- {term: "Disclosure", definition: "Sharing a client’s private information with another person or organization. It normally requires written permission."}

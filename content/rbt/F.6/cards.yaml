@@ -1,0 +1,9 @@
+- {id: rbt-f6-c01, front: "A post, talk, profile or interview about your work", back: "Public statement"}
+- {id: rbt-f6-c02, front: "What an RBT never shares on social media", back: "Identifying information about clients"}
+- {id: rbt-f6-c03, front: "A false or exaggerated claim about your qualifications", back: "Misrepresentation"}
+- {id: rbt-f6-c04, front: "When you may start calling yourself an RBT", back: "Once the board has certified you"}
+- {id: rbt-f6-c05, front: "Someone introduces an RBT as a behavior analyst. What does the RBT do?", back: "Correct the title right away"}
+- {id: rbt-f6-c06, front: "Two steps after posting client information by mistake", back: "Remove it and report it"}
+- {id: rbt-f6-c07, front: "Why covering a client’s face doesn’t make a photo safe to post", back: "Other details can identify them"}
+- {id: rbt-f6-c08, front: "An RBT’s reply when a stranger online wants behavior advice", back: "Suggest a qualified provider"}
+- {id: rbt-f6-c09, front: "What a public statement about ABA must never promise", back: "A cure or a guaranteed result"}

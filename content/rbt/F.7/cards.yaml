@@ -1,0 +1,9 @@
+- {id: rbt-f7-c01, front: "Being both a client’s technician and the family’s babysitter", back: "Multiple relationship"}
+- {id: rbt-f7-c02, front: "Personal gain that could sway your professional work", back: "Conflict of interest"}
+- {id: rbt-f7-c03, front: "An RBT’s minimum wait before romance with a former client or stakeholder", back: "Two years"}
+- {id: rbt-f7-c04, front: "An RBT’s first step on discovering a multiple relationship", back: "Tell the supervisor right away"}
+- {id: rbt-f7-c05, front: "Three risks of a multiple relationship", back: "Lost objectivity, exploitation, harm to services"}
+- {id: rbt-f7-c06, front: "How to handle an overlap of roles that can’t be avoided", back: "Disclose, set limits, document and review"}
+- {id: rbt-f7-c07, front: "What to do with a friend request from a client’s parent", back: "Decline it and explain kindly"}
+- {id: rbt-f7-c08, front: "Three groups whom an RBT may not date", back: "Current clients, stakeholders and supervisors"}
+- {id: rbt-f7-c09, front: "Using a position of trust for your own advantage", back: "Exploitation"}

@@ -1,0 +1,9 @@
+- {id: rbt-f8-c01, front: "The most that a gift to or from an RBT may be worth", back: "10 US dollars"}
+- {id: rbt-f8-c02, front: "How often small gifts are acceptable for an RBT", back: "Only occasionally"}
+- {id: rbt-f8-c03, front: "Which rule wins when an employer’s gift policy differs from the code", back: "The stricter one"}
+- {id: rbt-f8-c04, front: "Whom the RBT gift limit covers", back: "Clients, stakeholders and supervisors"}
+- {id: rbt-f8-c05, front: "Why a $4 coffee at every session breaks the gift rule", back: "It is ongoing, not occasional"}
+- {id: rbt-f8-c06, front: "What to do with a gift that turns out to be over the limit", back: "Report it, return it and document"}
+- {id: rbt-f8-c07, front: "The best time to explain gift rules to a family", back: "When services begin"}
+- {id: rbt-f8-c08, front: "A toy that a client earns under the written plan", back: "A reinforcer, not a gift"}
+- {id: rbt-f8-c09, front: "Why gifts are limited", back: "They create obligations and blur roles"}

@@ -1,0 +1,1 @@
+- {term: "Gift of nominal value", definition: "A small, occasional token of thanks. For RBTs, it may be worth no more than 10 US dollars."}

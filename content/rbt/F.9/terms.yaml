@@ -1,0 +1,1 @@
+- {term: "I-statement", definition: "A way of raising a problem by describing an event and its effect on the speaker, without blaming the listener."}
