@@ -1,0 +1,8 @@
+- {id: bcba-f7-c01, front: "First step when behavior worsens abruptly with no environmental change", back: "Refer for a medical evaluation"}
+- {id: bcba-f7-c02, front: "Measuring typical peers to judge whether a referral reflects a real problem", back: "Normative comparison"}
+- {id: bcba-f7-c03, front: "What coughing and a wet voice at meals call for", back: "A swallowing evaluation"}
+- {id: bcba-f7-c04, front: "How pain can raise escape-maintained behavior", back: "As an establishing operation"}
+- {id: bcba-f7-c05, front: "What an analyst sends with a medical referral", back: "Objective data and a clear question"}
+- {id: bcba-f7-c06, front: "Services aimed at a few specific targets", back: "Focused treatment"}
+- {id: bcba-f7-c07, front: "The proper basis for recommended service hours", back: "The client’s assessed needs"}
+- {id: bcba-f7-c08, front: "What a suicidal statement requires, whatever its suspected function", back: "An immediate, qualified risk evaluation"}

@@ -1,0 +1,4 @@
+- {term: "Focused treatment", aliases: ["Focused ABA"], definition: "Services aimed at a small number of specific skills or problem behaviors, usually for fewer hours a week."}
+- {term: "Comprehensive treatment", aliases: ["Comprehensive ABA"], definition: "Intensive services that address many areas of development and daily functioning at the same time."}
+- {term: "Dysphagia", definition: "Difficulty swallowing, which can let food or liquid into the airway. It needs evaluation before any feeding intervention."}
+- {term: "Delirium", definition: "Sudden, fluctuating confusion caused by illness, medication or another physical problem. It needs prompt medical attention."}

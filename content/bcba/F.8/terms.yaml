@@ -1,0 +1,10 @@
+- {term: "Social significance", definition: "The importance of a behavior or a change in it to the person’s own life, as judged by that person and those close to them."}
+- {term: "Habilitation", definition: "The degree to which a person’s skills bring the most reinforcers and fewest punishers, for that person and others, in the short and long term."}
+- {term: "Relevance of behavior rule", definition: "The guideline that a skill should be taught only if everyday life is likely to go on reinforcing it afterward."}
+- {term: "Behavioral cusp", definition: "A change in what a person can do that brings them into contact with new environments, reinforcers and chances to learn."}
+- {term: "Pivotal behavior", definition: "A skill that, once learned, produces changes in other skills that were not directly taught."}
+- {term: "Priority ranking matrix", definition: "A grid on which team members rate possible targets against shared criteria, such as danger and usefulness, to help decide their order."}
+- {term: "Concurrent-chains procedure", aliases: ["Concurrent-chains arrangement", "Concurrent-chains schedule"], definition: "An arrangement in which a person picks among cues, each of which leads to a different condition. Repeated picks show which condition is preferred."}
+- {term: "Dignity of risk", definition: "The idea that adults, including those with disabilities, are entitled to make informed choices that could turn out badly."}
+- {term: "Normalization", definition: "The principle of giving people with disabilities the ordinary settings, routines and opportunities of their community."}
+- {term: "Constructional approach", definition: "Solving problems by building the skills that a person needs to reach their own goals, and not by eliminating behavior."}
