@@ -15,7 +15,7 @@
   figure: {type: bar, alt: "Percent of intervals out of seat: Jamila 38, peer 1 41, peer 2 35, peer 3 40.", xLabel: "Student", yLabel: "Percent of intervals out of seat", yMax: 100, bars: [{label: "Jamila", value: 38}, {label: "Peer 1", value: 41}, {label: "Peer 2", value: 35}, {label: "Peer 3", value: 40}]}
   stem: "Which recommendation do the data support?"
   options:
-    - {text: "Consultation on managing the class as a whole", correct: true}
+    - {text: "Consultation regarding classwide management", correct: true}
     - {text: "An individualized functional behavior assessment", whyWrong: "That would fit if Jamila stood out from her classmates."}
     - {text: "A pediatric evaluation for hyperactivity", whyWrong: "Behavior that matches the peer level gives no reason to suspect a disorder."}
     - {text: "A token system for Jamila’s in-seat behavior", whyWrong: "This singles out one child for a pattern that the whole room shares."}
@@ -94,7 +94,7 @@
   level: apply
   stem: "With consent, an analyst writes to a client’s psychiatrist about changes since a dose increase. Which sentence is appropriate?"
   options:
-    - {text: "“Daytime sleep is up from 5 to 70 minutes since May 3; please review.”", correct: true}
+    - {text: "“Daytime sleep rose from 5 to 70 minutes afterward; could you review?”", correct: true}
     - {text: "“The data show that the new dose is oversedating him during the daytime.”", whyWrong: "A before-and-after change does not establish cause, and sedation is a medical judgment."}
     - {text: "“We recommend going back to the earlier dose so that teaching can resume.”", whyWrong: "Recommending a dose is outside the analyst’s scope of practice."}
     - {text: "“Staff feel that he has not been himself lately; please advise us.”", whyWrong: "This withholds the measurements that would help the prescriber most."}

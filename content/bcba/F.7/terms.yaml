@@ -2,3 +2,4 @@
 - {term: "Comprehensive treatment", aliases: ["Comprehensive ABA"], definition: "Intensive services that address many areas of development and daily functioning at the same time."}
 - {term: "Dysphagia", definition: "Difficulty swallowing, which can let food or liquid into the airway. It needs evaluation before any feeding intervention."}
 - {term: "Delirium", definition: "Sudden, fluctuating confusion caused by illness, medication or another physical problem. It needs prompt medical attention."}
+- {term: "Functional analysis", aliases: ["FA"], definition: "An assessment that deliberately varies antecedents and consequences across test and control conditions to show what maintains a behavior."}

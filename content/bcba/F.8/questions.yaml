@@ -62,9 +62,9 @@
   vignette: "Fenella, 27, has a mild intellectual disability and is her own guardian. She wants to learn to use dating apps safely. Her parents, who pay for services, want the time spent on housekeeping. Her apartment is untidy but sanitary."
   stem: "Which goal should lead the plan?"
   options:
-    - {text: "Safety in online dating, as she has requested", correct: true}
-    - {text: "Housekeeping, as those who are paying prefer", whyWrong: "Payment does not transfer a competent adult’s right to set her goals."}
-    - {text: "Housekeeping, with dating lessons as the reward", whyWrong: "This makes her earn her own priority by meeting someone else’s."}
+    - {text: "Online dating safety, as Fenella herself asked", correct: true}
+    - {text: "Housekeeping, as the people who pay prefer", whyWrong: "Payment does not transfer a competent adult’s right to set her goals."}
+    - {text: "Housekeeping, with lessons on dating as the reward", whyWrong: "This makes her earn her own priority by meeting someone else’s."}
     - {text: "Group friendship skills, as a lower-risk option", whyWrong: "This substitutes a goal that nobody chose and leaves her to date untaught."}
   rationale: "The client’s informed priority governs, and it also bears on her safety. The untidiness poses no risk."
 - id: bcba-f8-q08
@@ -82,17 +82,17 @@
   vignette: "Nayeli is beginning mand training. She spends most of her waking hours with grandparents who speak only Spanish, and attends an English-speaking preschool two mornings a week. Her parents want her to be understood in both places."
   stem: "How should her first mands be selected?"
   options:
-    - {text: "In the language of the listeners in each routine", correct: true}
-    - {text: "In English first, to prepare her for kindergarten", whyWrong: "Her main caregivers could not reinforce those requests."}
+    - {text: "In whichever language each routine’s listeners use", correct: true}
+    - {text: "In English first, to prepare her for starting kindergarten", whyWrong: "Her main caregivers could not reinforce those requests."}
     - {text: "In Spanish alone, to keep her from being confused", whyWrong: "Two languages do not harm language learning, and this ignores preschool."}
-    - {text: "In whichever language her technicians speak best", whyWrong: "Staffing convenience does not determine what will work in her life."}
+    - {text: "In the language that her technicians are most fluent in", whyWrong: "Staffing convenience does not determine what will work in her life."}
   rationale: "Targets should fit the family’s goals and contact reinforcement from the people who are actually present."
 - id: bcba-f8-q10
   level: apply
   stem: "Which proposed target for a man in supported living best satisfies the relevance of behavior rule?"
   options:
-    - {text: "Running the coffee maker that he tries to use each morning", correct: true}
-    - {text: "Sorting colored pegs, which earns him tokens in sessions", whyWrong: "The reinforcement is contrived and will stop when teaching does."}
+    - {text: "Operating the coffee maker, which he attempts each morning", correct: true}
+    - {text: "Sorting colored pegs, which earns him a token in sessions", whyWrong: "The reinforcement is contrived and will stop when teaching does."}
     - {text: "Writing checks, which is next in his life skills curriculum", whyWrong: "A place in a curriculum does not mean that he will have occasion to do it."}
     - {text: "Naming the state capitals, which he picks up very quickly", whyWrong: "Ease of learning does not supply a natural consequence."}
   rationale: "The rule favors behavior that will go on producing reinforcement in daily life after instruction ends."

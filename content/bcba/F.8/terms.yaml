@@ -8,3 +8,4 @@
 - {term: "Dignity of risk", definition: "The idea that adults, including those with disabilities, are entitled to make informed choices that could turn out badly."}
 - {term: "Normalization", definition: "The principle of giving people with disabilities the ordinary settings, routines and opportunities of their community."}
 - {term: "Constructional approach", definition: "Solving problems by building the skills that a person needs to reach their own goals, and not by eliminating behavior."}
+- {term: "Social validity", definition: "How far the goals, procedures and results of an intervention are important and acceptable to the client and others affected."}

@@ -9,3 +9,4 @@
 - {term: "Environmental enrichment", definition: "Making preferred items, activities and interaction freely available in a setting, so that they compete with problem behavior."}
 - {term: "First-then board", definition: "A two-part display that shows a required activity followed by the preferred one that it earns."}
 - {term: "Redirection", definition: "Prompting a person toward an appropriate activity as a problem behavior is about to start or has just begun."}
+- {term: "Prompt fading", definition: "Gradually reducing help until the learner responds to the natural cue alone."}

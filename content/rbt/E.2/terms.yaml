@@ -1,3 +1,4 @@
 - {term: "Clinical direction", definition: "A supervisor’s guidance on how to carry out or adjust services for a particular client."}
 - {term: "Data irregularity", definition: "Anything that casts doubt on recorded numbers, such as an impossible value, an unexplained gap or a large disagreement between observers."}
 - {term: "Chain of command", definition: "The order of people in an organization to whom a question or concern is taken, usually starting with the direct supervisor."}
+- {term: "Operational definition", definition: "A description of a behavior in observable, measurable terms, clear enough that different observers record it the same way."}

@@ -1,3 +1,4 @@
 - {term: "Behavioral skills training", aliases: ["BST"], definition: "Teaching a skill through instructions, a demonstration, practice and feedback, repeated until the learner meets a standard."}
 - {term: "Behavioral rehearsal", definition: "The step of training in which the learner practices the skill, often in role-play, while a trainer watches."}
 - {term: "Modeling", definition: "Demonstrating a behavior so that a learner can imitate it."}
+- {term: "Procedural integrity", aliases: ["Treatment integrity", "Procedural fidelity", "Treatment fidelity"], definition: "The extent to which a procedure is carried out as written, often scored as the percentage of steps done correctly."}
