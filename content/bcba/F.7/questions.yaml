@@ -15,7 +15,7 @@
   figure: {type: bar, alt: "Percent of intervals out of seat: Jamila 38, peer 1 41, peer 2 35, peer 3 40.", xLabel: "Student", yLabel: "Percent of intervals out of seat", yMax: 100, bars: [{label: "Jamila", value: 38}, {label: "Peer 1", value: 41}, {label: "Peer 2", value: 35}, {label: "Peer 3", value: 40}]}
   stem: "Which recommendation do the data support?"
   options:
-    - {text: "Consultation regarding classwide management", correct: true}
+    - {text: "Consultation on seat leaving in the whole class", correct: true}
     - {text: "An individualized functional behavior assessment", whyWrong: "That would fit if Jamila stood out from her classmates."}
     - {text: "A pediatric evaluation for hyperactivity", whyWrong: "Behavior that matches the peer level gives no reason to suspect a disorder."}
     - {text: "A token system for Jamila’s in-seat behavior", whyWrong: "This singles out one child for a pattern that the whole room shares."}
