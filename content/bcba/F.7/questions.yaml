@@ -15,7 +15,7 @@
   figure: {type: bar, alt: "Percent of intervals out of seat: Jamila 38, peer 1 41, peer 2 35, peer 3 40.", xLabel: "Student", yLabel: "Percent of intervals out of seat", yMax: 100, bars: [{label: "Jamila", value: 38}, {label: "Peer 1", value: 41}, {label: "Peer 2", value: 35}, {label: "Peer 3", value: 40}]}
   stem: "Which recommendation do the data support?"
   options:
-    - {text: "Consultation on seat leaving in the whole class", correct: true}
+    - {text: "Classwide consultation about seat leaving", correct: true}
     - {text: "An individualized functional behavior assessment", whyWrong: "That would fit if Jamila stood out from her classmates."}
     - {text: "A pediatric evaluation for hyperactivity", whyWrong: "Behavior that matches the peer level gives no reason to suspect a disorder."}
     - {text: "A token system for Jamila’s in-seat behavior", whyWrong: "This singles out one child for a pattern that the whole room shares."}
@@ -142,7 +142,7 @@
   level: apply
   stem: "An assessment shows that a client needs an evaluation for stuttering. The analyst’s spouse owns one of three suitable speech clinics nearby. How should the referral be made?"
   options:
-    - {text: "List all three clinics, disclosing the relationship", correct: true}
+    - {text: "List all three clinics, and tell the family of the tie", correct: true}
     - {text: "Name the spouse’s clinic, for easier coordination", whyWrong: "Steering the family there serves the analyst’s household income."}
     - {text: "List the three clinics, with no comment on any", whyWrong: "The family would be choosing unaware of a financial tie."}
     - {text: "Add a fluency goal and avoid the conflict", whyWrong: "This withholds an evaluation that the client needs."}
