@@ -1,0 +1,8 @@
+- {id: bcba-e1-c01, front: "Core principle behind correcting your own error before anyone notices", back: "Behave with integrity"}
+- {id: bcba-e1-c02, front: "Core principle behind guarding privacy and promoting client choice", back: "Treat others with compassion, dignity and respect"}
+- {id: bcba-e1-c03, front: "Core principle behind arranging coverage when your health impairs your work", back: "Benefit others"}
+- {id: bcba-e1-c04, front: "Core principle behind keeping up with research", back: "Ensure your competence"}
+- {id: bcba-e1-c05, front: "Whose interests come first when payer and recipient disagree?", back: "The direct recipient of services"}
+- {id: bcba-e1-c06, front: "Three requirements of informed consent", back: "Capacity, information and voluntariness"}
+- {id: bcba-e1-c07, front: "Last step of ethical decision making", back: "Evaluate the outcome"}
+- {id: bcba-e1-c08, front: "What to do with a secondhand report of misconduct before acting", back: "Verify the facts"}

@@ -1,0 +1,12 @@
+- {term: "Ethics Code for Behavior Analysts", aliases: [], definition: "The conduct standards that have bound BCBAs, BCaBAs and applicants for those credentials since January 1, 2022."}
+- {term: "Core principles", aliases: [], definition: "The four values under the board’s ethics codes: benefiting others; compassion, dignity and respect; integrity; and competence."}
+- {term: "Client", aliases: [], definition: "The person or group that directly receives behavioral services."}
+- {term: "Stakeholder", aliases: [], definition: "Someone other than the client who is affected by and invested in services, such as a parent, teacher or funder."}
+- {term: "Beneficence", aliases: [], definition: "The duty to act for the good of the people one serves."}
+- {term: "Nonmaleficence", aliases: ["Do no harm"], definition: "The duty to avoid causing injury or loss, by action or by omission."}
+- {term: "Self-determination", aliases: [], definition: "A person’s right to make choices about their own life, including the goals of treatment."}
+- {term: "Informed consent", aliases: [], definition: "Permission given freely by a person with the capacity and legal authority to decide, after risks, benefits and alternatives have been explained."}
+- {term: "Assent", aliases: [], definition: "Willingness to take part, shown in words or actions by a person who cannot give legal permission."}
+- {term: "Ethical dilemma", aliases: [], definition: "A situation in which two professional duties point to different actions."}
+- {term: "Capacity to consent", aliases: ["Decision-making capacity"], definition: "The ability to understand a proposed action, weigh its consequences and communicate a choice."}
+- {term: "Voluntariness", aliases: [], definition: "Freedom from threats or undue pressure when making a decision. It is one requirement of informed consent."}

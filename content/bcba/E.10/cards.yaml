@@ -1,0 +1,8 @@
+- {id: bcba-e10-c01, front: "What a cultural adaptation must preserve", back: "The function, or active ingredient"}
+- {id: bcba-e10-c02, front: "Changing a program’s language, pictures and foods", back: "Surface adaptation"}
+- {id: bcba-e10-c03, front: "Changing a program to reflect a family’s values and roles", back: "Deep adaptation"}
+- {id: bcba-e10-c04, front: "Match between a plan and its users’ values, resources and routines", back: "Contextual fit"}
+- {id: bcba-e10-c05, front: "Who should interpret a consent discussion?", back: "A qualified interpreter, not a relative"}
+- {id: bcba-e10-c06, front: "Whom do you face when speaking through an interpreter?", back: "The client or family member"}
+- {id: bcba-e10-c07, front: "Advice for a bilingual family of an autistic child", back: "Keep using the home language"}
+- {id: bcba-e10-c08, front: "Two things to measure after adapting a plan", back: "Effectiveness and acceptability"}

@@ -1,0 +1,10 @@
+- {term: "Cultural responsiveness", aliases: [], definition: "Adjusting goals, methods and communication to fit a person’s values, language and circumstances."}
+- {term: "Cultural adaptation", aliases: [], definition: "A change to an intervention’s form that fits it to a community while keeping what makes it work."}
+- {term: "Surface adaptation", aliases: [], definition: "A change to a program’s visible features, such as its language, pictures or examples."}
+- {term: "Deep adaptation", aliases: [], definition: "A change to a program that reflects a community’s values, beliefs or social roles."}
+- {term: "Language access", aliases: [], definition: "Interpretation and translation that let people understand and take part in their own services."}
+- {term: "Qualified interpreter", aliases: [], definition: "A person trained to render speech or sign accurately, impartially and confidentially between languages."}
+- {term: "Home language", aliases: ["Heritage language"], definition: "What a family speaks among themselves, which may differ from what is spoken at school or work."}
+- {term: "Inclusion", aliases: [], definition: "Arranging services, schools or workplaces so that people of all backgrounds and abilities can take part fully."}
+- {term: "Neurodiversity", aliases: [], definition: "Natural variation in how people think, sense and learn, including autism, viewed as difference and not only as deficit."}
+- {term: "Discriminatory treatment", aliases: [], definition: "Dealing with people less favorably because of a characteristic such as race, disability, religion or sexual orientation."}

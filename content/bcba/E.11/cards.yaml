@@ -1,0 +1,8 @@
+- {id: bcba-e11-c01, front: "Noticing evidence for your hypothesis and explaining away the rest", back: "Confirmation bias"}
+- {id: bcba-e11-c02, front: "Favoring supervisees who resemble you", back: "Affinity bias"}
+- {id: bcba-e11-c03, front: "One good quality raises all of your ratings of a person", back: "Halo effect"}
+- {id: bcba-e11-c04, front: "Calling a parent “lazy” while overlooking her night shifts", back: "Fundamental attribution error"}
+- {id: bcba-e11-c05, front: "Keeping a failing plan because it took months to build", back: "Sunk cost fallacy"}
+- {id: bcba-e11-c06, front: "A bias that shows in your actions though you cannot report it", back: "Implicit bias"}
+- {id: bcba-e11-c07, front: "Most direct way to detect your own bias", back: "Measure your behavior across groups"}
+- {id: bcba-e11-c08, front: "Staying close to the first opinion or figure you heard", back: "Anchoring bias"}

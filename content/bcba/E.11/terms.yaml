@@ -1,0 +1,14 @@
+- {term: "Personal bias", aliases: [], definition: "A learned tendency for one’s judgment to be swayed by features that are irrelevant to the decision."}
+- {term: "Explicit bias", aliases: [], definition: "A preference for or against a group that the person holding it can state."}
+- {term: "Implicit bias", aliases: [], definition: "A preference for or against a group that shows in a person’s actions although they cannot report it."}
+- {term: "Confirmation bias", aliases: [], definition: "Favoring evidence that supports one’s existing view and discounting evidence against it."}
+- {term: "Anchoring bias", aliases: [], definition: "Staying too close to the first figure or opinion that one encountered."}
+- {term: "Availability bias", aliases: ["Availability heuristic"], definition: "Overestimating how common something is because a vivid or recent example comes easily to mind."}
+- {term: "Affinity bias", aliases: ["Similarity bias"], definition: "Favoring people who resemble oneself in background or interests."}
+- {term: "Halo effect", aliases: [], definition: "The spread of one favorable impression to ratings of a person’s unrelated qualities."}
+- {term: "Fundamental attribution error", aliases: [], definition: "Explaining other people’s behavior by their character while overlooking their circumstances."}
+- {term: "Sunk cost fallacy", aliases: [], definition: "Continuing a failing course of action because of what has already been invested in it."}
+- {term: "Stereotype", aliases: [], definition: "A general belief about a group that is applied to an individual member."}
+- {term: "Ableism", aliases: [], definition: "Devaluing people with disabilities, or treating nondisabled ways of living as the standard for everyone."}
+- {term: "Ageism", aliases: [], definition: "Prejudice or lowered expectations based on how old a person is."}
+- {term: "Microaggression", aliases: [], definition: "An everyday remark or act, often unintended, that conveys a demeaning belief about a person’s group."}

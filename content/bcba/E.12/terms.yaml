@@ -1,0 +1,18 @@
+- {term: "Certification", aliases: [], definition: "A credential from a private professional body showing that a person has met its education, experience and examination requirements."}
+- {term: "Licensure", aliases: [], definition: "A government’s legal permission to practice a profession in its jurisdiction."}
+- {term: "Telehealth", aliases: [], definition: "Delivery of clinical services at a distance by video or other communication technology."}
+- {term: "Jurisprudence", aliases: [], definition: "In licensing, knowledge of the laws and rules that govern practice in a particular state."}
+- {term: "Credentialing", aliases: [], definition: "A funder’s process of verifying a provider’s qualifications and approving them to serve its members."}
+- {term: "Self-reporting", aliases: [], definition: "A certificant’s duty to tell the board about critical events, such as criminal charges or professional discipline, within 30 days."}
+- {term: "Mandated reporter", aliases: [], definition: "A person required by law to tell the authorities of a reasonable suspicion of abuse or neglect."}
+- {term: "Medical necessity", aliases: [], definition: "A funder’s standard that a service be needed to treat a diagnosed condition and be suitable in type and amount."}
+- {term: "Prior authorization", aliases: ["Preauthorization"], definition: "A funder’s advance approval of a specified amount of service for a specified period."}
+- {term: "Upcoding", aliases: [], definition: "Billing for a more expensive service than the one that was delivered."}
+- {term: "Third-party contract", aliases: [], definition: "An arrangement in which an outside entity, such as a school district, engages a provider to serve someone else."}
+- {term: "Legally authorized representative", aliases: [], definition: "A person empowered by law to give consent for someone who cannot, such as a minor’s parent or a court-appointed guardian."}
+- {term: "Individuals with Disabilities Education Act", aliases: ["IDEA"], definition: "The US law that guarantees special education, related services and procedural protections to eligible children."}
+- {term: "Free appropriate public education", aliases: ["FAPE"], definition: "An eligible student’s right under US law to schooling designed for their needs at no cost to the family."}
+- {term: "Least restrictive environment", aliases: ["LRE"], definition: "The placement that meets a student’s needs while keeping them with nondisabled peers as much as is appropriate."}
+- {term: "Manifestation determination", aliases: [], definition: "A review, held for a disciplinary change of school placement, of whether the conduct arose from the student’s disability or a failure to follow the IEP."}
+- {term: "Section 504", aliases: [], definition: "The part of the US Rehabilitation Act that bars disability discrimination in federally funded programs."}
+- {term: "Research review committee", aliases: ["Institutional review board", "IRB"], definition: "An independent group that examines a proposed study to protect its participants before it may begin."}

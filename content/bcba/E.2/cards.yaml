@@ -1,0 +1,8 @@
+- {id: bcba-e2-c01, front: "Three directions in which misconduct does harm", back: "Self, others and the profession"}
+- {id: bcba-e2-c02, front: "Recording results for sessions that never took place", back: "Data fabrication"}
+- {id: bcba-e2-c03, front: "Changing or dropping real results so that they mislead", back: "Data falsification"}
+- {id: bcba-e2-c04, front: "Harm caused by failing to take reasonable care", back: "Negligence"}
+- {id: bcba-e2-c05, front: "Usual first response to a colleague’s minor ethical lapse", back: "A direct, documented conversation"}
+- {id: bcba-e2-c06, front: "Formal ethics complaint to the certification board", back: "Notice of Alleged Violation"}
+- {id: bcba-e2-c07, front: "Why rare, severe penalties seldom stop shortcuts", back: "They are delayed and improbable"}
+- {id: bcba-e2-c08, front: "Learning time lost to a harmless but useless treatment", back: "Opportunity cost"}

@@ -1,0 +1,8 @@
+- {term: "Opportunity cost", aliases: [], definition: "The benefit lost by spending time or money on one option instead of a better one, as with months of ineffective treatment."}
+- {term: "Data fabrication", aliases: [], definition: "Making up results for observations that never took place."}
+- {term: "Data falsification", aliases: [], definition: "Altering or selectively leaving out real results so that the record misleads."}
+- {term: "Negligence", aliases: [], definition: "Failure to take the care that a reasonable professional would take, resulting in harm. It requires no intent."}
+- {term: "Fraud", aliases: [], definition: "Deliberate deception to obtain money or another benefit, such as billing for sessions that were not held."}
+- {term: "Ethical drift", aliases: [], definition: "A gradual slide into misconduct through small departures, each of which seems minor at the time."}
+- {term: "Informal resolution", aliases: [], definition: "Addressing a possible violation by speaking directly with the person involved and documenting the outcome."}
+- {term: "Notice of Alleged Violation", aliases: [], definition: "A formal, documented complaint to the certification board that an applicant or certificant has broken its ethics code."}

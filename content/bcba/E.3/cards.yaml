@@ -1,0 +1,8 @@
+- {id: bcba-e3-c01, front: "What law and credentials allow a whole profession to do", back: "Scope of practice"}
+- {id: bcba-e3-c02, front: "What one analyst can do proficiently, given training and experience", back: "Scope of competence"}
+- {id: bcba-e3-c03, front: "Expert advice on one case, while you stay responsible for it", back: "Consultation"}
+- {id: bcba-e3-c04, front: "Long-term career guidance with no accountability for your cases", back: "Mentorship"}
+- {id: bcba-e3-c05, front: "High-risk case, no relevant training, no expert support: what do you do?", back: "Refer to a qualified provider"}
+- {id: bcba-e3-c06, front: "Best first read on an unfamiliar clinical topic", back: "A recent systematic review"}
+- {id: bcba-e3-c07, front: "Strongest evidence that you are competent in a new procedure", back: "Proficient performance observed by an expert"}
+- {id: bcba-e3-c08, front: "Learning a new area by serving a client alongside an expert", back: "Co-treatment"}

@@ -1,0 +1,9 @@
+- {term: "Scope of practice", aliases: [], definition: "The activities that members of a profession are allowed to perform under law and their credential."}
+- {term: "Scope of competence", aliases: [], definition: "The professional activities that one person can perform proficiently, given their training and supervised experience."}
+- {term: "Consultation", aliases: [], definition: "Expert advice on a defined problem, given to a professional who remains responsible for the case."}
+- {term: "Co-treatment", aliases: [], definition: "Two professionals serving a client together, often so that one can learn from the other."}
+- {term: "Referral", aliases: [], definition: "Directing a client to another provider who is better placed to meet a need."}
+- {term: "Professional development", aliases: [], definition: "Activities that maintain and extend one’s work skills, such as reading research, taking courses and being coached."}
+- {term: "Mentorship", aliases: [], definition: "An ongoing relationship in which an experienced colleague guides someone’s growth without being accountable for their cases."}
+- {term: "Continuing education unit", aliases: ["CEU"], definition: "A credit for approved learning completed after certification, required in order to renew the credential."}
+- {term: "Systematic review", aliases: [], definition: "A summary of research that uses stated, repeatable methods to find and appraise all relevant studies on a question."}

@@ -1,0 +1,8 @@
+- {id: bcba-e4-c01, front: "When are the limits of confidentiality explained?", back: "At the start of the relationship"}
+- {id: bcba-e4-c02, front: "How much to share when a disclosure is permitted", back: "The minimum that the purpose requires"}
+- {id: bcba-e4-c03, front: "Federal privacy law for a public school’s student records", back: "FERPA"}
+- {id: bcba-e4-c04, front: "Federal privacy law for a clinic that bills health insurance", back: "HIPAA"}
+- {id: bcba-e4-c05, front: "What a release of information specifies", back: "Recipient, content, purpose and end date"}
+- {id: bcba-e4-c06, front: "An attorney’s subpoena arrives with no client authorization. What comes before any release?", back: "Legal advice"}
+- {id: bcba-e4-c07, front: "Retention rules for a record differ. Which one applies?", back: "The longest period"}
+- {id: bcba-e4-c08, front: "Removing every detail that could point to a person", back: "De-identification"}

@@ -1,0 +1,11 @@
+- {term: "Confidentiality", aliases: [], definition: "The duty to protect information about the people one serves and to share it only with permission or another recognized justification."}
+- {term: "Limits of confidentiality", aliases: [], definition: "The situations in which private information may or must be shared without permission, such as suspected abuse."}
+- {term: "Court order", aliases: [], definition: "A judge’s legally binding direction, which can compel the release of records."}
+- {term: "Minimum necessary standard", aliases: [], definition: "The rule that one uses or shares no more private information than a purpose requires."}
+- {term: "Release of information", aliases: ["ROI"], definition: "A signed, revocable permission stating which records may be shared, with whom, why and until when."}
+- {term: "Subpoena", aliases: [], definition: "A legal demand for testimony or records, often issued by an attorney. It requires a response but may not by itself permit disclosure."}
+- {term: "De-identification", aliases: [], definition: "Removing names and any other details that could reasonably reveal whom a record describes."}
+- {term: "Data breach", aliases: [], definition: "Loss of protected information, or access to it by someone who is not authorized."}
+- {term: "Health Insurance Portability and Accountability Act", aliases: ["HIPAA"], definition: "The US law that sets privacy and security rules for health information held by covered providers and insurers."}
+- {term: "Protected health information", aliases: ["PHI"], definition: "Identifiable details about a person’s health, care or payment that are held by a covered provider or insurer."}
+- {term: "Family Educational Rights and Privacy Act", aliases: ["FERPA"], definition: "The US law that governs access to student records at federally funded schools."}

@@ -1,0 +1,8 @@
+- {id: bcba-e5-c01, front: "Client photos on your personal account, with a parent’s permission", back: "Prohibited, even with consent"}
+- {id: bcba-e5-c02, front: "How often is consent needed for client content on a professional account?", back: "Before each publication"}
+- {id: bcba-e5-c03, front: "Whose testimonials may you not solicit for advertising?", back: "Current clients and their stakeholders"}
+- {id: bcba-e5-c04, front: "A current client posts an unsolicited review on an outside site. What do you do?", back: "Leave it; do not reuse it"}
+- {id: bcba-e5-c05, front: "Two labels on a former client’s advertised testimonial", back: "Solicited or unsolicited, and the relationship"}
+- {id: bcba-e5-c06, front: "What an advertisement for your nonbehavioral service must say", back: "Not behavioral, not covered by certification"}
+- {id: bcba-e5-c07, front: "Kind of advice an analyst may give on a podcast", back: "General information, not case-specific advice"}
+- {id: bcba-e5-c08, front: "Your employer’s advertisement overstates your results. What is your duty?", back: "Seek a correction and document it"}

@@ -1,0 +1,9 @@
+- {term: "Public statement", aliases: [], definition: "Anything a professional communicates in an open forum, including talks, websites, advertisements and social media."}
+- {term: "Misrepresentation", aliases: [], definition: "A false or misleading account of one’s credentials, services or results, including one that misleads by omission."}
+- {term: "Testimonial", aliases: [], definition: "A client’s or stakeholder’s endorsement of a provider or service."}
+- {term: "Unsolicited review", aliases: [], definition: "An opinion of a provider that someone publishes without having been asked."}
+- {term: "Digital content", aliases: [], definition: "Photos, video, audio or text made available in electronic form."}
+- {term: "Disclaimer", aliases: [], definition: "A notice that states the limits of a claim or the conditions on using published material."}
+- {term: "Nonbehavioral service", aliases: [], definition: "An offering that is not based on behavior analysis and is not covered by an analyst’s certification."}
+- {term: "Intellectual property", aliases: [], definition: "Creations such as texts, tests and logos whose use is controlled by their legal owner."}
+- {term: "Plagiarism", aliases: [], definition: "Presenting another person’s words, ideas or work as one’s own."}

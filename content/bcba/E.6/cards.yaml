@@ -1,0 +1,8 @@
+- {id: bcba-e6-c01, front: "Where the conditions for ending services are first stated", back: "The service agreement"}
+- {id: bcba-e6-c02, front: "Three elements of a transition plan", back: "Target dates, activities, responsible people"}
+- {id: bcba-e6-c03, front: "Ending needed services with no notice or handover", back: "Client abandonment"}
+- {id: bcba-e6-c04, front: "What must come before discharge for caregiver nonparticipation?", back: "Documented efforts to remove barriers"}
+- {id: bcba-e6-c05, front: "When do unsafe conditions justify ending services?", back: "When they cannot reasonably be resolved"}
+- {id: bcba-e6-c06, front: "Supervision ends badly. What happens to properly earned hours?", back: "The supervisor still verifies them"}
+- {id: bcba-e6-c07, front: "Final report of progress, reason for ending and recommendations", back: "Discharge summary"}
+- {id: bcba-e6-c08, front: "What clients need before their analyst’s planned leave", back: "Qualified coverage, arranged in advance"}

@@ -1,0 +1,7 @@
+- {term: "Service agreement", aliases: [], definition: "A document signed before work begins that sets out its scope, each party’s responsibilities and the conditions for ending it."}
+- {term: "Discontinuation of services", aliases: ["Termination of services"], definition: "The planned, documented ending of a professional relationship with a client."}
+- {term: "Discharge criteria", aliases: [], definition: "Measurable conditions, agreed in advance, that show when treatment should end."}
+- {term: "Discharge summary", aliases: [], definition: "A final report of a client’s progress, the reason that treatment ended and recommendations for the future."}
+- {term: "Transition plan", aliases: [], definition: "A written outline of the dates, activities and people responsible for moving a client to another provider."}
+- {term: "Client abandonment", aliases: [], definition: "Ending needed services without reasonable notice or arrangements for further care."}
+- {term: "Continuity of services", aliases: ["Continuity of care"], definition: "Keeping a client’s treatment going through absences, staffing changes and other disruptions."}

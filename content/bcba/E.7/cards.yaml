@@ -1,0 +1,8 @@
+- {id: bcba-e7-c01, front: "Holding a professional role and another role with the same person", back: "Multiple relationship"}
+- {id: bcba-e7-c02, front: "A bonus tied to the treatment hours you recommend", back: "Conflict of interest"}
+- {id: bcba-e7-c03, front: "Highest value of a gift that a behavior analyst may give or accept", back: "10 US dollars"}
+- {id: bcba-e7-c04, front: "Why a $3 coffee at every visit breaks the gift rule", back: "It is regular and expected"}
+- {id: bcba-e7-c05, front: "Why a supervisee’s “I don’t mind” is weak protection", back: "The power differential"}
+- {id: bcba-e7-c06, front: "An overlap of roles truly cannot be avoided. What is required?", back: "Safeguards, documentation and ongoing review"}
+- {id: bcba-e7-c07, front: "You refer a client to a list that includes your spouse’s practice. What must you add?", back: "Disclosure of the relationship"}
+- {id: bcba-e7-c08, front: "Trading services for a client’s goods or labor", back: "Bartering"}

@@ -1,0 +1,6 @@
+- {term: "Multiple relationship", aliases: ["Dual relationship"], definition: "Holding a professional role and a second role, such as friend or employer, with the same person or someone close to them."}
+- {term: "Exploitation", aliases: [], definition: "Using one’s authority over another person for personal advantage."}
+- {term: "Power differential", aliases: [], definition: "The imbalance that exists when one person controls services, evaluations or other outcomes that matter to another."}
+- {term: "Professional boundaries", aliases: [], definition: "The limits that keep a working relationship focused on its purpose."}
+- {term: "Conflict of interest", aliases: [], definition: "A personal, financial or professional stake that could bend one’s judgment about a client or supervisee."}
+- {term: "Bartering", aliases: [], definition: "Accepting goods or labor instead of money as payment."}

@@ -1,0 +1,8 @@
+- {id: bcba-e8-c01, front: "Restating what a speaker said in your own words", back: "Paraphrasing"}
+- {id: bcba-e8-c02, front: "Asking a caregiver to explain the plan back to you", back: "Teach-back"}
+- {id: bcba-e8-c03, front: "“That sounds exhausting” is which listening skill?", back: "An empathic statement"}
+- {id: bcba-e8-c04, front: "First question about a colleague’s nonbehavioral proposal", back: "Is it safe for the client?"}
+- {id: bcba-e8-c05, front: "Best reply to vague criticism", back: "Thank them and ask for an example"}
+- {id: bcba-e8-c06, front: "When to seek an implementer’s input on a plan", back: "While it can still change"}
+- {id: bcba-e8-c07, front: "Three parts of an effective apology", back: "The error, its effect, the repair"}
+- {id: bcba-e8-c08, front: "Teammates disagree on whether a safe treatment works. What next?", back: "Agree on a measure and test it"}

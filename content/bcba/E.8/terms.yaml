@@ -1,0 +1,8 @@
+- {term: "Active listening", aliases: [], definition: "Attending to a speaker, checking one’s understanding and holding back advice until the person has been heard."}
+- {term: "Open-ended question", aliases: [], definition: "A request for information that invites a full account instead of a yes, a no or a single fact."}
+- {term: "Paraphrasing", aliases: [], definition: "Restating what a speaker said in one’s own words to check understanding."}
+- {term: "Empathic statement", aliases: [], definition: "A remark that names and accepts what another person is feeling or going through."}
+- {term: "Therapeutic alliance", aliases: [], definition: "A working bond between provider and client or caregiver, marked by trust and agreement on goals and methods."}
+- {term: "Compassionate care", aliases: [], definition: "Practice that notices a client’s or family’s distress, takes their perspective and acts to relieve it."}
+- {term: "Teach-back", aliases: [], definition: "Checking an explanation by asking the listener to describe or show it in their own way."}
+- {term: "Interprofessional collaboration", aliases: ["Interdisciplinary collaboration"], definition: "Joint planning and problem solving by members of different disciplines who serve the same client."}

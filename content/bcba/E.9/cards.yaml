@@ -1,0 +1,8 @@
+- {id: bcba-e9-c01, front: "Lifelong self-examination, with others as the experts on their own lives", back: "Cultural humility"}
+- {id: bcba-e9-c02, front: "Judging another group’s practices by your own group’s standards", back: "Ethnocentrism"}
+- {id: bcba-e9-c03, front: "Several identities combining to shape one person’s experience", back: "Intersectionality"}
+- {id: bcba-e9-c04, front: "Culture, in behavioral terms", back: "Practices a group teaches and reinforces"}
+- {id: bcba-e9-c05, front: "Proper use of general knowledge about a client’s culture", back: "To suggest questions, not answers"}
+- {id: bcba-e9-c06, front: "Who should open the conversation about culture in supervision?", back: "The supervisor, who holds more power"}
+- {id: bcba-e9-c07, front: "How to repair a cultural misstep", back: "Apologize briefly and change the behavior"}
+- {id: bcba-e9-c08, front: "Best judges of an analyst’s cultural humility", back: "Clients and supervisees"}

@@ -1,0 +1,6 @@
+- {term: "Cultural humility", aliases: [], definition: "A lifelong practice of examining one’s own assumptions and treating others as the experts on their own lives."}
+- {term: "Culture", aliases: [], definition: "The practices and values that a group teaches and reinforces among its members."}
+- {term: "Intersectionality", aliases: [], definition: "The way that a person’s several group memberships combine to produce experiences that none would produce alone."}
+- {term: "Ethnocentrism", aliases: [], definition: "Judging other groups’ practices by the standards of one’s own."}
+- {term: "Cultural competence", aliases: [], definition: "Knowledge and skills for working effectively with people from varied backgrounds."}
+- {term: "Self-reflection", aliases: [], definition: "Examining one’s own reactions and the learning history behind them."}

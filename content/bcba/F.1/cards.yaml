@@ -1,0 +1,8 @@
+- {id: bcba-f1-c01, front: "What you need before requesting another provider’s records", back: "Written authorization from client or guardian"}
+- {id: bcba-f1-c02, front: "Problem behavior starts suddenly and centers on one body part. First step?", back: "Refer for a medical evaluation"}
+- {id: bcba-f1-c03, front: "How to treat a function identified years ago", back: "As a hypothesis to test"}
+- {id: bcba-f1-c04, front: "A file says that a treatment “failed.” What do you ask for?", back: "The procedure and its integrity data"}
+- {id: bcba-f1-c05, front: "School document with present levels, annual goals and services", back: "Individualized education program"}
+- {id: bcba-f1-c06, front: "Early intervention plan for a child under 3", back: "Individualized family service plan"}
+- {id: bcba-f1-c07, front: "A condition that makes a procedure unsafe for a person", back: "Contraindication"}
+- {id: bcba-f1-c08, front: "Two reports disagree about a client’s skill. What settles it?", back: "Direct observation"}

@@ -1,0 +1,12 @@
+- {term: "Indirect assessment", aliases: [], definition: "Gathering information about behavior from interviews, checklists, rating scales or records instead of observing it."}
+- {term: "Record review", aliases: [], definition: "Reading a client’s existing medical, educational and treatment documents to inform an assessment."}
+- {term: "Referral question", aliases: [], definition: "The concern that led someone to seek services and that the assessment should answer."}
+- {term: "Side effect", aliases: [], definition: "An unintended result of a medication or procedure."}
+- {term: "Medical rule-out", aliases: [], definition: "An evaluation by a health care provider to learn whether illness, pain or medication is contributing to a behavior."}
+- {term: "Contraindication", aliases: [], definition: "A condition that makes a particular procedure unsafe or unsuitable for a person."}
+- {term: "Individualized education program", aliases: ["IEP"], definition: "A legally binding school plan stating a student’s present levels, annual goals and special education services."}
+- {term: "504 plan", aliases: [], definition: "A school document listing the accommodations that give a student with a disability equal access to education."}
+- {term: "Individualized family service plan", aliases: ["IFSP"], definition: "A document setting out early intervention outcomes and services for a child under 3 and the child’s family."}
+- {term: "Psychoeducational evaluation", aliases: [], definition: "A set of cognitive, academic and adaptive tests used to describe a student’s learning needs."}
+- {term: "Office discipline referral", aliases: ["ODR"], definition: "A school’s written record that a student was sent to an administrator for a behavior incident."}
+- {term: "Case history", aliases: [], definition: "An account of a client’s development, health, family circumstances and previous services."}

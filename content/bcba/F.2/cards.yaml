@@ -1,0 +1,8 @@
+- {id: bcba-f2-c01, front: "In which languages do you assess a bilingual learner?", back: "Each language the learner uses"}
+- {id: bcba-f2-c02, front: "Crediting a concept shown in either language, once", back: "Conceptual scoring"}
+- {id: bcba-f2-c03, front: "What to check before trusting a standard score across cultures", back: "The normative sample"}
+- {id: bcba-f2-c04, front: "A family’s own account of what causes a condition", back: "Explanatory model"}
+- {id: bcba-f2-c05, front: "Low English scores with strong home-language skills", back: "Language difference, not disorder"}
+- {id: bcba-f2-c06, front: "A child fails an item that is never expected at home. Likely reason?", back: "Lack of opportunity"}
+- {id: bcba-f2-c07, front: "Why brief an interpreter before skill probes?", back: "To prevent unplanned prompts"}
+- {id: bcba-f2-c08, front: "Best source on a family’s cultural practices", back: "The family itself"}

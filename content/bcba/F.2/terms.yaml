@@ -1,0 +1,10 @@
+- {term: "Preference assessment", aliases: ["Stimulus preference assessment"], definition: "A procedure for finding which items or activities a person favors and which may therefore work as reinforcers."}
+- {term: "Cultural variable", aliases: [], definition: "A feature of a person’s background, such as language, faith or family structure, that affects behavior or the fit of services."}
+- {term: "Culturally informed interview", aliases: [], definition: "A conversation that uses open questions to learn how a family understands a concern and what it values."}
+- {term: "Explanatory model", aliases: [], definition: "A person’s or family’s own account of what causes a condition and what should be done about it."}
+- {term: "Acculturation", aliases: [], definition: "The process of taking on practices of another community through continued contact with it."}
+- {term: "Language difference", aliases: [], definition: "A pattern of communication that reflects a person’s dialect or exposure to languages and is not a disorder."}
+- {term: "Conceptual scoring", aliases: [], definition: "Crediting a bilingual learner once for each item answered correctly in either language."}
+- {term: "Normative sample", aliases: ["Norm group"], definition: "The people whose test results form the standard against which an individual’s score is compared."}
+- {term: "Test bias", aliases: [], definition: "Systematic error that makes an instrument’s scores less valid for one group than for another."}
+- {term: "Normative comparison", aliases: [], definition: "Judging a person’s performance against that of peers who do well in the same setting."}

@@ -1,0 +1,6 @@
+- {term: "Supervision", aliases: [], definition: "Ongoing oversight of another person’s work, including observation, teaching and feedback, by someone accountable for it."}
+- {term: "Behavior-analytic supervision", aliases: [], definition: "Oversight that defines and measures staff performance, teaches it, supports it with consequences and is adjusted according to data."}
+- {term: "Organizational behavior management", aliases: ["OBM"], definition: "The application of behavioral principles to the performance of people and systems at work."}
+- {term: "Treatment drift", aliases: ["Procedural drift"], definition: "A gradual, unplanned departure from the way a procedure was designed to be run."}
+- {term: "Burnout", aliases: [], definition: "Work-related exhaustion together with detachment and a reduced sense of accomplishment."}
+- {term: "Staff turnover", aliases: [], definition: "Employees leaving an organization, usually expressed as departures in a period divided by the average number employed."}

@@ -1,0 +1,8 @@
+- {id: bcba-i2-c01, front: "What must be signed before fieldwork hours begin?", back: "The supervision contract"}
+- {id: bcba-i2-c02, front: "Three parts of a clear performance expectation", back: "What, how well and by when"}
+- {id: bcba-i2-c03, front: "The code’s limit on how many people you supervise", back: "As many as you can supervise effectively"}
+- {id: bcba-i2-c04, front: "What to confirm about a supervisee before delegating a task", back: "Competent performance of that task"}
+- {id: bcba-i2-c05, front: "Who is accountable for a trainee’s delegated work?", back: "The supervisor"}
+- {id: bcba-i2-c06, front: "Minimum time that a BCBA keeps supervision records", back: "Seven years"}
+- {id: bcba-i2-c07, front: "When and where to give corrective feedback", back: "Promptly and in private"}
+- {id: bcba-i2-c08, front: "What keeps supervisees giving you honest feedback?", back: "Seeing you act on it"}

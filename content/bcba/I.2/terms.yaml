@@ -1,0 +1,10 @@
+- {term: "Rapport", aliases: [], definition: "A warm, trusting working relationship, in which one person readily approaches and engages with the other."}
+- {term: "Supervisory relationship", aliases: [], definition: "The working arrangement between a person who oversees professional activities and the person who carries them out."}
+- {term: "Supervisee", aliases: [], definition: "Anyone whose delivery of behavioral services is overseen by a behavior analyst under an agreed arrangement."}
+- {term: "Supervisory volume", aliases: [], definition: "The number of people an analyst oversees, which must stay low enough for the oversight to be effective."}
+- {term: "Delegation", aliases: [], definition: "Assigning a task to someone who is competent and permitted to do it, while remaining accountable for the result."}
+- {term: "Supervision contract", aliases: [], definition: "A signed agreement stating the duties, objectives, evaluation methods and ending conditions of a period of fieldwork or oversight."}
+- {term: "Trainee", aliases: [], definition: "A person who is accruing fieldwork toward BCBA or BCaBA certification."}
+- {term: "Supervised fieldwork", aliases: [], definition: "Practical experience in behavior analysis, overseen by a qualified analyst, that is required for certification."}
+- {term: "Performance expectation", aliases: [], definition: "A statement of what a worker should do, how well and by when."}
+- {term: "Corrective feedback", aliases: [], definition: "Information that identifies an error and describes or shows what to do instead."}

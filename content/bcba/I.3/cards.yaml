@@ -1,0 +1,8 @@
+- {id: bcba-i3-c01, front: "Giving each supervisee what is needed to reach the same standard", back: "Equity"}
+- {id: bcba-i3-c02, front: "In equitable supervision, what varies and what stays fixed?", back: "Support varies; the standard stays"}
+- {id: bcba-i3-c03, front: "Giving the best assignments to the staff you see most", back: "Proximity bias"}
+- {id: bcba-i3-c04, front: "Unwritten professional know-how that some trainees were never told", back: "Hidden curriculum"}
+- {id: bcba-i3-c05, front: "Rating tool that describes the behavior for each score", back: "Behaviorally anchored rating scale"}
+- {id: bcba-i3-c06, front: "A change in how work is done that keeps its essential functions", back: "Reasonable accommodation"}
+- {id: bcba-i3-c07, front: "Taking away opportunities because someone complained", back: "Retaliation"}
+- {id: bcba-i3-c08, front: "Simple way to reduce bias when grading written work", back: "Remove names and use a rubric"}

@@ -1,0 +1,11 @@
+- {term: "Equity", aliases: [], definition: "Giving each person the support needed for a fair chance at the same standard."}
+- {term: "Equality", aliases: [], definition: "Giving everyone identical treatment or resources, whatever their needs."}
+- {term: "Proximity bias", aliases: [], definition: "Favoring the people whom one sees most often in person."}
+- {term: "Sponsorship", aliases: [], definition: "Using one’s influence to get someone opportunities, as through introductions and nominations."}
+- {term: "Hidden curriculum", aliases: [], definition: "The unwritten expectations and know-how of a setting that newcomers are assumed to have but are seldom taught."}
+- {term: "Behaviorally anchored rating scale", aliases: [], definition: "An evaluation tool that describes the observable performance corresponding to each score."}
+- {term: "Reasonable accommodation", aliases: [], definition: "A change in how work is learned or done that gives a person with a disability access without removing the job’s core duties."}
+- {term: "Essential job function", aliases: [], definition: "A fundamental duty of a position, which its holder must be able to perform with or without accommodation."}
+- {term: "Structural barrier", aliases: [], definition: "A rule or arrangement that appears neutral but keeps some groups from taking part."}
+- {term: "Harassment", aliases: [], definition: "Unwelcome conduct that demeans, intimidates or creates a hostile setting for someone."}
+- {term: "Retaliation", aliases: [], definition: "Penalizing a person for raising a concern or making a complaint."}

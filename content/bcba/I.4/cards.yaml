@@ -1,0 +1,8 @@
+- {id: bcba-i4-c01, front: "Three sources of supervision goals", back: "Skills, cultural variables and work environment"}
+- {id: bcba-i4-c02, front: "Best way to assess a rarely needed emergency skill", back: "Role-play"}
+- {id: bcba-i4-c03, front: "Most direct way to assess report writing", back: "Score a work sample"}
+- {id: bcba-i4-c04, front: "Which supervisee skills are targeted first?", back: "Those that protect client safety"}
+- {id: bcba-i4-c05, front: "Three parts of a well-written supervision goal", back: "Condition, behavior and mastery criterion"}
+- {id: bcba-i4-c06, front: "A supervisee’s self-rating conflicts with observed performance. Which guides the goal?", back: "The observed performance"}
+- {id: bcba-i4-c07, front: "How far a group expects deference to authority", back: "Power distance"}
+- {id: bcba-i4-c08, front: "Why score a competency checklist step by step?", back: "Totals can hide a consistent error"}

@@ -1,0 +1,8 @@
+- {term: "Supervisee skills assessment", aliases: [], definition: "Measurement of what a trainee or staff member can already do, used to select goals for their training."}
+- {term: "Self-assessment", aliases: [], definition: "A person’s rating of their own skills or performance."}
+- {term: "Role-play", aliases: [], definition: "Acting out a situation with a partner in order to practice or test a skill safely."}
+- {term: "Work sample", aliases: [], definition: "A product of someone’s job, such as a graph or report, that is scored as evidence of skill."}
+- {term: "Competency checklist", aliases: [], definition: "A list of the observable steps of a job skill, each scored as performed correctly or not."}
+- {term: "Professional skills", aliases: ["Soft skills"], definition: "Nontechnical repertoires that work requires, such as organization, problem solving and communication."}
+- {term: "Subgoal", aliases: [], definition: "An intermediate target set between current performance and the final standard."}
+- {term: "Power distance", aliases: [], definition: "The degree to which a group expects deference toward people in authority."}

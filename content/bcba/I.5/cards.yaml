@@ -1,0 +1,9 @@
+- {id: bcba-i5-c01, front: "Stating staff performance as an observable behavior or result", back: "Pinpointing"}
+- {id: bcba-i5-c02, front: "Training a few staff members, who then train the rest", back: "Pyramidal training"}
+- {id: bcba-i5-c03, front: "Spelling out who does what, and when", back: "Task clarification"}
+- {id: bcba-i5-c04, front: "A checklist posted where the task is done", back: "Job aid"}
+- {id: bcba-i5-c05, front: "Why gains from staff memos and signs often fade", back: "No consequences support them"}
+- {id: bcba-i5-c06, front: "Staff do just enough, just before the deadline. Likely contingency?", back: "Negative reinforcement"}
+- {id: bcba-i5-c07, front: "Main flaw of employee-of-the-month awards", back: "Most good performance goes unreinforced"}
+- {id: bcba-i5-c08, front: "When does competency-based staff training end?", back: "At criterion performance on the job"}
+- {id: bcba-i5-c09, front: "Moving data sheets within arm’s reach changes what?", back: "Response effort"}

@@ -1,0 +1,215 @@
+- id: bcba-i5-q01
+  level: apply
+  vignette: "A BCBA gives new aides a written summary of a prompting procedure, explains it and demonstrates it twice. All of them pass a quiz. In the classroom the next day, most make several errors."
+  stem: "What should be added to the training?"
+  options:
+    - {text: "Rehearsal with feedback", correct: true}
+    - {text: "A rationale and research summary", whyWrong: "More explanation adds to knowledge, which the quiz shows they have."}
+    - {text: "Video models of the procedure", whyWrong: "They have already seen it modeled; they have not tried it."}
+    - {text: "A harder quiz with case examples", whyWrong: "Any quiz measures saying, not doing."}
+  rationale: "The training had instructions and modeling but lacked the practice and feedback that complete behavioral skills training."
+- id: bcba-i5-q02
+  level: apply
+  stem: "Under a competency-based approach, when does a technician’s training on a procedure end?"
+  options:
+    - {text: "When she meets the criterion with a client", correct: true}
+    - {text: "When she meets the criterion in role-play", whyWrong: "Role-play is a step on the way; the skill must also appear on the job."}
+    - {text: "When she completes the scheduled hours", whyWrong: "Time spent is the standard in time-based training."}
+    - {text: "When she explains each step without notes", whyWrong: "Describing steps is a verbal skill, not the performance itself."}
+  rationale: "Competency-based training continues until the skill is performed to criterion in the work setting."
+- id: bcba-i5-q03
+  level: apply
+  stem: "A manager wants group home staff to “care more about residents’ engagement.” Which is the best pinpoint?"
+  options:
+    - {text: "Offers each resident a choice of activity every half hour", correct: true}
+    - {text: "Shows real enthusiasm toward residents during leisure periods", whyWrong: "Observers could not agree on what counts as real enthusiasm."}
+    - {text: "Refrains from sitting in the staff office during leisure time", whyWrong: "A person could meet this while doing nothing for the residents."}
+    - {text: "Understands why engagement matters for quality of life", whyWrong: "Understanding is not an observable performance."}
+  rationale: "A pinpoint is an active, observable, measurable behavior under the performer’s control."
+- id: bcba-i5-q04
+  level: analyze
+  vignette: "A supervisor gave clinic staff a checklist that spelled out their closing duties. Nothing else changed. The graph shows the duties completed each day."
+  figure: {type: line, alt: "Baseline over five days: 40, 35, 42, 38, 40 percent. With the checklist over nine days: 92, 95, 88, 80, 72, 63, 55, 50, 45 percent.", xLabel: "Days", yLabel: "Percent of duties completed", yMax: 100, panels: [{phases: [{label: "Baseline", values: [40, 35, 42, 38, 40]}, {label: "Checklist", values: [92, 95, 88, 80, 72, 63, 55, 50, 45]}]}]}
+  stem: "What should the supervisor add?"
+  options:
+    - {text: "Regular feedback and praise for completion", correct: true}
+    - {text: "Modeling and rehearsal of each closing duty", whyWrong: "Scores above 90% show that staff can do the duties."}
+    - {text: "A more detailed version of the checklist", whyWrong: "The list was clear enough to work at first."}
+    - {text: "A memo and a sign restating the expectations", whyWrong: "Further antecedents are likely to fade in the same way."}
+  rationale: "A jump followed by a steady decline is typical of an antecedent that no consequence supports."
+- id: bcba-i5-q05
+  level: apply
+  vignette: "Aides are supposed to record each toileting trip on a computer at the far end of the hall. They know how and agree that it matters, but they record about half. The BCBA mounts a tablet beside the bathroom door, and recording rises to 95%."
+  stem: "Which strategy did the BCBA mainly use?"
+  options:
+    - {text: "Reducing response effort", correct: true}
+    - {text: "Task clarification", whyWrong: "The aides already knew what was expected, and no duties were spelled out."}
+    - {text: "Performance feedback", whyWrong: "They were given no information about their past recording."}
+    - {text: "Competency-based training", whyWrong: "No teaching or criterion was involved."}
+  rationale: "Moving the equipment to where the behavior occurs made recording easier."
+- id: bcba-i5-q06
+  level: analyze
+  vignette: "An agency names one Technician of the Month, based on the highest integrity score. The same two people have alternated as winners for a year. Scores among the other 20 technicians rose briefly and then fell back."
+  stem: "Which change is most likely to improve scores across the group?"
+  options:
+    - {text: "Recognize everyone who reaches a set score", correct: true}
+    - {text: "Increase the value of the monthly prize", whyWrong: "A bigger prize still goes to the same two people."}
+    - {text: "Rotate the award so that each person gets a turn", whyWrong: "Taking turns removes the link with performance."}
+    - {text: "Post the full rankings beside the winner’s name", whyWrong: "Public rankings add embarrassment without adding reinforcement."}
+  rationale: "With one winner, most improvement goes unreinforced. A criterion lets each person’s performance pay off."
+- id: bcba-i5-q07
+  level: analyze
+  vignette: "A supervisor begins praising a technician at staff meetings each time she submits a program idea. Her submissions drop from three a week to none. She later says that in her family, being singled out from a group is shameful."
+  stem: "What should the supervisor do?"
+  options:
+    - {text: "Acknowledge her ideas in a way that she chooses", correct: true}
+    - {text: "Keep up the praise until she becomes used to it", whyWrong: "This continues a consequence that is suppressing the behavior."}
+    - {text: "Make the public praise more specific and immediate", whyWrong: "Better-timed public attention would still be aversive to her."}
+    - {text: "Stop commenting on ideas from staff of her background", whyWrong: "This turns one person’s preference into a stereotype and removes all recognition."}
+  rationale: "Public praise functioned as a punisher. Responsive management keeps recognition and fits its form to the person."
+- id: bcba-i5-q08
+  level: apply
+  vignette: "One BCBA must teach a mealtime safety procedure to 90 staff members in 12 homes, with new hires arriving every month. Each home has an experienced, stable manager."
+  stem: "Which approach is most efficient while still likely to produce correct performance?"
+  options:
+    - {text: "Teach the managers to train their own staff to criterion", correct: true}
+    - {text: "Hold one large workshop with a lecture and a demonstration", whyWrong: "This omits practice and does nothing for next month’s hires."}
+    - {text: "Train and check each of the staff members personally", whyWrong: "It would work, but one person could not keep up with 12 homes."}
+    - {text: "Send out a written protocol with a quiz and a signature page", whyWrong: "Reading and signing rarely produce accurate performance."}
+  rationale: "Pyramidal training extends hands-on training through people who are already on site."
+- id: bcba-i5-q09
+  level: analyze
+  vignette: "A BCBA taught three lead teachers to run a reading procedure with 100% accuracy and asked them to train their aides. The aides now average 55%. The BCBA learns that the leads described the procedure over lunch."
+  stem: "What did the BCBA’s pyramidal training leave out?"
+  options:
+    - {text: "Teaching the leads how to train", correct: true}
+    - {text: "Bringing the leads to mastery of the procedure", whyWrong: "They performed it with complete accuracy."}
+    - {text: "Giving the aides an incentive for accuracy", whyWrong: "Incentives cannot produce a skill that was never properly taught."}
+    - {text: "Selecting leads with more classroom seniority", whyWrong: "Seniority does not supply training skills."}
+  rationale: "Performing a skill and teaching it are different repertoires. Trainers need to learn to model, rehearse and give feedback."
+- id: bcba-i5-q10
+  level: analyze
+  vignette: "With the technician’s knowledge, all sessions at a clinic are recorded. Her supervisor visits every Tuesday and gives feedback on those visits alone. He later scores recordings from other days for comparison."
+  figure: {type: line, alt: "Across ten alternating sessions, integrity with the supervisor present is 95, 97, 94, 98, 96 percent. With the supervisor absent it is 60, 55, 58, 52, 56 percent.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "", series: {"Present": [95, null, 97, null, 94, null, 98, null, 96, null], "Absent": [null, 60, null, 55, null, 58, null, 52, null, 56]}}]}]}
+  stem: "Which change is best supported?"
+  options:
+    - {text: "Base feedback on randomly chosen recordings", correct: true}
+    - {text: "Repeat skills training until she meets criterion", whyWrong: "She exceeds 90% whenever he is there, so the skill is intact."}
+    - {text: "Lengthen the Tuesday visits and add more praise", whyWrong: "This strengthens performance in the condition where it is already high."}
+    - {text: "Add a second scheduled visit on Thursdays", whyWrong: "Another predictable visit leaves the remaining sessions unchanged."}
+  rationale: "Accurate work is under the stimulus control of the supervisor’s presence. Consequences need to reach performance when he is away."
+- id: bcba-i5-q11
+  level: apply
+  stem: "Which comment is the best example of effective positive feedback?"
+  options:
+    - {text: "“You waited the full five seconds just now, and he answered by himself.”", correct: true}
+    - {text: "“You’re a natural at this, and the kids are really lucky to have you here.”", whyWrong: "It praises the person and identifies nothing to repeat."}
+    - {text: "“Your prompting looked good in a session I saw last month.”", whyWrong: "It is both vague and long delayed."}
+    - {text: "“Nice wait on that trial, but your data sheet is behind again.”", whyWrong: "The attached criticism turns praise into a warning signal."}
+  rationale: "Effective feedback is prompt and names the behavior, ideally with its effect on the client."
+- id: bcba-i5-q12
+  level: apply
+  stem: "Wearing protective arm guards makes a technician hot and itchy as soon as she puts them on, every time. In a PIC/NIC analysis, how is this consequence classified?"
+  options:
+    - {text: "Negative, immediate, certain", correct: true}
+    - {text: "Negative, future, uncertain", whyWrong: "That describes something like a possible reprimand at a later audit."}
+    - {text: "Positive, future, uncertain", whyWrong: "That describes the benefit of perhaps avoiding a bite someday."}
+    - {text: "Positive, immediate, certain", whyWrong: "In this tool, positive means welcome to the performer, not that a stimulus is added."}
+  rationale: "The discomfort is unwelcome, happens at once and happens every time, so it easily outweighs an uncertain safety benefit."
+- id: bcba-i5-q13
+  level: analyze
+  vignette: "A clinic starts paying a bonus for the number of teaching trials run per hour. Trials double. Observers find that technicians now skip error correction and mostly present targets that clients mastered long ago."
+  stem: "What is the best revision?"
+  options:
+    - {text: "Count only correctly run trials on current targets", correct: true}
+    - {text: "Keep the bonus and retrain staff on error correction", whyWrong: "Skipping the step would still earn more money."}
+    - {text: "Lower the number of trials needed for the bonus", whyWrong: "Easy, rushed trials would remain the quickest way to earn it."}
+    - {text: "Pay the bonus to the team instead of to individuals", whyWrong: "A group payout for the same count rewards the same shortcuts."}
+  rationale: "The incentive reinforced exactly what it measured. Adding quality to the pinpoint aligns it with client benefit."
+- id: bcba-i5-q14
+  level: apply
+  stem: "Technicians perform a 12-step equipment check correctly in training. The check is needed about once every two months, and on the job they leave out a different step each time. What is the most efficient support?"
+  options:
+    - {text: "A list of the steps on the equipment", correct: true}
+    - {text: "A weekly refresher with rehearsal", whyWrong: "It might work, but at far greater cost than a prompt."}
+    - {text: "A bonus for each error-free check", whyWrong: "Incentives do not help people to recall a rarely used sequence."}
+    - {text: "A graph of errors in the break room", whyWrong: "Delayed feedback gives no cue at the moment a step is due."}
+  rationale: "A job aid suits long, infrequent tasks that people can do but do not remember."
+- id: bcba-i5-q15
+  level: analyze
+  vignette: "In role-play, a trainer always acted as a learner who answered correctly, and the technician reached 100%. With her client, she is accurate after correct answers but freezes when he makes an error or does not respond."
+  stem: "How should the training be changed?"
+  options:
+    - {text: "Script a range of learner responses into rehearsal", correct: true}
+    - {text: "Require more sessions at 100% in the same role-play", whyWrong: "More of the same practice never presents the situations that she fails."}
+    - {text: "Add a lecture on the theory of error correction", whyWrong: "She needs to practice the steps, not hear their rationale."}
+    - {text: "Provide a preferred reward for accuracy with the client", whyWrong: "Reinforcement cannot strengthen responses that she has never learned."}
+  rationale: "Training must sample the situations that occur on the job."
+- id: bcba-i5-q16
+  level: apply
+  vignette: "While observing, a BCBA sees a technician about to hand whole grapes to a client whose plan requires all food to be cut up because of choking risk. The technician has said that she prefers to get feedback in writing after sessions."
+  stem: "What should the BCBA do?"
+  options:
+    - {text: "Step in immediately to stop the delivery", correct: true}
+    - {text: "Describe the error in that day’s written feedback", whyWrong: "Her preference governs routine feedback, not a present danger."}
+    - {text: "Wait for a pause and then speak with her privately", whyWrong: "The client would have the grapes by then."}
+    - {text: "Model cutting the food at the next snack time", whyWrong: "Later teaching is useful but does not prevent this hazard."}
+  rationale: "Errors that threaten safety are interrupted at once. Discussion can follow in the format that she prefers."
+- id: bcba-i5-q17
+  level: analyze
+  vignette: "A manager reprimands anyone whose weekly paperwork falls below 80% complete and says nothing otherwise. Nearly every employee now finishes between 80% and 83%, mostly in the last hour before the check."
+  stem: "Which contingency best explains the pattern?"
+  options:
+    - {text: "Negative reinforcement", correct: true}
+    - {text: "Positive reinforcement", whyWrong: "Nothing is delivered for completing paperwork."}
+    - {text: "Negative punishment", whyWrong: "No reinforcer is being removed, and completion is being maintained, not reduced."}
+    - {text: "Extinction", whyWrong: "Completion continues because it has an effect: it prevents the reprimand."}
+  rationale: "Work that avoids a penalty tends to settle at the minimum and to occur just before the deadline."
+- id: bcba-i5-q18
+  level: apply
+  stem: "A director plans to reward accurate data entry with coffee shop cards, which she herself loves. What should the BCBA suggest doing first?"
+  options:
+    - {text: "Have staff rank several affordable rewards", correct: true}
+    - {text: "Ask the shift managers what their staff would like", whyWrong: "Managers are often poor at predicting employees’ preferences."}
+    - {text: "Give everyone a card to build goodwill", whyWrong: "A free card neither identifies preferences nor depends on accuracy."}
+    - {text: "Choose a larger reward to be given annually", whyWrong: "A long delay would weaken even a preferred reward."}
+  rationale: "Staff preferences vary and should be assessed directly."
+- id: bcba-i5-q19
+  level: apply
+  stem: "Staff in a day program each assume that someone else is setting up the afternoon activities. The supervisor meets with them once to specify who sets up what, and by when. What is this intervention?"
+  options:
+    - {text: "Task clarification", correct: true}
+    - {text: "Performance feedback", whyWrong: "Feedback reports on past performance; this specifies future duties."}
+    - {text: "Behavioral skills training", whyWrong: "No modeling or rehearsal took place."}
+    - {text: "Goal setting", whyWrong: "No target level of performance was set."}
+  rationale: "Spelling out duties, owners and timing is task clarification, an antecedent intervention."
+- id: bcba-i5-q20
+  level: analyze
+  vignette: "A BCBA trained three aides one after another. Each first received a written protocol and later received rehearsal with feedback. The mastery criterion is 90%."
+  figure: {type: line, alt: "Three panels of 12 sessions. Aide 1: baseline near 30 for 2 sessions, written protocol near 50 for 3, rehearsal 85 rising to 98. Aide 2: baseline near 25 for 4 sessions, written near 45 for 3, rehearsal 88 rising to 96. Aide 3: baseline near 35 for 6 sessions, written near 55 for 3, rehearsal 90 rising to 97.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{title: "Aide 1", phases: [{label: "BL", values: [30, 29]}, {label: "Written", values: [50, 52, 49]}, {label: "Rehearsal", values: [85, 92, 95, 94, 96, 95, 98]}]}, {title: "Aide 2", phases: [{label: "BL", values: [25, 27, 24, 25]}, {label: "Written", values: [46, 44, 45]}, {label: "Rehearsal", values: [88, 93, 95, 94, 96]}]}, {title: "Aide 3", phases: [{label: "BL", values: [35, 33, 36, 34, 36, 35]}, {label: "Written", values: [55, 56, 54]}, {label: "Rehearsal", values: [90, 95, 97]}]}]}
+  stem: "What do the data show about the written protocol?"
+  options:
+    - {text: "It helped, but left every aide short of mastery", correct: true}
+    - {text: "It had no effect until rehearsal was added", whyWrong: "Each aide gained about 20 points when it was introduced."}
+    - {text: "It would have produced mastery given more time", whyWrong: "Performance was flat within that phase for all three."}
+    - {text: "It helped the first aide and spread to the others", whyWrong: "The other baselines stayed level until each aide got the protocol."}
+  rationale: "Scores rose to a stable 45% to 55% with written instructions and passed 90% only with practice and feedback."
+- id: bcba-i5-q21
+  level: apply
+  vignette: "A trainee explains that her faith does not permit physical contact with unrelated men. Tomorrow’s training has staff rehearse physical prompting in pairs, and she has been paired with a man. Her clients are young children."
+  stem: "What should the trainer do?"
+  options:
+    - {text: "Pair her with a woman for the rehearsal", correct: true}
+    - {text: "Let her watch and then describe the steps", whyWrong: "Observation and description drop the practice that makes training work."}
+    - {text: "Excuse her from learning physical prompts", whyWrong: "She needs the skill with her clients, and it poses no conflict there."}
+    - {text: "Keep the pairing but shorten the practice", whyWrong: "Brief contact still violates her observance."}
+  rationale: "A responsive adaptation keeps the active component, rehearsal, and changes an incidental feature."
+- id: bcba-i5-q22
+  level: apply
+  stem: "A team averages 60% on-time session starts. Which arrangement is most likely to improve this?"
+  options:
+    - {text: "A goal of 75% with a graph updated daily", correct: true}
+    - {text: "A goal of 100% with a review at year’s end", whyWrong: "The goal is remote from baseline, and the feedback is far too late."}
+    - {text: "A request to do better, with a graph updated daily", whyWrong: "The feedback is frequent, but there is no specific level to aim for."}
+    - {text: "A goal of 75% announced in a staff memo", whyWrong: "The goal is sound, but staff cannot see how they are doing."}
+  rationale: "Specific, attainable goals work best in combination with frequent feedback."

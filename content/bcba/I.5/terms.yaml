@@ -1,0 +1,14 @@
+- {term: "Self-monitoring", aliases: ["Self-recording"], definition: "Observing and keeping a record of one’s own behavior."}
+- {term: "Performance management", aliases: [], definition: "Improving employees’ work by defining and measuring it and arranging its antecedents and consequences."}
+- {term: "Pinpointing", aliases: [], definition: "Stating a desired performance as a specific, observable behavior or result."}
+- {term: "Competency-based training", aliases: [], definition: "Teaching that continues until the learner performs a skill to a set criterion, however long that takes."}
+- {term: "Pyramidal training", aliases: ["Train-the-trainer model"], definition: "Teaching a few people both a skill and how to teach it, so that they can prepare others."}
+- {term: "Task clarification", aliases: [], definition: "Spelling out which duties are expected, of whom, when and to what standard."}
+- {term: "Job aid", aliases: [], definition: "A prompt, such as a checklist or sign, placed where work is done to guide it in the moment."}
+- {term: "Response effort", aliases: [], definition: "The amount of force, time or trouble that a behavior requires."}
+- {term: "Goal setting", aliases: [], definition: "Specifying a level of performance to be reached within a given time."}
+- {term: "Performance feedback", aliases: [], definition: "Information given to a person about their past work that allows them to adjust it."}
+- {term: "Graphic feedback", aliases: [], definition: "A chart that shows people their performance over time, often against a target."}
+- {term: "PIC/NIC analysis", aliases: [], definition: "A way of sorting a behavior’s consequences by whether the performer finds them positive or negative, immediate or future, and certain or uncertain."}
+- {term: "Discretionary effort", aliases: [], definition: "Work beyond the minimum needed to avoid a penalty, typically produced by positive reinforcement."}
+- {term: "Behavior-based safety", aliases: [], definition: "An approach to preventing workplace injury by defining safe acts, observing them and giving feedback and reinforcement."}

@@ -1,0 +1,8 @@
+- {id: bcba-i6-c01, front: "An employee cannot do a task even under ideal conditions", back: "Skill deficit"}
+- {id: bcba-i6-c02, front: "An employee does a task correctly on request, but not day to day", back: "Performance deficit"}
+- {id: bcba-i6-c03, front: "PDC-HS domain flagged when supplies are missing", back: "Resources, materials and processes"}
+- {id: bcba-i6-c04, front: "PDC-HS domain flagged when nobody monitors or comments on the work", back: "Performance consequences, effort and competition"}
+- {id: bcba-i6-c05, front: "PDC-HS domain flagged when nothing reminds staff to do the task", back: "Task clarification and prompting"}
+- {id: bcba-i6-c06, front: "Step that comes before any performance diagnosis", back: "Pinpoint the problem behavior"}
+- {id: bcba-i6-c07, front: "Nearly all staff make the same error. Where do you look?", back: "The shared protocol, training or process"}
+- {id: bcba-i6-c08, front: "An aide drops a demand and the screaming stops. What strengthens her behavior?", back: "Negative reinforcement"}

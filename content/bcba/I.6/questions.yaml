@@ -1,0 +1,189 @@
+- id: bcba-i6-q01
+  level: apply
+  vignette: "A program manager tells a BCBA that the night staff are “unmotivated and sloppy” and asks her to run the PDC-HS on them."
+  stem: "What should the BCBA do first?"
+  options:
+    - {text: "Identify the specific task that is not being done", correct: true}
+    - {text: "Interview the manager using the checklist’s four domains", whyWrong: "The tool’s questions apply to one defined performance, and none has been named."}
+    - {text: "Survey the night staff about preferred rewards", whyWrong: "This assumes a consequence problem before any assessment."}
+    - {text: "Review the training records of each night employee", whyWrong: "Records cannot be interpreted until she knows which skill is at issue."}
+  rationale: "Diagnosis begins with a pinpoint. Labels such as sloppy do not identify a behavior to analyze."
+- id: bcba-i6-q02
+  level: apply
+  stem: "A technician rarely runs a client’s error correction procedure. What is the quickest way to tell a skill deficit from a performance deficit?"
+  options:
+    - {text: "Ask her to demonstrate it", correct: true}
+    - {text: "Check that she attended the training", whyWrong: "Attendance does not show that she acquired the skill."}
+    - {text: "Ask her how confident she feels", whyWrong: "Confidence and ability often diverge."}
+    - {text: "Count her omissions for a week", whyWrong: "A count shows the size of the problem but not its cause."}
+  rationale: "If she performs it correctly on request, the skill is present and the cause lies in the work environment."
+- id: bcba-i6-q03
+  level: analyze
+  vignette: "A BCBA completes the PDC-HS for an aide who seldom records data during recess. The graph shows the share of items in each domain that indicated a problem."
+  figure: {type: bar, alt: "Percent of items indicating a problem: training 0, clarification 20, resources 17, consequences 80.", xLabel: "Domain", yLabel: "Percent of items flagged", yMax: 100, bars: [{label: "Training", value: 0}, {label: "Clarification", value: 20}, {label: "Resources", value: 17}, {label: "Consequences", value: 80}]}
+  stem: "Which intervention is indicated?"
+  options:
+    - {text: "Frequent checks of her data with feedback", correct: true}
+    - {text: "Modeling and rehearsal of data recording", whyWrong: "No training item indicated a problem."}
+    - {text: "A reminder card and a timer on her lanyard", whyWrong: "Prompts address clarification, where few items were flagged."}
+    - {text: "New clipboards stored by the playground door", whyWrong: "Materials fall under resources, which scored low."}
+  rationale: "The consequences, effort and competition domain stands out, and monitoring with feedback matches it."
+- id: bcba-i6-q04
+  level: apply
+  vignette: "Job coaches are expected to run a money skills program daily. They can demonstrate it, know when it is due and get weekly feedback. The site’s one practice cash register is usually in use in another room when they need it."
+  stem: "Which PDC-HS domain is implicated?"
+  options:
+    - {text: "Resources, materials and processes", correct: true}
+    - {text: "Task clarification and prompting", whyWrong: "The coaches know what to do and when."}
+    - {text: "Performance consequences, effort and competition", whyWrong: "Feedback is in place, and no consequence can make the register available."}
+    - {text: "Training", whyWrong: "They can already demonstrate the program."}
+  rationale: "The task cannot be done without equipment that is often unavailable."
+- id: bcba-i6-q05
+  level: analyze
+  vignette: "A plan says to keep a task in place when Eamon screams. His aide performs this perfectly in role-play and can explain why it matters. In class, she removes the worksheet when he screams, and he quiets at once. She has been doing so more and more often."
+  stem: "What most likely maintains the aide’s behavior?"
+  options:
+    - {text: "Negative reinforcement", correct: true}
+    - {text: "Positive reinforcement", whyWrong: "The immediate change is that screaming ends; nothing is added."}
+    - {text: "Negative punishment", whyWrong: "Her removing the worksheet is increasing, so it is not being punished."}
+    - {text: "Automatic reinforcement", whyWrong: "The consequence comes through another person’s behavior."}
+  rationale: "Removing the task ends an aversive event for the aide. The client’s behavior is shaping hers."
+- id: bcba-i6-q06
+  level: analyze
+  vignette: "Fourteen of a clinic’s 15 technicians, including its most skilled, make the same error on step 6 of a new protocol. They follow other protocols accurately, and each believes that she is doing step 6 as written."
+  stem: "What should the BCBA examine first?"
+  options:
+    - {text: "The wording of the protocol", correct: true}
+    - {text: "Each technician’s reinforcer preferences", whyWrong: "They are trying to comply, so motivation is not the likely cause."}
+    - {text: "The clinic’s hiring standards", whyWrong: "The same staff do well on everything else."}
+    - {text: "The frequency of supervisor visits", whyWrong: "More visits would detect the error but not explain why everyone shares it."}
+  rationale: "A uniform error among otherwise accurate staff points to a common antecedent."
+- id: bcba-i6-q07
+  level: apply
+  vignette: "A new aide is asked to show how she would transfer a resident from bed to wheelchair. With the equipment at hand, no time pressure and her supervisor encouraging her, she misses four of nine steps. Her file shows that she completed an online module on transfers."
+  stem: "Which intervention is indicated?"
+  options:
+    - {text: "Behavioral skills training", correct: true}
+    - {text: "Task clarification", whyWrong: "Being told what is expected will not build a physical skill."}
+    - {text: "Graphic feedback", whyWrong: "A graph of errors would not show her how to do the steps."}
+    - {text: "Performance improvement plan", whyWrong: "Formal action is premature when she has never been effectively taught."}
+  rationale: "She cannot perform under ideal conditions, which marks a skill deficit whatever her file says."
+- id: bcba-i6-q08
+  level: apply
+  vignette: "A technician is supposed to probe maintenance targets on Fridays. She runs them well when asked, has the materials and is praised when she does them. Nothing in the session binder mentions the probes, and she says that they slip her mind."
+  stem: "Which intervention best matches the cause?"
+  options:
+    - {text: "A cue on Friday’s data sheet", correct: true}
+    - {text: "A bonus for each completed probe", whyWrong: "Reinforcement is already in place; nothing evokes the behavior at the right time."}
+    - {text: "A refresher on running the probes", whyWrong: "She runs them well when asked."}
+    - {text: "A shorter list of maintenance targets", whyWrong: "She has not found the task too effortful; she forgets it."}
+  rationale: "The skill, materials and consequences are present. The missing piece is a prompt."
+- id: bcba-i6-q09
+  level: analyze
+  vignette: "A supervisor tried two interventions in turn to increase an employee’s cleaning of therapy rooms."
+  figure: {type: line, alt: "Baseline: 35, 40, 32, 38 percent. Retraining: 40, 36, 41, 37 percent. Supplies moved into the room: 82, 90, 94, 92, 95 percent.", xLabel: "Days", yLabel: "Percent of tasks completed", yMax: 100, panels: [{phases: [{label: "Baseline", values: [35, 40, 32, 38]}, {label: "Retraining", values: [40, 36, 41, 37]}, {label: "Supplies moved", values: [82, 90, 94, 92, 95]}]}]}
+  stem: "Which account of the original problem fits the data best?"
+  options:
+    - {text: "Materials were too hard to get", correct: true}
+    - {text: "The employee had never learned the tasks", whyWrong: "Retraining changed nothing, and performance rose with no further teaching."}
+    - {text: "The supervisor gave too little praise", whyWrong: "Performance improved with no change in praise."}
+    - {text: "The expectations had not been explained", whyWrong: "Retraining would have conveyed the expectations, and it had no effect."}
+  rationale: "Performance changed only when supplies were relocated, which suggests a barrier of access and effort."
+- id: bcba-i6-q10
+  level: analyze
+  vignette: "At a residence, staff who finish their documentation early are sent to help with laundry, a chore that they dislike. Over several months, the formerly quick workers have come to finish just as their shifts end."
+  stem: "Which change addresses the cause?"
+  options:
+    - {text: "Assign laundry independently of when notes are done", correct: true}
+    - {text: "Set an earlier deadline and post it in the office", whyWrong: "A new rule leaves the penalty for finishing in place."}
+    - {text: "Provide templates and fluency practice for notes", whyWrong: "These workers have already shown that they can be quick."}
+    - {text: "Explain how prompt notes benefit the residents", whyWrong: "A rationale does not compete well with an immediate disliked chore."}
+  rationale: "Finishing early has been punished with extra work. The fix is to remove that contingency."
+- id: bcba-i6-q11
+  level: apply
+  vignette: "A technician with two years of excellent performance has been late and distracted for the past two weeks. Her clients, schedule, materials and supervision are unchanged."
+  stem: "What should her supervisor do first?"
+  options:
+    - {text: "Ask her privately what has changed", correct: true}
+    - {text: "Begin a written improvement plan", whyWrong: "Formal action comes before any attempt to learn the cause."}
+    - {text: "Retrain her on the attendance policy", whyWrong: "Two good years show that she knows the policy."}
+    - {text: "Offer her weekly personal counseling", whyWrong: "A supervisor who becomes a counselor takes on a second role."}
+  rationale: "A sudden drop in a reliable performer, with nothing different at work, calls for a conversation to find the new variable."
+- id: bcba-i6-q12
+  level: analyze
+  vignette: "Progress reports at an agency reach funders about two weeks late. Analysts finish their drafts on time. Each draft then passes through a scheduler, a billing clerk and a director, and nobody can say where it waits."
+  stem: "Which tool best fits this problem?"
+  options:
+    - {text: "Process map", correct: true}
+    - {text: "Competency checklist", whyWrong: "That scores one person’s skill, and the analysts are doing their part."}
+    - {text: "Preference assessment", whyWrong: "That identifies possible rewards, but no performer has been identified as the problem."}
+    - {text: "Performance improvement plan", whyWrong: "That addresses one employee’s persistent shortfall."}
+  rationale: "The delay lies in handoffs between roles. Mapping the process shows where the work stalls."
+- id: bcba-i6-q13
+  level: analyze
+  vignette: "Staff at a group home once recorded sleep data every night. They still can, the forms are at hand and a reminder is posted. The completed sheets go into a box that nobody has opened in months, and recording has dwindled."
+  stem: "Which intervention best matches the cause?"
+  options:
+    - {text: "Showing staff each week how their data guide decisions", correct: true}
+    - {text: "Moving the reminder and printing it in a brighter color", whyWrong: "A prompt is already present; the behavior has no effect on anything."}
+    - {text: "Reviewing the definitions and practicing with the form", whyWrong: "The skill is still in their repertoire."}
+    - {text: "Replacing the paper forms with a tablet application", whyWrong: "A new format would send data into the same silence."}
+  rationale: "Recording has been on extinction. Making its results visible supplies a consequence."
+- id: bcba-i6-q14
+  level: analyze
+  vignette: "A PDC-HS for a new technician’s poor use of a speech device flags two domains equally. She cannot locate vocabulary on the device when asked to, and nobody observes or comments on her use of it."
+  stem: "Which step should come first?"
+  options:
+    - {text: "Practice with the device until she is proficient", correct: true}
+    - {text: "Weekly graphs of how often she uses the device", whyWrong: "Feedback on frequency cannot help while she is unable to do the task."}
+    - {text: "A reward for each session in which she uses it", whyWrong: "An incentive does not create a missing skill."}
+    - {text: "A second checklist interview to break the tie", whyWrong: "Both findings can be true, and logic already gives the order."}
+  rationale: "When a skill deficit and a lack of consequences coexist, establish the skill and then support it."
+- id: bcba-i6-q15
+  level: analyze
+  vignette: "Based on an interview with a manager, a BCBA concluded that aides skipped a walking program for lack of feedback. Four weeks of feedback, delivered as planned, have changed nothing. The BCBA has not yet visited during the scheduled walk time."
+  stem: "What should she do next?"
+  options:
+    - {text: "Observe the shift when walks are due", correct: true}
+    - {text: "Add a tangible reward to the feedback", whyWrong: "This intensifies a treatment based on a hypothesis that the data have not supported."}
+    - {text: "Start progressive discipline for the aides", whyWrong: "The cause has not been established, so discipline may punish people for a barrier."}
+    - {text: "Continue the feedback for another month", whyWrong: "Four flat weeks with good integrity are enough to question the diagnosis."}
+  rationale: "Interview results are hypotheses. When the matched intervention fails, reassess with direct observation."
+- id: bcba-i6-q16
+  level: apply
+  stem: "Teachers skip a scheduled social skills lesson only on days when they must also submit attendance and answer parent messages in the same 15 minutes. Which intervention fits?"
+  options:
+    - {text: "Moving the clerical duties to another time", correct: true}
+    - {text: "Posting the lesson schedule by each desk", whyWrong: "They remember the lesson on other days."}
+    - {text: "Modeling and rehearsing the lesson with them", whyWrong: "They teach it whenever they have the time."}
+    - {text: "Buying a second set of lesson materials", whyWrong: "Materials are not what differs between days."}
+  rationale: "The lesson loses out to competing tasks, so the remedy is to remove the competition."
+- id: bcba-i6-q17
+  level: analyze
+  vignette: "A technician follows a mealtime plan at 95% in the clinic and in one family’s home. In a second home, with the same plan and materials, she scores 95% when the father is out and 50% when he is in the room. He sighs and objects whenever his son protests."
+  stem: "Which intervention is most likely to help?"
+  options:
+    - {text: "Working through the father’s concerns about the plan", correct: true}
+    - {text: "Giving the technician booster training in that home", whyWrong: "She is accurate in that very home when he is out."}
+    - {text: "Posting the plan’s steps in the family’s kitchen", whyWrong: "She does not forget the steps at other times."}
+    - {text: "Simplifying the plan so that it takes less effort", whyWrong: "The effort is the same whether or not he is present."}
+  rationale: "Her performance varies with the father’s presence, which signals disapproval for following the plan. The intervention should address that consequence."
+- id: bcba-i6-q18
+  level: apply
+  vignette: "A technician often leaves sessions early. Over three months, his supervisor confirmed that he knows the rule, found no scheduling or personal barrier, and provided feedback and incentives. The documented pattern has not changed."
+  stem: "What is the appropriate next step?"
+  options:
+    - {text: "A written plan with criteria, dates and consequences", correct: true}
+    - {text: "Another round of training on the attendance policy", whyWrong: "He already knows the rule."}
+    - {text: "A schedule with shorter sessions for his clients", whyWrong: "This cuts clients’ services to fit the problem."}
+    - {text: "A transfer to another supervisor’s clinical team", whyWrong: "Moving him passes the problem to other clients."}
+  rationale: "When function-based supports have been tried and documented without effect, a formal performance improvement plan is warranted."
+- id: bcba-i6-q19
+  level: recall
+  stem: "How is the PDC-HS normally completed?"
+  options:
+    - {text: "By interviewing the direct supervisor, with some direct observation", correct: true}
+    - {text: "By having the employee fill in an anonymous self-rating", whyWrong: "The employee may be asked to describe or show the task, but it is not a self-report survey."}
+    - {text: "By alternating test and control conditions during work", whyWrong: "That would be an experimental analysis."}
+    - {text: "By scoring each step of a client’s treatment protocol during a session", whyWrong: "That describes a procedural integrity check."}
+  rationale: "The tool is an informant assessment in which several items are verified by observing the employee and the workplace."

@@ -1,0 +1,7 @@
+- {term: "Performance diagnostics", aliases: ["Performance analysis"], definition: "Assessment of the workplace variables that cause an employee’s problem, done in order to choose a matching solution."}
+- {term: "Performance Diagnostic Checklist–Human Services", aliases: ["PDC-HS"], definition: "An interview and observation tool that traces a staff problem to training, clarification and prompting, resources and processes, or consequences and effort."}
+- {term: "Indicated intervention", aliases: [], definition: "A solution that matches the cause identified by an assessment of staff performance."}
+- {term: "Behavioral systems analysis", aliases: [], definition: "Examination of how an organization’s parts and workflows interact to support or hinder its results."}
+- {term: "Process map", aliases: [], definition: "A diagram of the steps and handoffs by which a piece of work moves through an organization."}
+- {term: "Performance improvement plan", aliases: [], definition: "A formal document stating an employee’s shortfall, the required standard, the support offered, a deadline and the consequences."}
+- {term: "Progressive discipline", aliases: [], definition: "A stated series of increasingly serious responses to an employee’s continuing problem."}

@@ -1,0 +1,8 @@
+- {id: bcba-i7-c01, front: "Integrity is high, but the client is not improving. What changes?", back: "The client’s program"}
+- {id: bcba-i7-c02, front: "Integrity is low, and the client is not improving. What changes first?", back: "Staff training or support"}
+- {id: bcba-i7-c03, front: "Meetings held and observations made are what kind of measure?", back: "Process measures"}
+- {id: bcba-i7-c04, front: "Three kinds of outcome for judging supervision", back: "Supervisee performance, client progress, social validity"}
+- {id: bcba-i7-c05, front: "Usual design for showing that staff training caused a change", back: "Multiple baseline across supervisees"}
+- {id: bcba-i7-c06, front: "How to get candid ratings from supervisees", back: "Collect them anonymously"}
+- {id: bcba-i7-c07, front: "All of your trainees share one weakness. What do you examine?", back: "Your own supervision"}
+- {id: bcba-i7-c08, front: "Brief retraining after a mastered skill has slipped", back: "Booster training"}

@@ -1,0 +1,7 @@
+- {term: "Reactivity", aliases: [], definition: "A change in a person’s behavior that results from knowing that it is being observed or measured."}
+- {term: "Process measure", aliases: [], definition: "A record of the activities carried out, such as meetings held, as opposed to their results."}
+- {term: "Outcome measure", aliases: [], definition: "A record of the change that a service produced in the people it was meant to help."}
+- {term: "Performance scorecard", aliases: ["Performance matrix"], definition: "A one-page tool that combines several weighted measures of a person’s work and compares each with a goal."}
+- {term: "Booster training", aliases: [], definition: "Brief reteaching given after a mastered skill has declined, or to keep it from declining."}
+- {term: "Supervisory integrity", aliases: [], definition: "The extent to which planned observation, teaching and feedback for staff are actually delivered."}
+- {term: "Decision rule", aliases: [], definition: "A statement, made in advance, of which data pattern will lead to which action."}
