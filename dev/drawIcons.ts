@@ -18,7 +18,7 @@ const ANDROID = 'android/app/src/main/res';
 const LAUNCHER_SIZES = { mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192 };
 
 const svg = (body: string) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" width="100" height="100" viewBox="0 0 100 100">${body}</svg>\n`;
+  `<svg xmlns="http://www.w3.org/2000/svg" width="172" height="172" viewBox="0 0 100 100">${body}</svg>\n`;
 
 function tile({ scale = 1, corner = 0, margin = 0 } = {}) {
   const side = 100 - 2 * margin;

@@ -15,7 +15,7 @@ const LANDING_PAGES = { app: '/sign-in', admin: '/admin/' };
 const response = { 200: wire.sessionReplySchema };
 
 export const authRoutes: Routes = (app, services) => {
-  const { PUBLIC_URL } = services.settings;
+  const { settings } = services;
 
   function deliver(
     { refreshToken, ...session }: Session,
@@ -23,7 +23,7 @@ export const authRoutes: Routes = (app, services) => {
     reply: FastifyReply,
   ): wire.SessionReply {
     if (!byCookie) return { ...session, refreshToken };
-    setRefreshCookie(reply, refreshToken, PUBLIC_URL);
+    setRefreshCookie(reply, refreshToken, settings.PUBLIC_URL);
     return session;
   }
 
@@ -57,7 +57,11 @@ export const authRoutes: Routes = (app, services) => {
       const { token, code } = await issueLink(services, body.email, ip);
       try {
         await services.mailer.send(
-          signInMail(body.email, `${PUBLIC_URL}${LANDING_PAGES[body.opens]}?token=${token}`, code),
+          signInMail(
+            body.email,
+            `${settings.PUBLIC_URL}${LANDING_PAGES[body.opens]}?token=${token}`,
+            code,
+          ),
         );
       } catch (error) {
         // A mail server's own words often quote the address.

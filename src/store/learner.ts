@@ -33,3 +33,6 @@ export const useLearner = create<LearnerState>(() => ({
 export const unsentAnswers = ({ unsent }: LearnerState) =>
   unsent.filter(({ part, item }) => part === 'ratings' || ('chosenId' in item && item.chosenId))
     .length;
+
+/** Null until onboarding is done. */
+export const useTrack = () => useLearner(state => state.ledger.standing.preferences.track);

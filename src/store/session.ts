@@ -9,12 +9,19 @@ import { documents, environment } from './environment';
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
-  /** Undefined until the device's storage has been read. */
-  account: Account | null | undefined;
+  account: Account | null;
+  /** From a sign-in link that was opened. Only the learner's tap spends it, never a mail scanner. */
+  linkToken: string | null;
   lastEnd: SessionEnd | null;
 }
 
-export const useSession = create<SessionState>(() => ({ account: undefined, lastEnd: null }));
+export const useSession = create<SessionState>(() => ({
+  account: null,
+  linkToken: null,
+  lastEnd: null,
+}));
+
+export const dismissLink = () => useSession.setState({ linkToken: null });
 
 /** Drops the caches of older formats, and the logs of whoever used this device before. */
 async function dropStaleCaches(account: Account | null): Promise<void> {
@@ -26,9 +33,7 @@ async function dropStaleCaches(account: Account | null): Promise<void> {
 /** Storage decides who is signed in, so a sign-out holds offline, after a reload and in other tabs. */
 export async function restoreSession(): Promise<void> {
   const account = await documents().read<Account>(KEYS.account);
-  const shown = useSession.getState().account;
-  if (shown !== undefined && shown?.userId === account?.userId) return;
-  useSession.setState({ account });
+  if (account?.userId !== useSession.getState().account?.userId) useSession.setState({ account });
   dropStaleCaches(account).catch(noop);
 }
 
@@ -46,7 +51,7 @@ export async function signIn(proof: SignInProof): Promise<void> {
   const account = await environment().backend.signIn(proof);
   await dropStaleCaches(account);
   await documents().write(KEYS.account, account);
-  useSession.setState({ account, lastEnd: null });
+  useSession.setState({ account, linkToken: null, lastEnd: null });
 }
 
 /** The learner's replica must be closed first. */

@@ -1,0 +1,8 @@
+import { defineConfig } from 'vite';
+import webConfig from '../../web/vite.config';
+
+export default defineConfig(env => ({
+  ...webConfig(env),
+  root: 'dev/web',
+  publicDir: '../../web/public',
+}));

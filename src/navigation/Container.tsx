@@ -1,0 +1,42 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useMemo, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../theme';
+
+type ContainerProps<Params extends ParamListBase> = ComponentProps<
+  typeof NavigationContainer<Params>
+> & {
+  paths: LinkingOptions<Params>['config'];
+};
+
+export function Container<Params extends ParamListBase>({
+  paths,
+  ...props
+}: ContainerProps<Params>) {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [scheme, colors],
+  );
+  const linking = useMemo(() => ({ prefixes: ['celerate://'], config: paths }), [paths]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: options => t('navigation.windowTitle', { screen: options?.title }),
+      }}
+      {...props}
+    />
+  );
+}

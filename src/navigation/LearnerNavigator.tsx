@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTrack } from '../store/learner';
+import { useLayout } from '../theme';
+import { Container } from './Container';
+import { CourseGate } from './CourseGate';
+import { learnerNavigation, useMenu, useTabItems } from './menu';
+import { Opening } from './Opening';
+import { LEARNER_PATHS, type LearnerParams, type TabParams } from './routes';
+import { DETAIL_SCREENS, TAB_SCREENS } from './screens';
+import { SideRail } from './SideRail';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<LearnerParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+const paths = { initialRouteName: 'Tabs', screens: LEARNER_PATHS } as const;
+
+/** These must work before the course has arrived. */
+const UNGATED = ['Tabs', 'Onboarding', 'Settings', 'SyncStatus'];
+
+const namesOf = <Screens extends object>(screens: Screens) =>
+  Object.keys(screens) as (keyof Screens)[];
+
+const screenLayout = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
+  <Suspense fallback={<Opening />}>
+    {UNGATED.includes(route.name) ? children : <CourseGate>{children}</CourseGate>}
+  </Suspense>
+);
+
+export function LearnerNavigator() {
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  return (
+    <Container<LearnerParams> ref={learnerNavigation} paths={paths}>
+      <View style={styles.row}>
+        {wide && <Rail />}
+        <Stack.Navigator
+          screenLayout={screenLayout}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            title: t(`navigation.${route.name}`),
+          })}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {namesOf(DETAIL_SCREENS).map(name => (
+            <Stack.Screen key={name} name={name} component={DETAIL_SCREENS[name]} />
+          ))}
+        </Stack.Navigator>
+      </View>
+    </Container>
+  );
+}
+
+function Tabs() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={screenLayout}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
+      tabBar={({ state }) => <Bar activeName={state.routeNames[state.index]} />}
+    >
+      {namesOf(TAB_SCREENS).map(name => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function Bar({ activeName }: { activeName?: string }) {
+  const items = useTabItems(activeName);
+  const { wide } = useLayout();
+  const track = useTrack();
+  return track && !wide && <TabBar items={items} />;
+}
+
+const watchRoute = (listener: () => void) => learnerNavigation.addListener('state', listener);
+const routeName = () =>
+  learnerNavigation.isReady() ? learnerNavigation.getCurrentRoute()?.name : undefined;
+
+function Rail() {
+  const activeName = useSyncExternalStore(watchRoute, routeName);
+  const tabs = useTabItems(activeName);
+  const menu = useMenu(activeName);
+  const track = useTrack();
+  return track && activeName !== 'Onboarding' && <SideRail tabs={tabs} {...menu} />;
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,4 @@
+import { mount } from './mount';
+import { webEnvironment } from './webEnvironment';
+
+mount(webEnvironment());
