@@ -1,0 +1,3 @@
+<resources>
+    <color name="control">@color/gold</color>
+</resources>

@@ -1,0 +1,10 @@
+<resources>
+    <style name="BaseTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <!-- Tints the date picker and the text cursor. -->
+        <item name="colorAccent">@color/control</item>
+    </style>
+
+    <style name="AppTheme" parent="BaseTheme" />
+</resources>
