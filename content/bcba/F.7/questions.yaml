@@ -142,7 +142,7 @@
   level: apply
   stem: "An assessment shows that a client needs an evaluation for stuttering. The analyst’s spouse owns one of three suitable speech clinics nearby. How should the referral be made?"
   options:
-    - {text: "List all three clinics, and tell the family of the tie", correct: true}
+    - {text: "List all three clinics, disclosing the relationship", correct: true}
     - {text: "Name the spouse’s clinic, for easier coordination", whyWrong: "Steering the family there serves the analyst’s household income."}
     - {text: "List the three clinics, with no comment on any", whyWrong: "The family would be choosing unaware of a financial tie."}
     - {text: "Add a fluency goal and avoid the conflict", whyWrong: "This withholds an evaluation that the client needs."}
