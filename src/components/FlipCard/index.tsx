@@ -1,0 +1,89 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet } from 'react-native';
+import { announce } from '../../hooks/announce';
+import { useEntrance } from '../../hooks/useEntrance';
+import { radius, space } from '../../theme';
+import { Badge } from '../Badge';
+import { Card, CreamCard } from '../Card';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Swipeable, type Swipes } from './Swipeable';
+
+interface FlipCardProps {
+  front: string;
+  back: string;
+  flipped: boolean;
+  onFlip: () => void;
+  /** Leave out while a swipe should do nothing. */
+  swipes?: Swipes;
+}
+
+/** Grows to fill its page. Import it only from screens that load lazily. */
+export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps) {
+  return (
+    <Swipeable swipes={swipes}>
+      {wasDragged => (
+        <Touchable guarded onPress={() => wasDragged() || onFlip()} style={styles.card}>
+          {flipped ? <Back front={front} back={back} /> : <Front front={front} />}
+        </Touchable>
+      )}
+    </Swipeable>
+  );
+}
+
+function Front({ front }: Pick<FlipCardProps, 'front'>) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.face}>
+      <Badge label={t('flashcard.prompt')} tone="gold" />
+      <Stack justify="center" style={styles.words}>
+        <Text variant="subtitle" center>
+          {front}
+        </Text>
+      </Stack>
+      <Row gap="sm">
+        <Icon icon={RotateCw} size={16} color="secondary" />
+        <Text variant="label" color="secondary">
+          {t('flashcard.tapToFlip')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
+  const { t } = useTranslation();
+  const rotateY = useEntrance().interpolate({
+    inputRange: [0, 1],
+    outputRange: ['-80deg', '0deg'],
+  });
+  useEffect(() => {
+    announce(t('flashcard.announceAnswer', { answer: back }));
+  }, [back, t]);
+  return (
+    <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
+      <CreamCard style={styles.face}>
+        <Badge label={t('flashcard.answer')} tone="main" />
+        <Stack gap="md" justify="center" style={[styles.words, styles.answer]}>
+          <Text color="secondary" center>
+            {front}
+          </Text>
+          <Text variant="title" center>
+            {back}
+          </Text>
+        </Stack>
+      </CreamCard>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: radius.card },
+  face: { flexGrow: 1, minHeight: 260, alignItems: 'center' },
+  words: { flexGrow: 1, width: '100%', maxWidth: 480, padding: space.sm },
+  answer: { paddingBottom: space.xxl },
+});

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { radius, themedStyles } from '../../theme';
+import { Text } from '../Text';
+
+const LETTER_COLORS = { idle: 'text', chosen: 'onGold', right: 'onMain', wrong: 'onMain' } as const;
+
+export function LetterDisc({
+  letter,
+  state,
+}: {
+  letter: string;
+  state: keyof typeof LETTER_COLORS;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.disc, styles[state]]}>
+      <Text variant="label" weight="bold" color={LETTER_COLORS[state]}>
+        {letter}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  disc: {
+    minWidth: 28,
+    minHeight: 28,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  idle: { borderWidth: 1, borderColor: colors.edge },
+  chosen: { backgroundColor: colors.gold },
+  right: { backgroundColor: colors.success },
+  wrong: { backgroundColor: colors.danger },
+}));
