@@ -33,7 +33,7 @@
       - ["3", "10", "5", "97%"]
   stem: "A student is making little progress in this program. Which action do the records support first?"
   options:
-    - {text: "Remove barriers to holding the program’s sessions", correct: true}
+    - {text: "Find and remove scheduling barriers", correct: true}
     - {text: "Retrain the tutor on the teaching steps", whyWrong: "The tutor performs nearly every step correctly when a session occurs."}
     - {text: "Move to a different reading program", whyWrong: "At 40% of the planned amount, this one has not had a fair trial."}
     - {text: "Raise the number of sessions prescribed", whyWrong: "The current prescription is not being met, so a larger one changes nothing."}

@@ -113,7 +113,7 @@
     - {text: "Sample the work silently at varied times", correct: true}
     - {text: "Sound the same cue twice as often", whyWrong: "Workers could predict and hear the checks just as they do now."}
     - {text: "Use a silent cue every 10 minutes", whyWrong: "They already turn before the chime, so the fixed timing would still give the checks away."}
-    - {text: "Add a second observer at each chime", whyWrong: "Both would see the same brief show of work and agree on it."}
+    - {text: "Add a second observer at each cue", whyWrong: "Both would see the same brief show of work and agree on it."}
   rationale: "Behavior has come under the control of the sampling schedule. Checks that cannot be heard or predicted remove that reactivity."
 
 - id: bcba-c6-q10

@@ -101,7 +101,7 @@
     - {text: "The second site used 4 fewer hours", correct: true}
     - {text: "The first site used a third as much teaching time", whyWrong: "That compares calendar weeks, which reflect scheduling and not time spent teaching."}
     - {text: "The first site saved about 2 hours of teaching", whyWrong: "It used two fewer lessons, but each lesson was twice as long."}
-    - {text: "The sites used about equal teaching time", whyWrong: "Ten and twelve lessons look alike only until their lengths are counted."}
+    - {text: "The sites spent about equal time teaching", whyWrong: "Ten and twelve lessons look alike only until their lengths are counted."}
   rationale: "Training duration is time in instruction: 10 hours at the first site and 6 at the second."
 
 - id: bcba-c7-q09

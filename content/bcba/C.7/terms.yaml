@@ -1,4 +1,5 @@
 - {term: "Instructional efficiency", definition: "How much is learned in relation to the time, trials, errors or money spent on teaching."}
+- {term: "Trials to criterion", definition: "The number of response opportunities that a learner needs to reach a preset standard."}
 - {term: "Sessions to criterion", definition: "The number of teaching sessions that a learner needs to reach a preset standard."}
 - {term: "Errors to criterion", definition: "The number of incorrect responses that a learner makes before reaching a preset standard."}
 - {term: "Learning set", aliases: ["Learning to learn"], definition: "Faster mastery of each new problem of a given kind as a result of experience with earlier ones."}

@@ -1,3 +1,4 @@
+- {term: "Validity", aliases: ["Measurement validity"], definition: "The extent to which data reflect the behavior, dimension and conditions that a question is about."}
 - {term: "True value", definition: "The best available measure of an event, obtained by a separate and especially careful procedure and used to check accuracy."}
 - {term: "Calibration", definition: "Comparing an observer or instrument with a known standard and correcting any error found."}
 - {term: "Observer reactivity", definition: "A change in how someone records data when they know that their records will be checked."}

@@ -24,7 +24,7 @@
   level: apply
   stem: "A toileting protocol has been shown to work when clinicians run it in a clinic. Which next study would add most to its external validity?"
   options:
-    - {text: "A test with parents running it at home", correct: true}
+    - {text: "A test with parents running it in their homes", correct: true}
     - {text: "A repeat in the clinic with longer baselines", whyWrong: "Longer baselines strengthen the causal claim under the same conditions."}
     - {text: "A rescoring of the original videos by naive observers", whyWrong: "This checks the original data for bias and adds no new conditions."}
     - {text: "A further reversal with the original children", whyWrong: "Another reversal confirms the effect for the same children in the same place."}

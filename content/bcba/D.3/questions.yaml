@@ -58,7 +58,7 @@
   options:
     - {text: "Run each method in both the morning and afternoon", correct: true}
     - {text: "Add more sessions under the same arrangement", whyWrong: "More sessions would repeat the link between method and hour."}
-    - {text: "Assign a different technician to each method", whyWrong: "This would add a second variable that changes along with the method."}
+    - {text: "Assign a different technician to the later sessions", whyWrong: "This would add a second variable that changes along with the method."}
     - {text: "Have a second observer score the afternoon sessions", whyWrong: "Better-verified scores would still mix method with time of day."}
   rationale: "Time of day varies together with the method. Counterbalancing separates the two."
 

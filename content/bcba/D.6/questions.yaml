@@ -254,7 +254,7 @@
   stem: "A teacher alternated response cards, hand raising and her usual lecture, which served as the control. What do the data show?"
   options:
     - {text: "An effect of response cards only", correct: true}
-    - {text: "An effect of both methods, larger for response cards", whyWrong: "The hand-raising path is intertwined with the control path."}
+    - {text: "An effect of both methods across the lessons", whyWrong: "The hand-raising path is intertwined with the control path."}
     - {text: "A general practice effect across the lessons", whyWrong: "Practice would lift all three paths, and two are flat."}
     - {text: "No clear effect, for lack of an initial baseline", whyWrong: "The alternating control condition supplies the comparison."}
   rationale: "Only the response-card path separates consistently from the control condition."

@@ -50,7 +50,7 @@
   stem: "Which conclusion do the data support?"
   options:
     - {text: "Tokens are a necessary part", correct: true}
-    - {text: "Tokens are sufficient with no other part", whyWrong: "Tokens were never presented without the rules."}
+    - {text: "Tokens would keep disruption low by themselves", whyWrong: "Tokens were never presented without the rules."}
     - {text: "Rules add nothing to the effect of the package", whyWrong: "Rules were present in every phase, so their role is untested."}
     - {text: "Fines are needed to keep disruption low", whyWrong: "Disruption stayed low when fines were dropped."}
   rationale: "Behavior worsened each time tokens were removed. That shows necessity, while sufficiency would require testing tokens alone."

@@ -154,8 +154,8 @@
       - {label: "No item", value: 2}
   stem: "What do the results indicate?"
   options:
-    - {text: "Only coffee is likely to sustain the job", correct: true}
-    - {text: "Only coffee functions as a reinforcer", whyWrong: "Video and music both beat the no-item condition and maintained easy responding."}
+    - {text: "Coffee alone is likely to sustain the job", correct: true}
+    - {text: "Video and music do not function as reinforcers", whyWrong: "Video and music both beat the no-item condition and maintained easy responding."}
     - {text: "Video is best, as it needs the fewest responses", whyWrong: "A low breakpoint means that he quit sooner for it."}
     - {text: "Any of the three should do, as each worked before", whyWrong: "Items that are equal at one response can differ sharply as the price rises."}
   rationale: "Breakpoints estimate how much work an item will support, and just one exceeds 20."

@@ -1,2 +1,3 @@
 - {term: "Displacement effect", definition: "The crowding out of one class of items by another in a preference assessment, as when food outranks well-liked toys."}
+- {term: "Progressive-ratio schedule", definition: "An arrangement in which the number of responses needed rises after each reinforcer."}
 - {term: "Breakpoint", aliases: ["Break point"], definition: "The last response requirement that a person completes before stopping as the requirement keeps rising."}

@@ -158,7 +158,7 @@
     - {text: "Remove the task and turn away for about 30 seconds", correct: true}
     - {text: "Guide the client to finish the step, and then give a break", whyWrong: "This makes the break depend on finishing and puts throwing on extinction."}
     - {text: "Remove the task and talk soothingly for 30 seconds", whyWrong: "Adding attention would confound two possible reinforcers."}
-    - {text: "Continue presenting the task with no comment", whyWrong: "Withholding escape would leave the suspected contingency untested."}
+    - {text: "Continue to the next step with no comment or break", whyWrong: "Withholding escape would leave the suspected contingency untested."}
   rationale: "A test condition delivers the suspected reinforcer, and only that reinforcer, after each target response."
 
 - id: bcba-f6-q10
