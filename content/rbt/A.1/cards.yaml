@@ -1,0 +1,10 @@
+- {id: rbt-a1-c01, front: "Recording every instance of a behavior during an observation", back: "Continuous measurement"}
+- {id: rbt-a1-c02, front: "A plain tally of how many times a behavior occurred", back: "Frequency (count)"}
+- {id: rbt-a1-c03, front: "Time from the start of a response to its end", back: "Duration"}
+- {id: rbt-a1-c04, front: "Time from an instruction to the start of the response", back: "Latency"}
+- {id: rbt-a1-c05, front: "Time from the end of one response to the start of the next", back: "Interresponse time (IRT)"}
+- {id: rbt-a1-c06, front: "What happens to rate as interresponse times get longer?", back: "Rate falls"}
+- {id: rbt-a1-c07, front: "Three bouts of crying are timed and added together", back: "Total duration"}
+- {id: rbt-a1-c08, front: "What to note with a count so that unequal sessions can be compared", back: "The length of the observation"}
+- {id: rbt-a1-c09, front: "When to start the timer for latency", back: "When the cue is given"}
+- {id: rbt-a1-c10, front: "Kind of behavior that suits a tally", back: "Brief, with a clear start and end"}

@@ -1,0 +1,9 @@
+- {term: "Continuous measurement", aliases: ["Continuous recording"], definition: "Recording that captures every instance of a behavior during an observation, by counting or timing each one."}
+- {term: "Target behavior", definition: "The specific action that has been chosen to be measured or changed."}
+- {term: "Count", aliases: ["Frequency"], definition: "The number of times that a behavior occurs. Some authors use “frequency” for this plain tally and others use it to mean rate."}
+- {term: "Rate", aliases: ["Response rate"], definition: "The number of responses divided by the time observed, such as 4 per hour."}
+- {term: "Duration", definition: "The time from the start of a response to its end."}
+- {term: "Latency", aliases: ["Response latency"], definition: "The time from a cue, such as an instruction, to the start of the response."}
+- {term: "Interresponse time", aliases: ["IRT"], definition: "The time from the end of one response to the start of the next response of the same kind."}
+- {term: "Event recording", aliases: ["Frequency recording"], definition: "Tallying each instance of a behavior as it happens."}
+- {term: "Observation period", definition: "The stretch of time during which someone is watching for a behavior and recording it."}

@@ -1,0 +1,10 @@
+- {id: rbt-a2-c01, front: "Score the interval if the behavior happened at any point in it", back: "Partial-interval recording"}
+- {id: rbt-a2-c02, front: "Score the interval only if the behavior lasted all the way through", back: "Whole-interval recording"}
+- {id: rbt-a2-c03, front: "Score only what is happening as the interval ends", back: "Momentary time sampling"}
+- {id: rbt-a2-c04, front: "Usual bias of partial-interval recording", back: "Overestimates how long behavior lasts"}
+- {id: rbt-a2-c05, front: "Usual bias of whole-interval recording", back: "Underestimates how long behavior lasts"}
+- {id: rbt-a2-c06, front: "At a signal, count how many group members are engaged", back: "Planned activity check (PLACHECK)"}
+- {id: rbt-a2-c07, front: "Unit in which interval data are reported", back: "Percentage of intervals"}
+- {id: rbt-a2-c08, front: "Kind of behavior that momentary time sampling tends to miss", back: "Brief or rare behavior"}
+- {id: rbt-a2-c09, front: "Measurement that samples behavior and may miss some instances", back: "Discontinuous measurement"}
+- {id: rbt-a2-c10, front: "Effect of shorter intervals on an interval estimate", back: "It comes closer to the true value"}

@@ -1,0 +1,5 @@
+- {term: "Discontinuous measurement", definition: "Recording that samples behavior, usually by intervals, so that some instances may go undetected."}
+- {term: "Partial-interval recording", definition: "Scoring each block of time as a yes if the behavior happened at any point in it. It tends to overstate how long behavior lasts."}
+- {term: "Whole-interval recording", definition: "Scoring each block of time as a yes only if the behavior lasted all the way through it. It tends to understate how long behavior lasts."}
+- {term: "Momentary time sampling", definition: "Scoring whether a behavior is happening at the instant that each interval ends."}
+- {term: "Planned activity check", aliases: ["PLACHECK"], definition: "Counting, at set moments, how many members of a group are engaged in what they are meant to be doing."}

@@ -1,0 +1,9 @@
+- {id: rbt-a3-c01, front: "Measuring a behavior afterward by the result it left", back: "Permanent product recording"}
+- {id: rbt-a3-c02, front: "A video made so that a conversation can be scored later", back: "Contrived permanent product"}
+- {id: rbt-a3-c03, front: "A folded shirt, as evidence of folding", back: "Natural permanent product"}
+- {id: rbt-a3-c04, front: "Main convenience of measuring by permanent product", back: "No need to watch the behavior"}
+- {id: rbt-a3-c05, front: "What a permanent product hides", back: "How it was done, and by whom"}
+- {id: rbt-a3-c06, front: "Why wall dents undercount kicking", back: "Not every kick leaves a dent"}
+- {id: rbt-a3-c07, front: "Why an empty plate may overstate eating", back: "Something else could have emptied it"}
+- {id: rbt-a3-c08, front: "What to check before a work period that will be scored by its products", back: "Products already there from earlier"}
+- {id: rbt-a3-c09, front: "Extra fact needed to turn a count of products into a rate", back: "How long the person worked"}

@@ -1,0 +1,3 @@
+- {term: "Permanent product", definition: "A change that a behavior makes in the environment and that lasts long enough to be measured afterward."}
+- {term: "Permanent product recording", aliases: ["Outcome recording"], definition: "Measuring a behavior after it is over by inspecting what it left behind, such as finished worksheets."}
+- {term: "Direct observation", definition: "Watching and recording a behavior as it happens, instead of relying on reports or on its results."}

@@ -1,0 +1,10 @@
+- {id: rbt-a4-c01, front: "What the x-axis of a line graph shows", back: "Time, such as sessions or days"}
+- {id: rbt-a4-c02, front: "What the y-axis of a line graph shows", back: "The measure of behavior"}
+- {id: rbt-a4-c03, front: "Vertical line on a graph marking a change in procedures", back: "Phase change line"}
+- {id: rbt-a4-c04, front: "Line joining consecutive points within one condition", back: "Data path"}
+- {id: rbt-a4-c05, front: "How to graph a canceled session", back: "No point; break the path"}
+- {id: rbt-a4-c06, front: "How to graph an observed session with no responses", back: "Plot a zero"}
+- {id: rbt-a4-c07, front: "Most common graph in behavior analysis", back: "Line graph"}
+- {id: rbt-a4-c08, front: "Graph for comparing averages across categories", back: "Bar graph"}
+- {id: rbt-a4-c09, front: "Graph of a running total, which never falls", back: "Cumulative record"}
+- {id: rbt-a4-c10, front: "Words above a graph’s data naming what was in effect", back: "Condition label"}

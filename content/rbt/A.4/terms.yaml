@@ -1,0 +1,11 @@
+- {term: "Line graph", definition: "A display that plots a measure of behavior against time and joins consecutive points."}
+- {term: "X-axis", aliases: ["Abscissa", "Horizontal axis"], definition: "The scale along the bottom of a graph, which usually shows sessions or days."}
+- {term: "Y-axis", aliases: ["Ordinate", "Vertical axis"], definition: "The scale up the side of a graph, which shows the measure of behavior."}
+- {term: "Data point", definition: "A mark on a graph showing how much behavior was recorded in one observation, and when."}
+- {term: "Data path", definition: "The line that joins consecutive points of one series within a condition."}
+- {term: "Condition label", aliases: ["Phase label"], definition: "A few words above part of a graph that name the procedures in effect at that time."}
+- {term: "Baseline", definition: "A condition in which behavior is measured without the intervention, to give a basis for comparison."}
+- {term: "Phase change line", aliases: ["Condition change line"], definition: "A vertical mark on a graph showing when procedures were started, stopped or altered."}
+- {term: "Raw data", definition: "The original tallies, times and scores made during an observation, before any summary."}
+- {term: "Bar graph", definition: "A display that compares categories or summaries by the heights of separate columns."}
+- {term: "Data sheet", definition: "A paper or electronic form laid out for recording a behavior during a session."}

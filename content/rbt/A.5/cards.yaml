@@ -1,0 +1,10 @@
+- {id: rbt-a5-c01, front: "Statement of exactly what counts as a behavior, in observable terms", back: "Operational definition"}
+- {id: rbt-a5-c02, front: "The physical form of a response", back: "Topography"}
+- {id: rbt-a5-c03, front: "Three marks of a good behavior definition", back: "Objective, clear and complete"}
+- {id: rbt-a5-c04, front: "What makes a behavior observable", back: "Others can see or hear it"}
+- {id: rbt-a5-c05, front: "What makes a behavior measurable", back: "It can be counted or timed"}
+- {id: rbt-a5-c06, front: "Check that rules out “not yelling” as a behavior", back: "Dead man’s test"}
+- {id: rbt-a5-c07, front: "The defined moment at which an episode is over", back: "Offset"}
+- {id: rbt-a5-c08, front: "Flaw in the note “He hit because he was jealous”", back: "It infers a motive"}
+- {id: rbt-a5-c09, front: "Part of a definition that lists similar acts not to score", back: "Non-examples"}
+- {id: rbt-a5-c10, front: "Question that turns a caregiver’s label into behavior", back: "“What does that look like?”"}

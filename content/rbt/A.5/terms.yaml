@@ -1,0 +1,4 @@
+- {term: "Inference", definition: "A conclusion about something that was not observed, such as a person’s feeling or motive."}
+- {term: "Onset", definition: "The defined moment at which an episode of behavior, or a stimulus, begins."}
+- {term: "Offset", definition: "The defined moment at which an episode of behavior, or a stimulus, is over."}
+- {term: "Non-example", definition: "A case that resembles a behavior or concept but falls outside it, used to show where the boundary lies."}

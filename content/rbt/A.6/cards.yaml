@@ -1,0 +1,10 @@
+- {id: rbt-a6-c01, front: "Formula for rate", back: "Count divided by time observed"}
+- {id: rbt-a6-c02, front: "Formula for mean duration", back: "Total duration divided by number of episodes"}
+- {id: rbt-a6-c03, front: "Formula for percent correct", back: "Correct trials over all trials, times 100"}
+- {id: rbt-a6-c04, front: "Hourly rate for 5 responses in 30 minutes", back: "10 per hour"}
+- {id: rbt-a6-c05, front: "Percent independent for 6 independent, 3 prompted and 1 incorrect trial", back: "60%"}
+- {id: rbt-a6-c06, front: "Mean duration of episodes lasting 1, 4 and 7 minutes", back: "4 minutes"}
+- {id: rbt-a6-c07, front: "How to turn a rate per minute into a rate per hour", back: "Multiply by 60"}
+- {id: rbt-a6-c08, front: "Number of interresponse times among six responses", back: "Five gaps"}
+- {id: rbt-a6-c09, front: "Summary for a skill whose chances to occur vary each day", back: "Percentage of opportunities"}
+- {id: rbt-a6-c10, front: "What percent correct leaves out about a performance", back: "Its speed"}

@@ -1,0 +1,7 @@
+- {term: "Mean", aliases: ["Average"], definition: "The sum of a set of values divided by how many there are."}
+- {term: "Mean duration", definition: "The total time spent in a behavior divided by the number of episodes."}
+- {term: "Percentage", definition: "A part divided by its whole and multiplied by 100, such as correct trials out of all trials."}
+- {term: "Percentage of opportunities", definition: "The number of times that a behavior occurred divided by the number of chances for it, times 100."}
+- {term: "Prompted response", definition: "An answer or action that came after extra help, such as a gesture, model or physical guidance."}
+- {term: "Independent response", aliases: ["Unprompted response"], definition: "A correct answer or action that follows the natural cue with no extra help."}
+- {term: "Range", definition: "The spread of a set of values, from the lowest to the highest."}

@@ -1,0 +1,10 @@
+- {id: rbt-a7-c01, front: "The overall direction of a data path", back: "Trend"}
+- {id: rbt-a7-c02, front: "Where data sit on the vertical axis", back: "Level"}
+- {id: rbt-a7-c03, front: "How much data bounce from session to session", back: "Variability"}
+- {id: rbt-a7-c04, front: "A data path that neither rises nor falls", back: "Zero trend"}
+- {id: rbt-a7-c05, front: "Data moving away from the goal", back: "Countertherapeutic trend"}
+- {id: rbt-a7-c06, front: "Flat at 12 in baseline, then flat at 4: what changed?", back: "A drop in level"}
+- {id: rbt-a7-c07, front: "One point far from all the others", back: "Outlier"}
+- {id: rbt-a7-c08, front: "Scores rise, then stall below the goal", back: "Plateau"}
+- {id: rbt-a7-c09, front: "What to read before deciding that a rising graph is good", back: "The y-axis label"}
+- {id: rbt-a7-c10, front: "A technician’s step on seeing a worsening trend", back: "Report it promptly to the supervisor"}

@@ -1,0 +1,9 @@
+- {term: "Visual analysis", aliases: ["Visual inspection"], definition: "Judging behavior change by examining the level, trend and variability of graphed data."}
+- {term: "Trend", definition: "The overall direction of graphed data: rising, falling or flat."}
+- {term: "Level", definition: "Where a set of data points sits on the vertical axis of a graph."}
+- {term: "Variability", definition: "How much repeated measures of a behavior differ from one another, apart from any trend."}
+- {term: "Increasing trend", aliases: ["Ascending trend"], definition: "A pattern in which graphed values generally rise over time."}
+- {term: "Decreasing trend", aliases: ["Descending trend"], definition: "A pattern in which graphed values generally fall over time."}
+- {term: "Zero trend", aliases: ["Flat trend"], definition: "A pattern in which graphed values neither rise nor fall overall."}
+- {term: "Trend line", aliases: ["Line of progress"], definition: "A straight line drawn through a set of points to summarize their direction and slope."}
+- {term: "Plateau", definition: "A stretch in which performance that had been improving stays flat short of the goal."}

@@ -1,0 +1,11 @@
+- {id: rbt-a8-c01, front: "How closely a plan is carried out as written", back: "Procedural fidelity (treatment integrity)"}
+- {id: rbt-a8-c02, front: "How closely two independent observers’ records match", back: "Interobserver agreement (IOA)"}
+- {id: rbt-a8-c03, front: "Formula for agreement between two total counts", back: "Smaller over larger, times 100"}
+- {id: rbt-a8-c04, front: "An observer’s use of a definition shifts over time", back: "Observer drift"}
+- {id: rbt-a8-c05, front: "An observer’s expectations tilt the scoring", back: "Observer bias"}
+- {id: rbt-a8-c06, front: "Behavior changes because the person knows someone is watching", back: "Reactivity"}
+- {id: rbt-a8-c07, front: "Fidelity error: skipping an earned reinforcer", back: "Omission error"}
+- {id: rbt-a8-c08, front: "Fidelity error: reinforcing a wrong answer", back: "Commission error"}
+- {id: rbt-a8-c09, front: "Recorded values match what truly happened", back: "Accuracy"}
+- {id: rbt-a8-c10, front: "Risk of scoring prompted trials as independent", back: "Teaching ends before the skill is learned"}
+- {id: rbt-a8-c11, front: "Conventional minimum for acceptable observer agreement", back: "80% agreement"}

@@ -1,0 +1,5 @@
+- {term: "Accuracy", definition: "How closely a recorded value matches what really happened."}
+- {term: "Reliability", definition: "How consistently a measurement gives the same value when the same event is measured again."}
+- {term: "Observer drift", definition: "A gradual, unnoticed change in how a data collector applies a definition."}
+- {term: "Observer bias", definition: "Error in recording that leans toward what the data collector expects or hopes to see."}
+- {term: "Interobserver agreement", aliases: ["IOA"], definition: "How closely the records of two people match when they independently measure the same events."}

@@ -1,0 +1,11 @@
+- {id: rbt-b1-c01, front: "Preference format: two items at a time, in every pairing", back: "Paired stimulus (forced choice)"}
+- {id: rbt-b1-c02, front: "Preference format: the chosen item stays out of the array", back: "Multiple stimulus without replacement (MSWO)"}
+- {id: rbt-b1-c03, front: "Preference format: the chosen item returns to the array", back: "Multiple stimulus with replacement (MSW)"}
+- {id: rbt-b1-c04, front: "Preference format: open access, with engagement timed", back: "Free-operant observation"}
+- {id: rbt-b1-c05, front: "Preference format for someone who cannot yet choose between items", back: "Single stimulus"}
+- {id: rbt-b1-c06, front: "A learner always picks the item on the left", back: "Position bias"}
+- {id: rbt-b1-c07, front: "Test of whether an item really increases a behavior", back: "Reinforcer assessment"}
+- {id: rbt-b1-c08, front: "Items ranked from most to least chosen", back: "Preference hierarchy"}
+- {id: rbt-b1-c09, front: "How to score an item in a paired-stimulus assessment", back: "Times chosen divided by times presented"}
+- {id: rbt-b1-c10, front: "Why food and toys are assessed separately", back: "Food tends to crowd out toys"}
+- {id: rbt-b1-c11, front: "What comes before assessing preference for unfamiliar items", back: "Letting the person sample each one"}

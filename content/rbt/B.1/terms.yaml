@@ -1,0 +1,15 @@
+- {term: "Free-operant preference assessment", aliases: ["Free-operant observation"], definition: "Giving a person open access to many items and timing how long they engage with each."}
+- {term: "Naturalistic free-operant observation", definition: "Timing what a person chooses to do in an everyday setting that has not been specially arranged."}
+- {term: "Contrived free-operant observation", definition: "Timing what a person chooses to do in a space stocked beforehand with items that they have sampled."}
+- {term: "Single-stimulus preference assessment", aliases: ["Single stimulus", "Successive choice"], definition: "Offering items one at a time and recording whether, and for how long, the person engages with each."}
+- {term: "Paired-stimulus preference assessment", aliases: ["Paired stimulus", "Forced choice"], definition: "Offering items two at a time, in every combination, and ranking them by how often each is chosen."}
+- {term: "Multiple stimulus without replacement", aliases: ["MSWO"], definition: "A preference assessment in which the person picks from a row of items and each pick is left out of later trials."}
+- {term: "Multiple stimulus with replacement", aliases: ["MSW"], definition: "A preference assessment in which the person picks from a row of items and the pick is offered again on the next trial."}
+- {term: "Preference hierarchy", definition: "A ranking of items or activities from most to least often chosen."}
+- {term: "Array", aliases: ["Stimulus array"], definition: "A set of items or pictures laid out together for a learner to choose from."}
+- {term: "Reinforcer assessment", definition: "A test of whether delivering an item after a behavior makes that behavior increase."}
+- {term: "Edible reinforcer", definition: "Food or drink that strengthens the behavior it follows."}
+- {term: "Tangible reinforcer", definition: "An object, such as a toy or magazine, whose delivery strengthens the behavior it follows."}
+- {term: "Activity reinforcer", definition: "A chance to do something, such as play a game, that strengthens the behavior it follows."}
+- {term: "Social reinforcer", definition: "Another person’s attention, approval or touch, when it strengthens the behavior it follows."}
+- {term: "Sensory reinforcer", definition: "Stimulation such as music, light or vibration that strengthens the behavior it follows."}

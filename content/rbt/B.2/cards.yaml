@@ -1,0 +1,10 @@
+- {id: rbt-b2-c01, front: "Assessment that places a learner in a sequence of teachable skills", back: "Curriculum-based assessment"}
+- {id: rbt-b2-c02, front: "Assessment that compares a child’s skills with age milestones", back: "Developmental assessment"}
+- {id: rbt-b2-c03, front: "Assessment of greeting, turn taking and conversation", back: "Social skills assessment"}
+- {id: rbt-b2-c04, front: "A test trial with no prompts or teaching", back: "Probe"}
+- {id: rbt-b2-c05, front: "A needed skill that a person has not learned", back: "Skill deficit"}
+- {id: rbt-b2-c06, front: "A skill that must be in place before another is taught", back: "Prerequisite skill"}
+- {id: rbt-b2-c07, front: "Who interprets assessment scores for a family", back: "The supervising behavior analyst"}
+- {id: rbt-b2-c08, front: "What to praise during probes that allow no feedback on answers", back: "Effort and cooperation"}
+- {id: rbt-b2-c09, front: "How to mark a checklist item whose situation never arose", back: "No opportunity"}
+- {id: rbt-b2-c10, front: "Harm done by prompting during a skills assessment", back: "Scores overstate what the learner can do"}

@@ -1,0 +1,12 @@
+- {term: "Verbal Behavior Milestones Assessment and Placement Program", aliases: ["VB-MAPP"], definition: "A criterion-referenced tool that samples the language, learning and social skills typical of children up to about age four."}
+- {term: "Assessment of Basic Language and Learning Skills–Revised", aliases: ["ABLLS-R"], definition: "A criterion-referenced tool and curriculum guide covering early communication, academic, self-help and motor skills."}
+- {term: "Assessment of Functional Living Skills", aliases: ["AFLS"], definition: "A set of criterion-referenced protocols covering practical independence at home, at school, at work and in the community."}
+- {term: "Developmental assessment", definition: "An evaluation that compares a child’s abilities with those typical at the same age."}
+- {term: "Developmental milestone", definition: "A skill that most children show by a certain age, such as walking or combining words."}
+- {term: "Social skills assessment", definition: "An evaluation of how a person interacts with others, using observation, role-play or rating forms."}
+- {term: "Probe", aliases: ["Probe trial"], definition: "A test of a skill given without prompts or teaching, to see what the learner does alone."}
+- {term: "Activities of daily living", aliases: ["ADL"], definition: "Routine self-care tasks such as eating, dressing, bathing and toileting."}
+- {term: "Joint attention", definition: "Two people sharing a focus on the same thing, as when a child looks from a toy to a parent and back."}
+- {term: "Fine motor skill", definition: "A precise movement of small muscles, such as buttoning or holding a pencil."}
+- {term: "Gross motor skill", definition: "A movement of large muscles, such as jumping or climbing stairs."}
+- {term: "Parallel play", definition: "Using similar toys beside another child without interacting."}

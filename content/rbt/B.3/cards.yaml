@@ -1,0 +1,11 @@
+- {id: rbt-b3-c01, front: "Whole process of finding why a behavior occurs", back: "Functional behavior assessment (FBA)"}
+- {id: rbt-b3-c02, front: "Interviews and rating scales about a behavior", back: "Indirect assessment"}
+- {id: rbt-b3-c03, front: "Observing a behavior in its usual setting, changing nothing", back: "Descriptive assessment"}
+- {id: rbt-b3-c04, front: "Arranging antecedents and consequences to test a behavior’s cause", back: "Functional analysis"}
+- {id: rbt-b3-c05, front: "What the letters in ABC data stand for", back: "Antecedent, behavior, consequence"}
+- {id: rbt-b3-c06, front: "Grid showing the times of day when behavior clusters", back: "Scatterplot"}
+- {id: rbt-b3-c07, front: "Control condition of a functional analysis", back: "Play condition"}
+- {id: rbt-b3-c08, front: "Consequence for the target behavior in an FA demand condition", back: "A short break from the task"}
+- {id: rbt-b3-c09, front: "What behavior that persists in the alone condition suggests", back: "Automatic reinforcement"}
+- {id: rbt-b3-c10, front: "Main limit of ABC data", back: "They show correlation, not cause"}
+- {id: rbt-b3-c11, front: "Preset rules for stopping an assessment session safely", back: "Termination criteria"}

@@ -1,0 +1,3 @@
+- {term: "Descriptive assessment", definition: "Observing a behavior and the events around it in everyday conditions, without arranging them. It shows correlation, not cause."}
+- {term: "ABC recording", aliases: ["ABC data"], definition: "Writing down each episode of a behavior along with what happened just before and just after it."}
+- {term: "Scatterplot", definition: "A grid of times and days that shows when a behavior tends to occur."}

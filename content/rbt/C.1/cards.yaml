@@ -1,0 +1,11 @@
+- {id: rbt-c1-c01, front: "Something is added after a behavior, and the behavior increases", back: "Positive reinforcement"}
+- {id: rbt-c1-c02, front: "Something is removed after a behavior, and the behavior increases", back: "Negative reinforcement"}
+- {id: rbt-c1-c03, front: "The reinforcer comes only if the behavior occurs", back: "Contingency"}
+- {id: rbt-c1-c04, front: "Risk of delivering a reinforcer late", back: "Another behavior gets reinforced"}
+- {id: rbt-c1-c05, front: "The amount or length of a reinforcer", back: "Magnitude"}
+- {id: rbt-c1-c06, front: "Why reinforcers are rotated", back: "To prevent satiation"}
+- {id: rbt-c1-c07, front: "Best schedule for a brand-new skill", back: "Continuous reinforcement (FR 1)"}
+- {id: rbt-c1-c08, front: "Schedule: every fourth response is reinforced", back: "Fixed ratio 4"}
+- {id: rbt-c1-c09, front: "Schedule: on average, every fourth response is reinforced", back: "Variable ratio 4"}
+- {id: rbt-c1-c10, front: "Schedule: the first response after a set time is reinforced", back: "Fixed interval"}
+- {id: rbt-c1-c11, front: "Responding breaks down when the requirement rises too fast", back: "Ratio strain"}

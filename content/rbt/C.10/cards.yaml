@@ -1,0 +1,9 @@
+- {id: rbt-c10-c01, front: "Reinforcing closer and closer versions of a behavior", back: "Shaping"}
+- {id: rbt-c10-c02, front: "The steps between the starting response and the goal in shaping", back: "Successive approximations"}
+- {id: rbt-c10-c03, front: "The final goal of a shaping program", back: "Terminal behavior"}
+- {id: rbt-c10-c04, front: "What happens to earlier approximations as shaping advances", back: "They are no longer reinforced"}
+- {id: rbt-c10-c05, front: "Where a shaping program starts", back: "With something the learner already does"}
+- {id: rbt-c10-c06, front: "Risk of staying too long on one shaping step", back: "It becomes hard to move past"}
+- {id: rbt-c10-c07, front: "Usual fix when a shaping step is too big", back: "Return to the last successful step"}
+- {id: rbt-c10-c08, front: "What to do when a response beats the current shaping step", back: "Reinforce it right away"}
+- {id: rbt-c10-c09, front: "Shaping changes the response; fading changes this", back: "The antecedent help"}

@@ -1,0 +1,3 @@
+- {term: "Shaping", definition: "Building a new behavior by reinforcing responses that come closer and closer to it."}
+- {term: "Successive approximation", definition: "One of a series of responses, each more like the final goal than the one before."}
+- {term: "Initial behavior", aliases: ["Starting behavior"], definition: "A response that the learner already makes and that is reinforced as the first step in shaping."}

@@ -1,0 +1,9 @@
+- {id: rbt-c11-c01, front: "Three parts of a token economy", back: "Target behaviors, tokens, backup reinforcers"}
+- {id: rbt-c11-c02, front: "What tokens are traded for", back: "Backup reinforcers"}
+- {id: rbt-c11-c03, front: "Kind of reinforcer that a token becomes when it buys many things", back: "Generalized conditioned reinforcer"}
+- {id: rbt-c11-c04, front: "When to deliver a token", back: "Right after the target behavior"}
+- {id: rbt-c11-c05, front: "Taking away earned tokens after a behavior", back: "Response cost"}
+- {id: rbt-c11-c06, front: "When a technician may remove tokens", back: "Only when the written plan says so"}
+- {id: rbt-c11-c07, front: "How to introduce tokens to a new learner", back: "Earn one, trade it right away"}
+- {id: rbt-c11-c08, front: "What to do when the token board is full", back: "Exchange promptly, with no added demands"}
+- {id: rbt-c11-c09, front: "Things that must never be sold for tokens", back: "Basic needs and rights"}

@@ -1,0 +1,6 @@
+- {term: "Token economy", aliases: ["Token system"], definition: "An arrangement in which specified behaviors earn objects or points that are later traded for preferred items and activities."}
+- {term: "Token", definition: "An object or symbol that is earned for a behavior and can be traded for something else."}
+- {term: "Backup reinforcer", definition: "An item, activity or privilege that can be bought with tokens."}
+- {term: "Token exchange", definition: "The trading of earned tokens for an item or activity."}
+- {term: "Token board", definition: "A card with spaces that shows how many tokens have been earned and how many remain before a trade."}
+- {term: "Reinforcer menu", definition: "A list or picture display of the items and activities that a person can choose to earn."}

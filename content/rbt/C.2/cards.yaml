@@ -1,0 +1,9 @@
+- {id: rbt-c2-c01, front: "A reinforcer that works with no learning, such as water", back: "Unconditioned (primary) reinforcer"}
+- {id: rbt-c2-c02, front: "A reinforcer that gained its effect through pairing", back: "Conditioned (secondary) reinforcer"}
+- {id: rbt-c2-c03, front: "A reinforcer paired with many others, such as money", back: "Generalized conditioned reinforcer"}
+- {id: rbt-c2-c04, front: "Presenting a neutral stimulus along with an existing reinforcer", back: "Pairing"}
+- {id: rbt-c2-c05, front: "Best order when pairing praise with a treat", back: "Praise first, treat right after"}
+- {id: rbt-c2-c06, front: "Sign that a technician has paired well with a client", back: "The client approaches and stays"}
+- {id: rbt-c2-c07, front: "Level of demands during early rapport building", back: "Few or none"}
+- {id: rbt-c2-c08, front: "Fate of a conditioned reinforcer that is never paired again", back: "It loses its effect"}
+- {id: rbt-c2-c09, front: "What a conditioned reinforcer is before any pairing", back: "A neutral stimulus"}

@@ -1,0 +1,2 @@
+- {term: "Pairing", definition: "Presenting a neutral stimulus together with an existing reinforcer or punisher, repeatedly, so that it takes on a similar effect."}
+- {term: "Presession pairing", definition: "A few minutes of shared, preferred activity with no demands, just before teaching begins."}

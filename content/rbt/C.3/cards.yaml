@@ -1,0 +1,10 @@
+- {id: rbt-c3-c01, front: "Teacher-led instruction in short, repeated trials", back: "Discrete-trial teaching (DTT)"}
+- {id: rbt-c3-c02, front: "Order of the parts of a discrete trial", back: "SD, prompt, response, consequence, pause"}
+- {id: rbt-c3-c03, front: "The brief pause between two teaching trials", back: "Intertrial interval"}
+- {id: rbt-c3-c04, front: "What to secure before giving an instruction in DTT", back: "The learner’s attention"}
+- {id: rbt-c3-c05, front: "Repeating the SD with less help right after a prompted response", back: "Transfer trial"}
+- {id: rbt-c3-c06, front: "The same target presented several times in a row", back: "Massed trials"}
+- {id: rbt-c3-c07, front: "Several targets presented in an unpredictable order", back: "Random rotation"}
+- {id: rbt-c3-c08, front: "Mixing mastered tasks in with new ones", back: "Task interspersal"}
+- {id: rbt-c3-c09, front: "A learner runs through several answers until one works", back: "Scrolling"}
+- {id: rbt-c3-c10, front: "When trial data are recorded in DTT", back: "During the intertrial interval"}

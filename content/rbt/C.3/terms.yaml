@@ -1,0 +1,7 @@
+- {term: "Discrete-trial teaching", aliases: ["DTT", "Discrete-trial training"], definition: "Instruction in short, repeated units led by the teacher, each with a cue, a response, a consequence and a pause."}
+- {term: "Intertrial interval", aliases: ["ITI"], definition: "The brief pause between the consequence of one trial and the instruction for the next."}
+- {term: "Error correction", definition: "A planned set of steps after a wrong response that gets the learner to practice the right one."}
+- {term: "Distractor trial", definition: "A different, known task placed between two presentations of a target to check that the learner is not just repeating."}
+- {term: "Random rotation", definition: "Presenting two or more targets in an unpredictable order."}
+- {term: "Scrolling", definition: "Running through several previously taught answers in a row until one is reinforced."}
+- {term: "Attending response", definition: "An action, such as turning toward the materials, that shows that a learner is ready for an instruction."}

@@ -1,0 +1,9 @@
+- {id: rbt-c4-c01, front: "Teaching that starts when the learner shows interest in something", back: "Incidental teaching"}
+- {id: rbt-c4-c02, front: "Working planned targets into play and daily routines", back: "Natural environment training (NET)"}
+- {id: rbt-c4-c03, front: "Saying “open” gets the door opened: what kind of reinforcer?", back: "Natural reinforcer"}
+- {id: rbt-c4-c04, front: "Serving yogurt without a spoon so that the learner will ask", back: "Contriving motivation"}
+- {id: rbt-c4-c05, front: "Teaching “water” when the learner happens to be thirsty", back: "Capturing motivation"}
+- {id: rbt-c4-c06, front: "The adult says “Tell me what you want,” then models if needed", back: "Mand-model procedure"}
+- {id: rbt-c4-c07, front: "What to do in NET when the learner’s interest shifts", back: "Follow it, and bring the targets along"}
+- {id: rbt-c4-c08, front: "Main advantage of naturalistic teaching", back: "Skills generalize more readily"}
+- {id: rbt-c4-c09, front: "Main drawback of naturalistic teaching", back: "Fewer practice opportunities"}

@@ -1,0 +1,9 @@
+- {id: rbt-c5-c01, front: "A skill broken into small, ordered steps", back: "Task analysis"}
+- {id: rbt-c5-c02, front: "Chaining that teaches the first step first", back: "Forward chaining"}
+- {id: rbt-c5-c03, front: "Chaining that teaches the last step first", back: "Backward chaining"}
+- {id: rbt-c5-c04, front: "Chaining that teaches every step on every attempt", back: "Total-task chaining"}
+- {id: rbt-c5-c05, front: "What cues each step in a learned behavior chain", back: "The result of the previous step"}
+- {id: rbt-c5-c06, front: "Order in which steps are performed during backward chaining", back: "The normal order"}
+- {id: rbt-c5-c07, front: "Main advantage of backward chaining", back: "The learner always reaches the natural reinforcer"}
+- {id: rbt-c5-c08, front: "Chain assessment that stops at the first error", back: "Single-opportunity method"}
+- {id: rbt-c5-c09, front: "Usual summary of task analysis data", back: "Percentage of steps done independently"}

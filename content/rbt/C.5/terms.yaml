@@ -1,0 +1,7 @@
+- {term: "Task analysis", definition: "A breakdown of a complex skill into small, ordered, observable steps."}
+- {term: "Behavior chain", definition: "A sequence of responses in which each one produces the cue for the next, ending in a reinforcer."}
+- {term: "Chaining", definition: "Teaching a learner to link separate responses into one sequence."}
+- {term: "Forward chaining", definition: "Teaching the first step of a sequence first, then adding later steps one at a time."}
+- {term: "Backward chaining", definition: "Teaching the last step of a sequence first, then adding earlier steps one at a time."}
+- {term: "Total-task chaining", aliases: ["Total-task presentation"], definition: "Teaching every step of a sequence on each attempt, with help wherever it is needed."}
+- {term: "Terminal reinforcer", definition: "The outcome at the end of a sequence of responses that maintains the whole sequence."}

@@ -1,0 +1,9 @@
+- {id: rbt-c6-c01, front: "Stimulus signaling that a response will be reinforced", back: "Discriminative stimulus (SD)"}
+- {id: rbt-c6-c02, front: "Stimulus signaling that a response will not be reinforced", back: "S-delta"}
+- {id: rbt-c6-c03, front: "Reinforcing a response with one stimulus and not with others", back: "Discrimination training"}
+- {id: rbt-c6-c04, front: "A behavior occurs with the SD and seldom without it", back: "Stimulus control"}
+- {id: rbt-c6-c05, front: "A learner picks the right card by its bent corner", back: "Faulty stimulus control"}
+- {id: rbt-c6-c06, front: "Why card positions are changed between trials", back: "So that location cannot cue the answer"}
+- {id: rbt-c6-c07, front: "The correct choice depends on which word is spoken", back: "Conditional discrimination"}
+- {id: rbt-c6-c08, front: "Score expected from guessing in a field of two", back: "About 50%"}
+- {id: rbt-c6-c09, front: "An incorrect choice laid out beside the target", back: "Distractor"}

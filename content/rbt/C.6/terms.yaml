@@ -1,0 +1,3 @@
+- {term: "Discrimination training", aliases: ["Stimulus discrimination training"], definition: "Reinforcing a response when one stimulus is present and not when others are."}
+- {term: "Distractor", aliases: ["Foil"], definition: "An incorrect choice presented alongside the correct one."}
+- {term: "Field size", definition: "The number of choices laid out on a trial."}

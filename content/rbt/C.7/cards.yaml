@@ -1,0 +1,11 @@
+- {id: rbt-c7-c01, front: "Help that tells, shows or guides the learner", back: "Response prompt"}
+- {id: rbt-c7-c02, front: "Help that changes the task materials", back: "Stimulus prompt"}
+- {id: rbt-c7-c03, front: "The correct item is placed closer to the learner", back: "Positional prompt"}
+- {id: rbt-c7-c04, front: "Help increases within a trial until the learner succeeds", back: "Least-to-most prompting"}
+- {id: rbt-c7-c05, front: "Full help at first, reduced across sessions", back: "Most-to-least prompting"}
+- {id: rbt-c7-c06, front: "Prompting at once so that mistakes rarely occur", back: "Errorless teaching"}
+- {id: rbt-c7-c07, front: "The wait before a prompt grows from 0 to 1 to 2 seconds", back: "Progressive time delay"}
+- {id: rbt-c7-c08, front: "The wait before a prompt goes from 0 to a fixed 4 seconds", back: "Constant time delay"}
+- {id: rbt-c7-c09, front: "Tracing lines get fainter each week", back: "Stimulus fading"}
+- {id: rbt-c7-c10, front: "A learner waits for help on a skill they can do", back: "Prompt dependence"}
+- {id: rbt-c7-c11, front: "Skill that a learner needs before model prompts can work", back: "Imitation"}

@@ -1,0 +1,16 @@
+- {term: "Prompt", definition: "Extra help given before or during a response to make a correct one more likely."}
+- {term: "Response prompt", definition: "Help that acts on the learner’s behavior by telling, showing or guiding."}
+- {term: "Stimulus prompt", definition: "Help that changes the task materials so that the correct choice stands out."}
+- {term: "Verbal prompt", definition: "Help in the form of spoken, signed or written words, such as a hint or the first sound of an answer."}
+- {term: "Gestural prompt", definition: "Help given by pointing, nodding or looking toward what the learner should do."}
+- {term: "Model prompt", definition: "Help given by demonstrating the response for the learner to copy."}
+- {term: "Physical prompt", aliases: ["Physical guidance"], definition: "Help given by touch, ranging from a light nudge to guiding the whole movement."}
+- {term: "Positional prompt", aliases: ["Position prompt"], definition: "Help given by placing the correct item nearer to the learner."}
+- {term: "Inadvertent prompt", definition: "A cue that the teacher gives without meaning to, such as a glance at the right answer."}
+- {term: "Prompt dependence", aliases: ["Prompt dependency"], definition: "A pattern of waiting for help instead of responding to the natural cue."}
+- {term: "Prompt hierarchy", definition: "A list of kinds of help, ordered by how much assistance each gives."}
+- {term: "Least-to-most prompting", aliases: ["System of least prompts"], definition: "Giving a chance to respond alone, then adding stronger help step by step within the trial."}
+- {term: "Most-to-least prompting", definition: "Starting with enough help to ensure success and reducing it across trials or sessions."}
+- {term: "Errorless teaching", aliases: ["Errorless learning"], definition: "Giving help early enough that mistakes rarely occur, then gradually withdrawing it."}
+- {term: "Time delay", aliases: ["Prompt delay"], definition: "Fading help by waiting between the natural cue and the prompt, so that the learner can respond first."}
+- {term: "Stimulus fading", definition: "Gradually changing a feature of the materials, such as size or darkness, until the ordinary cue controls the response."}

@@ -1,0 +1,9 @@
+- {id: rbt-c8-c01, front: "A taught response occurs with new people, places or materials", back: "Stimulus generalization"}
+- {id: rbt-c8-c02, front: "Untaught responses appear that serve the same purpose", back: "Response generalization"}
+- {id: rbt-c8-c03, front: "Teaching “dog” with many different dogs", back: "Multiple-exemplar training"}
+- {id: rbt-c8-c04, front: "Using items from the real setting during teaching", back: "Programming common stimuli"}
+- {id: rbt-c8-c05, front: "Varying tone, seating and other unimportant features", back: "Teaching loosely"}
+- {id: rbt-c8-c06, front: "An unprompted test with an untaught example", back: "Generalization probe"}
+- {id: rbt-c8-c07, front: "Calling every man “Daddy”", back: "Overgeneralization"}
+- {id: rbt-c8-c08, front: "When to start planning for generalization", back: "From the start of teaching"}
+- {id: rbt-c8-c09, front: "Why probe items stay out of teaching sets", back: "Taught items cannot show generalization"}

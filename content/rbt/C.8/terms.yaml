@@ -1,0 +1,2 @@
+- {term: "Generalization", definition: "The spread of a behavior change to settings, people, stimuli or responses that were not part of teaching."}
+- {term: "Rote responding", definition: "Giving a memorized answer only to the exact wording or materials used in teaching."}

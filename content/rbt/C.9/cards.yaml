@@ -1,0 +1,9 @@
+- {id: rbt-c9-c01, front: "Stage in which a skill is still being learned", back: "Acquisition"}
+- {id: rbt-c9-c02, front: "A skill continues after teaching has ended", back: "Maintenance"}
+- {id: rbt-c9-c03, front: "The preset standard for counting a target as learned", back: "Mastery criterion"}
+- {id: rbt-c9-c04, front: "Usual reinforcement schedule during acquisition", back: "Continuous reinforcement"}
+- {id: rbt-c9-c05, front: "Usual reinforcement schedule during maintenance", back: "Intermittent reinforcement"}
+- {id: rbt-c9-c06, front: "An unprompted check of a skill weeks after mastery", back: "Maintenance probe"}
+- {id: rbt-c9-c07, front: "Effect of one low score on a “three consecutive sessions” criterion", back: "The count starts over"}
+- {id: rbt-c9-c08, front: "Maintenance is about time; generalization is about this", back: "New people, places or materials"}
+- {id: rbt-c9-c09, front: "A technician’s step when a mastered skill keeps slipping", back: "Record it and tell the supervisor"}

@@ -1,0 +1,4 @@
+- {term: "Acquisition", aliases: ["Skill acquisition"], definition: "The stage of learning in which a new skill is being taught and is not yet accurate or independent."}
+- {term: "Cold probe", aliases: ["First-trial data"], definition: "A test of a target on the first try of a session, before any practice or help."}
+- {term: "Skill acquisition plan", definition: "A written program giving a target skill, the materials, the teaching and prompting steps, the data to take and the standard for mastery."}
+- {term: "Skill regression", definition: "The loss or weakening of something that a learner could previously do."}
