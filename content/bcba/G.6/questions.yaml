@@ -61,7 +61,7 @@
   vignette: "Sunniva selects named pictures with 95% accuracy for one technician and about 33% for three others. Video shows that the first technician rotates positions evenly, mixes the targets and lays the correct card down last. The others set out all three cards at once."
   stem: "What should the analyst do?"
   options:
-    - {text: "Have everyone arrange the cards behind a screen", correct: true}
+    - {text: "Set up the array behind a screen before each trial", correct: true}
     - {text: "Have everyone copy the first technician’s routine", whyWrong: "Scores would rise, but because she could pick the last card placed with every instructor."}
     - {text: "Mark the targets mastered and program for generalization", whyWrong: "There is no evidence yet that the spoken names control her selections with anyone."}
     - {text: "Have the other technicians spend a week building rapport", whyWrong: "She responds for them at exactly chance, which points to a missing cue more than to reluctance."}

@@ -70,7 +70,7 @@
   vignette: "A job coach has been teaching Marguerite to refill a café’s napkin holders when they run low. Over a month he has reduced his help from a full instruction to “What’s next?” and then to a glance at the holder."
   stem: "Which observation would show that transfer of stimulus control is complete?"
   options:
-    - {text: "She refills a nearly empty holder while he is outside", correct: true}
+    - {text: "She restocks the napkins on seeing just a few left", correct: true}
     - {text: "She refills a holder as soon as he glances toward it", whyWrong: "The glance is subtle, but it is still a prompt."}
     - {text: "She refills a holder when the manager asks her to", whyWrong: "A different person’s instruction is controlling the response, and the napkin level is not."}
     - {text: "She refills all the holders whenever he walks in", whyWrong: "His arrival has become the cue, whether or not napkins are low."}

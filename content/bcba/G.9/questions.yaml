@@ -69,7 +69,7 @@
   level: analyze
   stem: "Each day when the bell rings, a classmate stands and Ilse stands a second later. Which observation would best show that Ilse is imitating?"
   options:
-    - {text: "She stands when he stands, even with no bell", correct: true}
+    - {text: "She gets up whenever he does, bell or no bell", correct: true}
     - {text: "She stands at the bell, even when he is absent", whyWrong: "This would show that the bell controls her standing."}
     - {text: "She stands in much the same posture as he does", whyWrong: "Similar form is necessary but can occur when two people respond to the same cue."}
     - {text: "She stands sooner after the bell as weeks go by", whyWrong: "A shorter latency does not reveal whether the bell or the classmate is the cue."}

@@ -59,7 +59,7 @@
   vignette: "At intake, Parisa’s parents say that what they want most is for her to “be more confident.” She is 11 and attends a general education class. No data have been collected yet."
   stem: "What should the analyst do first to turn this into a goal?"
   options:
-    - {text: "Find out what they would see her doing if she were", correct: true}
+    - {text: "Find out what they would see her doing differently", correct: true}
     - {text: "Have them rate her confidence from 1 to 10 each day", whyWrong: "A number attached to an undefined label still identifies no behavior to teach."}
     - {text: "Define confidence as eye contact and a loud voice", whyWrong: "These are observable, but may have nothing to do with what the family means."}
     - {text: "Explain that confidence is outside the scope of services", whyWrong: "The label probably summarizes real behavior that can be identified and taught."}

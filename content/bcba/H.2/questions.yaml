@@ -14,7 +14,7 @@
   vignette: "Two treatments have reduced Ysolde’s aggression equally well and take similar staff effort. She has no spoken language and does not answer questions reliably with pictures. The team wants her preference to decide between them."
   stem: "How should the analyst determine it?"
   options:
-    - {text: "Let her repeatedly pick between cues that lead to each treatment", correct: true}
+    - {text: "Let her pick between cues that lead to each condition", correct: true}
     - {text: "Ask her parents which treatment she seems to enjoy more", whyWrong: "A proxy’s impression is indirect, and her own choices can be measured."}
     - {text: "Run a paired-stimulus assessment of the toys used in each", whyWrong: "That would rank toys, and not the contingencies under which she gets them."}
     - {text: "Describe both treatments and have her point to a happy face", whyWrong: "This depends on language skills that she has not shown."}
@@ -33,7 +33,7 @@
   level: apply
   stem: "An analyst is comparing four treatments for an adult’s automatically reinforced skin picking. Which body of evidence should carry the most weight?"
   options:
-    - {text: "Six controlled single-case studies of that function by separate teams", correct: true}
+    - {text: "Six independent single-case experiments on that function", correct: true}
     - {text: "A before-and-after report on 200 clients by the developer", whyWrong: "A large sample does not make up for having no control and no independent replication."}
     - {text: "A randomized trial on preschoolers’ escape-maintained tantrums", whyWrong: "The design is strong, but the population, behavior and function all differ."}
     - {text: "A survey in which most clinicians endorse the treatment", whyWrong: "Popularity shows acceptance and does not demonstrate an effect."}

@@ -13,7 +13,7 @@
   level: apply
   stem: "Parents are about to stop returning a tablet when their daughter shrieks. Which addition is most likely to make a burst smaller?"
   options:
-    - {text: "Giving her the tablet whenever she taps an arm and points", correct: true}
+    - {text: "Handing it over whenever she points to it quietly", correct: true}
     - {text: "Keeping the tablet from her for a day beforehand", whyWrong: "Deprivation would raise the tablet’s value and intensify shrieking."}
     - {text: "Giving in to every third shriek for the first week", whyWrong: "Intermittent reinforcement would teach her to keep shrieking."}
     - {text: "Explaining the new rule each time that she shrieks", whyWrong: "This adds attention after shrieks and gives her no way to get the tablet."}

@@ -94,7 +94,7 @@
   vignette: "Since a new baby arrived, Linus’s parents respond to about one in ten of his polite requests, down from nearly all. They still never give in to tantrums. His tantrums have returned after five months at zero."
   stem: "What should the analyst work on first?"
   options:
-    - {text: "A workable way for the parents to honor more requests", correct: true}
+    - {text: "A sustainable way to honor more requests", correct: true}
     - {text: "Stricter use of extinction for tantrums", whyWrong: "The parents already never give in."}
     - {text: "Reteaching the words of the polite request", whyWrong: "He is still making the request; it has stopped paying."}
     - {text: "A brief time-out following each tantrum", whyWrong: "Punishment would leave him with no effective way to get what he needs."}

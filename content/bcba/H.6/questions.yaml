@@ -35,7 +35,7 @@
   figure: {type: table, title: "Integrity by step", alt: "Correct out of 10 opportunities: set out card 10, hold back item 10, wait 5 seconds 10, deliver item for request 2, record trial 10.", columns: ["Step", "Correct"], rows: [["Set out card", "10 of 10"], ["Hold back item", "10 of 10"], ["Wait 5 seconds", "10 of 10"], ["Deliver for request", "2 of 10"], ["Record trial", "10 of 10"]]}
   stem: "What is the best decision?"
   options:
-    - {text: "Coach the technician on honoring requests", correct: true}
+    - {text: "Give coaching on honoring each request", correct: true}
     - {text: "Retrain the technician on all five steps", whyWrong: "Four steps are perfect, so most of that time would be wasted."}
     - {text: "Accept the score and change the program", whyWrong: "The program has not had a fair test while requests go unreinforced."}
     - {text: "Accept the score and allow more time", whyWrong: "A new request that pays one time in five is unlikely to grow with time."}
@@ -156,7 +156,7 @@
   figure: {type: table, title: "One month of teaching", alt: "Ines ran 400 trials with 96 percent integrity and 12 targets were mastered. Jory ran 390 with 94 percent and 11 were mastered. Kofi ran 410 with 55 percent and 3 were mastered.", columns: ["Staff", "Trials", "Integrity", "Mastered"], rows: [["Ines", "400", "96%", "12"], ["Jory", "390", "94%", "11"], ["Kofi", "410", "55%", "3"]]}
   stem: "Which action do the data best support?"
   options:
-    - {text: "Find out which steps Kofi is getting wrong", correct: true}
+    - {text: "Find out which steps Kofi gets wrong", correct: true}
     - {text: "Have Kofi run more trials each day", whyWrong: "He already runs the most, and more inaccurate trials would not help."}
     - {text: "Hold a refresher for the three of them", whyWrong: "Ines and Jory are accurate and getting results."}
     - {text: "Change Barnaby’s prompting procedure", whyWrong: "He learns well from the two people who follow it."}

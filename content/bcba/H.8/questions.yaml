@@ -42,7 +42,7 @@
   vignette: "Ms. Oyelaran ran her son’s morning routine plan perfectly in training and said that she liked it. Three weeks later she mentions, with embarrassment, that she has used it twice."
   stem: "What should the analyst do first?"
   options:
-    - {text: "Have her walk through what a typical morning is like", correct: true}
+    - {text: "Have her walk through a typical morning", correct: true}
     - {text: "Model and rehearse the plan with her again", whyWrong: "She performed it perfectly, so a lack of skill is not the likely barrier."}
     - {text: "Explain why consistency matters for her son", whyWrong: "Her embarrassment suggests that she knows, and the obstacle would remain unknown."}
     - {text: "Offer to have a technician run the routine", whyWrong: "This replaces her before anyone has learned what gets in her way."}
@@ -138,7 +138,7 @@
   vignette: "Zubin’s parents follow his mealtime plan, but his grandmother, who feeds him every weekday, gives him sweets when he cries. She lives in the home and is its respected authority on child care. She has never been part of a planning meeting."
   stem: "Which step is most likely to improve consistency?"
   options:
-    - {text: "Inviting the grandmother to help revise the plan", correct: true}
+    - {text: "Reworking mealtimes with the grandmother", correct: true}
     - {text: "Coaching the parents to correct her mistakes", whyWrong: "This sets them against the family’s authority over a plan that she had no voice in."}
     - {text: "Leaving her a simplified copy of the plan", whyWrong: "A handout assumes that she agrees and merely lacks information."}
     - {text: "Running the plan at weekend meals alone", whyWrong: "Crying would still be reinforced five days a week."}
