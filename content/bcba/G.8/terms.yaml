@@ -6,3 +6,4 @@
 - {term: "Shadowing", definition: "Following a learner’s movements closely with your hands, without touching, so that you can help at once if needed."}
 - {term: "Stimulus shaping", aliases: ["Stimulus shape transformation"], definition: "Gradually changing the form of a cue that already works until it becomes the target cue."}
 - {term: "Transfer trial", definition: "A second presentation right after a prompted response, with the help reduced or removed."}
+- {term: "Transfer of stimulus control", aliases: ["Stimulus control transfer"], definition: "The shift by which a response that first depended on a prompt comes to occur with the natural cue alone."}
