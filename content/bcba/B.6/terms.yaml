@@ -4,3 +4,4 @@
 - {term: "Socially mediated contingency", definition: "A relation in which another person’s action delivers or removes the consequence of a response."}
 - {term: "Automatic negative reinforcement", definition: "Strengthening of a behavior because it directly reduces stimulation, as scratching reduces an itch."}
 - {term: "Automatic positive reinforcement", definition: "Strengthening of a behavior because it directly produces stimulation, as humming produces sound."}
+- {term: "Stereotypy", definition: "Repeated movements or sounds that vary little in form, such as rocking or humming. They are often, but not always, automatically reinforced."}
