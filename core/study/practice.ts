@@ -5,19 +5,18 @@ import { shuffled } from '../random';
 import { freshestFirst } from './freshness';
 import type { StudyDay } from './studyDay';
 
-/** Unseen questions first. Those of a mock still under way are held back, since practice shows the key. */
-export function practiceQueue(
-  { ledger, catalog }: StudyDay,
-  scope: Scope,
-  seed: string,
-): Question[] {
+/** Those of a mock still under way are held back, since practice shows the key. */
+export function practiceQuestions({ ledger, catalog }: StudyDay): Question[] {
   const inOpenMock = new Set(
     [...ledger.mocks.values()].flatMap(mock => (mock.result ? [] : mock.questionIds)),
   );
-  const questions = inScope(catalog.questions, scope, catalog).filter(
-    ({ id }) => !inOpenMock.has(id),
-  );
-  return freshestFirst(questions, id => lastAnswerTo(ledger, id)?.at, seed);
+  return catalog.questions.filter(({ id }) => !inOpenMock.has(id));
+}
+
+/** Unseen questions first. */
+export function practiceQueue(day: StudyDay, scope: Scope, seed: string): Question[] {
+  const questions = inScope(practiceQuestions(day), scope, day.catalog);
+  return freshestFirst(questions, id => lastAnswerTo(day.ledger, id)?.at, seed);
 }
 
 /** The same seed gives the same order, so a review shows the options as they were answered. */
