@@ -77,8 +77,8 @@
   level: apply
   stem: "A plan calls for latency data on starting homework after a parent’s reminder. When should the technician stop the timer?"
   options:
-    - {text: "When the learner begins the first problem", correct: true}
-    - {text: "When the learner finishes the last problem", whyWrong: "That would add the whole working time to the delay in starting."}
+    - {text: "When work on the assignment gets under way", correct: true}
+    - {text: "When the learner finishes the last item", whyWrong: "That would add the whole working time to the delay in starting."}
     - {text: "When the parent finishes the reminder", whyWrong: "That is the moment to start this timer."}
     - {text: "When the learner first takes a break", whyWrong: "That ends a stretch of working, which belongs to a duration measure."}
   rationale: "Latency ends at the onset of the response, here the first work on the homework."

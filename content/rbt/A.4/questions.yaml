@@ -35,10 +35,10 @@
   vignette: "Ezekiel was home sick on Wednesday, so his session was canceled. His technician is updating a graph that has a place on the x-axis for each weekday’s aggression data."
   stem: "What should the graph show for Wednesday?"
   options:
-    - {text: "No point, with a break in the data path", correct: true}
+    - {text: "A gap between Tuesday and Thursday", correct: true}
     - {text: "A point at zero, joined to the path", whyWrong: "Zero would claim that he was observed and showed no aggression."}
     - {text: "A point at the week’s average", whyWrong: "An average of other days is not a measurement of Wednesday."}
-    - {text: "No point, with a phase change line", whyWrong: "One absence does not change the procedures in effect."}
+    - {text: "A phase change line in place of a point", whyWrong: "One absence does not change the procedures in effect."}
   rationale: "Nothing was measured, so nothing is plotted, and the path is not drawn through the gap."
 
 - id: rbt-a4-q05
@@ -90,7 +90,7 @@
   figure: {type: line, alt: "Percent correct plotted for six sessions: 40, 50, 50, 70, 20 and 90.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [40, 50, 50, 70, 20, 90]}]}]}
   stem: "What should she do?"
   options:
-    - {text: "Correct the graph’s fifth point and log the change", correct: true}
+    - {text: "Replot session 5 at 80 and log the fix", correct: true}
     - {text: "Correct the fifth data sheet and initial the change", whyWrong: "The sheet is the original record, made during the session; the graph is copied from it."}
     - {text: "Remove the fifth point and leave a gap", whyWrong: "Data exist for that session, so its true value should appear."}
     - {text: "Report a loss of skill in the fifth session", whyWrong: "The learner scored 80% that day; the dip is an entry error."}

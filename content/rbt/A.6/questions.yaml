@@ -147,7 +147,7 @@
     - {text: "6 per hour", correct: true}
     - {text: "4 per hour", whyWrong: "That divides by all 3 hours, including the hour with no observation."}
     - {text: "3 per hour", whyWrong: "That adds the nap to the session and divides by 4 hours."}
-    - {text: "8 per hour", whyWrong: "That removes a third of the responses instead of a third of the time."}
+    - {text: "12 per hour", whyWrong: "That divides by the one hour of napping instead of the two hours observed."}
   rationale: "Rate uses the time actually observed: 12 responses in 2 hours."
 
 - id: rbt-a6-q15

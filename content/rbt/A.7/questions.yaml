@@ -60,10 +60,10 @@
   figure: {type: line, alt: "Scratching per hour over nine sessions: 2, 2, 1, 2, 4, 5, 7, 9 and 11.", xLabel: "Sessions", yLabel: "Scratching others per hour", panels: [{phases: [{label: "Intervention", values: [2, 2, 1, 2, 4, 5, 7, 9, 11]}]}]}
   stem: "What should she do?"
   options:
-    - {text: "Report the pattern today and keep following the plan", correct: true}
-    - {text: "Report the pattern today and suspend the plan", whyWrong: "Stopping an intervention is the supervisor’s decision."}
+    - {text: "Tell her supervisor today, changing nothing yet", correct: true}
+    - {text: "Suspend the plan until the meeting", whyWrong: "Stopping an intervention is the supervisor’s decision."}
     - {text: "Gather more data to bring to the meeting", whyWrong: "Five straight increases in a harmful behavior should not wait two weeks."}
-    - {text: "Try a richer reinforcement schedule first", whyWrong: "That changes the plan without the supervisor’s direction."}
+    - {text: "Add richer reinforcement to the plan", whyWrong: "That changes the plan without the supervisor’s direction."}
   rationale: "Scratching shows a clear trend in the wrong direction. The technician reports it promptly and leaves changes to the supervisor."
 
 - id: rbt-a7-q07

@@ -90,7 +90,7 @@
   vignette: "Ruslan’s plan says that screaming no longer gets him the tablet. His technician follows this most of the time, but about once a week she hands it over when the screaming is very long."
   stem: "What is the main risk of these lapses?"
   options:
-    - {text: "Screaming will become more persistent", correct: true}
+    - {text: "The screams will get harder to reduce", correct: true}
     - {text: "The tablet will lose its value", whyWrong: "A weekly turn is far too little to cause satiation."}
     - {text: "Screaming will fade too quickly", whyWrong: "Occasional payoffs slow a behavior’s decline."}
     - {text: "Observers will disagree on the count", whyWrong: "The lapses alter what follows screaming, not how easily it is scored."}
@@ -121,8 +121,8 @@
   level: apply
   stem: "Two technicians are asked to collect agreement data on a client’s pacing. Which arrangement is correct?"
   options:
-    - {text: "Scoring the same session, out of view of each other’s sheets", correct: true}
-    - {text: "Scoring the same session, conferring on unclear instances", whyWrong: "Conferring makes their records match without showing that each would score alike alone."}
+    - {text: "Watching together, out of view of each other’s data sheets", correct: true}
+    - {text: "Scoring the same session, conferring on unclear cases", whyWrong: "Conferring makes their records match without showing that each would score alike alone."}
     - {text: "Scoring back-to-back sessions with the same definition", whyWrong: "Different sessions contain different behavior, so the records cannot be compared."}
     - {text: "Scoring one half of the session each, then adding up", whyWrong: "No stretch of behavior would have been seen by both."}
   rationale: "Agreement data require independent records of the same events."
@@ -155,7 +155,7 @@
   vignette: "Rereading a program, a technician finds that it calls for a 5-second wait before prompting. For two weeks she has been prompting after about 1 second. The learner’s independent responses have stayed near zero."
   stem: "What should she do?"
   options:
-    - {text: "Start waiting 5 seconds and tell her supervisor about the error", correct: true}
+    - {text: "Follow the program from now on and disclose the mistake", correct: true}
     - {text: "Start waiting 5 seconds and delete the two weeks of data", whyWrong: "Those data are part of the record; they need an explanation, not removal."}
     - {text: "Keep the 1-second wait so that the data stay comparable", whyWrong: "Consistency with a mistake keeps denying the learner a chance to respond."}
     - {text: "Ask her supervisor to replace the target with an easier one", whyWrong: "The flat data may reflect her early prompts and not the target’s difficulty."}

@@ -81,7 +81,7 @@
   options:
     - {text: "Choices followed the side of the table", correct: true}
     - {text: "The three items are equally preferred", whyWrong: "The totals are equal, but each choice flipped when the same two items changed sides."}
-    - {text: "The three items are all strong reinforcers", whyWrong: "No behavior was reinforced here, so their strength is unknown."}
+    - {text: "All three items are good reinforcers", whyWrong: "No behavior was reinforced here, so their strength is unknown."}
     - {text: "The car is the favorite of the three", whyWrong: "It was picked twice, just like the other two items."}
   rationale: "The right-hand item was taken on every trial. A position bias makes the totals meaningless as a ranking."
 
@@ -110,10 +110,10 @@
   level: apply
   stem: "On a paired-stimulus trial, a child reaches for both toys at once. What is the standard response?"
   options:
-    - {text: "Gently block, then offer the same pair again", correct: true}
+    - {text: "Gently block him and present the same pair again", correct: true}
     - {text: "Let him have both, then score each as chosen", whyWrong: "The trial would show nothing about which he prefers."}
     - {text: "Score the toy that his hand was nearer to", whyWrong: "That turns the technician’s guess into data."}
-    - {text: "Remove both, then drop the pair from the list", whyWrong: "Each pairing is needed for the ranking to be complete."}
+    - {text: "Remove both and skip to the next trial", whyWrong: "Each pairing is needed for the ranking to be complete."}
   rationale: "The trial needs a single selection, so the reach for both is blocked and the pair is presented again."
 
 - id: rbt-b1-q12
@@ -132,10 +132,10 @@
   vignette: "Stickers ranked first in Nasrin’s preference assessment. For two weeks she has received one right after each finished worksheet. The number of worksheets she finishes has not changed."
   stem: "What can be said about the stickers?"
   options:
-    - {text: "They were preferred but are not reinforcing this work", correct: true}
-    - {text: "They are reinforcing this work but were not preferred", whyWrong: "She chose them first, and reinforcement would have shown up as more finished worksheets."}
+    - {text: "They were liked but did not strengthen the behavior", correct: true}
+    - {text: "They are reinforcers, as they follow her work", whyWrong: "Following a behavior is not enough; she would have to finish more worksheets."}
     - {text: "They are reinforcers, as she ranked them first", whyWrong: "A rank predicts an effect on behavior but does not establish one."}
-    - {text: "They are punishers, as her work has not increased at all", whyWrong: "Punishment would have made her finish fewer worksheets."}
+    - {text: "They are punishers, as her work has not grown", whyWrong: "Punishment would have made her finish fewer worksheets."}
   rationale: "A preference assessment finds candidates. An item is a reinforcer only if the behavior it follows increases."
 
 - id: rbt-b1-q14
@@ -154,10 +154,10 @@
   vignette: "A technician puts three snacks and three toys in one array. In each round, Wilhelmina takes all the snacks before any toy. At home she plays with those toys for long stretches."
   stem: "Which step would give a better picture of her interest in the toys?"
   options:
-    - {text: "Assessing the toys in an array of their own", correct: true}
+    - {text: "Giving the play items their own round", correct: true}
     - {text: "Running the mixed array just before lunch", whyWrong: "Hunger would pull her even more strongly toward the snacks."}
     - {text: "Putting the toys nearer to her than the snacks", whyWrong: "Unequal distance would bias the choices instead of clarifying them."}
-    - {text: "Replacing those toys with three new ones", whyWrong: "New toys would probably lose to food as well."}
+    - {text: "Replacing the toys in the array with new ones", whyWrong: "New toys would probably lose to food as well."}
   rationale: "Food often displaces leisure items in a mixed array, so the two kinds are assessed separately."
 
 - id: rbt-b1-q16
@@ -195,7 +195,7 @@
   level: recall
   stem: "What is the main advantage of an MSWO over a paired-stimulus assessment?"
   options:
-    - {text: "It ranks the items in less time", correct: true}
+    - {text: "It gives a ranking sooner", correct: true}
     - {text: "It demands less scanning skill", whyWrong: "A row of several items takes more scanning than a pair."}
     - {text: "It avoids taking items away", whyWrong: "Both formats remove the item after a short turn."}
     - {text: "It proves which items are reinforcers", whyWrong: "Neither format tests an item’s effect on behavior."}
@@ -217,9 +217,9 @@
   vignette: "At intake, Jericho’s father lists trains, raisins and tickles as his son’s favorite things. The technician has been asked to find items for teaching sessions."
   stem: "How is the father’s list best used?"
   options:
-    - {text: "As a source of items to offer Jericho in choices", correct: true}
+    - {text: "As candidates to offer Jericho in direct choice trials", correct: true}
     - {text: "As a ranking to follow, starting with the trains", whyWrong: "The order in which a parent names things may not match the child’s choices."}
-    - {text: "As proof that the three items will act as reinforcers", whyWrong: "That takes evidence that they increase a behavior."}
+    - {text: "As proof that the three items are reinforcers", whyWrong: "That takes evidence that they increase a behavior."}
     - {text: "As a set of items to leave out of sessions", whyWrong: "Caregivers’ suggestions are valuable leads and should be tried."}
   rationale: "Caregiver reports supply candidates, which a direct assessment then checks."
 
@@ -228,9 +228,9 @@
   vignette: "During a paired-stimulus assessment, a technician says “Great choice!” whenever Delphine picks the alphabet puzzle. After other picks she says nothing. She switches sides on each trial and gives 30 seconds with whatever is chosen."
   stem: "What should she change?"
   options:
-    - {text: "React the same way to each selection", correct: true}
+    - {text: "Stay neutral after all selections", correct: true}
     - {text: "Keep each item on one side throughout", whyWrong: "Switching sides is correct, since it exposes a position bias."}
-    - {text: "Give longer turns with the puzzle", whyWrong: "Unequal access would add a second source of bias."}
+    - {text: "Give longer turns with the puzzle each time", whyWrong: "Unequal access would add a second source of bias."}
     - {text: "Hold the chosen items until the end", whyWrong: "Choices need to produce the item, or they stop being meaningful."}
   rationale: "Praise for one item may reinforce picking it, so the results would reflect attention as well as preference."
 
@@ -241,7 +241,7 @@
   options:
     - {text: "Offer him a choice among several items", correct: true}
     - {text: "Give him more cars for each response", whyWrong: "More of an item that he is ignoring is unlikely to help."}
-    - {text: "Prompt him to play with the earned cars", whyWrong: "That turns the supposed reward into another demand."}
+    - {text: "Prompt him to play with the cars", whyWrong: "That turns the supposed reward into another demand."}
     - {text: "Ask the supervisor for easier targets", whyWrong: "The sign here is lost interest in the cars, not difficulty with the work."}
   rationale: "Preferences shift, so a quick reassessment is the first step when an item stops being used."
 

@@ -38,7 +38,7 @@
   options:
     - {text: "Record no response and present the next item", correct: true}
     - {text: "Model the action and record it as prompted", whyWrong: "That is a teaching step, which this protocol rules out."}
-    - {text: "Repeat the instruction and wait another 5 seconds", whyWrong: "A second chance changes the conditions under which the item is scored."}
+    - {text: "Repeat the instruction and wait again", whyWrong: "A second chance changes the conditions under which the item is scored."}
     - {text: "Leave the item blank and retry it later", whyWrong: "She had a fair opportunity, so the result is data."}
   rationale: "A probe shows what the learner does without help, and not responding is a valid result."
 
@@ -58,7 +58,7 @@
   stem: "What is the best reply?"
   options:
     - {text: "“The analyst will go over that; I’ll pass on your question.”", correct: true}
-    - {text: "“He seems to be near age three, but the analyst will confirm it.”", whyWrong: "Even a hedged estimate is an interpretation that the technician is not qualified to give."}
+    - {text: "“Roughly age three, but the analyst will confirm.”", whyWrong: "Even a hedged estimate is an interpretation that the technician is not qualified to give."}
     - {text: "“He did really well today, so I wouldn’t worry about it.”", whyWrong: "Reassurance of this kind is a judgment about results that have not been analyzed."}
     - {text: "“Here is the scoring guide, so you can look up his level.”", whyWrong: "That leaves a parent to interpret raw scores without the person responsible for them."}
   rationale: "Interpreting results is the supervisor’s job. The technician makes sure that the question reaches that person."
@@ -90,7 +90,7 @@
   vignette: "On a direct probe, Leocadia does not name any colors. Her grandfather, who is watching, says that she names them all the time at home."
   stem: "How should the technician record this?"
   options:
-    - {text: "Score the probe as failed and note his report", correct: true}
+    - {text: "Mark the item as missed, adding what he said", correct: true}
     - {text: "Score the probe as passed and note his report", whyWrong: "The score must reflect what was observed during the probe."}
     - {text: "Score the probe as failed and omit his remark", whyWrong: "His report may point to a skill that has not generalized, which the supervisor should know."}
     - {text: "Leave the probe unscored until the two agree", whyWrong: "The probe was run properly, so its result stands."}
@@ -101,8 +101,8 @@
   vignette: "While probing picture identification, a technician tends to look at the correct card as she names it. Bartholomew scores 95%. When the supervisor repeats the probes while looking at his face, he scores 35%."
   stem: "What most likely explains the first score?"
   options:
-    - {text: "He was following an unintended cue", correct: true}
-    - {text: "He knew the pictures and later forgot them", whyWrong: "The drop coincided with the loss of the glance, not with the passing of time."}
+    - {text: "He was using her gaze as a hidden cue", correct: true}
+    - {text: "He knew them and later forgot", whyWrong: "The drop coincided with the loss of the glance, not with the passing of time."}
     - {text: "He was guessing among the cards", whyWrong: "Guessing would not produce 95% correct."}
     - {text: "He was bored by the repeated items", whyWrong: "Boredom could lower a later score but could not have raised the first."}
   rationale: "Her gaze was an inadvertent prompt, so the first score overstated what he could do alone."
@@ -112,10 +112,10 @@
   vignette: "An assessment protocol says to give no feedback on whether answers are right, and to keep the learner motivated in other ways. After ten items, Suniti is starting to fidget."
   stem: "Which action fits the protocol?"
   options:
-    - {text: "Praising her for sitting and trying", correct: true}
+    - {text: "Thanking her for her effort", correct: true}
     - {text: "Praising her after each correct answer", whyWrong: "That tells her which answers were right."}
     - {text: "Showing her the answers that she missed", whyWrong: "Correction is feedback, and it teaches the items being tested."}
-    - {text: "Hinting on the harder items", whyWrong: "Hints would raise her score above what she can do alone."}
+    - {text: "Hinting at the harder answers", whyWrong: "Hints would raise her score above what she can do alone."}
   rationale: "Reinforcing cooperation keeps the session pleasant without teaching the test items."
 
 - id: rbt-b2-q12
@@ -123,9 +123,9 @@
   vignette: "Wanting Evaristo to do well, a technician guides his hands on several self-care items and scores them as passed."
   stem: "What is the most likely effect on his program?"
   options:
-    - {text: "Skills that he needs will be left out", correct: true}
+    - {text: "Needed teaching will be skipped", correct: true}
     - {text: "Skills that he has will be taught again", whyWrong: "That follows from scores that are too low, and these are too high."}
-    - {text: "His goals will be set too easy", whyWrong: "Inflated scores lead to goals that are too advanced."}
+    - {text: "His goals will be set at too easy a level", whyWrong: "Inflated scores lead to goals that are too advanced."}
     - {text: "Extra prompts will be written in", whyWrong: "The record shows no need for help, so none would be planned."}
   rationale: "Items marked as passed are not chosen for teaching, so help given during assessment hides real deficits."
 
@@ -167,7 +167,7 @@
   options:
     - {text: "Early language and related learning skills", correct: true}
     - {text: "The functions of a challenging behavior", whyWrong: "Those are identified by a functional behavior assessment."}
-    - {text: "Whether a child meets the criteria for autism", whyWrong: "It is not a diagnostic instrument."}
+    - {text: "Whether a child has autism", whyWrong: "It is not a diagnostic instrument."}
     - {text: "Job and community skills for adults", whyWrong: "Those are covered by functional living skills tools."}
   rationale: "It samples milestones such as requesting, labeling, imitation and play, to guide what is taught next."
 
@@ -175,7 +175,7 @@
   level: apply
   stem: "A team wants to know whether Horatio can make a sandwich. Which method is a direct assessment?"
   options:
-    - {text: "Setting out the food and watching him try", correct: true}
+    - {text: "Watching him try it in the kitchen", correct: true}
     - {text: "Having his sister rate his kitchen skills", whyWrong: "A rating depends on someone’s memory and judgment."}
     - {text: "Asking him to say how well he can make one", whyWrong: "Describing a skill is not the same as performing it."}
     - {text: "Reading last year’s report on his cooking", whyWrong: "A record gives secondhand information that may be out of date."}
@@ -197,7 +197,7 @@
   vignette: "A supervisor texts a technician, asking her to run one section of an assessment this afternoon. The technician has never seen this tool or been trained on it."
   stem: "What should she do?"
   options:
-    - {text: "Say so and ask for training before running it", correct: true}
+    - {text: "Ask to be trained on it first", correct: true}
     - {text: "Read the manual and run it as well as she can", whyWrong: "Reading alone does not establish that she can give and score it correctly."}
     - {text: "Run a similar tool that she already knows well", whyWrong: "Choosing a different assessment is not her decision."}
     - {text: "Have the parent answer the items instead", whyWrong: "That changes a direct test into an interview without approval."}
@@ -208,9 +208,9 @@
   vignette: "Twenty minutes into an assessment, Yolanda, an adult client, pushes the materials away and signs “finished.” Eight items remain. Her plan says to honor requests to stop."
   stem: "What should the technician do?"
   options:
-    - {text: "Stop, and mark the eight items as not given", correct: true}
+    - {text: "End there, marking the rest as not given", correct: true}
     - {text: "Stop, and mark the eight items as incorrect", whyWrong: "She never attempted them, so errors would understate her skills."}
-    - {text: "Finish the eight items at a quicker pace", whyWrong: "That overrides her request and the plan."}
+    - {text: "Finish the eight items quickly, then stop", whyWrong: "That overrides her request and the plan."}
     - {text: "Stop, and score the eight items from past sessions", whyWrong: "Remembered performance is not a result of this assessment."}
   rationale: "Her request is honored, and the record shows which items are still to be tested."
 
@@ -241,7 +241,7 @@
   stem: "A supervisor plans to teach Lemuel by video modeling and first asks the technician to probe a prerequisite. Which probe fits?"
   options:
     - {text: "Whether he copies actions that he sees", correct: true}
-    - {text: "Whether he names the actors on the screen", whyWrong: "He could learn from a video without being able to name anyone in it."}
+    - {text: "Whether he names people on a screen", whyWrong: "He could learn from a video without being able to name anyone in it."}
     - {text: "Whether he follows written directions", whyWrong: "Video modeling shows the skill, so reading is not needed."}
     - {text: "Whether he sorts pictures by color", whyWrong: "Sorting has no part in learning from a demonstration."}
   rationale: "A prerequisite is a skill that the new learning depends on, and learning from a model depends on imitation."

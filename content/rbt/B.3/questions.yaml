@@ -38,7 +38,7 @@
     - {text: "The teacher’s instruction", correct: true}
     - {text: "The missed breakfast", whyWrong: "That happened hours earlier and is noted separately as a possible setting event."}
     - {text: "The classmate’s laughter", whyWrong: "That came after the behavior, so it is a consequence."}
-    - {text: "His dislike of doing math work", whyWrong: "That is an inference, not an event that anyone observed."}
+    - {text: "His dislike of math", whyWrong: "That is an inference, not an event that anyone observed."}
   rationale: "The antecedent is the observable event that comes immediately before the behavior."
 
 - id: rbt-b3-q05
@@ -48,7 +48,7 @@
   options:
     - {text: "Father ended his call and spoke to her", correct: true}
     - {text: "Father gave the banging no reaction", whyWrong: "That is what the plan calls for, but ABC data record what really happened."}
-    - {text: "Father withheld her dessert after dinner", whyWrong: "That was meant as a penalty but came hours later."}
+    - {text: "Father withheld her dessert", whyWrong: "That was meant as a penalty but came hours later."}
     - {text: "Father was talking on the phone", whyWrong: "That was the situation before she banged the pot."}
   rationale: "The consequence is whatever immediately follows the behavior, whether or not it was planned."
 
@@ -102,7 +102,7 @@
   vignette: "A trained technician is running the demand condition of a functional analysis while her supervisor watches. The target behavior is pinching. Midway through a task, Alaric pinches her arm."
   stem: "In a standard protocol, what does she do?"
   options:
-    - {text: "Remove the task for a short time", correct: true}
+    - {text: "Pause the work for a moment", correct: true}
     - {text: "Guide him to complete the task", whyWrong: "That withholds the very consequence that the condition is meant to test."}
     - {text: "Tell him that pinching hurts her", whyWrong: "A reprimand is the consequence in the attention condition."}
     - {text: "Prompt him to ask her for a break", whyWrong: "Teaching a replacement belongs to treatment, after the analysis."}
@@ -135,8 +135,8 @@
   options:
     - {text: "Sensation produced by the movement", correct: true}
     - {text: "Attention from the people nearby", whyWrong: "Rocking in the attention condition is about the same as in play."}
-    - {text: "Escape from difficult instructions", whyWrong: "The demand condition is no higher than the control."}
-    - {text: "Access to preferred toys or activities", whyWrong: "No items were delivered for rocking, and it peaked with none around."}
+    - {text: "Escape from difficult tasks", whyWrong: "The demand condition is no higher than the control."}
+    - {text: "Access to preferred toys", whyWrong: "No items were delivered for rocking, and it peaked with none around."}
   rationale: "Behavior that is highest when nobody is there to respond suggests automatic reinforcement."
 
 - id: rbt-b3-q14
@@ -144,7 +144,7 @@
   vignette: "After three days of taking ABC data, a technician suspects that Corwin bites to get the tablet. She could check by taking the tablet away a few times and returning it when he bites."
   stem: "What should she do?"
   options:
-    - {text: "Keep recording and share the idea with her supervisor", correct: true}
+    - {text: "Pass along her idea but leave it untested", correct: true}
     - {text: "Run the check briefly and share the result with her supervisor", whyWrong: "That is an unplanned functional analysis, with no consent or safety rules."}
     - {text: "Ask his parent for permission and then run the check", whyWrong: "A parent’s agreement does not qualify her to design a test."}
     - {text: "Start teaching him to ask for the tablet instead", whyWrong: "That begins an intervention before the assessment is done or a plan is written."}
@@ -166,7 +166,7 @@
   vignette: "A functional analysis protocol says to end a session if self-injury breaks the skin. Four minutes into a 10-minute session, the technician sees a small bleeding scratch on Nkechi’s hand."
   stem: "What should the technician do?"
   options:
-    - {text: "End the session and alert the supervisor", correct: true}
+    - {text: "Stop now and alert the analyst", correct: true}
     - {text: "Finish the session and report the scratch", whyWrong: "The stopping rule has been met, and complete data do not outrank it."}
     - {text: "Switch to the play condition and keep watching", whyWrong: "That improvises a change when the protocol says to stop."}
     - {text: "Bandage the hand and restart the timer", whyWrong: "Whether to resume is for the supervisor to decide."}
@@ -198,8 +198,8 @@
   vignette: "A technician is collecting ABC data on Dmitri’s new behavior of slapping the side of his head. She notices that he also tugs at one ear, feels warm and has left his lunch uneaten."
   stem: "What should she do?"
   options:
-    - {text: "Report these signs to his caregiver and supervisor now", correct: true}
-    - {text: "Gather a full week of data before raising these signs with anyone", whyWrong: "Possible pain or infection should not wait for a complete data set."}
+    - {text: "Tell his caregiver and her supervisor what she has seen", correct: true}
+    - {text: "Gather a week of slapping data to confirm a pattern", whyWrong: "Possible pain or infection should not wait for a complete data set."}
     - {text: "Enter “ear infection” as the antecedent for each slap", whyWrong: "That is a diagnosis, which she can neither observe nor make."}
     - {text: "Enter “automatic” as the function of the slapping", whyWrong: "Deciding on function is not her role, and it would leave the signs unreported."}
   rationale: "New behavior along with signs of illness may have a medical cause, which needs prompt attention."
@@ -230,7 +230,7 @@
   vignette: "A technician has been asked to take ABC data on Quillon’s whining during the family’s usual dinner routine. Nobody is at risk. She sees that his parents hand him a phone whenever he whines."
   stem: "What should she do during the observation?"
   options:
-    - {text: "Record each handover and let dinner go on", correct: true}
+    - {text: "Note each handover as it happens", correct: true}
     - {text: "Advise the parents to hold back the phone", whyWrong: "That is an intervention, and it would alter the pattern that she came to record."}
     - {text: "Move the phone away to see what he does", whyWrong: "Arranging events turns an observation into an experiment."}
     - {text: "Record the whining and omit the parents’ part", whyWrong: "What the parents do is the consequence, which the assessment needs."}

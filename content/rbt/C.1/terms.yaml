@@ -1,3 +1,2 @@
-- {term: "Immediacy of reinforcement", definition: "How soon a reinforcer follows the response. Even a short delay can strengthen some other behavior instead."}
 - {term: "Reinforcer variation", definition: "Rotating among several preferred items or activities so that none loses its value."}
 - {term: "Behavior-specific praise", aliases: ["Descriptive praise", "Labeled praise"], definition: "Approval that names exactly what the person did."}

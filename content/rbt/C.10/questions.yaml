@@ -33,7 +33,7 @@
 
 - id: rbt-c10-q04
   level: apply
-  vignette: "The goal is for Henrike to wave to greet people. She does not wave or imitate. When someone comes in, she sometimes lifts one hand a little, often hums, and usually stays in her seat."
+  vignette: "The goal is for Jia to wave to greet people. She does not wave or imitate. When someone comes in, she sometimes lifts one hand a little, often hums, and usually stays in her seat."
   stem: "Which response is the best starting point for shaping?"
   options:
     - {text: "Lifting her hand slightly", correct: true}
@@ -55,10 +55,10 @@
 
 - id: rbt-c10-q06
   level: apply
-  vignette: "After moving to a new shaping step, Delphine has earned no reinforcers for two sessions and has almost stopped trying. Her plan has the usual rule for this situation."
+  vignette: "After moving to a new shaping step, Hana has earned no reinforcers for two sessions and has almost stopped trying. Her plan has the usual rule for this situation."
   stem: "What should the technician do?"
   options:
-    - {text: "Go back to the last step at which she succeeded", correct: true}
+    - {text: "Drop back to the last step she could do", correct: true}
     - {text: "Go back to the very first step of the program", whyWrong: "That gives up progress that she has already made."}
     - {text: "Hold the new step until she happens to meet it", whyWrong: "With no reinforcement, her attempts may stop altogether."}
     - {text: "Offer a larger reinforcer for meeting the new step", whyWrong: "A bigger reward does nothing if she never reaches it."}
@@ -66,7 +66,7 @@
 
 - id: rbt-c10-q07
   level: analyze
-  vignette: "A plan says to advance after three sessions at 80%. Thaddeus met that for “kuh” (for “cookie”) in the first week, but his technician kept reinforcing “kuh” for two more months."
+  vignette: "A plan says to advance after three sessions at 80%. Arjun met that for “kuh” (for “cookie”) in the first week, but his technician kept reinforcing “kuh” for two more months."
   stem: "What is the likely result?"
   options:
     - {text: "The approximation will be harder to move past", correct: true}
@@ -99,7 +99,7 @@
 
 - id: rbt-c10-q10
   level: analyze
-  vignette: "Barnaby’s parents used to hand over the remote when he whined. They began holding out, but gave in when he shouted. Later they held out against shouting and gave in when he screamed. He now screams for the remote."
+  vignette: "Colt’s parents used to hand over the remote when he whined. They began holding out, but gave in when he shouted. Later they held out against shouting and gave in when he screamed. He now screams for the remote."
   stem: "What has taken place?"
   options:
     - {text: "More intense forms were shaped by accident", correct: true}
@@ -130,7 +130,7 @@
 
 - id: rbt-c10-q13
   level: analyze
-  vignette: "Marisela’s current step is to sign “eat” with her fingers touching her lips. Her morning technician requires this. Her afternoon technician also accepts the earlier step, a hand raised to chest height. Progress has stalled."
+  vignette: "Amina’s current step is to sign “eat” with her fingers touching her lips. Her morning technician requires this. Her afternoon technician also accepts the earlier step, a hand raised to chest height. Progress has stalled."
   stem: "What is the most likely cause?"
   options:
     - {text: "The older form is still being reinforced", correct: true}

@@ -1,6 +1,6 @@
 - id: rbt-c11-q01
   level: apply
-  vignette: "Anouk gets a plastic chip and a “Well done” for each page that she reads. She keeps the chips in a jar. After lunch she trades five of them for time on the trampoline."
+  vignette: "Temi gets a plastic chip and a “Well done” for each page that she reads. She keeps the chips in a jar. After lunch she trades five of them for time on the trampoline."
   stem: "What is the backup reinforcer?"
   options:
     - {text: "Time on the trampoline", correct: true}
@@ -22,7 +22,7 @@
 
 - id: rbt-c11-q03
   level: apply
-  vignette: "Sunniva places the last token on her board and reaches for the puzzle that she chose to work for. She has been doing so well that the technician would like to fit in three more trials."
+  vignette: "Nia places the last token on her board and reaches for the puzzle that she chose to work for. She has been doing so well that the technician would like to fit in three more trials."
   stem: "What should the technician do?"
   options:
     - {text: "Hand over the puzzle now", correct: true}
@@ -69,7 +69,7 @@
   vignette: "A technician is busy during a 30-minute group, so she keeps a mental count of Yara’s hand raises. When the group is over, she gives Yara six tokens at once. The plan says to give one for each hand raise."
   stem: "What should she do differently?"
   options:
-    - {text: "Give each token just after the hand goes up", correct: true}
+    - {text: "Deliver one as soon as the hand goes up", correct: true}
     - {text: "Keep a written count to hand out afterward", whyWrong: "The total would be more exact, but the tokens would be just as late."}
     - {text: "Give a few extra tokens to make up for the wait", whyWrong: "More tokens do not connect them to the behavior."}
     - {text: "Give the six tokens before the group begins", whyWrong: "Tokens given in advance do not depend on hand raising."}
@@ -89,7 +89,7 @@
   level: recall
   stem: "Why do tokens resist satiation better than a single treat does?"
   options:
-    - {text: "They can be traded for many different things", correct: true}
+    - {text: "They buy many different things", correct: true}
     - {text: "They can be handed over more quickly", whyWrong: "Speed helps with immediacy and has no bearing on satiation."}
     - {text: "They work without any learning history", whyWrong: "Tokens are conditioned, so they do need one."}
     - {text: "They stay in view while the learner is working", whyWrong: "Seeing progress may help, but it does not keep a reward valuable."}
@@ -97,7 +97,7 @@
 
 - id: rbt-c11-q10
   level: apply
-  vignette: "Under her written plan, Philomena loses one point each time that she swears at a coworker. Swearing has decreased since this began."
+  vignette: "Under her written plan, Darlene loses one point each time that she swears at a coworker. Swearing has decreased since this began."
   stem: "What is the loss of points called?"
   options:
     - {text: "Response cost", correct: true}
@@ -108,7 +108,7 @@
 
 - id: rbt-c11-q11
   level: apply
-  vignette: "Desmond, 27, bags groceries at a supermarket. He says that he is embarrassed by the cartoon sticker chart that his technician carries. The supervisor asks for ideas."
+  vignette: "Rafael, 27, bags groceries at a supermarket. He says that he is embarrassed by the cartoon sticker chart that his technician carries. The supervisor asks for ideas."
   stem: "Which suggestion is best?"
   options:
     - {text: "Tracking points in an app on his own phone", correct: true}
@@ -140,7 +140,7 @@
 
 - id: rbt-c11-q14
   level: apply
-  vignette: "A classroom uses pencil check marks on an index card as tokens. The technician has given Ignatius four today, but his card shows eleven. He has done little work."
+  vignette: "A classroom uses pencil check marks on an index card as tokens. The technician has given Wade four today, but his card shows eleven. He has done little work."
   stem: "Which change should she suggest?"
   options:
     - {text: "Using a mark that is hard to copy", correct: true}

@@ -90,7 +90,7 @@
   vignette: "A team paired a tone with juice. Before and after the pairing, they measured a learner’s button pressing when it produced the tone and when it produced nothing."
   stem: "What do the results show about the tone?"
   options:
-    - {text: "It gained a reinforcing effect", correct: true}
+    - {text: "It took on the power of a reward", correct: true}
     - {text: "It was a reinforcer from the start", whyWrong: "Before pairing, pressing was the same with the tone as with nothing."}
     - {text: "It remained a neutral stimulus", whyWrong: "After pairing, it raised pressing from 1 to 8 per minute."}
     - {text: "It became a mild punisher", whyWrong: "A punisher would have pushed pressing below the no-tone rate."}

@@ -164,7 +164,7 @@
   level: recall
   stem: "Which limitation of discrete-trial teaching do programs most need to plan for?"
   options:
-    - {text: "Skills may stay tied to the teaching situation", correct: true}
+    - {text: "Skills may not carry over elsewhere", correct: true}
     - {text: "Learners get few chances to practice", whyWrong: "Many practice opportunities are its main strength."}
     - {text: "Responses are hard to define and score", whyWrong: "Separate trials make scoring simple."}
     - {text: "Teaching has to wait for the learner to initiate", whyWrong: "That is a limit of incidental teaching."}

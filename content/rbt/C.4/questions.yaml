@@ -11,7 +11,7 @@
 
 - id: rbt-c4-q02
   level: apply
-  stem: "Sitting on a swing that has stopped, Idris says “push” for the first time. Which consequence fits naturalistic teaching?"
+  stem: "Sitting on a swing that has stopped, Koa says “push” for the first time. Which consequence fits naturalistic teaching?"
   options:
     - {text: "Setting the swing going", correct: true}
     - {text: "Giving him a token for talking", whyWrong: "A token is unrelated to what he asked for."}
@@ -99,7 +99,7 @@
   vignette: "While Emrys plays with a train set, his technician asks, “What color? How many? What’s this? Where’s it going?” with hardly a gap. After a minute, Emrys leaves. This has happened with three activities today."
   stem: "Which adjustment is best?"
   options:
-    - {text: "Comment and play more, with fewer demands", correct: true}
+    - {text: "Join in more, with fewer demands", correct: true}
     - {text: "Ask the same questions at a quicker pace", whyWrong: "A faster quiz is even more demanding."}
     - {text: "Ask the questions at a table with no toys", whyWrong: "That gives up on teaching in play instead of fixing it."}
     - {text: "Keep him in the area until he has answered them", whyWrong: "Blocking his exit would make play with her more unpleasant."}

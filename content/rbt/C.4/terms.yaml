@@ -2,6 +2,5 @@
 - {term: "Incidental teaching", definition: "Waiting for a learner to show interest in something, asking for a fuller response, and then providing that thing."}
 - {term: "Natural environment training", aliases: ["NET", "Natural environment teaching"], definition: "Working on planned targets during play and daily routines, using what the learner wants at the time."}
 - {term: "Natural reinforcer", definition: "A strengthening consequence that ordinarily results from a behavior, such as getting water after asking for it."}
-- {term: "Capturing motivation", definition: "Teaching at a moment when the learner happens to want something."}
-- {term: "Contriving motivation", aliases: ["Communication temptation"], definition: "Arranging a situation so that the learner will want something, such as by leaving out a needed item."}
 - {term: "Pivotal response treatment", aliases: ["PRT", "Pivotal response training"], definition: "A play-based approach that targets broad areas such as motivation and initiating, using child choice and reinforcement of attempts."}
+- {term: "Communication temptation", definition: "A playful setup that gives a learner a reason to ask for something, such as a favorite toy in a closed jar."}

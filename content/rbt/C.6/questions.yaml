@@ -67,7 +67,7 @@
   level: apply
   stem: "A technician is teaching Faustino to pick his own name from three name cards. How should she place the cards across trials?"
   options:
-    - {text: "Move his name among the positions unpredictably", correct: true}
+    - {text: "Shuffle where his name goes from trial to trial", correct: true}
     - {text: "Move his name one place to the right each time", whyWrong: "He could learn the pattern instead of the letters."}
     - {text: "Keep his name in the center until it is mastered", whyWrong: "He could reach mastery by choosing the center."}
     - {text: "Move his name just after he has made an error", whyWrong: "During a correct run, position alone would give the answer."}

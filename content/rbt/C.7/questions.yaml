@@ -86,7 +86,7 @@
 
 - id: rbt-c7-q09
   level: apply
-  vignette: "A program uses a 4-second time delay with a spoken model. The technician asks, “What town do you live in?” After 3 seconds, before she has said anything more, Perpetua answers correctly."
+  vignette: "A program uses a 4-second time delay with a spoken model. The technician asks, “What town do you live in?” After 3 seconds, before she has said anything more, Alma answers correctly."
   stem: "How should the technician respond?"
   options:
     - {text: "Reinforce and score it as independent", correct: true}
@@ -154,7 +154,7 @@
   vignette: "A plan calls for hand-over-hand prompts during a new cutting task. When the technician takes Ishaan’s hand, he stiffens, pulls away and says, “No.”"
   stem: "What should she do?"
   options:
-    - {text: "Let go, and report his reaction to the supervisor", correct: true}
+    - {text: "Release his hand and report his reaction", correct: true}
     - {text: "Hold on lightly until he has finished the cut", whyWrong: "Continuing against resistance turns a prompt into force."}
     - {text: "Let go, and remove cutting from his programs", whyWrong: "Dropping a goal is not the technician’s decision."}
     - {text: "Guide him from the forearm for the remaining trials", whyWrong: "He has just refused being guided, and moving her grip ignores that."}

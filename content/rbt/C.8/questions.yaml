@@ -11,7 +11,7 @@
 
 - id: rbt-c8-q02
   level: apply
-  vignette: "Marguerite was taught to turn down food by saying “No, thanks.” At the same table, with the same staff, she begins to say “I’ll pass” and “Not for me,” which nobody taught her."
+  vignette: "Shanice was taught to turn down food by saying “No, thanks.” At the same table, with the same staff, she begins to say “I’ll pass” and “Not for me,” which nobody taught her."
   stem: "What does this show?"
   options:
     - {text: "Response generalization", correct: true}
@@ -76,7 +76,7 @@
 
 - id: rbt-c8-q08
   level: apply
-  vignette: "After learning to call the family’s pet “kitty,” Wilhelmina also says “kitty” when she sees squirrels, rabbits and small dogs."
+  vignette: "After learning to call the family’s pet “kitty,” Lupita also says “kitty” when she sees squirrels, rabbits and small dogs."
   stem: "What does this show?"
   options:
     - {text: "Overgeneralization", correct: true}
@@ -100,8 +100,8 @@
   vignette: "Bertrand uses the toilet independently at the center. His grandmother says that he never does so at home, and she thinks that he is being stubborn."
   stem: "What is the technician’s best response?"
   options:
-    - {text: "Ask how home differs, and pass that to the supervisor", correct: true}
-    - {text: "Add extra toileting practice at the center", whyWrong: "More practice in the place where he already succeeds does not address home."}
+    - {text: "Find out what differs at home and pass it on", correct: true}
+    - {text: "Add extra toileting practice at the center each day", whyWrong: "More practice in the place where he already succeeds does not address home."}
     - {text: "Suggest that he lose a privilege after accidents", whyWrong: "That is an unapproved intervention that assumes that he is refusing."}
     - {text: "Explain that the goal is mastered and will carry over soon", whyWrong: "Carryover cannot be assumed, and her report shows that it has not happened."}
   rationale: "A skill seen in one setting alone points to a generalization problem, which the supervisor needs details to plan for."

@@ -1,6 +1,6 @@
 - id: rbt-c9-q01
   level: apply
-  vignette: "Teaching ended in January for Evander’s skill of buttoning his work shirt. In April, in the same bedroom and with the same shirt, he still buttons it with no help."
+  vignette: "Teaching ended in January for Hassan’s skill of buttoning his work shirt. In April, in the same bedroom and with the same shirt, he still buttons it with no help."
   stem: "What does this show?"
   options:
     - {text: "Maintenance", correct: true}
@@ -54,7 +54,7 @@
 
 - id: rbt-c9-q06
   level: apply
-  vignette: "In one session, a technician works on Marisol’s new target of signing “help” and her mastered target of signing “more.” The plan treats the two stages in the usual way."
+  vignette: "In one session, a technician works on Tess’s new target of signing “help” and her mastered target of signing “more.” The plan treats the two stages in the usual way."
   stem: "How should praise and tokens be arranged?"
   options:
     - {text: "After each correct “help” and some correct “more” signs", correct: true}
@@ -68,7 +68,7 @@
   figure: {type: line, alt: "Teaching values are 50, 70, 90, 90 and 100. Four later, separate probes are 90, 70, 60 and 40.", xLabel: "Weeks", yLabel: "Percent independent", yMax: 100, panels: [{phases: [{label: "Teaching", values: [50, 70, 90, 90, 100]}, {label: "Probes", values: [90, null, 70, null, 60, null, 40]}]}]}
   stem: "The probes used the same materials, place and instructor as teaching, and mastery was set at 90%. What should the technician report?"
   options:
-    - {text: "The skill was learned but is not lasting", correct: true}
+    - {text: "The gains are fading over time", correct: true}
     - {text: "The skill was not learned in the first place", whyWrong: "The last three teaching scores were at or above 90%."}
     - {text: "The skill has failed to generalize", whyWrong: "Nothing new was tested, so the probes say nothing about generalization."}
     - {text: "The skill dipped on a single off day", whyWrong: "The decline runs across three probes in a row."}
@@ -76,7 +76,7 @@
 
 - id: rbt-c9-q08
   level: apply
-  vignette: "Philippa’s plan says, “Return a target to teaching after two consecutive maintenance probes below 80%.” Her last four weekly probes for telling time were 100%, 70%, 90% and, today, 70%."
+  vignette: "Keisha’s plan says, “Return a target to teaching after two consecutive maintenance probes below 80%.” Her last four weekly probes for telling time were 100%, 70%, 90% and, today, 70%."
   stem: "What should the technician do?"
   options:
     - {text: "Record the score and probe again next week", correct: true}
@@ -139,7 +139,7 @@
 
 - id: rbt-c9-q14
   level: apply
-  vignette: "Anselm has passed each of his weekly maintenance probes on using a debit card for two months. His supervisor is updating the plan."
+  vignette: "Terrell has passed each of his weekly maintenance probes on using a debit card for two months. His supervisor is updating the plan."
   stem: "Which change should the technician expect?"
   options:
     - {text: "Checks will be spaced further apart", correct: true}
@@ -150,7 +150,7 @@
 
 - id: rbt-c9-q15
   level: analyze
-  vignette: "Over three days, Rosalind fails probes on a dozen skills that she has done easily for a year. She also seems unsteady and unusually sleepy. Nothing in her programs has changed."
+  vignette: "Over three days, Mei fails probes on a dozen skills that she has done easily for a year. She also seems unsteady and unusually sleepy. Nothing in her programs has changed."
   stem: "What should the technician do first?"
   options:
     - {text: "Alert her caregiver and the supervisor today", correct: true}
