@@ -1,4 +1,4 @@
-import { groupBy, uniq, windowed } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import {
   flashcardProblems,
   glossaryTermProblems,
@@ -6,17 +6,21 @@ import {
   questionProblems,
   type ItemProblem,
 } from '../../core/content/itemChecks';
-import type { Course, Question } from '../../core/content/schema';
-import { linkedTermNames, termFinder, termKey, termNames } from '../../core/content/terms';
-import { wordsOf } from './guessers';
+import { linkChecker } from '../../core/content/links';
+import {
+  rationaleIndex,
+  sharedName,
+  termNameIndex,
+  wordingIndex,
+  type OverlapIndex,
+} from '../../core/content/overlaps';
+import type { Course } from '../../core/content/schema';
 
 /** A fault in the course, with the ids of the items that share it. */
 export interface Finding {
   ids: string[];
   message: string;
 }
-
-const MAX_SHARED_RUNS = 0.6;
 
 export function repeats<Item>(items: Item[], keyOf: (item: Item) => string): Item[][] {
   return Object.values(groupBy(items, item => `:${keyOf(item)}`)).filter(group => group.length > 1);
@@ -44,70 +48,39 @@ export function repeatedIds(course: Course): Finding[] {
   }));
 }
 
+function alikePairs<Item>(items: Item[], index: OverlapIndex<Item>): [Item, Item][] {
+  return items.flatMap(item => {
+    const earlier = index.othersLike(item);
+    index.add(item);
+    return earlier.map((other): [Item, Item] => [other, item]);
+  });
+}
+
 export function repeatedTermNames({ glossary }: Course): Finding[] {
-  const names = glossary.flatMap(entry =>
-    uniq(termNames(entry).map(termKey)).map(name => ({ name, entry })),
-  );
-  return repeats(names, ({ name }) => name).map(group => ({
-    ids: group.flatMap(({ entry }) => entry.lessonIds.slice(0, 1)),
-    message: `Several glossary entries answer to “${group[0]?.name}”`,
+  return alikePairs(glossary, termNameIndex()).map(pair => ({
+    ids: pair.flatMap(entry => entry.lessonIds.slice(0, 1)),
+    message: `Several glossary entries answer to “${sharedName(...pair)}”`,
   }));
 }
 
 export function brokenLinks(course: Course): Finding[] {
-  const known = new Set(idsOf(Object.values(course).flat()));
-  const findTerm = termFinder(course.glossary);
-  const dangling = (id: string, targets: string[]) =>
-    targets
-      .filter(target => !known.has(target))
-      .map(target => ({ ids: [id], message: `Links to ${target}, which does not exist` }));
-  return [
-    ...course.tasks.flatMap(task => dangling(task.id, [task.domainId])),
-    ...[...course.questions, ...course.flashcards].flatMap(item =>
-      dangling(item.id, [item.taskId]),
-    ),
-    ...course.glossary.flatMap(entry => dangling(entry.id, entry.lessonIds)),
-    ...course.lessons.flatMap(lesson => {
-      const undefinedTerms = uniq(linkedTermNames(lesson.body)).filter(name => !findTerm(name));
-      return [
-        ...dangling(lesson.id, lesson.taskIds),
-        ...(undefinedTerms.length
-          ? [{ ids: [lesson.id], message: `Not in the glossary: ${undefinedTerms.join('; ')}` }]
-          : []),
-      ];
-    }),
-  ];
-}
-
-function threeWordRuns({ vignette = '', stem, options }: Question): Set<string> {
-  const words = wordsOf([vignette, stem, ...options.map(option => option.text).sort()].join(' '));
-  return new Set(windowed(words, 3).map(run => run.join(' ')));
+  const linkProblems = linkChecker(course);
+  return Object.values(course)
+    .flat()
+    .flatMap(item => linkProblems(item).map(({ message }) => ({ ids: [item.id], message })));
 }
 
 /** Runs over both tracks, so a BCBA item cannot reuse an RBT one. */
 export function nearDuplicates({ questions }: Course): Finding[] {
-  const holders = new Map<string, { id: string; size: number }[]>();
-  return questions.flatMap(question => {
-    const runs = threeWordRuns(question);
-    const self = { id: question.id, size: runs.size };
-    const shared = new Map<typeof self, number>();
-    for (const run of runs) {
-      const earlier = holders.get(run) ?? [];
-      for (const other of earlier) shared.set(other, (shared.get(other) ?? 0) + 1);
-      holders.set(run, [...earlier, self]);
-    }
-    return [...shared]
-      .filter(([other, common]) => common / Math.min(other.size, self.size) > MAX_SHARED_RUNS)
-      .map(([other]) => ({
-        ids: [other.id, self.id],
-        message: 'These questions share most of their wording',
-      }));
-  });
+  return alikePairs(questions, wordingIndex()).map(pair => ({
+    ids: idsOf(pair),
+    message: 'These questions share most of their wording',
+  }));
 }
 
 export function repeatedRationales({ questions }: Course): Finding[] {
-  return repeats(questions, question => termKey(question.rationale)).map(group => ({
-    ids: idsOf(group),
+  return alikePairs(questions, rationaleIndex()).map(pair => ({
+    ids: idsOf(pair),
     message: 'The same rationale',
   }));
 }

@@ -1,4 +1,5 @@
 import { meanBy, sumBy } from 'es-toolkit';
+import { wordsOf } from '../../core/content/overlaps';
 import type { Option, Question } from '../../core/content/schema';
 
 /** Rates an option without knowing the subject. The guesser picks at random among the best rated. */
@@ -10,7 +11,6 @@ const FILLER = new Set(
   ),
 );
 
-export const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 const keywords = (text: string) => new Set(wordsOf(text).filter(word => !FILLER.has(word)));
 const sharedKeywords = (a: string, b: string) => {
   const others = keywords(b);

@@ -16,7 +16,7 @@ const NAMES_A_POSITION =
 export const wordCount = (text: string) =>
   text.split(/\s+/).filter(word => /[\p{L}\d]/u.test(word)).length;
 
-const problemIf = (failed: boolean, field: string, message: string): ItemProblem[] =>
+export const problemIf = (failed: boolean, field: string, message: string): ItemProblem[] =>
   failed ? [{ field, message }] : [];
 
 const positionProblem = (field: string, text: string) =>
@@ -26,7 +26,7 @@ const positionProblem = (field: string, text: string) =>
     'Options are shuffled, so do not refer to a letter or position',
   );
 
-function figureProblems(field: string, figure: Figure | undefined): ItemProblem[] {
+export function figureProblems(field: string, figure: Figure | undefined): ItemProblem[] {
   if (figure?.type !== 'line' && figure?.type !== 'bar') return [];
   const values =
     figure.type === 'bar'
