@@ -171,3 +171,18 @@ export const contentVersions = pgTable(
   },
   table => [primaryKey({ columns: [table.itemId, table.version] })],
 );
+
+/** The record of the paid plans that editors grant and end. */
+export const planChanges = pgTable(
+  'plan_changes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    learnerId: learnerId(),
+    editorId: editorId(),
+    /** The last paid day; null where the plan was ended. */
+    through: date(),
+    note: text().notNull(),
+    createdAt: time().notNull(),
+  },
+  table => [index('plan_changes_by_learner').on(table.learnerId)],
+);
