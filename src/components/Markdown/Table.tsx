@@ -1,0 +1,81 @@
+import type { TNode } from '@native-html/render';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { radius, size, space, themedStyles, useLayout } from '../../theme';
+import { Stack } from '../Stack';
+import { Contents } from './Contents';
+
+/** Room for a word such as "discriminative". */
+const NARROWEST_COLUMN = 136;
+
+interface Cells {
+  head: readonly TNode[];
+  rows: (readonly TNode[])[];
+}
+
+/** Where its columns would be too narrow to read, each row becomes a labeled block. */
+export function Table({ tnode }: { tnode: TNode }) {
+  const styles = useStyles();
+  const window = useLayout();
+  const [measured, setMeasured] = useState(0);
+  const width = measured || Math.min(window.width, size.reading) - 2 * space.md;
+  const [head = [], ...rows] = tnode.children.flatMap(section =>
+    section.children.map(row => row.children),
+  );
+  const Layout = width >= head.length * NARROWEST_COLUMN * window.fontScale ? Grid : Blocks;
+  return (
+    <View onLayout={event => setMeasured(event.nativeEvent.layout.width)} style={styles.frame}>
+      <Layout head={head} rows={rows} />
+    </View>
+  );
+}
+
+function Grid({ head, rows }: Cells) {
+  const styles = useStyles();
+  return (
+    <View role="table">
+      {[head, ...rows].map((cells, row) => (
+        <View key={row} role="row" style={[styles.row, row ? styles.ruled : styles.head]}>
+          {cells.map((cell, column) => (
+            <View key={column} role={row ? 'cell' : 'columnheader'} style={styles.cell}>
+              <Contents of={cell} variant="small" weight={row ? 'regular' : 'semiBold'} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Blocks({ head, rows }: Cells) {
+  const styles = useStyles();
+  return (
+    <View role="list">
+      {rows.map((cells, row) => (
+        <Stack key={row} role="listitem" gap="sm" style={[styles.block, row > 0 && styles.ruled]}>
+          {cells.map((cell, column) => (
+            <View key={column}>
+              {head[column] && <Contents of={head[column]} variant="caption" color="secondary" />}
+              <Contents of={cell} variant={column ? 'small' : 'strong'} />
+            </View>
+          ))}
+        </Stack>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.row,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', paddingHorizontal: space.xs },
+  head: { backgroundColor: colors.muted },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  cell: { flex: 1, padding: space.sm },
+  block: { padding: space.row },
+}));

@@ -1,0 +1,2 @@
+/** Phones press a focused link themselves. */
+export const pressOnEnter = (_press: () => void) => ({});
