@@ -6,3 +6,5 @@ export { default as navigation } from './navigation.json';
 export { default as phone } from './phone.json';
 export { default as explanation } from './explanation.json';
 export { default as report } from './report.json';
+export { default as lessons } from './lessons.json';
+export { default as mocks } from './mocks.json';
