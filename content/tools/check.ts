@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { countBy } from 'es-toolkit';
 import { termNames } from '../../core/content/terms';
 import { COURSE_CHECKS } from './courseChecks';
-import { chanceOfGuessing, guesserScore, WORDING_GUESSERS as GUESSERS } from './guessers';
+import { chanceOfGuessing, guesserScore, GUESSERS } from './guessers';
 import { readCourse } from './readCourse';
 import { asIdPrefix, scopeOf } from './scope';
 

@@ -47,7 +47,7 @@ const absolutes = has(
   /\b(always|never|only|all|every|none|must|any|entirely|completely|solely|immediately|regardless|cannot)\b/i,
 );
 
-export const WORDING_GUESSERS: Record<string, Guesser> = {
+export const GUESSERS: Record<string, Guesser> = {
   longest: lengthRank(0),
   'second longest': lengthRank(1),
   'second shortest': lengthRank(2),
@@ -76,10 +76,6 @@ export const WORDING_GUESSERS: Record<string, Guesser> = {
   ),
   'never carries on': avoid(has(/\b(continue|keep|wait|leave|ignore|skip)\b/i)),
   'longest word': option => Math.max(0, ...wordsOf(option.text).map(word => word.length)),
-};
-
-export const GUESSERS: Record<string, Guesser> = {
-  ...WORDING_GUESSERS,
   ...Object.fromEntries(
     [0, 1, 2, 3].map((position): [string, Guesser] => [
       `position ${position + 1}`,

@@ -3,9 +3,9 @@
   vignette: "Staff say that Lucinda’s screaming is “totally random and has no reason.” Before seeing any records, the analyst replies that something produces it, even if nobody has yet found what."
   stem: "Which assumption does the reply express?"
   options:
-    - {text: "Determinism", correct: true}
     - {text: "Empiricism", whyWrong: "That would be a call to observe and measure, and she has spoken only about causes existing."}
     - {text: "Parsimony", whyWrong: "She is not choosing between a simpler and a more complex account."}
+    - {text: "Determinism", correct: true}
     - {text: "Philosophic doubt", whyWrong: "That treats conclusions as provisional, whereas she is asserting that behavior is lawful."}
   rationale: "She assumes that behavior has causes even when they are unknown."
 - id: bcba-a2-q02
@@ -13,9 +13,9 @@
   vignette: "A student begins falling asleep in first period. One team member suggests an unconscious wish to defy his father. The analyst first checks whether his new bus route has him getting up earlier."
   stem: "Which assumption guides the order in which she considers the explanations?"
   options:
-    - {text: "Parsimony", correct: true}
     - {text: "Determinism", whyWrong: "Both explanations assume a cause, so that does not decide which comes first."}
     - {text: "Selectionism", whyWrong: "She is not appealing to consequences that kept one variation over another."}
+    - {text: "Parsimony", correct: true}
     - {text: "Replication", whyWrong: "No earlier finding is being repeated."}
   rationale: "She rules out a simple, familiar explanation before one that needs extra assumptions."
 - id: bcba-a2-q03
@@ -31,17 +31,17 @@
   level: apply
   stem: "Two equally simple accounts fit the facts of a client’s missed shifts. The analyst adopts the one that lets her do something that improves attendance. Which assumption does this reflect?"
   options:
-    - {text: "Pragmatism", correct: true}
     - {text: "Parsimony", whyWrong: "The accounts are equally simple, so simplicity cannot decide."}
     - {text: "Empiricism", whyWrong: "Both accounts already agree with the observations."}
     - {text: "Determinism", whyWrong: "Each account treats the missed shifts as caused."}
+    - {text: "Pragmatism", correct: true}
   rationale: "Pragmatism values an explanation for the effective action that it makes possible."
 - id: bcba-a2-q05
   level: apply
   stem: "A street vendor tries many different calls. Over a summer, those that draw customers become common and the rest drop out. What does this illustrate?"
   options:
-    - {text: "Ontogenic selection", correct: true}
     - {text: "Phylogenic selection", whyWrong: "That works on inherited traits across generations."}
+    - {text: "Ontogenic selection", correct: true}
     - {text: "Cultural selection", whyWrong: "The calls would have to spread and persist among a group of vendors."}
     - {text: "Respondent conditioning", whyWrong: "That pairs stimuli, while these calls changed through their results."}
   rationale: "Consequences selected among variations in one person’s behavior within his lifetime."
@@ -49,8 +49,8 @@
   level: apply
   stem: "Which is an example of selection at the cultural level?"
   options:
-    - {text: "A village’s way of rotating crops is taught to each generation because harvests are better", correct: true}
     - {text: "A farmer waters earlier after seeing his seedlings wilt", whyWrong: "One person’s behavior changing with experience is ontogeny."}
+    - {text: "A village’s way of rotating crops is taught to each generation because harvests are better", correct: true}
     - {text: "Infants in every village grasp a finger placed in the palm", whyWrong: "A reflex shared by the species comes from phylogeny."}
     - {text: "A child in the village learns which neighbor gives out sweets", whyWrong: "The consequence is social, but what changes is one child’s repertoire."}
   rationale: "A practice is transmitted among people and survives because of its results for the group."
@@ -69,9 +69,9 @@
   vignette: "A father says, “If you people believe that behavior is determined, then my son’s future is fixed and therapy is pointless.”"
   stem: "Which reply represents determinism accurately?"
   options:
-    - {text: "“What he does depends on conditions, and we can change those.”", correct: true}
     - {text: "“His problem behavior is determined, but his good choices are free.”", whyWrong: "The assumption covers all behavior, desirable or not."}
     - {text: "“His genes determine his behavior, but therapy can soften it.”", whyWrong: "Determinism includes learning history and current environment as causes."}
+    - {text: "“What he does depends on conditions, and we can change those.”", correct: true}
     - {text: "“Behavior is determined once we have found its cause.”", whyWrong: "Behavior is assumed to be lawful whether or not its causes are known."}
   rationale: "Determinism says that behavior is a function of other events, which is exactly what makes intervention possible."
 - id: bcba-a2-q09
@@ -79,10 +79,10 @@
   vignette: "A client types fluent answers only when an assistant supports his wrist. In tests, his answers are correct when the assistant has seen the question and wrong when she has not."
   stem: "Which explanation is the most parsimonious one that fits all of the facts?"
   options:
-    - {text: "The assistant is guiding his hand without noticing it", correct: true}
     - {text: "The client is typing at random", whyWrong: "This is simple, but it cannot account for the correct answers."}
     - {text: "The client loses his skills whenever he senses doubt", whyWrong: "This adds a hidden skill and a hidden reaction to explain the same data."}
     - {text: "The client is composing the answers", whyWrong: "This leaves unexplained why accuracy depends on what the assistant saw."}
+    - {text: "The assistant is guiding his hand without noticing it", correct: true}
   rationale: "One familiar process accounts for both the successes and the failures, with no extra assumptions."
 - id: bcba-a2-q10
   level: recall
@@ -97,8 +97,8 @@
   level: apply
   stem: "A clinic finds that a checklist cut medication errors on one unit. Before trusting the result, it runs the same study again on that unit and on another. Which scientific practice is this?"
   options:
-    - {text: "Replication", correct: true}
     - {text: "Selectionism", whyWrong: "That is an account of how forms evolve and is no method of checking a result."}
     - {text: "Parsimony", whyWrong: "The clinic is not comparing explanations for simplicity."}
     - {text: "Pragmatism", whyWrong: "That would be judging the account by its usefulness, without any need to repeat the study."}
+    - {text: "Replication", correct: true}
   rationale: "Repeating an experiment shows whether its finding is reliable."

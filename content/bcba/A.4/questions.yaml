@@ -12,8 +12,8 @@
   vignette: "Wanjiru introduces a text-message reminder at different times for three adults who often miss their insulin doses. She wants to determine whether the reminder causes better adherence and to share the result with other clinics."
   stem: "In which branch is she working?"
   options:
-    - {text: "Applied behavior analysis", correct: true}
     - {text: "Experimental analysis of behavior", whyWrong: "She runs an experiment, but the behavior was chosen for its importance to health."}
+    - {text: "Applied behavior analysis", correct: true}
     - {text: "Professional practice", whyWrong: "Her design and aim go beyond serving these clients to producing general knowledge."}
     - {text: "Behaviorism", whyWrong: "She is testing an intervention and not examining assumptions."}
   rationale: "She seeks a functional relation between an intervention and socially important behavior."
@@ -22,18 +22,18 @@
   vignette: "A BCBA selects a well-researched toileting procedure for Emilio, adapts it to his family’s routine and coaches his parents. She graphs his progress weekly and closes the goal when he meets it."
   stem: "Which branch does her work represent?"
   options:
-    - {text: "Professional practice", correct: true}
     - {text: "Applied behavior analysis research", whyWrong: "Graphing progress is not an experiment designed to show what caused the change."}
     - {text: "Translational research", whyWrong: "She is not linking a laboratory finding to a new application."}
+    - {text: "Professional practice", correct: true}
     - {text: "Behaviorism", whyWrong: "She uses the philosophy but is not analyzing it."}
   rationale: "She is delivering a service to one client with methods that research has already established."
 - id: bcba-a4-q04
   level: apply
   stem: "An author with no new data argues that “intention” is best understood as talk about the variables controlling one’s own actions. To which branch does the paper belong?"
   options:
-    - {text: "Behaviorism", correct: true}
     - {text: "Experimental analysis of behavior", whyWrong: "That would need variables to be manipulated and responding measured."}
     - {text: "Applied behavior analysis", whyWrong: "No socially important behavior is being changed."}
+    - {text: "Behaviorism", correct: true}
     - {text: "Professional practice", whyWrong: "The paper serves no particular client."}
   rationale: "Conceptual analysis of what terms mean and what counts as explanation is the work of the philosophy."
 - id: bcba-a4-q05
@@ -41,8 +41,8 @@
   vignette: "In a room at their school, four autistic children press two colored buttons for tokens. The researcher varies the token rates to test an equation about choice. Button pressing has no place in their education plans."
   stem: "Which feature most clearly makes this basic research?"
   options:
-    - {text: "The study uses an arbitrary response", correct: true}
     - {text: "The study has a small number of participants", whyWrong: "Applied studies also commonly use a few individuals."}
+    - {text: "The study uses an arbitrary response", correct: true}
     - {text: "The researcher manipulates a variable", whyWrong: "Applied research is experimental too."}
     - {text: "The study relies on contrived reinforcers", whyWrong: "Tokens are common in applied work and in practice."}
   rationale: "The response matters only as a way to study a principle. The setting and the diagnosis do not make the study applied."
@@ -60,26 +60,26 @@
   vignette: "Clinicians notice that treated aggression often returns when families miss reinforcer deliveries. A team models those lapses with rats, finds a schedule that reduces the return, and then tests it with two clients."
   stem: "What is this program of work best called?"
   options:
-    - {text: "Translational research", correct: true}
     - {text: "Conceptual analysis", whyWrong: "The team gathers experimental data and does more than interpret."}
     - {text: "Direct replication", whyWrong: "The species, response and setting all change between the studies."}
     - {text: "Routine service delivery", whyWrong: "Ordinary practice would not include building a laboratory model."}
+    - {text: "Translational research", correct: true}
   rationale: "The work deliberately carries a problem from the clinic to the laboratory and back."
 - id: bcba-a4-q08
   level: apply
   stem: "Which of these is a principle of behavior and not a tactic?"
   options:
-    - {text: "Stimulus control", correct: true}
     - {text: "Token economy", whyWrong: "This is a method built on conditioned reinforcement."}
     - {text: "Backward chaining", whyWrong: "This is one way of teaching a sequence."}
+    - {text: "Stimulus control", correct: true}
     - {text: "Response cost", whyWrong: "This is a procedure derived from negative punishment."}
   rationale: "A principle is a general relation between behavior and environment. Tactics are methods derived from such relations."
 - id: bcba-a4-q09
   level: recall
   stem: "What do basic and applied behavior-analytic research share that routine practice usually lacks?"
   options:
-    - {text: "Experimental demonstration of functional relations", correct: true}
     - {text: "Repeated measurement of individual behavior", whyWrong: "Practitioners also measure each client’s behavior over time."}
+    - {text: "Experimental demonstration of functional relations", correct: true}
     - {text: "A focus on socially important behavior", whyWrong: "Practice has this focus, and basic research does not need it."}
     - {text: "Reliance on the principles of operant behavior", whyWrong: "All of the branches rely on these."}
   rationale: "Both research branches arrange conditions to show what caused a change."
@@ -96,8 +96,8 @@
   level: recall
   stem: "Which approach is characteristic of the experimental analysis of behavior that Skinner founded?"
   options:
-    - {text: "Recording one subject’s response rate across controlled conditions", correct: true}
     - {text: "Comparing the average scores of large, randomly assigned groups of subjects", whyWrong: "Skinner avoided group averages, which hide individual patterns."}
     - {text: "Deducing hypotheses from a theory of inner processes", whyWrong: "His approach was inductive and stayed with observed relations."}
     - {text: "Observing animals in the wild without intervening", whyWrong: "That yields description, with no experimental control."}
+    - {text: "Recording one subject’s response rate across controlled conditions", correct: true}
   rationale: "Basic behavior analysis studies individuals intensively, with repeated measures of rate as conditions are changed."

@@ -2,8 +2,8 @@
   level: apply
   stem: "A care home’s team drafts four targets for a resident. Which one names a behavior?"
   options:
-    - {text: "Presses the call button", correct: true}
     - {text: "Stays out of the kitchen", whyWrong: "This is the absence of an action, and a corpse could meet it perfectly."}
+    - {text: "Presses the call button", correct: true}
     - {text: "Is turned every two hours", whyWrong: "Staff do the turning; the resident is being moved."}
     - {text: "Receives her medication", whyWrong: "Receiving is something that happens to her. Swallowing a pill would be an act."}
   rationale: "Pressing a button is something the resident does that affects her environment. The other targets fail the dead man’s test."
@@ -12,19 +12,19 @@
   vignette: "When a coworker’s radio is loud, Thandeka sometimes asks him to lower it, sometimes bangs on the partition and sometimes sends him a message. Each act is maintained by the radio being turned down."
   stem: "Taken together, what are the three acts?"
   options:
-    - {text: "Response class", correct: true}
     - {text: "Behavior chain", whyWrong: "A chain needs each step in order; any one of Thandeka’s acts quiets the radio alone."}
     - {text: "Stimulus class", whyWrong: "That groups events in the environment, and these are things that Thandeka does."}
+    - {text: "Response class", correct: true}
     - {text: "Topography", whyWrong: "That is the form of an act, and asking, banging and typing have three different forms."}
   rationale: "The acts differ in form but produce the same consequence, which makes them members of one response class."
 - id: bcba-b1-q03
   level: apply
   stem: "Which entry in a swimming coach’s notes describes a single response?"
   options:
-    - {text: "Ilse dove off the block at the start of the second heat", correct: true}
     - {text: "Ilse does flip turns in practice on most weekdays", whyWrong: "This describes a behavior that recurs, with no one occurrence picked out."}
     - {text: "Ilse can swim all four of the competitive strokes", whyWrong: "What she is able to do is her repertoire."}
     - {text: "Ilse waves, calls or splashes to get the coach to look over", whyWrong: "Several forms with one effect are a response class."}
+    - {text: "Ilse dove off the block at the start of the second heat", correct: true}
   rationale: "A response is one instance of behavior, located at a particular time, like the dive in the second heat."
 - id: bcba-b1-q04
   level: analyze
@@ -41,18 +41,18 @@
   vignette: "To get staff to step away, Mr. Halloran first turns his head. If they stay, he swears, and if they still stay, he pushes them. Each of the three has been enough to make staff leave in the past. Staff now begin stepping away as soon as he turns his head."
   stem: "What is the most likely effect?"
   options:
-    - {text: "Swearing and pushing both become rare", correct: true}
     - {text: "Swearing and pushing both become more frequent", whyWrong: "Later members appear when earlier ones fail, and head turning now works every time."}
     - {text: "Swearing becomes rare while pushing holds steady", whyWrong: "Pushing has the same function as swearing, so it is no longer needed either."}
     - {text: "Head turning becomes rare", whyWrong: "Head turning is the very response that now gets reinforced."}
+    - {text: "Swearing and pushing both become rare", correct: true}
   rationale: "The three acts form a response class hierarchy. When the first member produces the reinforcer, nothing evokes the later ones."
 - id: bcba-b1-q06
   level: apply
   stem: "An analyst writes that a client’s wave is “made with the right arm fully raised and the fingers spread.” What has she described?"
   options:
-    - {text: "Topography", correct: true}
     - {text: "Function", whyWrong: "That would say what the wave produces, such as a greeting in return."}
     - {text: "Repertoire", whyWrong: "That would list the range of things the client can do, beyond one movement."}
+    - {text: "Topography", correct: true}
     - {text: "Response class", whyWrong: "That would group the wave with other acts having the same effect."}
   rationale: "Arm and finger position are the physical form of the response and say nothing about its effect."
 - id: bcba-b1-q07
@@ -60,8 +60,8 @@
   vignette: "A trainee watches a toddler say “up” and get lifted. She writes, “Being lifted strengthened that response.” Her instructor says that the sentence is not technically accurate."
   stem: "What was strengthened, strictly speaking?"
   options:
-    - {text: "The class of similar responses in the future", correct: true}
     - {text: "The one instance that came just before the lift", whyWrong: "That instance was already over, so nothing could make it more frequent."}
+    - {text: "The class of similar responses in the future", correct: true}
     - {text: "The toddler who made the request", whyWrong: "Reinforcement acts on behavior, and people are not what is reinforced."}
     - {text: "The value of being lifted as a consequence for speaking", whyWrong: "Changes in a consequence’s value come from motivating operations or pairing."}
   rationale: "A consequence cannot alter a response that has ended. It alters how often members of the same class occur later."

@@ -3,8 +3,8 @@
   vignette: "A safety program used daily feedback to get roofers to clip on their harnesses. The feedback ended in March. In September, the same crew at the same site still clips on at 96% of opportunities."
   stem: "What do the September data show?"
   options:
-    - {text: "Maintenance", correct: true}
     - {text: "Stimulus generalization", whyWrong: "That would need new conditions, such as a different site or equipment."}
+    - {text: "Maintenance", correct: true}
     - {text: "Response generalization", whyWrong: "That would be new safety behaviors that were never targeted."}
     - {text: "Spontaneous recovery", whyWrong: "The behavior would have had to extinguish first and then return."}
   rationale: "The trained behavior has continued for months after the intervention was withdrawn."
@@ -14,10 +14,10 @@
   figure: {type: line, alt: "Baseline: 20, 15, 20. Teaching: 50, 75, 95, 100, 100. Spaced follow-up checks: 85, 70 and 55.", xLabel: "Weeks", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Baseline", values: [20, 15, 20]}, {label: "Teaching", values: [50, 75, 95, 100, 100]}, {label: "Follow-up", values: [null, 85, null, 70, null, 55]}]}]}
   stem: "Which summary fits the data?"
   options:
-    - {text: "The skill was acquired but is not lasting", correct: true}
     - {text: "The skill is maintaining, since it exceeds baseline", whyWrong: "Every check is under the useful level, and the trend is downward."}
     - {text: "The skill was never brought to mastery", whyWrong: "The last three teaching points were 95% or higher."}
     - {text: "The skill has not transferred to a new setting", whyWrong: "The checks were made in the setting where she was taught."}
+    - {text: "The skill was acquired but is not lasting", correct: true}
   rationale: "Performance met the standard during teaching and has fallen at each check since, which is a failure of maintenance."
 - id: bcba-b15-q03
   level: apply
@@ -33,10 +33,10 @@
   vignette: "Six months after training ended, Bartholomew still runs the training center’s dishwasher without error. He has never run the different model at his restaurant job correctly, including on his first day, right after training."
   stem: "How should these results be described?"
   options:
-    - {text: "Good maintenance with poor stimulus generalization", correct: true}
     - {text: "Good stimulus generalization with poor maintenance", whyWrong: "This is reversed: the skill has lasted but has not transferred."}
     - {text: "Loss of the skill through extinction at work", whyWrong: "There was never correct responding at work to be extinguished."}
     - {text: "Loss of the skill through lack of practice", whyWrong: "He still performs perfectly on the machine that he learned on."}
+    - {text: "Good maintenance with poor stimulus generalization", correct: true}
   rationale: "The skill has persisted over time under the trained conditions and never appeared with the new equipment."
 - id: bcba-b15-q05
   level: apply
@@ -53,8 +53,8 @@
   vignette: "After a stroke, Mr. Okonjo relearned to button his shirt accurately, though it takes him nine minutes. He says that he values dressing himself. Since therapy ended, he starts each morning, but busy aides step in and finish after a minute or two. Lately he starts less often."
   stem: "Which change to the therapy would most likely have protected the skill?"
   options:
-    - {text: "Practicing until he was fast", correct: true}
     - {text: "Practicing with more styles of shirt", whyWrong: "He is not failing with unfamiliar shirts; he is being overtaken."}
+    - {text: "Practicing until he was fast", correct: true}
     - {text: "Requiring more sessions at full accuracy", whyWrong: "Accuracy is already good and does not get him finished before the aides arrive."}
     - {text: "Praising each button that he fastened", whyWrong: "Richer praise in therapy would not help him reach the natural result afterward."}
   rationale: "The skill is too slow to contact its natural reinforcer, a shirt that he buttoned himself. Speed would let that contingency take over."
@@ -63,9 +63,9 @@
   vignette: "For ten weeks, Cosima has finished all of her homework under a point system that still pays for every assignment. Her teacher reports that homework completion “has maintained well” and proposes closing the case."
   stem: "What is the main problem with that claim?"
   options:
-    - {text: "The point system has not yet been reduced or withdrawn", correct: true}
     - {text: "Ten weeks is too short a period to judge", whyWrong: "No length of time shows maintenance while the full intervention continues."}
     - {text: "Completion has not been probed in other classes", whyWrong: "That would test generalization across settings, a separate matter."}
+    - {text: "The point system has not yet been reduced or withdrawn", correct: true}
     - {text: "No new study behaviors have emerged", whyWrong: "New forms would be response generalization, which maintenance does not require."}
   rationale: "Maintenance refers to performance after part or all of an intervention has been removed."
 - id: bcba-b15-q08

@@ -3,9 +3,9 @@
   vignette: "Yevgenia, a pharmacy trainee, says “twice a day” when she sees the letters BID, a picture of a sun beside a moon, or the code 1-0-1 on a label."
   stem: "For her response, what do the three cues make up?"
   options:
-    - {text: "Arbitrary stimulus class", correct: true}
     - {text: "Feature stimulus class", whyWrong: "That needs a shared physical property, and letters, pictures and digits have none that defines the group."}
     - {text: "Response class hierarchy", whyWrong: "That is an ordering of a person’s acts; here one act follows three different cues."}
+    - {text: "Arbitrary stimulus class", correct: true}
     - {text: "Compound stimulus", whyWrong: "The cues would have to appear together as one, but each works by itself."}
   rationale: "Physically unrelated stimuli that evoke the same response through learning form an arbitrary stimulus class."
 - id: bcba-b2-q02
@@ -13,18 +13,18 @@
   vignette: "After lessons with a few pairs of objects, Tavita points to the taller of two towers, two bottles, two trees or two people. He does so even with pairs he has never seen."
   stem: "The things he points to are members of what?"
   options:
-    - {text: "Feature stimulus class", correct: true}
     - {text: "Arbitrary stimulus class", whyWrong: "Members of that kind share no physical basis, so new ones would not be recognized on sight."}
     - {text: "Temporal stimulus class", whyWrong: "That grouping rests on coming before or after behavior, which is equally true of the shorter items."}
     - {text: "Response class", whyWrong: "Towers and bottles are things he sees, while a response class groups things he does."}
+    - {text: "Feature stimulus class", correct: true}
   rationale: "A feature class can rest on a shared physical relation, such as “taller than,” and it extends to new examples."
 - id: bcba-b2-q03
   level: apply
   stem: "With her eyes closed, a gymnast can tell that her knee is slightly bent, and she straightens it. Which kind of stimulus evoked the correction?"
   options:
-    - {text: "Proprioceptive", correct: true}
     - {text: "Interoceptive", whyWrong: "That comes from internal organs, as with nausea, and not from the angle of a joint."}
     - {text: "Exteroceptive", whyWrong: "That would be seeing the knee in a mirror or hearing the coach mention it."}
+    - {text: "Proprioceptive", correct: true}
     - {text: "Socially mediated", whyWrong: "No other person supplied a cue about her knee."}
   rationale: "Receptors in muscles, tendons and joints supply stimulation about position and movement."
 - id: bcba-b2-q04
@@ -41,8 +41,8 @@
   level: apply
   stem: "An observer lists everything that happened in the 30 seconds before each of a student’s outbursts, with no test of which events matter. On what basis are these stimuli grouped?"
   options:
-    - {text: "Temporal", correct: true}
     - {text: "Functional", whyWrong: "That would need evidence that the events have the same effect on outbursts."}
+    - {text: "Temporal", correct: true}
     - {text: "Formal", whyWrong: "That would group them by physical properties such as loudness."}
     - {text: "Arbitrary", whyWrong: "That describes dissimilar stimuli known to evoke the same response, which has not been shown."}
   rationale: "The events share only their position in time: all are antecedents."
@@ -51,17 +51,17 @@
   vignette: "A teacher quiets her class by flicking the lights, clapping twice or saying “Eyes on me.” Each works equally well, and the quiet keeps her using all three."
   stem: "How are the three signals best classified?"
   options:
-    - {text: "A response class for the teacher and a stimulus class for the students", correct: true}
     - {text: "A stimulus class for the teacher and a response class for the students", whyWrong: "This reverses the roles: the teacher emits the signals and the students see or hear them."}
     - {text: "A behavior chain for the teacher and a compound stimulus for the students", whyWrong: "Each signal works alone, so they are neither required steps nor a combined cue."}
     - {text: "One topography for the teacher and a feature class for the students", whyWrong: "The signals differ in form both as acts and as things perceived."}
+    - {text: "A response class for the teacher and a stimulus class for the students", correct: true}
   rationale: "For the teacher they are different acts with one consequence. For the students they are different antecedents that evoke one behavior."
 - id: bcba-b2-q07
   level: apply
   stem: "Which observation shows that stickers, high fives and extra recess belong to one functional stimulus class for a student?"
   options:
-    - {text: "Each increases the work that it follows", correct: true}
     - {text: "Each is delivered just after he finishes work", whyWrong: "That places them in one temporal class, with no evidence of an effect."}
+    - {text: "Each increases the work that it follows", correct: true}
     - {text: "Each is handed out by the same teacher", whyWrong: "A common source does not mean a common effect on behavior."}
     - {text: "Each is named by him as a favorite", whyWrong: "A report of liking suggests what to test but shows no effect on responding."}
   rationale: "Functional classes are defined by a shared effect on behavior, in this case reinforcement."
@@ -70,8 +70,8 @@
   vignette: "Dov is learning to find exits. He now walks toward red EXIT signs of several sizes and typefaces. His analyst has time to teach just one more sign directly and will rely on generalization for the rest."
   stem: "Which sign most needs the direct teaching?"
   options:
-    - {text: "A green picture of a running figure", correct: true}
     - {text: "A red EXIT sign hung from a chain", whyWrong: "The mounting is new, but the color and letters are the trained features."}
     - {text: "An orange EXIT sign with narrow letters", whyWrong: "It keeps the same word, and he already responds across typefaces."}
+    - {text: "A green picture of a running figure", correct: true}
     - {text: "A faded EXIT painted on a door", whyWrong: "It is dimmer, but it still shares the letters of the trained signs."}
   rationale: "The pictogram shares no defining feature with the trained signs. It is related to them only by convention, so resemblance will not carry the response."

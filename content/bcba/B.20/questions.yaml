@@ -23,9 +23,9 @@
   figure: {type: table, alt: "Percent of probes with the word. Motivated and swing in view: 90. Motivated and swing hidden: 0. Not motivated and swing in view: 10. Not motivated and swing hidden: 0.", title: "Probes with “swing”", columns: ["Motivation", "In view", "Hidden"], rows: [["High", "90%", "0%"], ["Low", "10%", "0%"]]}
   stem: "How is the response best described?"
   options:
-    - {text: "Part mand and part tact", correct: true}
     - {text: "A pure mand", whyWrong: "It would then occur with high motivation even when the swing was hidden."}
     - {text: "A pure tact", whyWrong: "It would then occur with the swing in view whatever his motivation."}
+    - {text: "Part mand and part tact", correct: true}
     - {text: "A pure intraverbal", whyWrong: "No verbal stimulus was presented in any probe."}
   rationale: "The word is reliable only when the motivating operation and the sight of the swing occur together."
 - id: bcba-b20-q04
@@ -33,8 +33,8 @@
   vignette: "Marisol answers “soap” to “What do you wash with?” She also answers “soap” to “What do you wash?” and “Where do you wash?”"
   stem: "Which teaching plan addresses the source of her errors?"
   options:
-    - {text: "Mix questions that share some words but need different answers", correct: true}
     - {text: "Teach each question in its own block until it is mastered", whyWrong: "Within a block she can repeat one answer without attending to the other words."}
+    - {text: "Mix questions that share some words but need different answers", correct: true}
     - {text: "Use a stronger reinforcer for correct answers of “soap”", whyWrong: "That strengthens the response that is already occurring too widely."}
     - {text: "Switch to questions that have unique key words", whyWrong: "One word would again be enough, so control by several would not develop."}
   rationale: "Only “wash” controls her answer. Overlapping questions in mixed order require several words to control it together."
@@ -43,20 +43,20 @@
   vignette: "Looking at the same rash, a nurse says “urticaria” when a physician is beside her and “hives” when the patient’s son is."
   stem: "Which variable, together with the rash, selects the word?"
   options:
-    - {text: "The audience", correct: true}
     - {text: "An echoic stimulus", whyWrong: "Nobody has said either word for her to repeat."}
     - {text: "A textual stimulus", whyWrong: "She is looking at skin and is not reading."}
     - {text: "An autoclitic", whyWrong: "That would be a further response of hers that qualified the word."}
+    - {text: "The audience", correct: true}
   rationale: "The nonverbal stimulus strengthens both words, and the listener determines which is emitted."
 - id: bcba-b20-q06
   level: analyze
   vignette: "Told to fetch part “K-72,” a stock clerk repeats “K-72” under his breath as he reads bin labels, and he stops at the bin whose label makes him say the same thing. When he has to count aloud while searching, he often picks the wrong bin."
   stem: "Which concept best accounts for his accurate selections?"
   options:
-    - {text: "Joint control", correct: true}
     - {text: "Audience control", whyWrong: "No listener is affecting what he says during the search."}
     - {text: "Generic tact extension", whyWrong: "That is naming a new example of a class and needs no rehearsal."}
     - {text: "Metonymical tact extension", whyWrong: "That is naming something by what has accompanied it."}
+    - {text: "Joint control", correct: true}
   rationale: "Selection occurs when the rehearsed response and the response to the label coincide. Blocking rehearsal disrupts it."
 - id: bcba-b20-q07
   level: analyze
@@ -73,8 +73,8 @@
   vignette: "A columnist writing about a bakery’s growing profits could say that they are “increasing,” “climbing” or “rising.” With both money and bread as his subject, he writes “rising.”"
   stem: "Why was that word the strongest?"
   options:
-    - {text: "Two themes each added to its strength", correct: true}
     - {text: "One theme strengthened several words equally", whyWrong: "That explains why there were three candidates, but not why one prevailed."}
+    - {text: "Two themes each added to its strength", correct: true}
     - {text: "It had formal similarity to the other words", whyWrong: "The candidates share just an ending, and none of them served as a model."}
     - {text: "It had point-to-point correspondence with the other words", whyWrong: "That is a part-for-part match between a stimulus and a response, as in reading aloud."}
   rationale: "Profits strengthen all three words, and bread strengthens one of them further. Wordplay is convergent control."

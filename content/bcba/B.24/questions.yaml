@@ -12,9 +12,9 @@
   level: apply
   stem: "Which case is the clearest example of imitation?"
   options:
-    - {text: "A baby sees her aunt pat the table and at once pats it too", correct: true}
     - {text: "Two runners hear the starting gun and leave the blocks together", whyWrong: "The gun controls both, and neither is a model for the other."}
     - {text: "A boy hears “Wave to Grandpa” and waves", whyWrong: "His response is controlled by words and does not resemble them."}
+    - {text: "A baby sees her aunt pat the table and at once pats it too", correct: true}
     - {text: "A girl hears her brother scolded for jumping and sits down", whyWrong: "She is affected by his consequence and does something different."}
   rationale: "The model evokes an immediate response of the same form."
 - id: bcba-b24-q03
@@ -22,8 +22,8 @@
   vignette: "A technician says “Touch your head” while touching her own head, and Malachy touches his. He does the same for ten other actions, each named and shown. She reports that he can imitate."
   stem: "Which probe would best test her claim?"
   options:
-    - {text: "Show each action while saying only “Do this”", correct: true}
     - {text: "Name each action while keeping still", whyWrong: "That tests listener responding, and he might be able to do both."}
+    - {text: "Show each action while saying only “Do this”", correct: true}
     - {text: "Name and show each action in a different room", whyWrong: "The words and the model would still be confounded."}
     - {text: "Name and show each action again after two weeks", whyWrong: "That tests maintenance without revealing which cue is in control."}
   rationale: "Imitation requires control by the model. The spoken names must be removed to see whether the movement alone evokes the match."
@@ -43,29 +43,29 @@
   vignette: "In a small group, Tiberius watches a peer answer each question and can repeat what the peer said. When his own turn comes, he gives the peer’s answer whether the teacher had praised it or said that it was wrong."
   stem: "Which skill should be taught next?"
   options:
-    - {text: "Discriminating the consequences that others receive", correct: true}
     - {text: "Attending to the peer during the peer’s turn", whyWrong: "He must already be attending, since he reproduces the answers."}
     - {text: "Echoing the peer’s answer accurately", whyWrong: "He does this well, even when he should not."}
     - {text: "Recalling the peer’s answer after a delay", whyWrong: "He still has the answer when his turn arrives."}
+    - {text: "Discriminating the consequences that others receive", correct: true}
   rationale: "He attends and copies, but the teacher’s feedback to the model has no control over what he does."
 - id: bcba-b24-q06
   level: analyze
   vignette: "A teacher begins praising Odette for clearing her tray. Her tablemate Bram, who sees this, starts clearing his. Nobody ever acknowledges Bram’s clearing, and nothing else comes of it. Odette continues to be praised."
   stem: "What is most likely over the following weeks?"
   options:
-    - {text: "Bram’s clearing will decline", correct: true}
     - {text: "Bram’s clearing will last as long as Odette is praised", whyWrong: "Seeing another’s reinforcer can start a behavior but seldom sustains it alone."}
     - {text: "Bram’s clearing will decline only if Odette’s does", whyWrong: "His behavior depends on its own consequences, and it has none even while hers continues."}
     - {text: "Bram’s clearing will keep increasing", whyWrong: "A continuing rise would need some reinforcement of his own behavior."}
+    - {text: "Bram’s clearing will decline", correct: true}
   rationale: "Observed reinforcement works as an antecedent. Without direct reinforcement, the observer’s behavior extinguishes."
 - id: bcba-b24-q07
   level: analyze
   vignette: "An analyst wants to know whether Perpetua learns sight words by watching a classmate’s lessons. A pretest shows that she reads none of the classmate’s words."
   stem: "Which later result would be the best evidence?"
   options:
-    - {text: "She reads them alone the next day, with no teaching", correct: true}
     - {text: "She says each word right after the classmate says it", whyWrong: "That could be echoing, with no control by the print."}
     - {text: "She looks at each word while the classmate is reading it", whyWrong: "Attending is a prerequisite and does not show learning."}
+    - {text: "She reads them alone the next day, with no teaching", correct: true}
     - {text: "She reads each word after the teacher has corrected her", whyWrong: "Direct feedback would then explain the gain."}
   rationale: "Observational learning is shown when a new skill appears with the model absent and without direct instruction."
 - id: bcba-b24-q08

@@ -9,10 +9,10 @@
     marks: [{x: 2.5, label: "P"}, {x: 7.5, label: "Q"}, {x: 17.5, label: "R"}, {x: 27.5, label: "S"}]
   stem: "In which segment was the response rate highest?"
   options:
-    - {text: "Segment Q", correct: true}
     - {text: "Segment P", whyWrong: "Ten responses in 5 minutes is 2 per minute, the gentlest of the rising slopes."}
     - {text: "Segment R", whyWrong: "It adds the most responses, 40, but takes 15 minutes to do so."}
     - {text: "Segment S", whyWrong: "The line is highest here and flat, so no responses occurred."}
+    - {text: "Segment Q", correct: true}
   rationale: "Rate is slope on a cumulative record. Thirty responses in 5 minutes, or 6 per minute, is the steepest stretch."
 
 - id: bcba-c10-q02
@@ -42,9 +42,9 @@
     points: [[0, 0], [10, 20], [20, 60], [30, 60]]
   stem: "What was the local rate between minutes 10 and 20?"
   options:
-    - {text: "4 per minute", correct: true}
     - {text: "2 per minute", whyWrong: "This is the overall rate, 60 parts in 30 minutes."}
     - {text: "3 per minute", whyWrong: "This divides the total at minute 20 by all 20 minutes."}
+    - {text: "4 per minute", correct: true}
     - {text: "6 per minute", whyWrong: "This uses the height of 60 without subtracting the 20 already packed."}
   rationale: "The record climbs from 20 to 60 in that stretch: 40 responses in 10 minutes."
 
@@ -58,8 +58,8 @@
     points: [[0, 0], [5, 24], [10, 40], [15, 49], [20, 53], [25, 54]]
   stem: "If these data were redrawn as presses per minute on a line graph, what would the path do?"
   options:
-    - {text: "Fall steadily toward zero", correct: true}
     - {text: "Rise and then level off", whyWrong: "That copies the shape of the running total and not its slope."}
+    - {text: "Fall steadily toward zero", correct: true}
     - {text: "Stay flat at a moderate level", whyWrong: "A constant rate would have made the cumulative record a straight line."}
     - {text: "Climb slowly and then sharply", whyWrong: "That would come from a record that grows steeper with time."}
   rationale: "Successive 5-minute blocks add 24, 16, 9, 4 and 1 presses. A flattening cumulative curve is a declining rate."
@@ -68,10 +68,10 @@
   level: apply
   stem: "An analyst wants to show a family how often each of six leisure items was chosen in one assessment. Which display fits best?"
   options:
-    - {text: "Bar graph", correct: true}
     - {text: "Line graph", whyWrong: "Connecting the items would imply an order and a continuity that they do not have."}
     - {text: "Scatterplot", whyWrong: "That shows how behavior is distributed over times of day."}
     - {text: "Standard Celeration Chart", whyWrong: "That shows change in rate over calendar days, and this is a single assessment."}
+    - {text: "Bar graph", correct: true}
   rationale: "Separate categories with no time dimension are compared with bars."
 
 - id: bcba-c10-q06
@@ -98,10 +98,10 @@
   level: apply
   stem: "On a semilogarithmic chart, which change covers the same vertical distance as a rise from 5 to 10 per minute?"
   options:
-    - {text: "From 40 to 80", correct: true}
     - {text: "From 40 to 45", whyWrong: "Adding 5 covers the same distance on an equal-interval axis."}
     - {text: "From 10 to 15", whyWrong: "This multiplies the rate by only 1.5."}
     - {text: "From 10 to 50", whyWrong: "This multiplies by 5, confusing the amount added with the factor."}
+    - {text: "From 40 to 80", correct: true}
   rationale: "A ratio axis gives equal distances to equal proportional changes, and both of these are doublings."
 
 - id: bcba-c10-q08
@@ -109,9 +109,9 @@
   vignette: "Nikolai was in the hospital for three weeks, and no sessions were held. The same teaching program resumed when he returned. His graph has calendar days on the x-axis."
   stem: "How should the graph treat those weeks?"
   options:
-    - {text: "Leave a gap in the data path", correct: true}
     - {text: "Plot a zero for each missed day", whyWrong: "Zeros would claim that he was observed and did not respond."}
     - {text: "Join the points on either side", whyWrong: "A connecting line suggests a known course of behavior across the absence."}
+    - {text: "Leave a gap in the data path", correct: true}
     - {text: "Repeat his last score until he returns", whyWrong: "That invents data for days when nothing was measured."}
   rationale: "Points are not connected across a break in measurement. A note can explain the gap."
 
@@ -120,8 +120,8 @@
   vignette: "A vendor’s graph shows a dramatic climb in safe lifting after its workshop. The y-axis runs from 71% to 75%, and the data move from 72% to 74%."
   stem: "Which revision would give viewers a fairer picture?"
   options:
-    - {text: "Extend the vertical scale from 0 to 100", correct: true}
     - {text: "Show the two means as bars on this axis", whyWrong: "Bars rising from 71% would exaggerate the difference just as much."}
+    - {text: "Extend the vertical scale from 0 to 100", correct: true}
     - {text: "Add a trend line within each phase", whyWrong: "Trend lines drawn on the same narrow scale would look equally dramatic."}
     - {text: "Narrow the horizontal axis", whyWrong: "Squeezing time would make the climb look steeper still."}
   rationale: "A truncated y-axis magnifies a trivial change. The range should reflect what matters in practice."
@@ -153,10 +153,10 @@
   vignette: "A trainee graphs five baseline sessions and seven sessions of a token system as one unbroken path. The axes are labeled and scaled well, and no sessions were missed."
   stem: "What should be added between sessions 5 and 6?"
   options:
-    - {text: "A vertical line, with the path broken there", correct: true}
     - {text: "A scale break on the horizontal axis", whyWrong: "That signals omitted time, and the sessions were consecutive."}
     - {text: "A horizontal line at the level of the baseline mean", whyWrong: "A mean line summarizes level and does not show where conditions changed."}
     - {text: "A new marker shape, with the path still joined", whyWrong: "Different markers denote different data series, and joining the path blurs the change."}
+    - {text: "A vertical line, with the path broken there", correct: true}
   rationale: "A phase change line marks the start of a new condition, and points are not connected across it."
 
 - id: bcba-c10-q13
@@ -172,8 +172,8 @@
       - {label: "In class", value: 22}
   stem: "Each bar summarizes ten days for one client. Which statement does the graph support?"
   options:
-    - {text: "Total exercise was greatest with a partner", correct: true}
     - {text: "Each partner day exceeded each day alone", whyWrong: "Means do not reveal the range, so the days could overlap a good deal."}
+    - {text: "Total exercise was greatest with a partner", correct: true}
     - {text: "Exercise rose at first and later declined", whyWrong: "The bars are categories, and their order does not represent time."}
     - {text: "Exercise was least variable when alone", whyWrong: "A short bar shows a low mean and says nothing about spread."}
   rationale: "With equal numbers of days, the highest mean is also the highest total. Bars of means give no information on trend, overlap or variability."
@@ -189,8 +189,8 @@
     points: [[0, 0], [2, 0], [3, 1], [6, 1], [7, 2], [8, 3], [9, 4], [10, 5]]
   stem: "On how many of the ten days did he miss the chance?"
   options:
-    - {text: "Five", correct: true}
     - {text: "Two", whyWrong: "The line is at zero for two days, but the later flat stretch also shows misses."}
     - {text: "Three", whyWrong: "Days 4 to 6 are misses, and so are days 1 and 2."}
+    - {text: "Five", correct: true}
     - {text: "Six", whyWrong: "The steady climb starts after day 6, but day 3 was also a success."}
   rationale: "The record ends at 5 after ten opportunities. Every day on which it stays flat is a miss."

@@ -30,9 +30,9 @@
           - {label: "Treatment", values: [12, 10, 8, 6, 4]}
   stem: "A reviewer notes that both phases average 8 and concludes that nothing changed. What has the reviewer overlooked?"
   options:
-    - {text: "A reversal in trend", correct: true}
     - {text: "An abrupt shift in level", whyWrong: "The last baseline point and the first treatment point are both 12."}
     - {text: "A drop in variability", whyWrong: "The points lie on a straight line in each phase."}
+    - {text: "A reversal in trend", correct: true}
     - {text: "An absence of overlap", whyWrong: "The two phases cover exactly the same range."}
   rationale: "Behavior was worsening and then began to improve. Means and overlap both miss a change in direction."
 
@@ -50,10 +50,10 @@
           - {label: "Baseline", values: [2, 3, 5, 6, 8, 9]}
   stem: "What do the data suggest that she do?"
   options:
-    - {text: "Keep observing under present conditions", correct: true}
     - {text: "Begin the program, as six points are enough", whyWrong: "The number of points matters less than their direction, which would mask any effect."}
     - {text: "Begin the program while she has momentum", whyWrong: "Further gains could not be told apart from the climb already under way."}
     - {text: "Switch to a more sensitive measure", whyWrong: "The current count is showing change clearly."}
+    - {text: "Keep observing under present conditions", correct: true}
   rationale: "The baseline is improving steadily. Treatment may be unnecessary, and its effect could not be detected against this trend."
 
 - id: bcba-c11-q04
@@ -69,8 +69,8 @@
           - {label: "Treatment", values: [7, 8, 6, 5, 4, 3, 4, 2, 3, 2]}
   stem: "The goal is to reduce swearing. What is the percentage of nonoverlapping data?"
   options:
-    - {text: "70%", correct: true}
     - {text: "80%", whyWrong: "This counts the treatment point that ties the lowest baseline value, and a tie is overlap."}
+    - {text: "70%", correct: true}
     - {text: "30%", whyWrong: "This is the share of treatment points that do overlap."}
     - {text: "100%", whyWrong: "All ten points are below the baseline mean, but the comparison is with the lowest point."}
   rationale: "The best baseline value is 6, and seven of the ten treatment points are below it."
@@ -108,10 +108,10 @@
           - {label: "Treatment", values: [11, 10, 11, 10, 10, 4, 3, 2, 2]}
   stem: "Which feature of this graph most weakens the case that treatment caused the drop?"
   options:
-    - {text: "The timing of the change", correct: true}
     - {text: "The trend during baseline", whyWrong: "Baseline is flat, so it predicts no improvement."}
     - {text: "The bounce during baseline", whyWrong: "The baseline points differ by just one cigarette."}
     - {text: "The size of the final change", whyWrong: "A fall from about 10 to 2 is large and counts in the treatment’s favor."}
+    - {text: "The timing of the change", correct: true}
   rationale: "Five treatment sessions passed with no change. Without immediacy, some other event around session 11 is a plausible cause."
 
 - id: bcba-c11-q07
@@ -129,9 +129,9 @@
           - {label: "Poster", values: [85, 76, 64, 52, 44, 40, 41]}
   stem: "How should the analyst describe the change?"
   options:
-    - {text: "Immediate but temporary", correct: true}
     - {text: "Delayed but lasting", whyWrong: "The peak comes in the first week, and nothing remains by the sixth."}
     - {text: "Immediate and lasting", whyWrong: "The higher phase mean hides a return to the baseline level."}
+    - {text: "Immediate but temporary", correct: true}
     - {text: "Delayed and temporary", whyWrong: "The gain did fade, but it appeared as soon as the poster went up."}
   rationale: "An abrupt rise in level is followed by a downward trend that ends at baseline."
 
@@ -148,8 +148,8 @@
           - {label: "Behavior plan", values: [12, 4, 3, 2, 3, 13, 4, 2, 3, 2, 12, 3, 3, 2, 3]}
   stem: "What is the most useful next step?"
   options:
-    - {text: "Find out what is different about weekends and Mondays", correct: true}
     - {text: "Graph weekly means to smooth out the data path", whyWrong: "Averaging would erase the very pattern that points to a cause."}
+    - {text: "Find out what is different about weekends and Mondays", correct: true}
     - {text: "Treat the three high points as recording errors", whyWrong: "Peaks that recur on schedule are unlikely to be mistakes."}
     - {text: "Switch the plan to a stronger reinforcer", whyWrong: "Refusals are low on four days of five, so a general weakness is not indicated."}
   rationale: "Peaks on days 1, 6 and 11 are cyclical variability, which suggests a variable tied to the start of the week."
@@ -166,8 +166,8 @@
           - {label: "Baseline", values: [3, 4, 3, 30, 4, 2, 3]}
   stem: "Which line would best represent the typical level in this phase?"
   options:
-    - {text: "A median line at 3", correct: true}
     - {text: "A mean line at 7", whyWrong: "One extreme day pulls the mean above six of the seven points."}
+    - {text: "A median line at 3", correct: true}
     - {text: "A midrange line at 16", whyWrong: "Halfway between the extremes is far from every observed value."}
     - {text: "A median line at 30", whyWrong: "Thirty is the middle day in time, and a median is the middle value in size."}
   rationale: "The median resists an outlier, so it stays with the bulk of the data."
@@ -205,10 +205,10 @@
           - {label: "Treatment", values: [3, 2, 2, 1, 2, 1]}
   stem: "Which interpretation is soundest?"
   options:
-    - {text: "An outlier is masking a large drop", correct: true}
     - {text: "Treatment made no meaningful difference", whyWrong: "Apart from the session that she slept through, the phases are far apart."}
     - {text: "The statistic was miscalculated and is really 100%", whyWrong: "No treatment point is below zero, so 0% is the correct result of the formula."}
     - {text: "Scratching was already declining in baseline", whyWrong: "The last three baseline points are as high as the first two."}
+    - {text: "An outlier is masking a large drop", correct: true}
   rationale: "PND depends on the single best baseline value. Visual analysis shows an immediate, sustained drop in level."
 
 - id: bcba-c11-q12
@@ -216,9 +216,9 @@
   vignette: "Four clients received the same intervention to increase walking. Each one’s mean rose by 10 minutes a day from baseline to treatment."
   stem: "Which additional finding gives the most confidence that a client’s walking changed with the intervention?"
   options:
-    - {text: "A flat baseline, then a jump on the first treatment day", correct: true}
     - {text: "A rising baseline, then no overlap with treatment", whyWrong: "A continuing climb produces nonoverlap with no help from the intervention."}
     - {text: "A variable baseline, then one very high treatment day", whyWrong: "A mean lifted by a single day leaves most of the data overlapping."}
+    - {text: "A flat baseline, then a jump on the first treatment day", correct: true}
     - {text: "A two-day baseline, then a slow and steady climb", whyWrong: "Two points cannot show whether the climb was already under way."}
   rationale: "Equal mean differences can rest on very different evidence. A stable baseline with an immediate change is the strongest."
 
@@ -226,8 +226,8 @@
   level: recall
   stem: "An analyst compares the last three points of baseline with the first three points of treatment. What is she judging?"
   options:
-    - {text: "Immediacy of effect", correct: true}
     - {text: "Consistency of data patterns", whyWrong: "That compares whole phases that share the same condition."}
+    - {text: "Immediacy of effect", correct: true}
     - {text: "Variability", whyWrong: "That is judged from the bounce of all the points within a phase."}
     - {text: "Social validity", whyWrong: "That concerns whether the change matters to the people affected."}
   rationale: "The points on either side of the phase line show how quickly behavior changed."
@@ -246,8 +246,8 @@
           - {label: "Treatment", values: [8, 6, 5, 4, 3, 2, 2, 1, 7]}
   stem: "The last point is from yesterday. What do the data support?"
   options:
-    - {text: "Continuing the plan and watching the next few days", correct: true}
     - {text: "Adding a consequence to counter the new upward trend", whyWrong: "A single point does not make a trend."}
     - {text: "Returning to baseline to see if the plan still works", whyWrong: "Withdrawing a helpful plan is a large step to take over one explainable day."}
     - {text: "Deleting the point so the graph reflects true progress", whyWrong: "The observation was real and should stay, with a note about the fever."}
+    - {text: "Continuing the plan and watching the next few days", correct: true}
   rationale: "One high point with a likely cause does not outweigh a long, orderly decline."

@@ -33,9 +33,9 @@
       - ["3", "10", "5", "97%"]
   stem: "A student is making little progress in this program. Which action do the records support first?"
   options:
-    - {text: "Find and remove scheduling barriers", correct: true}
     - {text: "Retrain the tutor on the teaching steps", whyWrong: "The tutor performs nearly every step correctly when a session occurs."}
     - {text: "Move to a different reading program", whyWrong: "At 40% of the planned amount, this one has not had a fair trial."}
+    - {text: "Find and remove scheduling barriers", correct: true}
     - {text: "Raise the number of sessions prescribed", whyWrong: "The current prescription is not being met, so a larger one changes nothing."}
   rationale: "Accuracy is high and dosage is low: 12 of 30 planned sessions took place."
 
@@ -44,8 +44,8 @@
   vignette: "A plan says to give Anatole a break each time he hands over a card, and at no other time during work. His aide does so every time. She also gives him a break when he throws his pencil."
   stem: "What does the aide’s performance illustrate?"
   options:
-    - {text: "Error of commission", correct: true}
     - {text: "Error of omission", whyWrong: "That would be failing to give a break after the card, which she never does."}
+    - {text: "Error of commission", correct: true}
     - {text: "Observer drift", whyWrong: "That concerns how a definition is applied in recording, not how a plan is run."}
     - {text: "Measurement artifact", whyWrong: "The extra breaks really occur and are no product of a recording method."}
   rationale: "She adds a consequence that the plan does not call for, while completing each required step."
@@ -65,9 +65,9 @@
   vignette: "A group home’s plan runs around the clock. The analyst checks integrity every Tuesday at 10 a.m. with the senior staff member, and scores average 97%. Most incidents happen on evenings and weekends."
   stem: "How should integrity measurement change?"
   options:
-    - {text: "Spread shorter checks over shifts and staff", correct: true}
     - {text: "Observe twice as long on Tuesdays", whyWrong: "A longer look at the same person and hour adds nothing about other shifts."}
     - {text: "Bring a second observer on Tuesdays", whyWrong: "This would confirm the Tuesday score and leave it just as unrepresentative."}
+    - {text: "Spread shorter checks over shifts and staff", correct: true}
     - {text: "Divide the checklist into finer steps", whyWrong: "More detail does not fix a sample limited to one person at one time."}
   rationale: "Integrity data should sample all the implementers and conditions in which the plan is meant to operate."
 
@@ -75,10 +75,10 @@
   level: apply
   stem: "Which of these is a measure of procedural integrity?"
   options:
-    - {text: "The share of earned tokens that a teacher delivered", correct: true}
     - {text: "The share of intervals on which two observers matched", whyWrong: "That is interobserver agreement, a check on the data."}
     - {text: "The share of assignments that a student finished", whyWrong: "That is the client’s behavior, the outcome of the plan."}
     - {text: "The share of teachers who rated the plan as fair", whyWrong: "That is social validity, a measure of acceptability."}
+    - {text: "The share of earned tokens that a teacher delivered", correct: true}
   rationale: "Integrity compares the implementer’s behavior with what the plan requires."
 
 - id: bcba-c12-q07
@@ -86,10 +86,10 @@
   vignette: "A plan calls for staff to chat with Mrs. Okonkwo once every 10 minutes. A tally shows six chats an hour, and integrity is reported as 100%. The analyst then sees all six happen in the last quarter of the hour."
   stem: "Which measure of staff behavior should replace the tally?"
   options:
-    - {text: "Time between successive chats", correct: true}
     - {text: "Total minutes of chatting per hour", whyWrong: "The same total could still be bunched at the end."}
     - {text: "Chats per hour over the full shift", whyWrong: "A longer average hides spacing even more thoroughly."}
     - {text: "Mean length of each chat", whyWrong: "How long a chat lasts does not show when it was delivered."}
+    - {text: "Time between successive chats", correct: true}
   rationale: "The critical feature of a time-based schedule is spacing, so integrity should be measured by the intervals between deliveries."
 
 - id: bcba-c12-q08
@@ -97,9 +97,9 @@
   vignette: "A family lives four hours from the clinic and runs a feeding protocol at dinner. The key steps are the timing of praise and the way the spoon is presented. They have a smartphone and are willing to use it."
   stem: "Which integrity measure is best?"
   options:
-    - {text: "Scoring videos of a sample of meals", correct: true}
     - {text: "Reviewing photos of the plate after each meal", whyWrong: "A plate shows what was eaten and nothing of how the parents acted."}
     - {text: "Collecting a checklist that the parents fill in nightly", whyWrong: "Self-report tends to run high and is poor at fine points of timing."}
+    - {text: "Scoring videos of a sample of meals", correct: true}
     - {text: "Observing in the home once each quarter", whyWrong: "Four announced visits a year are too few to represent nightly meals."}
   rationale: "Steps that leave no product must be observed, and recordings make that feasible at a distance."
 
@@ -108,8 +108,8 @@
   vignette: "A supervisor marks a step correct only if it is performed properly on all 20 trials of a session. After coaching, a technician goes from prompting correctly on 4 trials to doing so on 18. His score for that step stays at zero."
   stem: "What change would let the measure show his progress?"
   options:
-    - {text: "Score each opportunity separately", correct: true}
     - {text: "Observe more sessions each week", whyWrong: "More sessions scored all-or-none would yield more zeros."}
+    - {text: "Score each opportunity separately", correct: true}
     - {text: "Credit the step if it is ever done right", whyWrong: "He would have had full credit both before and after coaching."}
     - {text: "Average this step with the other steps", whyWrong: "The step would still contribute a zero both times."}
   rationale: "All-or-none scoring is insensitive. By opportunity, he improved from 20% to 90%."

@@ -13,9 +13,9 @@
   vignette: "Each Friday, Bashir’s father scores the week’s bedtime refusal from 1 to 10. The analyst graphs the scores and notes that the mean has fallen from 7.5 to 4.2."
   stem: "What do these data most directly show?"
   options:
-    - {text: "A change in how the father describes bedtimes", correct: true}
     - {text: "A drop in how often Bashir refuses", whyWrong: "Nobody counted refusals, and a weekly score can move for many other reasons."}
     - {text: "A drop in how long the refusals last", whyWrong: "That would take timing of episodes as they happened."}
+    - {text: "A change in how the father describes bedtimes", correct: true}
     - {text: "A change in the products that refusal leaves", whyWrong: "The form is produced by the father and is no physical result of Bashir’s behavior."}
   rationale: "A retrospective rating measures the rater’s verbal behavior. Any change in the child’s behavior has to be inferred."
 
@@ -24,8 +24,8 @@
   vignette: "An agency wants to know whether technicians use least-to-most prompting correctly with clients. It gives them a written quiz on the procedure, which a computer scores with no errors."
   stem: "For the agency’s question, how are the quiz scores best described?"
   options:
-    - {text: "Accurate but indirect", correct: true}
     - {text: "Direct but unreliable", whyWrong: "Answering items differs from prompting a client, and error-free scoring is consistent."}
+    - {text: "Accurate but indirect", correct: true}
     - {text: "Direct and accurate", whyWrong: "This would hold if the agency’s question were how well technicians answer quiz items."}
     - {text: "Indirect and inaccurate", whyWrong: "The scores match the true number of correct answers, so accuracy is not the flaw."}
   rationale: "The quiz is scored correctly, but it measures a different behavior from the one of interest, so performance with clients must be inferred."
@@ -35,18 +35,18 @@
   vignette: "A nurse tracks Ottoline’s head hitting by counting new bruises each evening. Ottoline often hits too lightly to leave a mark. She has no falls or other source of injury."
   stem: "What error will this measure produce?"
   options:
-    - {text: "False negatives that understate the hitting", correct: true}
     - {text: "False positives that overstate the hitting", whyWrong: "That would need bruises from some other cause, which the case rules out."}
     - {text: "Reactivity that suppresses the hitting by day", whyWrong: "No one is watching when the hitting occurs, so there is little to react to."}
     - {text: "Drift that gradually widens the definition of a hit", whyWrong: "The nurse’s standard is not changing; the gap lies between hits and marks."}
+    - {text: "False negatives that understate the hitting", correct: true}
   rationale: "A product is a sound measure only if every response leaves it. Light hits occur and go unrecorded."
 
 - id: bcba-c2-q05
   level: apply
   stem: "The target is a teenager’s piano practice. Which is a direct measure?"
   options:
-    - {text: "A parent times her playing as it happens", correct: true}
     - {text: "Her teacher grades her progress at each lesson", whyWrong: "Progress is a stand-in that depends on talent and the piece as well as on practice."}
+    - {text: "A parent times her playing as it happens", correct: true}
     - {text: "She estimates her total hours each Sunday", whyWrong: "An estimate from memory is a report about practice."}
     - {text: "A sensor logs her time in the music room", whyWrong: "Being in the room is a proxy, as she could be there doing something else."}
   rationale: "A measure is direct when the thing recorded is the target behavior itself."
@@ -56,9 +56,9 @@
   vignette: "A tutor awards points for each online math problem completed at home under Joaquim’s login. Scores at home are nearly perfect, yet he solves few of the same problems at the center. His older cousin shares the computer."
   stem: "Which requirement of product measurement is most in doubt?"
   options:
-    - {text: "That only the learner’s behavior yields the product", correct: true}
     - {text: "That each response leaves a trace", whyWrong: "The site logs every answer; the worry is extra answers and not missing ones."}
     - {text: "That the product lasts until it can be scored", whyWrong: "The records are still there when the tutor checks them."}
+    - {text: "That only the learner’s behavior yields the product", correct: true}
     - {text: "That scorers agree on what counts as correct", whyWrong: "Math answers are scored the same way in both places."}
   rationale: "A product does not show who made it. A shared computer and a gap between settings suggest that someone else may be answering."
 
@@ -66,10 +66,10 @@
   level: apply
   stem: "For which target would inspecting the finished work be least informative?"
   options:
-    - {text: "Bending at the knees to lift stock", correct: true}
     - {text: "Labeling jars with the right date", whyWrong: "The labels stay on the jars and can be checked at any later time."}
     - {text: "Sorting mail into the right slots", whyWrong: "Each piece remains where it was put, so errors can be counted afterward."}
     - {text: "Folding towels into even thirds", whyWrong: "The shape of each towel preserves what matters about the folding."}
+    - {text: "Bending at the knees to lift stock", correct: true}
   rationale: "A shelf looks the same however the boxes were lifted. When form is the target, the behavior has to be seen."
 
 - id: bcba-c2-q08

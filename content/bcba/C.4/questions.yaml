@@ -34,9 +34,9 @@
   vignette: "Mrs. Lindqvist has choked twice because she takes a new bite before swallowing the last. She begins meals promptly and sometimes stops halfway for a long chat. The team will prompt her to pause after each mouthful."
   stem: "Which measure will best show whether the plan works?"
   options:
-    - {text: "Interresponse time", correct: true}
     - {text: "Total duration", whyWrong: "A long chat would lengthen the meal even if the bites still came in a rush."}
     - {text: "Latency", whyWrong: "How soon she starts after being served is not the danger."}
+    - {text: "Interresponse time", correct: true}
     - {text: "Percentage of intervals", whyWrong: "Scoring intervals for eating would not show the spacing between single bites."}
   rationale: "The risk lies in how closely one bite follows another, and time between responses measures that directly."
 
@@ -45,18 +45,18 @@
   vignette: "Kwabena works for about 30 minutes of each study hour, both before and after an intervention. His tutor believes that he now works in a few long stretches, where he used to stop and start constantly."
   stem: "Which measure could confirm the tutor’s impression?"
   options:
-    - {text: "Duration per occurrence", correct: true}
     - {text: "Total duration", whyWrong: "The total is 30 minutes in both phases, however it is divided."}
     - {text: "Percentage of session", whyWrong: "This is 50% in both phases and hides the length of each stretch."}
     - {text: "Latency", whyWrong: "Time to the first response says nothing about how long he then keeps going."}
+    - {text: "Duration per occurrence", correct: true}
   rationale: "Timing each bout separately distinguishes many short episodes from a few long ones with the same total."
 
 - id: bcba-c4-q05
   level: apply
   stem: "A brief vocal tic drops from 30 to 10 occurrences per hour. What happens to the mean time between tics?"
   options:
-    - {text: "It grows from about 2 minutes to about 6", correct: true}
     - {text: "It shrinks from about 6 minutes to about 2", whyWrong: "Fewer responses in the same hour must be farther apart."}
+    - {text: "It grows from about 2 minutes to about 6", correct: true}
     - {text: "It grows from about 10 minutes to about 30", whyWrong: "These numbers are the two counts reversed and not the hour divided by each."}
     - {text: "It stays near 2 minutes despite the change", whyWrong: "The mean gap cannot stay fixed when a third as many tics are spread over the hour."}
   rationale: "Mean IRT is roughly time divided by count: 60 over 30, then 60 over 10."
@@ -74,10 +74,10 @@
       - ["3", "120", "124", "164"]
   stem: "What is the mean latency across these trials?"
   options:
-    - {text: "8 seconds", correct: true}
     - {text: "30 seconds", whyWrong: "This is the mean time from starting to finishing, which is duration."}
     - {text: "38 seconds", whyWrong: "This runs from cue to finish and so adds duration to latency."}
     - {text: "24 seconds", whyWrong: "This is the sum of the three latencies before dividing."}
+    - {text: "8 seconds", correct: true}
   rationale: "The delays from cue to start are 8, 12 and 4 seconds, which average 8."
 
 - id: bcba-c4-q07
@@ -95,9 +95,9 @@
   level: apply
   stem: "Ravi plays with peers for 12 minutes of a 20-minute recess on Monday and 18 minutes of a 45-minute recess on Friday. Which summary compares the days fairly?"
   options:
-    - {text: "Play fell from 60% to 40% of the time", correct: true}
     - {text: "Play rose from 12 to 18 minutes per recess", whyWrong: "Raw totals favor Friday simply because that recess was more than twice as long."}
     - {text: "Play rose from 40% to 60% of the time", whyWrong: "These are each day’s share of the 30 minutes played, which ignores recess length."}
+    - {text: "Play fell from 60% to 40% of the time", correct: true}
     - {text: "Play fell from 0.6 to 0.4 bouts a minute", whyWrong: "Bouts were not counted, so no rate can be computed."}
   rationale: "With unequal observations, total duration is converted to a percentage of the time available."
 
@@ -105,8 +105,8 @@
   level: recall
   stem: "Which two measures both locate a response in time relative to another event?"
   options:
-    - {text: "Latency and interresponse time", correct: true}
     - {text: "Duration and latency", whyWrong: "Duration reflects how long a response extends and not when it occurs."}
+    - {text: "Latency and interresponse time", correct: true}
     - {text: "Duration and interresponse time", whyWrong: "Only the second of these places a response relative to an earlier event."}
     - {text: "Count and magnitude", whyWrong: "These tell how many and how forceful, with no reference to timing."}
   rationale: "Both are measures of temporal locus. One is timed from a stimulus and the other from the previous response."
@@ -116,8 +116,8 @@
   vignette: "In three 20-minute baseline sessions, Tevita briefly picks at his skin 14, 16 and 10 times. The analyst wants the first DRO interval to be slightly shorter than his mean interresponse time."
   stem: "Which interval fits?"
   options:
-    - {text: "80 seconds", correct: true}
     - {text: "25 seconds", whyWrong: "This is just under 30 seconds, the result of dividing one session’s time by all three sessions’ responses."}
     - {text: "35 seconds", whyWrong: "This treats the rate of 0.67 per minute as though it were a gap of 40 seconds."}
     - {text: "110 seconds", whyWrong: "This is just under the mean gap in his best session and well over the mean for all three."}
+    - {text: "80 seconds", correct: true}
   rationale: "Sixty minutes divided by 40 responses gives a mean IRT of about 90 seconds, so 80 seconds is slightly below it."

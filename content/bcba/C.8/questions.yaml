@@ -33,9 +33,9 @@
       - ["4", "4", "2"]
   stem: "Using the mean count-per-interval method, how closely do these records agree?"
   options:
-    - {text: "62.5%", correct: true}
     - {text: "25%", whyWrong: "This counts only the interval with identical tallies."}
     - {text: "85.7%", whyWrong: "This divides the total of 12 by the total of 14, letting errors cancel."}
+    - {text: "62.5%", correct: true}
     - {text: "50%", whyWrong: "This averages the three intervals that differ and omits the one with full agreement."}
   rationale: "The intervals agree at 100%, 25%, 75% and 50%, which average 62.5%."
 
@@ -59,10 +59,10 @@
       - ["10", "–", "–"]
   stem: "What is the scored-interval IOA for this session?"
   options:
-    - {text: "25%", correct: true}
     - {text: "70%", whyWrong: "This uses all ten intervals, including the six that both left blank."}
     - {text: "67%", whyWrong: "This is agreement on nonoccurrence, six of nine intervals."}
     - {text: "33%", whyWrong: "This keeps only the first observer’s three marks and omits interval 7."}
+    - {text: "25%", correct: true}
   rationale: "At least one observer marked intervals 2, 5, 7 and 9, and they agree on just one of those four."
 
 - id: bcba-c8-q04
@@ -85,8 +85,8 @@
       - ["10", "+", "–"]
   stem: "An analyst computes unscored-interval agreement from this sheet. What does she get?"
   options:
-    - {text: "50%", correct: true}
     - {text: "80%", whyWrong: "This is agreement across all ten intervals."}
+    - {text: "50%", correct: true}
     - {text: "75%", whyWrong: "This is agreement on occurrence, six of the eight intervals with any plus."}
     - {text: "20%", whyWrong: "This divides the two shared blanks by all ten intervals."}
   rationale: "Someone recorded a nonoccurrence in intervals 3, 6, 8 and 10. Both did so in two of the four."
@@ -95,8 +95,8 @@
   level: apply
   stem: "Vocal stereotypy is marked in about 90% of intervals. Which index gives the most conservative check on the observers?"
   options:
-    - {text: "Unscored-interval IOA", correct: true}
     - {text: "Scored-interval IOA", whyWrong: "With behavior this common, two people would agree on most occurrences by chance."}
+    - {text: "Unscored-interval IOA", correct: true}
     - {text: "Interval-by-interval IOA", whyWrong: "The many easy agreements on occurrence would dominate the result."}
     - {text: "Total count IOA", whyWrong: "Comparing totals does not show that the same intervals were marked."}
   rationale: "For very frequent behavior, the hard test is whether observers agree on the few intervals without it."
@@ -106,9 +106,9 @@
   vignette: "An observer scores the same video in March and in April and counts 14 responses each time. A frame-by-frame analysis establishes that there were 20."
   stem: "How is her measurement best described?"
   options:
-    - {text: "Reliable but inaccurate", correct: true}
     - {text: "Accurate but unreliable", whyWrong: "That would mean being near the true 20 while differing between viewings."}
     - {text: "Both reliable and accurate", whyWrong: "Her counts match each other and fall six short of the true value."}
+    - {text: "Reliable but inaccurate", correct: true}
     - {text: "Neither reliable nor accurate", whyWrong: "She obtained the same value twice from the same event, which is reliability."}
   rationale: "Repeating a value shows reliability. Accuracy requires matching the true value."
 
@@ -128,10 +128,10 @@
   vignette: "Two technicians have scored sessions side by side for six months, and their agreement remains above 95%. A newly trained observer who matches the master videos agrees with each of them only 60% of the time. The pair no longer count light slaps in any phase."
   stem: "What has most likely occurred?"
   options:
-    - {text: "Observer drift", correct: true}
     - {text: "Observer reactivity", whyWrong: "That would appear as better scoring on days when they knew of a check."}
     - {text: "Measurement artifact", whyWrong: "The recording method has not distorted anything; the people have changed how they use it."}
     - {text: "Observer bias", whyWrong: "Expectation would push scores in a hoped-for direction in treatment, and they omit light slaps everywhere."}
+    - {text: "Observer drift", correct: true}
   rationale: "Observers who work together can shift their use of a definition in the same way, keeping agreement high as accuracy falls."
 
 - id: bcba-c8-q09
@@ -139,8 +139,8 @@
   vignette: "Staff who know that a resident has started a new medication score fewer agitated remarks. Outside coders who see the same videos in random order find no change."
   stem: "Which safeguard addresses this problem?"
   options:
-    - {text: "Keep scorers unaware of the phase", correct: true}
     - {text: "Have the staff check agreement with each other", whyWrong: "Staff who share an expectation can agree while erring in the same direction."}
+    - {text: "Keep scorers unaware of the phase", correct: true}
     - {text: "Let the resident get used to the camera", whyWrong: "Both groups saw the same footage, so the resident’s reaction cannot explain the gap."}
     - {text: "Lengthen each of the daily observations", whyWrong: "More minutes would be scored with the same expectation."}
   rationale: "Scores shifted only for people who expected improvement. Naive observers protect against that bias."
@@ -150,9 +150,9 @@
   vignette: "A technician’s records agree with her supervisor’s at 94% when the supervisor sits in with a clipboard. When the supervisor scores the clinic’s routine recordings on dates not announced, agreement is 68%. The client behaves much the same on both kinds of day."
   stem: "What does the difference suggest?"
   options:
-    - {text: "Observer reactivity", correct: true}
     - {text: "Observer drift", whyWrong: "Drift builds over time and would not reverse whenever the supervisor walks in."}
     - {text: "Measurement artifact", whyWrong: "The same recording method is used on both kinds of day."}
+    - {text: "Observer reactivity", correct: true}
     - {text: "Ceiling effect", whyWrong: "Nothing indicates that scores are bunched at the top of the scale."}
   rationale: "The technician records more carefully when she knows that her data will be compared."
 
@@ -193,18 +193,18 @@
       - ["8", "–", "+"]
   stem: "A trainee reports perfect agreement because each observer scored five correct. What would the trial-by-trial method give?"
   options:
-    - {text: "50%", correct: true}
     - {text: "37.5%", whyWrong: "This omits trial 5, although agreeing on an error is also an agreement."}
     - {text: "62.5%", whyWrong: "This is the learner’s percent correct according to either observer."}
     - {text: "100%", whyWrong: "Equal totals conceal that different trials were scored correct."}
+    - {text: "50%", correct: true}
   rationale: "The observers match on trials 1, 4, 5 and 6, which is four of eight."
 
 - id: bcba-c8-q13
   level: apply
   stem: "Over a whole shift, one observer tallies 36 hand washes and another tallies 45. What is their total count IOA?"
   options:
-    - {text: "80%", correct: true}
     - {text: "20%", whyWrong: "This is the difference of 9 as a share of the larger count, which is disagreement."}
+    - {text: "80%", correct: true}
     - {text: "44%", whyWrong: "This divides one count by the sum of both."}
     - {text: "75%", whyWrong: "This takes the difference as a share of the smaller count and subtracts it from 100."}
   rationale: "Divide the smaller count by the larger: 36 over 45."
@@ -214,10 +214,10 @@
   vignette: "A study has 40 sessions across baseline, treatment and follow-up. A second observer independently scored 12 of them, all during baseline, and agreement averaged 93%."
   stem: "What is the main weakness of this evidence?"
   options:
-    - {text: "The checks all came from one phase", correct: true}
     - {text: "Too small a share of sessions was checked", whyWrong: "Twelve of 40 is 30%, which meets the usual convention."}
     - {text: "The mean falls short of the usual standard", whyWrong: "Ninety-three percent is well above the customary 80%."}
     - {text: "The observers did not confer about their scores", whyWrong: "Independence is required, and conferring would have spoiled the check."}
+    - {text: "The checks all came from one phase", correct: true}
   rationale: "Behavior and observers both change over a study, so agreement has to be sampled in every condition."
 
 - id: bcba-c8-q15
@@ -225,9 +225,9 @@
   vignette: "During agreement checks, two observers sit together and use tally counters that click loudly. Their counts almost always match."
   stem: "Why should the analyst doubt the result?"
   options:
-    - {text: "One person’s recording can cue the other’s", correct: true}
     - {text: "Counters cannot capture how long responses last", whyWrong: "Count may be exactly the right dimension; the issue is how the agreement arose."}
     - {text: "The two watched the very same session", whyWrong: "Watching the same events is a requirement of an agreement check."}
+    - {text: "One person’s recording can cue the other’s", correct: true}
     - {text: "Near-perfect agreement signals a loose definition", whyWrong: "Loose definitions usually lower agreement."}
   rationale: "Agreement means something only when observers are independent. An audible click tells the partner when to score."
 
@@ -246,8 +246,8 @@
   vignette: "A calibration check shows that the timer used for Wanjiru’s exercise sessions has a factory fault that adds exactly 6 seconds to every minute. Two staff members reading that timer have agreed 100% of the time."
   stem: "What should the analyst do with the existing duration data?"
   options:
-    - {text: "Correct them for the timer’s fault", correct: true}
     - {text: "Keep them as they are, given the agreement", whyWrong: "Two people reading one faulty instrument share its error."}
     - {text: "Discard them and begin a new baseline", whyWrong: "A constant, known error can be removed, so nothing needs to be lost."}
     - {text: "Average the two staff members’ records", whyWrong: "The records are identical, so their average is just as inflated."}
+    - {text: "Correct them for the timer’s fault", correct: true}
   rationale: "The measurement was reliable but inaccurate. Calibration that reveals a consistent error also shows how to correct it."

@@ -24,8 +24,8 @@
   level: apply
   stem: "A toileting protocol has been shown to work when clinicians run it in a clinic. Which next study would add most to its external validity?"
   options:
-    - {text: "A test with parents running it in their homes", correct: true}
     - {text: "A repeat in the clinic with longer baselines", whyWrong: "Longer baselines strengthen the causal claim under the same conditions."}
+    - {text: "A test with parents running it in their homes", correct: true}
     - {text: "A rescoring of the original videos by naive observers", whyWrong: "This checks the original data for bias and adds no new conditions."}
     - {text: "A further reversal with the original children", whyWrong: "Another reversal confirms the effect for the same children in the same place."}
   rationale: "Generality grows through systematic replication, which changes features such as the implementer and setting."
@@ -35,19 +35,19 @@
   vignette: "An analyst found that Torvald’s pacing dropped after she introduced an activity schedule. She wants to be more certain that the schedule was responsible."
   stem: "Which step serves that purpose?"
   options:
-    - {text: "Remove the schedule, then restore it", correct: true}
     - {text: "Ask his family whether the change matters to them", whyWrong: "That assesses social validity and cannot identify a cause."}
     - {text: "Keep the schedule in place for six more months", whyWrong: "A lasting change could still have been started by something else."}
     - {text: "Find published studies with similar clients", whyWrong: "Other people’s results make the idea plausible but do not test it for him."}
+    - {text: "Remove the schedule, then restore it", correct: true}
   rationale: "Her question is about internal validity, which is strengthened by showing that behavior changes each time the intervention does."
 
 - id: bcba-d2-q05
   level: apply
   stem: "A team repeats a published study of video modeling, but with older adults instead of teenagers and with tablets instead of televisions. What is this?"
   options:
-    - {text: "Systematic replication", correct: true}
     - {text: "Direct replication", whyWrong: "That would keep the procedure and the kind of participant the same."}
     - {text: "Component analysis", whyWrong: "No part of a package is being added or removed to find what is necessary."}
+    - {text: "Systematic replication", correct: true}
     - {text: "Parametric analysis", whyWrong: "They are not comparing different amounts of the intervention."}
   rationale: "Repeating an experiment with planned differences tests how far the finding extends."
 
@@ -67,18 +67,18 @@
   vignette: "Nasrin is 9, has autism and screams to escape difficult tasks. Her analyst finds four well-controlled studies of treatments for screaming."
   stem: "Which study’s findings are most likely to extend to Nasrin?"
   options:
-    - {text: "Teens with Down syndrome whose screams ended demands", correct: true}
     - {text: "Nine-year-olds with autism whose screams drew attention", whyWrong: "Age and diagnosis match, but a treatment for attention would address the wrong contingency."}
     - {text: "Girls with autism whose screams persisted when alone", whyWrong: "That pattern suggests automatic reinforcement, which calls for different procedures."}
     - {text: "Children at her school whose screams produced toys", whyWrong: "A shared setting matters less than a different maintaining reinforcer."}
+    - {text: "Teens with Down syndrome whose screams ended demands", correct: true}
   rationale: "Findings generalize along the variables that control the behavior. Function is more relevant than age or diagnosis."
 
 - id: bcba-d2-q08
   level: apply
   stem: "A researcher moves a study from a busy classroom to a quiet room with one trained experimenter. What is the likely trade-off?"
   options:
-    - {text: "Fewer rival explanations, but less assurance about everyday use", correct: true}
     - {text: "Wider generality, but weaker evidence about the cause", whyWrong: "This is the trade made when moving from the quiet room into the classroom."}
+    - {text: "Fewer rival explanations, but less assurance about everyday use", correct: true}
     - {text: "Greater acceptability, but less accurate recording", whyWrong: "A quiet room usually makes recording easier and does nothing to ensure acceptability."}
     - {text: "Steadier data, but lower integrity of the procedure", whyWrong: "One trained experimenter would be expected to raise integrity."}
   rationale: "Tighter control supports internal validity while making conditions less like those in which the procedure will be used."

@@ -3,9 +3,9 @@
   vignette: "After a stable baseline, Cedric’s analyst begins a reinforcement plan for staying awake in class. That same week, he starts using a breathing machine for sleep apnea. His sleeping in class drops sharply."
   stem: "Which threat to internal validity is most evident?"
   options:
-    - {text: "History", correct: true}
     - {text: "Maturation", whyWrong: "That would be gradual change from growth or the passage of time, and this is a distinct event."}
     - {text: "Instrumentation", whyWrong: "The machine treats Cedric and has no part in measuring his behavior."}
+    - {text: "History", correct: true}
     - {text: "Regression to the mean", whyWrong: "The baseline was stable, so treatment did not begin at an unusual peak."}
   rationale: "An outside event that coincides with the intervention offers a rival explanation."
 
@@ -14,9 +14,9 @@
   vignette: "A toddler’s spoken words are counted at 18 months and again at 30 months, in the same way and by the same calibrated observer. In between, she attends a weekly music group. The organizer credits the group for her larger vocabulary."
   stem: "Which rival explanation is strongest?"
   options:
-    - {text: "Maturation", correct: true}
     - {text: "Testing effect", whyWrong: "Two observations a year apart give almost no practice."}
     - {text: "Instrumentation", whyWrong: "The method and the observer’s standard were unchanged."}
+    - {text: "Maturation", correct: true}
     - {text: "Attrition", whyWrong: "There is one child, and she was measured both times."}
   rationale: "Vocabulary grows rapidly at this age with or without a special program."
 
@@ -45,8 +45,8 @@
           - {label: "After talk", values: [5, 6, 4, 5]}
   stem: "Which explanation best fits the whole graph?"
   options:
-    - {text: "Regression to the mean", correct: true}
     - {text: "Diffusion of treatment", whyWrong: "The talk had not been given yet, so it could not have leaked into earlier weeks."}
+    - {text: "Regression to the mean", correct: true}
     - {text: "Testing effect", whyWrong: "Repeated measurement would produce a gradual improvement, and the usual level never changed."}
     - {text: "Maturation", whyWrong: "Workers gaining experience would show a slow decline and not one spike."}
   rationale: "The talk followed an extreme week, and the data simply returned to their usual level."
@@ -56,19 +56,19 @@
   vignette: "An analyst alternates two teaching methods with Amaru. One is always run at 9 a.m. and the other at 3 p.m., by the same technician and with matched targets. The morning method produces better scores."
   stem: "Which change would best remove the confound?"
   options:
-    - {text: "Run each method in both the morning and afternoon", correct: true}
     - {text: "Add more sessions under the same arrangement", whyWrong: "More sessions would repeat the link between method and hour."}
     - {text: "Assign a different technician to the later sessions", whyWrong: "This would add a second variable that changes along with the method."}
     - {text: "Have a second observer score the afternoon sessions", whyWrong: "Better-verified scores would still mix method with time of day."}
+    - {text: "Run each method in both the morning and afternoon", correct: true}
   rationale: "Time of day varies together with the method. Counterbalancing separates the two."
 
 - id: bcba-d3-q06
   level: apply
   stem: "A trainee takes the same timed sorting probe daily, with no teaching or feedback. She gets steadily faster on it, but not on an equivalent probe given only twice. Which threat is this?"
   options:
-    - {text: "Testing effect", correct: true}
     - {text: "Instrumentation", whyWrong: "The probe and its timing stayed the same, and it is her performance that changed."}
     - {text: "Maturation", whyWrong: "General development would have improved her speed on both probes."}
+    - {text: "Testing effect", correct: true}
     - {text: "Selection bias", whyWrong: "That concerns differences between groups, and there is one participant."}
   rationale: "Improvement confined to the often-repeated measure comes from practice with that measure."
 
@@ -77,10 +77,10 @@
   vignette: "Forty adults begin an exercise program. The 15 who were least active stop attending and provide no final data. The report compares the starting mean of all 40 with the final mean of the other 25."
   stem: "What most threatens the conclusion that activity increased?"
   options:
-    - {text: "Attrition", correct: true}
     - {text: "History", whyWrong: "No outside event is described that coincided with the program."}
     - {text: "Regression to the mean", whyWrong: "The group was not chosen for having extreme scores at the start."}
     - {text: "Sequence effect", whyWrong: "There was only one intervention, so order is not at issue."}
+    - {text: "Attrition", correct: true}
   rationale: "Losing the least active members raises the mean even if nobody changes."
 
 - id: bcba-d3-q08
@@ -98,8 +98,8 @@
   level: apply
   stem: "In an A-B-A-B study of a token system, which circumstance is a confounding variable?"
   options:
-    - {text: "An extra aide is in the room during both of the token phases", correct: true}
     - {text: "The student takes the same dose of a stimulant throughout", whyWrong: "A factor that never changes cannot explain differences between phases."}
+    - {text: "An extra aide is in the room during both of the token phases", correct: true}
     - {text: "A fire drill interrupts one session in each phase", whyWrong: "This adds noise evenly and does not track the intervention."}
     - {text: "The student is a year older than his classmates", whyWrong: "A fixed characteristic may limit generality but is the same in all phases."}
   rationale: "A confound changes along with the independent variable. The aide comes and goes exactly when the tokens do."

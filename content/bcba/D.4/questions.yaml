@@ -38,10 +38,10 @@
           - {label: "Training", values: [70, 80, 85, 90]}
   stem: "Which data provide verification for the prediction made from the first tier’s baseline?"
   options:
-    - {text: "Mopping in sessions 4 to 6", correct: true}
     - {text: "Mopping in sessions 7 to 10", whyWrong: "The second skill’s improvement with training replicates the effect."}
     - {text: "Sweeping in sessions 4 to 6", whyWrong: "These points show the first change, whose cause still needs confirming."}
     - {text: "Sweeping in sessions 7 to 10", whyWrong: "Continued high scores show durability and not what would have happened untreated."}
+    - {text: "Mopping in sessions 4 to 6", correct: true}
   rationale: "The untrained skill stayed low while the trained one rose, which suggests that sweeping would also have stayed low without training."
 
 - id: bcba-d4-q03
@@ -49,9 +49,9 @@
   vignette: "A grant reviewer objects that a study of four adults who stutter has “no control.” Each adult’s speech was measured daily through alternating phases with and without a breathing technique."
   stem: "What is the best reply?"
   options:
-    - {text: "Each adult is compared with his or her own untreated phases", correct: true}
     - {text: "The four adults act as the comparisons for one another", whyWrong: "The comparison is made within each person, and the others add replications."}
     - {text: "Published norms for fluent speech supply the comparison", whyWrong: "Norms help to judge importance but cannot show what these adults would have done untreated."}
+    - {text: "Each adult is compared with his or her own untreated phases", correct: true}
     - {text: "Daily measurement makes a comparison unnecessary", whyWrong: "Repeated measures describe behavior, and a contrast between conditions is still required."}
   rationale: "In single-case designs, participants serve as their own controls."
 
@@ -60,8 +60,8 @@
   vignette: "A tutor gives Philippa one reading test in September, tutors her for ten weeks, and gives one more test in November. He calls this a single-case experiment because it has one participant."
   stem: "Which defining feature is missing?"
   options:
-    - {text: "Repeated measurement within each condition", correct: true}
     - {text: "Random assignment to the tutoring condition", whyWrong: "That is a feature of group experiments and is not required here."}
+    - {text: "Repeated measurement within each condition", correct: true}
     - {text: "A matched student who gets no tutoring", whyWrong: "Single-case comparisons are made within the same person."}
     - {text: "A statistical test of the gain", whyWrong: "Single-case data are usually judged by visual analysis."}
   rationale: "Two scores reveal no trend or variability, so they support no prediction of what would have happened without tutoring."
@@ -71,18 +71,18 @@
   vignette: "Ignatius’s skin picking is stable in baseline and falls when he is given a fidget item. It returns to the baseline level when the item is removed. The study ends there."
   stem: "Which element of baseline logic has not been supplied for the treatment’s effect?"
   options:
-    - {text: "Replication", correct: true}
     - {text: "Verification", whyWrong: "The return to the earlier level on withdrawal supplied this."}
     - {text: "Prediction", whyWrong: "The stable first phase supplied this."}
     - {text: "Affirmation of the consequent", whyWrong: "This occurred when picking fell as the item was introduced."}
+    - {text: "Replication", correct: true}
   rationale: "The treatment was introduced just once. Reintroducing it and seeing picking fall again would reproduce the effect."
 
 - id: bcba-d4-q06
   level: apply
   stem: "A treatment is meant to reduce a behavior. Which series of baseline counts gives the firmest basis for detecting its effect?"
   options:
-    - {text: "14, 15, 13, 14, 15, 14", correct: true}
     - {text: "22, 20, 17, 15, 12, 10", whyWrong: "This predicts further decline, which is just what the treatment would produce."}
+    - {text: "14, 15, 13, 14, 15, 14", correct: true}
     - {text: "12, 30, 10, 26, 11, 28", whyWrong: "Such wide swings make the next value hard to forecast."}
     - {text: "15, 15", whyWrong: "Two equal points are too few to show trend or variability."}
   rationale: "A steady state gives a narrow prediction, so any departure from it stands out."
@@ -102,8 +102,8 @@
   vignette: "A researcher weighs a cafeteria’s total food waste daily through baseline, signs, baseline and signs again. About 300 students eat there. A colleague says that with so many people it must be a group design."
   stem: "How should the study be classified?"
   options:
-    - {text: "Single-case, with the whole cafeteria treated as one unit", correct: true}
     - {text: "Between-groups, with each phase as a separate group", whyWrong: "The same diners pass through all phases, and nobody is assigned to groups."}
     - {text: "Single-case, with 300 replications across the students", whyWrong: "No individual’s waste was measured, so no effect was shown for any one student."}
+    - {text: "Single-case, with the whole cafeteria treated as one unit", correct: true}
     - {text: "Correlational, with no variable being manipulated", whyWrong: "The signs were deliberately put up and taken down."}
   rationale: "A case can be a group whose combined behavior is measured repeatedly and compared with itself across conditions."

@@ -2,8 +2,8 @@
   level: apply
   stem: "Which question is better suited to a randomized group design than to a single-case design?"
   options:
-    - {text: "What share of a state’s new drivers would a course keep from crashing?", correct: true}
     - {text: "Does a dashboard alert reduce one courier’s speeding?", whyWrong: "One driver’s repeated trips with and without the alert would answer this."}
+    - {text: "What share of a state’s new drivers would a course keep from crashing?", correct: true}
     - {text: "How does a learner’s braking change from lesson to lesson?", whyWrong: "The course of individual change calls for repeated measures."}
     - {text: "Which of two prompts gets a given client to buckle up?", whyWrong: "Alternating the prompts with that client answers this directly."}
   rationale: "Estimating an outcome across a population is an actuarial question, which needs large groups."
@@ -25,9 +25,9 @@
       - {label: "Ned", value: 0}
   stem: "Which limitation of group summaries does the graph illustrate?"
   options:
-    - {text: "An average can describe none of its members", correct: true}
     - {text: "A posttest can miss changes that fade over time", whyWrong: "That is a real limit, but this graph holds no information about time."}
     - {text: "Dropouts can inflate the result for those who remain", whyWrong: "All six students are shown, and their gains do average 6."}
+    - {text: "An average can describe none of its members", correct: true}
     - {text: "Groups can differ from each other before the treatment begins", whyWrong: "There is just one group here, and starting scores are not displayed."}
   rationale: "Two students gained a great deal and four gained almost nothing. None changed by anything near 6."
 
@@ -36,10 +36,10 @@
   vignette: "An analyst serves two children with a very rare genetic syndrome. She wants experimental evidence on whether a feeding procedure helps them, and she expects to adjust it as she goes."
   stem: "Which approach fits best?"
   options:
-    - {text: "Repeatedly measure each child with and without the procedure", correct: true}
     - {text: "Randomly assign one child to it and the other to a waiting list", whyWrong: "With one child per group, the treatment is confounded with all their differences."}
     - {text: "Compare the pair’s mean intake before and after treatment", whyWrong: "A single before-and-after difference leaves history and maturation uncontrolled."}
     - {text: "Compare their final intake with published norms", whyWrong: "Norms show how typical their eating is and not what changed it."}
+    - {text: "Repeatedly measure each child with and without the procedure", correct: true}
   rationale: "Single-case designs can show control with very few participants and allow changes guided by the data."
 
 - id: bcba-d5-q04
@@ -57,19 +57,19 @@
   level: apply
   stem: "A participant’s data swing widely from day to day. Which response is characteristic of single-case research?"
   options:
-    - {text: "Search for what causes the swings", correct: true}
     - {text: "Add participants until the swings average out", whyWrong: "That is the group strategy of handling variability statistically."}
     - {text: "Report the standard deviation as an estimate of error", whyWrong: "This describes the variability and treats it as noise with no cause to find."}
     - {text: "Replace the participant with a steadier one", whyWrong: "Dropping the case discards the chance to learn what affects the behavior."}
+    - {text: "Search for what causes the swings", correct: true}
   rationale: "Single-case researchers assume that variability has environmental causes that can be isolated experimentally."
 
 - id: bcba-d5-q06
   level: apply
   stem: "An analyst accepts only large, obvious changes on a graph. She dismisses a procedure that in fact produces a small, real improvement. What has occurred?"
   options:
-    - {text: "Type II error", correct: true}
     - {text: "Type I error", whyWrong: "That would be claiming an effect for a procedure that has none."}
     - {text: "Selection bias", whyWrong: "That is a difference between groups that exists before treatment."}
+    - {text: "Type II error", correct: true}
     - {text: "Testing effect", whyWrong: "That is improvement from repeated exposure to a measure."}
   rationale: "Failing to detect a real effect is a false negative, the usual price of a conservative standard."
 
@@ -78,8 +78,8 @@
   vignette: "A district wants to compare two yearlong beginning-reading curricula. Each covers the same skills, and what children learn from either will not be unlearned. Hundreds of children are available."
   stem: "What is the main advantage of a between-groups design here?"
   options:
-    - {text: "No child’s results are colored by the other curriculum", correct: true}
     - {text: "It shows which curriculum suits each child best", whyWrong: "Each child tries just one, so individual comparisons are impossible."}
+    - {text: "No child’s results are colored by the other curriculum", correct: true}
     - {text: "It reveals the weekly course of each child’s learning", whyWrong: "That comes from frequent measurement, which group studies often lack."}
     - {text: "It removes the need to check teachers’ fidelity", whyWrong: "Any design needs evidence that the treatments were delivered as planned."}
   rationale: "Giving each participant a single treatment avoids the sequence effects that irreversible treatments create within a person."

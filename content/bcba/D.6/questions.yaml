@@ -13,9 +13,9 @@
           - {label: "Treatment", values: [4, 3, 2, 2]}
   stem: "How many demonstrations of effect does this graph contain?"
   options:
-    - {text: "Three", correct: true}
     - {text: "One", whyWrong: "That would be the count if the study had ended after the first treatment phase."}
     - {text: "Two", whyWrong: "This counts the two introductions and overlooks the change on withdrawal."}
+    - {text: "Three", correct: true}
     - {text: "Four", whyWrong: "There are four phases, but effects are shown at the changes between them."}
   rationale: "Behavior shifts in the expected direction at each of the three phase lines."
 
@@ -35,8 +35,8 @@
           - {label: "Treatment", values: [9, 9, 8, 9]}
   stem: "Which conclusion is warranted?"
   options:
-    - {text: "Bids rose, but the cause is unproven", correct: true}
     - {text: "The treatment caused the gain, and peers then maintained it", whyWrong: "That is plausible, but an outside event would have produced the same graph."}
+    - {text: "Bids rose, but the cause is unproven", correct: true}
     - {text: "The treatment had no effect on her bids", whyWrong: "A failure to reverse leaves the effect unproven and does not disprove it."}
     - {text: "The effect was replicated in the final phase", whyWrong: "Nothing changed at the last phase line, so no effect was reproduced."}
   rationale: "Behavior changed at only one of three phase lines. Without verification, the study amounts to an A-B comparison."
@@ -93,10 +93,10 @@
           - {label: "Checklist", values: [1, 1, 0]}
   stem: "These data are from one man with a brain injury. What do they show?"
   options:
-    - {text: "A functional relation, replicated across settings", correct: true}
     - {text: "Generalization from home to the other two places", whyWrong: "Work and the gym did not improve until the checklist was used there."}
     - {text: "Gradual recovery of memory over time", whyWrong: "Recovery would not arrive abruptly on a different day in each place."}
     - {text: "Maintenance after the support was removed", whyWrong: "The checklist stays in effect through the last day in each tier."}
+    - {text: "A functional relation, replicated across settings", correct: true}
   rationale: "Each tier changed when, and only when, the intervention reached it."
 
 - id: bcba-d6-q05
@@ -113,10 +113,10 @@
           - {label: "Comparison", series: {"DRO": [5, null, null, 3, 4, null, 2, null, 3, null], "NCR": [null, 4, 4, null, null, 3, null, 3, null, 2]}}
   stem: "Which statement is best supported?"
   options:
-    - {text: "Mouthing fell, with neither procedure shown to be better", correct: true}
     - {text: "Each procedure has been shown to control mouthing", whyWrong: "The drop from baseline happened once, and no baseline sessions continued to rule out another cause."}
     - {text: "NCR is the more effective, as it ends lowest", whyWrong: "One final point does not outweigh paths that cross repeatedly."}
     - {text: "The two procedures work only when they are combined", whyWrong: "They were never delivered together or tested in separate phases."}
+    - {text: "Mouthing fell, with neither procedure shown to be better", correct: true}
   rationale: "Overlapping paths show no difference between treatments, and the change from the earlier baseline is an unreplicated A-B comparison."
 
 - id: bcba-d6-q06
@@ -135,9 +135,9 @@
           - {label: "Goal 20", values: [46, 48, 51], criterion: 20}
   stem: "How strong is the evidence that the goals controlled his walking?"
   options:
-    - {text: "Weak, as the data do not settle near each line", correct: true}
     - {text: "Strong, as he met the goal on each day of treatment", whyWrong: "Far exceeding the goals suggests that something other than the goals is at work."}
     - {text: "Strong, as no phase overlaps the one before", whyWrong: "Any steady climb yields nonoverlapping phases wherever the lines are drawn."}
+    - {text: "Weak, as the data do not settle near each line", correct: true}
     - {text: "Weak, as the baseline was too unstable", whyWrong: "Baseline varies by a single minute."}
   rationale: "A changing criterion design shows control through close, stepwise correspondence. A smooth climb past every criterion leaves other causes open."
 
@@ -158,8 +158,8 @@
           - {label: "3", values: [3, 3, 3], criterion: 3}
   stem: "A client earns a reward for staying within a daily limit, shown by each line. How do days 12 to 14 affect the evidence for control?"
   options:
-    - {text: "They strengthen it by ruling out a trend", correct: true}
     - {text: "They weaken it by showing a relapse partway through the plan", whyWrong: "Drinking rose just to the new limit, so it was still tracking the criterion."}
+    - {text: "They strengthen it by ruling out a trend", correct: true}
     - {text: "They weaken it by overlapping with an earlier phase", whyWrong: "Phases that share a criterion are supposed to look alike."}
     - {text: "They strengthen it by recovering the baseline level", whyWrong: "Baseline was 10 or 11 cups, and the reward was still in effect."}
   rationale: "Behavior followed the criterion back up and then down again, which a general trend could not explain."
@@ -202,10 +202,10 @@
           - {label: "Toys", values: [47, 46, 48, 47]}
   stem: "Which evaluation fits the data?"
   options:
-    - {text: "The effect is reliable but too small to be sufficient", correct: true}
     - {text: "The change is too slight to show a functional relation", whyWrong: "Small changes can show control when they are immediate, consistent and replicated."}
     - {text: "The effect is replicated, so the toys are an adequate plan", whyWrong: "About 47 hits an hour still injures her."}
     - {text: "The return of hitting shows that the toys lost their effect", whyWrong: "Hitting rose when the toys were removed, which supports their effect."}
+    - {text: "The effect is reliable but too small to be sufficient", correct: true}
   rationale: "Experimental control and clinical significance are separate judgments. This graph shows the first without the second."
 
 - id: bcba-d6-q10
@@ -213,8 +213,8 @@
   vignette: "A researcher collects five days of stable baseline on three residents of one home. She starts the same intervention for all three on day 6, and all three improve at once. She reports a multiple baseline across participants."
   stem: "What is the chief weakness?"
   options:
-    - {text: "One outside event could explain the results", correct: true}
     - {text: "Three participants are too few to show a functional relation", whyWrong: "Three tiers are enough when their starts are staggered."}
+    - {text: "One outside event could explain the results", correct: true}
     - {text: "Five days of baseline cannot support a prediction", whyWrong: "Five stable points are ordinarily adequate."}
     - {text: "The same intervention was used with each resident", whyWrong: "Using the same intervention in every tier is what the design requires."}
   rationale: "Without staggered starts, the effects occur at one point in time, so history is not controlled."
@@ -253,8 +253,8 @@
           - {label: "Comparison", series: {"Cards": [70, null, null, null, 80, null, null, null, 85, 90, null, null], "Hands": [null, 40, null, 35, null, null, null, 45, null, null, null, 40], "Lecture": [null, null, 38, null, null, 42, 36, null, null, null, 43, null]}}
   stem: "A teacher alternated response cards, hand raising and her usual lecture, which served as the control. What do the data show?"
   options:
-    - {text: "An effect of response cards only", correct: true}
     - {text: "An effect of both methods across the lessons", whyWrong: "The hand-raising path is intertwined with the control path."}
     - {text: "A general practice effect across the lessons", whyWrong: "Practice would lift all three paths, and two are flat."}
+    - {text: "An effect of response cards only", correct: true}
     - {text: "No clear effect, for lack of an initial baseline", whyWrong: "The alternating control condition supplies the comparison."}
   rationale: "Only the response-card path separates consistently from the control condition."

@@ -33,9 +33,9 @@
           - {label: "", series: {"Standing": [70, null, null, 75, 80, null, 78, null, null, 82], "Seated": [null, 45, 40, null, null, 48, null, 42, 44, null]}}
   stem: "One student’s work was measured at two kinds of desk. Which design was used?"
   options:
-    - {text: "Multielement design", correct: true}
     - {text: "Reversal design", whyWrong: "That would hold each condition for a phase of several sessions before switching."}
     - {text: "Multiple probe design", whyWrong: "The gaps in each path are sessions of the other condition and not skipped baseline measurements."}
+    - {text: "Multielement design", correct: true}
     - {text: "A-B design", whyWrong: "There is no single point at which one condition ends and the other takes over."}
   rationale: "Conditions switch rapidly in an irregular order, and each has its own data path."
 
@@ -62,10 +62,10 @@
           - {label: "Teaching", values: [40, 70, 90]}
   stem: "Which name describes this arrangement most precisely?"
   options:
-    - {text: "Multiple probe design", correct: true}
     - {text: "Delayed multiple baseline design", whyWrong: "All three skills were first measured in session 1, so no baseline was added late."}
     - {text: "Changing criterion design", whyWrong: "There are three separate skills and no stepwise requirement."}
     - {text: "Multielement design", whyWrong: "Conditions are not being alternated for comparison."}
+    - {text: "Multiple probe design", correct: true}
   rationale: "Teaching is staggered across tiers, and the waiting tiers are measured only intermittently."
 
 - id: bcba-d7-q04
@@ -83,8 +83,8 @@
           - {label: "Sign", values: [86, 90, 92, 90]}
   stem: "What can this design not show?"
   options:
-    - {text: "How often helmets were worn before any sign was posted", correct: true}
     - {text: "Whether helmet use drops when the sign is taken down", whyWrong: "The middle phase shows exactly that."}
+    - {text: "How often helmets were worn before any sign was posted", correct: true}
     - {text: "Whether the level seen with the sign can be recovered", whyWrong: "The last phase matches the first."}
     - {text: "How quickly helmet use responds to a change", whyWrong: "The points beside each phase line show an immediate shift."}
   rationale: "A B-A-B design has no pre-intervention baseline, and its middle phase may be affected by earlier exposure to treatment."
@@ -94,8 +94,8 @@
   vignette: "An analyst measures Fenwick’s loud talking in the library, the cafeteria and the van. She introduces self-monitoring in the library in week 2, the cafeteria in week 4 and the van in week 6."
   stem: "Which design is this?"
   options:
-    - {text: "Multiple baseline across settings", correct: true}
     - {text: "Multiple baseline across behaviors", whyWrong: "There is one behavior, and what differs between tiers is the place."}
+    - {text: "Multiple baseline across settings", correct: true}
     - {text: "Alternating treatments across settings", whyWrong: "One treatment is added and left in place, with nothing alternated."}
     - {text: "Changing criterion across weeks", whyWrong: "The treatment spreads to new places while its requirement stays the same."}
   rationale: "The same behavior of the same person is treated at staggered times in different places."
@@ -105,10 +105,10 @@
   vignette: "A preschooler’s sharing rose when teachers gave attention for it. A critic says that she may share more simply because she now gets more attention overall."
   stem: "Which control phase answers the critic most directly?"
   options:
-    - {text: "Giving the same amount of attention on a time schedule", correct: true}
     - {text: "Returning to the low attention of the original baseline", whyWrong: "This removes the contingency and the extra attention together, so they stay confounded."}
     - {text: "Doubling the attention given for each act of sharing", whyWrong: "More contingent attention also raises the overall amount."}
     - {text: "Giving tokens instead of attention for each act of sharing", whyWrong: "This tests a different reinforcer and leaves the question about attention open."}
+    - {text: "Giving the same amount of attention on a time schedule", correct: true}
   rationale: "An NCR reversal keeps the amount of the reinforcer constant and removes only its dependence on the behavior."
 
 - id: bcba-d7-q07
@@ -116,9 +116,9 @@
   vignette: "A teacher assigns ten sight words to time delay and ten equally hard words to picture fading. She runs both methods daily in varied order. A third matched set is probed but not taught."
   stem: "Which design is she using?"
   options:
-    - {text: "Adapted alternating treatments design", correct: true}
     - {text: "Multiple treatment reversal design", whyWrong: "That would apply the methods to one behavior in long, successive phases."}
     - {text: "Multiple probe design", whyWrong: "One set is probed, but teaching is not introduced to the sets at staggered times."}
+    - {text: "Adapted alternating treatments design", correct: true}
     - {text: "Delayed multiple baseline design", whyWrong: "Both taught sets start together, with different methods."}
   rationale: "Rapidly alternating methods, each with its own matched targets, allows a comparison on behavior that will not reverse."
 
@@ -138,18 +138,18 @@
   vignette: "When reprimands and response cost alternate daily, reprimands suppress Dashiell’s swearing well. When reprimands are later used alone, they have little effect."
   stem: "What does this pattern suggest about the first result?"
   options:
-    - {text: "Multiple treatment interference", correct: true}
     - {text: "Regression to the mean", whyWrong: "Nothing indicates that the comparison began after an extreme score."}
     - {text: "Irreversibility", whyWrong: "Swearing came back, so the change was plainly reversible."}
     - {text: "Instrumentation", whyWrong: "No change in the definition or observers is described."}
+    - {text: "Multiple treatment interference", correct: true}
   rationale: "A treatment can act differently when it is alternated with another. A phase with that treatment alone reveals the interference."
 
 - id: bcba-d7-q10
   level: apply
   stem: "Which goal is suited to a changing criterion design?"
   options:
-    - {text: "Raising the number of envelopes that a worker already stuffs", correct: true}
     - {text: "Teaching a first word through successive approximations", whyWrong: "Shaping changes the form of the response, so there is no single measure to step up."}
+    - {text: "Raising the number of envelopes that a worker already stuffs", correct: true}
     - {text: "Stopping a child from running into traffic", whyWrong: "A gradual, stepwise reduction would permit dangerous behavior along the way."}
     - {text: "Finding which of two prompts teaches dressing faster", whyWrong: "Comparing treatments calls for an alternating design."}
   rationale: "The design fits gradual changes in the amount of a behavior that is already in the repertoire."
@@ -171,9 +171,9 @@
           - {label: "Points", values: [10, 9, 10]}
   stem: "Which notation describes this study?"
   options:
-    - {text: "A-B-A-C-B-C", correct: true}
     - {text: "A-B-A-B-A-B", whyWrong: "This would involve one treatment and three baselines."}
     - {text: "A-B-A-C-A-C", whyWrong: "The fifth phase is a return to praise and not to baseline."}
+    - {text: "A-B-A-C-B-C", correct: true}
     - {text: "A-B-C-D-E-F", whyWrong: "A repeated condition keeps its letter, and there are only three conditions."}
   rationale: "Each distinct condition gets a letter in order of first appearance: baseline, praise and points."
 
@@ -192,10 +192,10 @@
   vignette: "An analyst will alternate two reinforcement schedules across Meztli’s daily sessions. The room, therapist and tasks are identical, and he worries that she will not notice which schedule is in effect."
   stem: "What should he add?"
   options:
-    - {text: "A distinct placemat for each schedule", correct: true}
     - {text: "A different therapist for each condition", whyWrong: "This would help her discriminate but would confound the schedule with the person."}
     - {text: "A longer baseline before the comparison starts", whyWrong: "More baseline gives her no way to tell the later conditions apart."}
     - {text: "A harder set of tasks for the richer of the two schedules", whyWrong: "Task difficulty would then be a rival explanation for any difference."}
+    - {text: "A distinct placemat for each schedule", correct: true}
   rationale: "Distinct but otherwise neutral cues help a participant discriminate rapidly alternating conditions."
 
 - id: bcba-d7-q14
@@ -213,8 +213,8 @@
           - {label: "Limit 11", values: [11, 10, 9], criterion: 11}
   stem: "Which next phase would do most to strengthen this demonstration?"
   options:
-    - {text: "Going back to a limit of 14", correct: true}
     - {text: "Lowering the limit to 8 for three days", whyWrong: "Another identical step would fit a steady drift just as well."}
+    - {text: "Going back to a limit of 14", correct: true}
     - {text: "Lowering the limit by one on each day", whyWrong: "Daily steps would match the existing slope and allow no stable level."}
     - {text: "Doubling the reward and lowering the limit to 8 a day", whyWrong: "Changing two things at once adds a confound to the same pattern."}
   rationale: "Equal steps of equal length look like a simple trend. Behavior that follows the criterion backward shows that the criterion is in control."

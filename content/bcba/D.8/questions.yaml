@@ -13,9 +13,9 @@
   vignette: "A package of goal setting, public posting and a weekly raffle has improved attendance at a factory. The owner wants to stop paying for anything that is not contributing."
   stem: "Which kind of study answers the owner’s question?"
   options:
-    - {text: "Component analysis", correct: true}
     - {text: "Parametric analysis", whyWrong: "That would vary an amount, such as the size of the raffle prize."}
     - {text: "Comparative analysis", whyWrong: "That would test the package against a different intervention."}
+    - {text: "Component analysis", correct: true}
     - {text: "Direct replication", whyWrong: "Repeating the whole package would not separate its parts."}
   rationale: "Finding which elements of a package are needed requires removing or adding them one at a time."
 
@@ -24,9 +24,9 @@
   vignette: "A speech therapist favors picture exchange for Anselmo, while his teacher favors manual signs. The analyst teaches matched requests with each method in alternating sessions."
   stem: "What is the analyst conducting?"
   options:
-    - {text: "Comparative analysis", correct: true}
     - {text: "Component analysis", whyWrong: "Pictures and signs are whole alternatives and not parts of one package."}
     - {text: "Parametric analysis", whyWrong: "The methods differ in kind and not in amount."}
+    - {text: "Comparative analysis", correct: true}
     - {text: "Functional analysis", whyWrong: "In assessment, that tests which reinforcer maintains a behavior, and here two teaching methods are being weighed."}
   rationale: "Two distinct interventions are tested against each other."
 
@@ -70,10 +70,10 @@
       - {label: "40", value: 9}
   stem: "Which schedule do the results support?"
   options:
-    - {text: "Every 20 minutes", correct: true}
     - {text: "Every 10 minutes", whyWrong: "This meets the goal but takes twice the staff time needed."}
     - {text: "Every 30 minutes", whyWrong: "This value was not tested, and the effect is lost somewhere between 20 and 40."}
     - {text: "Every 40 minutes", whyWrong: "This takes the least time, but 9 calls an hour misses the goal."}
+    - {text: "Every 20 minutes", correct: true}
   rationale: "A parametric analysis identifies the leanest tested value that still meets the goal."
 
 - id: bcba-d8-q06
@@ -92,8 +92,8 @@
           - {label: "+ Feedback", values: [100, 100, 100, 100]}
   stem: "Training parts were added one by one, and each stayed in place. Why can’t the trainer conclude that feedback is an ineffective way to train?"
   options:
-    - {text: "Scores had no room left to rise when it was added", correct: true}
     - {text: "The manual had already produced most of the improvement", whyWrong: "Scores with the manual were no better than baseline."}
+    - {text: "Scores had no room left to rise when it was added", correct: true}
     - {text: "The baseline was too variable to support a prediction", whyWrong: "Baseline stayed within five points."}
     - {text: "Its phase was longer than the ones before it", whyWrong: "One extra session would make an effect easier to see, if anything."}
   rationale: "In an add-in analysis, a ceiling reached by earlier components hides whatever a later one could do."
@@ -113,18 +113,18 @@
   vignette: "A four-part plan has kept Thaddeus’s aggression near zero for months. His family finds it tiring and wants it simpler. They want him to have as much protection as possible while the analyst finds out what can go."
   stem: "Which strategy fits best?"
   options:
-    - {text: "Remove one part at a time, restoring it if behavior worsens", correct: true}
     - {text: "Stop the plan, then bring in the parts one at a time", whyWrong: "An add-in analysis begins by removing all of his protection."}
     - {text: "Alternate the whole plan with a simpler treatment", whyWrong: "This exposes him to an untested treatment and does not show which current parts matter."}
     - {text: "Run all four parts at half of their present strength", whyWrong: "Weakening everything together cannot show which part is dispensable."}
+    - {text: "Remove one part at a time, restoring it if behavior worsens", correct: true}
   rationale: "A drop-out analysis keeps most of an effective package in place while each element is tested."
 
 - id: bcba-d8-q09
   level: analyze
   stem: "Researchers run one DRA procedure with 100%, 60% and 20% of earned reinforcers actually delivered. What are they in a position to learn?"
   options:
-    - {text: "How far integrity can fall before the effect is lost", correct: true}
     - {text: "Which of the steps in the procedure can be left out", whyWrong: "The same step is present in each condition, in differing amounts."}
     - {text: "Whether DRA outperforms other procedures", whyWrong: "No other procedure is included."}
+    - {text: "How far integrity can fall before the effect is lost", correct: true}
     - {text: "Whether observers can score DRA consistently", whyWrong: "That is a matter of agreement, which these conditions do not vary."}
   rationale: "Treating integrity as a quantity and testing several levels is a parametric analysis."

@@ -3,8 +3,8 @@
   vignette: "An analyst will teach three adults to use a ride-hailing app. Once learned, the skill is unlikely to be lost. She wants to show that her teaching is responsible."
   stem: "Which design fits best?"
   options:
-    - {text: "Multiple baseline design", correct: true}
     - {text: "Reversal design", whyWrong: "A learned skill would not return to baseline when teaching stopped."}
+    - {text: "Multiple baseline design", correct: true}
     - {text: "Multielement design", whyWrong: "Learning in teaching sessions would carry into the alternating no-teaching sessions."}
     - {text: "B-A-B design", whyWrong: "This also depends on the skill disappearing during a withdrawal."}
   rationale: "Staggering instruction across the three learners shows control without needing the behavior to reverse."
@@ -14,9 +14,9 @@
   vignette: "A teacher has two weeks to learn which of three seating arrangements produces the least chatting. Chatting varies a good deal from week to week and responds quickly to changes in seating."
   stem: "Which design should the analyst suggest?"
   options:
-    - {text: "Multielement design", correct: true}
     - {text: "Multiple treatment reversal design", whyWrong: "Stable phases for three arrangements would take far longer and be confounded with weekly swings."}
     - {text: "Multiple baseline design", whyWrong: "That tests one intervention across tiers and does not rank three."}
+    - {text: "Multielement design", correct: true}
     - {text: "Changing criterion design", whyWrong: "Seating arrangements are not steps in a performance requirement."}
   rationale: "Rapid alternation compares several conditions quickly and exposes them all to the same background variation."
 
@@ -25,10 +25,10 @@
   vignette: "Gwendolyn wants to cut her vaping from 40 times a day to 5 over a few months. Only her daily total can be measured, and she does not want to return to her old level at any point."
   stem: "Which design is most suitable?"
   options:
-    - {text: "Changing criterion design", correct: true}
     - {text: "Multiple baseline design", whyWrong: "One person’s single daily total provides just one tier."}
     - {text: "Reversal design", whyWrong: "This requires the return to baseline that she has declined."}
     - {text: "Multielement design", whyWrong: "Alternating treatment with no-treatment days would undercut a gradual reduction."}
+    - {text: "Changing criterion design", correct: true}
   rationale: "One existing behavior that is to change gradually, with no withdrawal, suits stepwise criteria."
 
 - id: bcba-d9-q04
@@ -50,8 +50,8 @@
           - {label: "Baseline", values: [40, 35, 40, 40, 35, 40]}
   stem: "What should happen at session 7?"
   options:
-    - {text: "Hold both employees in their present conditions", correct: true}
     - {text: "Start the second employee, whose baseline is stable", whyWrong: "A stable waiting tier is half the requirement; the treated tier must also have changed."}
+    - {text: "Hold both employees in their present conditions", correct: true}
     - {text: "Return the first employee to baseline", whyWrong: "There is no effect yet to reverse."}
     - {text: "Start both employees on a different training", whyWrong: "Two sessions are too few to abandon it, and a shared start would remove the stagger."}
   rationale: "The next tier begins after the previous one shows a clear effect. Otherwise both might change together, leaving no verification."
@@ -91,8 +91,8 @@
           - {label: "Baseline", values: [45, 40, 36, 30, 26, 20]}
   stem: "Which decision is best?"
   options:
-    - {text: "Begin now, since a turnaround would be convincing", correct: true}
     - {text: "Wait, since any trend hides a treatment’s effect", whyWrong: "Only a trend in the direction of the goal would be mistaken for an effect."}
+    - {text: "Begin now, since a turnaround would be convincing", correct: true}
     - {text: "Wait, since the data are too variable to project", whyWrong: "The points follow a very orderly line."}
     - {text: "Begin now, but graph just the last three baseline meals", whyWrong: "Dropping data misrepresents the baseline and weakens the prediction."}
   rationale: "The trend is countertherapeutic. Improvement would run against the prediction, and delay lets the skill decline further."
@@ -113,9 +113,9 @@
   vignette: "In a multiple baseline across three classes, Sunniva’s hand raising increased in all three as soon as points began in the first. The behavior is harmless and likely depends on the points. Her teachers are open to any next step."
   stem: "How can the analyst best recover experimental control?"
   options:
-    - {text: "Withdraw the points, then restore them", correct: true}
     - {text: "Start points in the second class on the planned date", whyWrong: "Behavior there has already changed, so little further effect could appear."}
     - {text: "Extend the two remaining baselines for another month", whyWrong: "Longer baselines at the new level would not show what raised them."}
+    - {text: "Withdraw the points, then restore them", correct: true}
     - {text: "Report the spread to other classes as two replications", whyWrong: "Changes that occur without the intervention do not replicate its effect."}
   rationale: "When tiers prove interdependent, adding a reversal provides another route to verification and replication."
 
@@ -124,10 +124,10 @@
   vignette: "An A-B evaluation shows that Kenji’s eye gouging, which had damaged his retina, fell to zero with treatment at school. It still occurs at home and at respite care, where baseline data have been kept. A trainee proposes a withdrawal at school to confirm the effect."
   stem: "What is the best alternative?"
   options:
-    - {text: "Extend treatment to the other settings in quick succession", correct: true}
     - {text: "Withdraw the treatment at school for a single day", whyWrong: "Even one day risks permanent injury, and another source of evidence is available."}
     - {text: "Alternate treatment and baseline sessions at school", whyWrong: "This is a repeated withdrawal under another name."}
     - {text: "Treat the other two settings a month apart", whyWrong: "Long waits would leave a sight-threatening behavior untreated."}
+    - {text: "Extend treatment to the other settings in quick succession", correct: true}
   rationale: "The existing baselines allow a multiple baseline across settings with short staggers, which adds evidence while extending protection."
 
 - id: bcba-d9-q10

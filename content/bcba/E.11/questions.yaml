@@ -3,8 +3,8 @@
   vignette: "After one interview, a BCBA is sure that a client’s yelling is maintained by attention. During observations she writes detailed notes when staff respond to yelling. She dismisses five episodes that ended a task as “off days.”"
   stem: "Which bias is most evident?"
   options:
-    - {text: "Confirmation bias", correct: true}
     - {text: "Availability bias", whyWrong: "That would be a judgment driven by a vivid or recent case that comes easily to mind."}
+    - {text: "Confirmation bias", correct: true}
     - {text: "Affinity bias", whyWrong: "That involves favoring a person who resembles oneself."}
     - {text: "Sunk cost fallacy", whyWrong: "That would be persisting because of effort already spent, and she has invested little."}
   rationale: "She records evidence that fits her hypothesis and explains away evidence that does not."
@@ -12,9 +12,9 @@
   level: apply
   stem: "A parent misses two meetings, and the BCBA concludes that she “just isn’t committed.” He does not consider that her bus route was recently canceled. Which bias does this show?"
   options:
-    - {text: "Fundamental attribution error", correct: true}
     - {text: "Anchoring bias", whyWrong: "Anchoring is staying near an initial figure or opinion, and none was supplied."}
     - {text: "Halo effect", whyWrong: "A halo spreads one favorable impression across unrelated ratings."}
+    - {text: "Fundamental attribution error", correct: true}
     - {text: "Sunk cost fallacy", whyWrong: "No past investment is keeping him on a failing course."}
   rationale: "He explains another person’s behavior by character and overlooks the circumstances."
 - id: bcba-e11-q03
@@ -23,28 +23,28 @@
   figure: {type: table, alt: "For English-speaking families and families using an interpreter: trainings offered per month 3.8 and 1.6; offered trainings attended 88% and 90%; days to return a call 1 and 4.", title: "Six-month audit", columns: ["Measure", "English", "Interpreter"], rows: [["Trainings offered a month", "3.8", "1.6"], ["Offers attended", "88%", "90%"], ["Days to return a call", "1", "4"]]}
   stem: "Which action do the data best support?"
   options:
-    - {text: "Hold herself to one standard of calls and offers for all families", correct: true}
     - {text: "Survey families who use an interpreter about barriers to attending", whyWrong: "They attend 90% of what is offered; the gap is in the offers."}
     - {text: "Send translated reminders ahead of each scheduled training", whyWrong: "Reminders address missed appointments, which are not the problem."}
     - {text: "Transfer families who use an interpreter to another analyst", whyWrong: "Moving the families avoids a pattern that she has not yet tried to change."}
+    - {text: "Hold herself to one standard of calls and offers for all families", correct: true}
   rationale: "The groups differ on the analyst’s behavior, offers and callbacks, and not on attendance. A uniform standard with self-monitoring targets that behavior."
 - id: bcba-e11-q04
   level: apply
   stem: "A supervisor wants to know whether bias affects how she gives feedback. Which method will tell her most?"
   options:
-    - {text: "Counting her praise and corrections to each trainee from recordings", correct: true}
     - {text: "Reflecting each evening on whether she was fair to each trainee", whyWrong: "Biases that she cannot report will not appear in her own recollection."}
     - {text: "Taking an online test of her automatic associations", whyWrong: "Such a score does not show what she actually does in supervision."}
     - {text: "Asking each trainee in person whether she seems biased", whyWrong: "Trainees are unlikely to say so to the person who evaluates them."}
+    - {text: "Counting her praise and corrections to each trainee from recordings", correct: true}
   rationale: "Direct measurement of one’s own behavior can reveal differences that self-report misses."
 - id: bcba-e11-q05
   level: analyze
   vignette: "A BCBA is in a bitter custody dispute. She notices that she has been curt with a client’s divorced father and has left him off two emails, although he shares legal custody and has been cooperative. The child is progressing well."
   stem: "What should she do first?"
   options:
-    - {text: "Restore equal communication and seek consultation", correct: true}
     - {text: "Tell the father why she has been finding him difficult", whyWrong: "This burdens a stakeholder with her personal situation."}
     - {text: "Withdraw from all cases that involve divorced parents", whyWrong: "So broad a step disrupts clients before a lesser remedy has been tried."}
+    - {text: "Restore equal communication and seek consultation", correct: true}
     - {text: "Keep watching the child’s data for any sign of an effect", whyWrong: "The effect on her work is already visible in how she treats the father."}
   rationale: "When personal circumstances begin to affect professional conduct, the analyst corrects the conduct, gets support and documents the steps."
 - id: bcba-e11-q06
@@ -61,8 +61,8 @@
   vignette: "A BCBA spent four months building an elaborate token system. Ten weeks of data, collected with good integrity, show no improvement. She agrees that it is not working but tells the team, “We’ve put too much into this to switch now.”"
   stem: "Which safeguard would best have prevented this error?"
   options:
-    - {text: "A rule, set in advance, for when to change the plan", correct: true}
     - {text: "A second observer to check the accuracy of the data", whyWrong: "She accepts the data; her error lies in what she does about them."}
+    - {text: "A rule, set in advance, for when to change the plan", correct: true}
     - {text: "A longer baseline before the system was introduced", whyWrong: "More baseline would not loosen her attachment to past effort."}
     - {text: "A more detailed checklist for treatment integrity", whyWrong: "Integrity was already good."}
   rationale: "This is the sunk cost fallacy. Decision criteria fixed beforehand keep past investment from controlling the choice."
@@ -71,8 +71,8 @@
   vignette: "A BCBA receives two referrals for adults who lost dressing skills after similar strokes. Their assessment results are nearly identical, and both want to dress themselves. He writes a teaching plan for the 45-year-old and recommends staff assistance for the 81-year-old."
   stem: "Which question would best help him check this decision for bias?"
   options:
-    - {text: "“Would I recommend the same if their ages were swapped?”", correct: true}
     - {text: "“Do the staff find my recommendation easy to carry out?”", whyWrong: "Staff may welcome a plan that rests on the same low expectation."}
+    - {text: "“Would I recommend the same if their ages were swapped?”", correct: true}
     - {text: "“Is this what most providers recommend for older clients?”", whyWrong: "Common practice can share the bias that he is trying to detect."}
     - {text: "“Did I have this client’s best interests at heart?”", whyWrong: "Good intentions are compatible with biased decisions."}
   rationale: "The cases differ only in age. Imagining that feature reversed tests whether something irrelevant controlled the decision."
@@ -80,19 +80,19 @@
   level: analyze
   stem: "Which pattern is the strongest sign that personal bias is affecting an analyst’s work?"
   options:
-    - {text: "Among families with equal absences, she discharges those on public insurance sooner", correct: true}
     - {text: "Among clients of the same age, she visits those with self-injury more often", whyWrong: "Risk is a relevant reason for closer oversight."}
     - {text: "Among trainees in one cohort, she observes those with low integrity scores more", whyWrong: "Performance data are a proper basis for extra observation."}
     - {text: "Among families in one program, she books longer meetings for those using interpreters", whyWrong: "Interpreted meetings need more time to cover the same content."}
+    - {text: "Among families with equal absences, she discharges those on public insurance sooner", correct: true}
   rationale: "Bias is differential treatment controlled by an irrelevant feature. Insurance type does not make the same absences more serious."
 - id: bcba-e11-q10
   level: apply
   vignette: "A BCBA hears her trainee say that families from one neighborhood “never follow through.” She then finds that his plans for those families leave out caregiver training, which his other plans include."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Give him feedback on the pattern, with checks of later plans", correct: true}
     - {text: "Protect those families by reassigning him, and document the reason", whyWrong: "Reassignment leaves the bias intact for his future clients."}
     - {text: "Add the missing caregiver training to those plans herself", whyWrong: "This repairs the present plans but teaches him nothing."}
+    - {text: "Give him feedback on the pattern, with checks of later plans", correct: true}
     - {text: "Schedule a general workshop on implicit bias for all of the trainees", whyWrong: "A group lecture neither names his behavior nor checks that it changes."}
   rationale: "Supervisors evaluate and address their supervisees’ biases. Specific feedback and follow-up treat the bias as behavior that can change."
 - id: bcba-e11-q11
@@ -109,8 +109,8 @@
   vignette: "A clinical director notices that the applicants she hires after informal chats nearly all attended her university and share her hobbies. She wants her next round of hiring to be less biased."
   stem: "Which change is most likely to work?"
   options:
-    - {text: "Scoring the same job tasks for each applicant with a rubric", correct: true}
     - {text: "Reminding herself of the pattern before each conversation", whyWrong: "Awareness alone does little while the unstructured format remains."}
+    - {text: "Scoring the same job tasks for each applicant with a rubric", correct: true}
     - {text: "Lengthening the chats to get to know each applicant better", whyWrong: "More informal talk gives similarity more room to operate."}
     - {text: "Asking recent hires to rate each applicant’s team fit", whyWrong: "People chosen for resembling her are likely to reproduce the preference."}
   rationale: "Structure puts the decision under the control of job-relevant performance and leaves less room for affinity bias."

@@ -3,9 +3,9 @@
   vignette: "A BCBA is certified and holds a license in the state where she lives. A client’s family moves permanently to another state that also licenses behavior analysts. They ask her to continue parent coaching by video, and their insurer is willing to pay."
   stem: "What must she establish before continuing?"
   options:
-    - {text: "That she is authorized to practice in the family’s new state", correct: true}
     - {text: "That her own state’s license permits services by video", whyWrong: "Her home license does not govern practice with a client located elsewhere."}
     - {text: "That the insurer’s approval has been confirmed in writing", whyWrong: "Willingness to pay is not legal permission to practice."}
+    - {text: "That she is authorized to practice in the family’s new state", correct: true}
     - {text: "That her national certification is in good standing", whyWrong: "Certification does not replace a license where one is required."}
   rationale: "Telehealth is generally regulated where the client is, so she needs that state’s license or an exemption under its law."
 - id: bcba-e12-q02
@@ -13,10 +13,10 @@
   vignette: "A 7-year-old shows a BCBA loop-shaped bruises and says that his uncle hit him with a cord. The clinic director, who knows the family well, says that she will look into it and asks the BCBA to hold off. The BCBA is a mandated reporter."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Report to child protective services now", correct: true}
     - {text: "Interview the child further to confirm the account", whyWrong: "Investigation belongs to the authorities, and reasonable suspicion already exists."}
     - {text: "Document the bruises and the director’s decision", whyWrong: "A record is needed, but a director cannot take over or postpone the duty."}
     - {text: "Ask the parents about it before deciding", whyWrong: "This delays the report and could put the child at greater risk."}
+    - {text: "Report to child protective services now", correct: true}
   rationale: "The duty to report is personal and is triggered by reasonable suspicion, not by proof or a manager’s approval."
 - id: bcba-e12-q03
   level: apply
@@ -33,19 +33,19 @@
   vignette: "A client’s authorization expired on June 30, and the renewal took effect on July 8. A technician delivered three needed sessions during the gap. Several authorized hours went unused in June, and the billing clerk suggests moving the sessions to those dates."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Seek retroactive approval for the sessions delivered in the gap", correct: true}
     - {text: "Use the June dates and explain the change in the clinical notes", whyWrong: "An internal note does not make a false claim accurate."}
     - {text: "Bill them as make-up sessions dated after the renewal", whyWrong: "Moving the dates forward is as false as moving them back."}
+    - {text: "Seek retroactive approval for the sessions delivered in the gap", correct: true}
     - {text: "Use the June dates if the family confirms the sessions took place", whyWrong: "The family can confirm the service but cannot authorize misdating it."}
   rationale: "Claims must show what happened and when. A gap in authorization is taken up openly with the funder."
 - id: bcba-e12-q05
   level: apply
   stem: "The certification board requires supervision for at least 5% of an RBT’s service hours. A funder’s contract requires 10% for its members. An RBT works 120 hours this month, all with that funder’s members. What is the least supervision that satisfies both, if the same hours count for each?"
   options:
-    - {text: "12 hours", correct: true}
     - {text: "6 hours", whyWrong: "This is 5% of 120, which meets the board’s rule but breaks the contract."}
     - {text: "9 hours", whyWrong: "This averages the two rules, and the funder’s minimum is still unmet."}
     - {text: "18 hours", whyWrong: "This adds the two minimums, though the same hours count toward both."}
+    - {text: "12 hours", correct: true}
   rationale: "When requirements differ, meeting the stricter one satisfies both: 10% of 120 is 12 hours."
 - id: bcba-e12-q06
   level: analyze
@@ -61,8 +61,8 @@
   level: apply
   stem: "A school proposes to expel a student who has an IEP after he damages a classroom. Under IDEA, what must the team decide before this change of placement goes ahead?"
   options:
-    - {text: "Whether the conduct arose from his disability or a failure to follow the IEP", correct: true}
     - {text: "Whether he still meets the criteria for special education services", whyWrong: "Eligibility is not reopened because of a disciplinary incident."}
+    - {text: "Whether the conduct arose from his disability or a failure to follow the IEP", correct: true}
     - {text: "Whether a functional analysis has confirmed the behavior’s function", whyWrong: "The law may call for a functional assessment, but it does not require an experimental analysis."}
     - {text: "Whether students without disabilities have been expelled for the same act", whyWrong: "Equal punishment of peers does not remove his procedural protections."}
   rationale: "A disciplinary change of placement requires a manifestation determination, which asks about the disability and the implementation of the IEP."
@@ -71,10 +71,10 @@
   vignette: "A newly hired BCBA is licensed but is still waiting for an insurer to approve her as a provider. The contract has no provision for billing under another clinician. Her director proposes that she see the insurer’s members now and list a colleague, who has no part in the cases, as the provider."
   stem: "How should she respond?"
   options:
-    - {text: "Decline, even if her start with these clients is delayed", correct: true}
     - {text: "Agree, provided that the colleague cosigns each of her notes", whyWrong: "A cosignature does not make the colleague the person who gave the service."}
     - {text: "Agree, provided that the families are told and give consent", whyWrong: "The false statement is made to the insurer, and telling families does not cure it."}
     - {text: "Agree, and correct the claims once she is approved", whyWrong: "Planning to fix a claim later means knowingly filing a false one now."}
+    - {text: "Decline, even if her start with these clients is delayed", correct: true}
   rationale: "Claims must identify the actual provider. Licensure does not substitute for a funder’s credentialing."
 - id: bcba-e12-q09
   level: analyze
@@ -90,17 +90,17 @@
   level: apply
   stem: "A BCBA’s assessment supports 25 hours a week. The insurer authorizes 10. What is the most appropriate response?"
   options:
-    - {text: "Serve the 10 hours, tell the family of the gap and appeal", correct: true}
     - {text: "Revise the report so that it recommends the 10 hours", whyWrong: "A recommendation should reflect assessed need, not the funder’s decision."}
     - {text: "Postpone services until the full 25 hours are approved", whyWrong: "The client would go without help that is available now."}
+    - {text: "Serve the 10 hours, tell the family of the gap and appeal", correct: true}
     - {text: "Make up the other hours under the caregiver training code", whyWrong: "Billing one service as another is a false claim."}
   rationale: "The analyst works within the authorization, is open about its limits and advocates for the level of service that the data support."
 - id: bcba-e12-q11
   level: recall
   stem: "What does a state license give a behavior analyst that board certification does not?"
   options:
-    - {text: "Legal authority to practice in that jurisdiction", correct: true}
     - {text: "Membership in the networks of the state’s insurers", whyWrong: "Each funder decides that through its own credentialing."}
+    - {text: "Legal authority to practice in that jurisdiction", correct: true}
     - {text: "The right to practice in other licensing states", whyWrong: "Each state sets its own requirements."}
     - {text: "Proof of competence with any client population", whyWrong: "No credential establishes competence in every area."}
   rationale: "Licensure is a government’s permission to practice. Certification is a private credential, often used as a qualification for the license."
@@ -109,8 +109,8 @@
   vignette: "A district’s consulting BCBA concludes that a student no longer needs the one-to-one aide listed in his IEP. The data are strong, and the teacher and principal agree."
   stem: "What should happen next?"
   options:
-    - {text: "The proposal goes to the IEP team, including his parents", correct: true}
     - {text: "The aide is faded and the parents get weekly data", whyWrong: "Informing parents afterward denies them their part in the decision."}
+    - {text: "The proposal goes to the IEP team, including his parents", correct: true}
     - {text: "The principal approves the change in a written memo", whyWrong: "An administrator cannot alter IEP services alone."}
     - {text: "A month’s trial without the aide precedes any meeting", whyWrong: "Even a trial would fail to deliver a service that the IEP requires."}
   rationale: "Services in an IEP are legally binding and are changed through the IEP process, with the parents taking part."

@@ -12,9 +12,9 @@
   level: apply
   stem: "Before a funding review, an analyst deletes the three worst sessions from a client’s graph so that the trend looks smoother. What is this?"
   options:
-    - {text: "Data falsification", correct: true}
     - {text: "Data fabrication", whyWrong: "Fabrication would be making up sessions; these were real results that were removed."}
     - {text: "Negligence", whyWrong: "Negligence is carelessness, and this deletion was done on purpose."}
+    - {text: "Data falsification", correct: true}
     - {text: "Observer drift", whyWrong: "Drift is an unintended change in how an observer applies a definition."}
   rationale: "Altering or selectively omitting real data so that they mislead is falsification."
 - id: bcba-e2-q03
@@ -22,29 +22,29 @@
   vignette: "At one agency, analysts who paste last month’s text into progress notes finish an hour earlier. Audits occur about once every two years, and one analyst was fired after the last one. Every analyst scores well on the annual ethics quiz, yet copying is spreading."
   stem: "Which change is most likely to reduce the copying?"
   options:
-    - {text: "Shorter note forms, with a sample checked weekly", correct: true}
     - {text: "A stiffer penalty for copying that is found in an audit", whyWrong: "Firing is already severe; the consequence fails because it is rare and delayed."}
     - {text: "A workshop on how copied notes harm clients", whyWrong: "Quiz scores show that the analysts know the rules, so more information is unlikely to help."}
     - {text: "A signed yearly pledge to write original notes", whyWrong: "A pledge is one more antecedent and leaves the hour saved by copying in place."}
+    - {text: "Shorter note forms, with a sample checked weekly", correct: true}
   rationale: "Copying is maintained by an immediate, certain saving of effort. Lowering the effort of honest notes and adding frequent consequences changes that contingency."
 - id: bcba-e2-q04
   level: apply
   vignette: "A BCBA notices that a colleague’s new conference slides use a published diagram with no credit to its author. The talk is next month. The two get along well, and she has seen nothing like this from him before."
   stem: "What should she do first?"
   options:
-    - {text: "Point out the omission to him in person", correct: true}
     - {text: "Ask the clinical director to review his slides for other lapses", whyWrong: "Going to management fits a problem that a direct conversation has failed to fix."}
     - {text: "Write to the diagram’s author to request permission for him", whyWrong: "Getting permission is his job, and he would learn nothing about the problem."}
     - {text: "Keep a dated record and watch for a second instance", whyWrong: "Waiting lets a preventable violation go ahead next month."}
+    - {text: "Point out the omission to him in person", correct: true}
   rationale: "The problem is minor, nobody is in danger and it is easy to fix, so a direct, documented conversation comes first."
 - id: bcba-e2-q05
   level: analyze
   vignette: "In March, a BCBA showed a fellow analyst, who owns their small practice, that he was signing for supervision meetings that had not occurred. He agreed to stop. In May she sees three new forms that he signed for dates when he was on a wilderness trip. She has copies of the forms and her March notes."
   stem: "What is the most appropriate next step?"
   options:
-    - {text: "File a documented report with the board", correct: true}
     - {text: "Meet with him again and agree on a written plan", whyWrong: "Informal resolution has been tried, and the falsification went on."}
     - {text: "Offer to provide the missed meetings herself", whyWrong: "Later meetings cannot make the signed forms true, and his conduct would go unaddressed."}
+    - {text: "File a documented report with the board", correct: true}
     - {text: "Monitor his forms for one more quarter", whyWrong: "She already holds firsthand evidence of a repeated, serious violation."}
   rationale: "When a serious violation continues after a direct conversation and there is documentation, formal reporting is warranted."
 - id: bcba-e2-q06
@@ -60,8 +60,8 @@
   level: analyze
   stem: "An analyst’s certification is suspended for misconduct. She also holds a state license and a contract with an insurer. What should she expect?"
   options:
-    - {text: "The state and the insurer may each take action of their own", correct: true}
     - {text: "The state must wait until the board’s suspension has run out", whyWrong: "Licensing boards act under state law on their own timetable."}
+    - {text: "The state and the insurer may each take action of their own", correct: true}
     - {text: "Her license is suspended automatically by the board’s order", whyWrong: "A private certifying body cannot suspend a license, although the state may respond to its action."}
     - {text: "The insurer may act only if one of its own members was harmed", whyWrong: "Contracts commonly require an active credential, whether or not a member was affected."}
   rationale: "Certification, licensure and funding are separate systems, and one act can bring consequences from all of them."
@@ -79,27 +79,27 @@
   level: apply
   stem: "An analyst forgets to read the allergy list in a client’s file and uses a snack that sends the client to urgent care. Which term best describes the legal risk?"
   options:
-    - {text: "Negligence", correct: true}
     - {text: "Fraud", whyWrong: "Fraud requires deliberate deception for gain, and this was an oversight."}
     - {text: "Client abandonment", whyWrong: "Abandonment is ending needed services with no notice or transition."}
     - {text: "Exploitation", whyWrong: "Exploitation is using one’s power over someone for personal advantage."}
+    - {text: "Negligence", correct: true}
   rationale: "Harm that results from failing to take the care a reasonable professional would take is negligence; intent is not required."
 - id: bcba-e2-q10
   level: analyze
   vignette: "Arriving early at a group home, a BCBA sees a fellow analyst slap a resident and lock her in a closet. The BCBA gets the resident out and makes sure that she is safe. The colleague, a longtime friend, is tearful and asks to talk it over."
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Report the incident to protective services immediately", correct: true}
     - {text: "Hear the colleague out and try to resolve it informally", whyWrong: "Informal resolution is for lesser matters; witnessed abuse triggers a legal duty."}
     - {text: "Submit a notice to the certification board and await its guidance", whyWrong: "A board notice may follow, but the board cannot protect the resident and does not replace the legal report."}
+    - {text: "Report the incident to protective services immediately", correct: true}
     - {text: "Give the home’s manager the facts for an internal investigation", whyWrong: "Telling the manager is reasonable, yet an internal inquiry does not satisfy the duty to report abuse."}
   rationale: "Abuse of a vulnerable adult goes to the authorities first. Professional and employer channels come afterward."
 - id: bcba-e2-q11
   level: apply
   stem: "An analyst once signed a note a day late. Later she began signing notes unread, and now she signs for visits that she assumes took place. Each step seemed minor to her. What does the pattern illustrate?"
   options:
-    - {text: "Ethical drift", correct: true}
     - {text: "Ethical dilemma", whyWrong: "A dilemma sets two duties against each other; no duty favors signing unread notes."}
+    - {text: "Ethical drift", correct: true}
     - {text: "Behavioral contrast", whyWrong: "Contrast is an opposite change in one setting after reinforcement changes in another."}
     - {text: "Burnout", whyWrong: "Exhaustion can contribute to shortcuts, but none is described, and it does not name the stepwise slide."}
   rationale: "Small departures that meet no consequence become the new normal and make the next, larger one easier."
@@ -108,8 +108,8 @@
   vignette: "A supervisor routinely fills in missing data points with estimates while her trainees watch. None of her clients has been visibly hurt. Three of those trainees are now certified and supervise staff at other agencies."
   stem: "Which risk arises specifically from her role as a supervisor?"
   options:
-    - {text: "The practice may spread to cases that she never sees", correct: true}
     - {text: "Her treatment decisions may rest on inaccurate graphs", whyWrong: "That risk would be the same if she worked alone."}
     - {text: "Funders may demand repayment for her clients’ services", whyWrong: "Repayment follows from false records whether or not anyone was watching."}
+    - {text: "The practice may spread to cases that she never sees", correct: true}
     - {text: "Families may lose their trust in her reports", whyWrong: "Lost trust is a risk for any analyst who invents data, supervisor or not."}
   rationale: "Supervisors model professional conduct. Trainees who imitate a bad practice carry it to their own clients and supervisees."

@@ -3,18 +3,18 @@
   vignette: "A mother signs a release that lets a BCBA send her son’s communication goals and data to his speech therapist until June. In April, the therapist asks for those data and also for the family history section of the intake report, which she thinks would give helpful context."
   stem: "What may the BCBA send under the existing release?"
   options:
-    - {text: "The communication data but nothing from the intake report", correct: true}
     - {text: "Both items, since the recipient is named and the dates are valid", whyWrong: "A release also limits content, and family history was not listed."}
     - {text: "Both items, with relatives’ names taken out", whyWrong: "The history would still be identifiable as this family’s and is still outside the release."}
     - {text: "Neither item until a new release is signed", whyWrong: "The communication data are already covered, so holding them back delays care needlessly."}
+    - {text: "The communication data but nothing from the intake report", correct: true}
   rationale: "A release is specific to a recipient, a period and a type of information. Anything beyond it needs further consent."
 - id: bcba-e4-q02
   level: apply
   vignette: "A grandmother who often brings 6-year-old Anselm to the clinic asks the BCBA how his aggression program is going. His parents are his legal guardians. They have listed her as approved for pickup and as an emergency contact."
   stem: "How should the BCBA respond?"
   options:
-    - {text: "Explain that his parents must first give permission", correct: true}
     - {text: "Give a general summary that leaves out the numbers", whyWrong: "A summary of progress is still confidential treatment information."}
+    - {text: "Explain that his parents must first give permission", correct: true}
     - {text: "Answer in a private room and document the talk", whyWrong: "Privacy and a note do not make her an authorized recipient."}
     - {text: "Answer now and let his parents know that evening", whyWrong: "Consent has to come before a disclosure, not after it."}
   rationale: "Approval to pick up a child or be called in an emergency is not consent to receive clinical information."
@@ -32,19 +32,19 @@
   level: apply
   stem: "When should a BCBA first tell a teenage client and her parents that suspected abuse would have to be reported?"
   options:
-    - {text: "As the professional relationship begins", correct: true}
     - {text: "Once enough rapport has been established", whyWrong: "By then someone may already have spoken in the belief that everything was private."}
     - {text: "When a conversation nears a sensitive topic", whyWrong: "A reminder may help then, but it is too late to be the first notice."}
     - {text: "Just before any such report is actually made", whyWrong: "Notice after the disclosure gives the family no informed choice about what to share."}
+    - {text: "As the professional relationship begins", correct: true}
   rationale: "The limits of confidentiality are explained at the outset so that people can decide what to disclose."
 - id: bcba-e4-q05
   level: analyze
   vignette: "A BCBA receives a subpoena, signed by an attorney, for an adult client’s full record. The attorney represents a driver whom the client is suing. No authorization from the client or order from a judge is attached, and a response is due in three weeks."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Notify the client and get legal advice before releasing anything", correct: true}
     - {text: "Send the record by the deadline through an encrypted channel", whyWrong: "Secure delivery does not settle whether she may disclose the record at all."}
     - {text: "Send a brief treatment summary in place of the complete record", whyWrong: "A smaller disclosure still needs a proper basis, which has not been established."}
+    - {text: "Notify the client and get legal advice before releasing anything", correct: true}
     - {text: "File the request and make no reply unless a judge signs an order", whyWrong: "A subpoena calls for a timely response even when the response is an objection."}
   rationale: "An attorney’s subpoena cannot be ignored, but by itself it may not authorize disclosure. The analyst checks the legal basis and involves the client first."
 - id: bcba-e4-q06
@@ -61,8 +61,8 @@
   vignette: "A BCBA emails a progress report to the wrong family. Within minutes the recipient replies that she opened it, saw that it was about another child and deleted it."
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Report the incident under the agency’s breach procedure", correct: true}
     - {text: "Get written confirmation of the deletion and close the matter", whyWrong: "Confirmation helps contain the incident, but someone must still assess it and give any required notice."}
+    - {text: "Report the incident under the agency’s breach procedure", correct: true}
     - {text: "Mention the error at the client’s next quarterly meeting", whyWrong: "The family may need to be told, and waiting up to three months is not timely."}
     - {text: "Turn off address autofill and resend the report correctly", whyWrong: "That prevents a repeat while leaving this disclosure unreported."}
   rationale: "An unauthorized person viewed identifiable information. Prompt reporting lets the agency assess, document and notify as the law requires."
@@ -80,8 +80,8 @@
   vignette: "Parents consented to video recording so that the BCBA could review their daughter’s sessions. One clip shows excellent prompt fading. The BCBA would like to play it at orientation for the agency’s new technicians, all of whom have signed confidentiality agreements."
   stem: "What does she need before using the clip?"
   options:
-    - {text: "The parents’ consent to its use in training", correct: true}
     - {text: "The approval of the agency’s privacy officer", whyWrong: "An officer can check safeguards but cannot widen what the parents agreed to."}
+    - {text: "The parents’ consent to its use in training", correct: true}
     - {text: "A log of the employees who view the clip", whyWrong: "A log tracks access; it does not authorize a new purpose."}
     - {text: "Nothing more, as it stays within the agency", whyWrong: "Staying in-house does not turn treatment review into staff orientation."}
   rationale: "Recordings are used for the purpose to which people agreed. A new purpose needs new consent."
@@ -89,27 +89,27 @@
   level: apply
   stem: "After repeated notices, and as her service agreement allows, a BCBA sends an unpaid account to a collection agency. What may she appropriately include?"
   options:
-    - {text: "The payer’s contact details, the dates and the balance", correct: true}
     - {text: "The invoices, with session notes to prove the work was done", whyWrong: "Clinical notes go well beyond what collecting a debt requires."}
     - {text: "The balance and the diagnosis that justified the services", whyWrong: "A diagnosis has no bearing on whether the bill is owed."}
+    - {text: "The payer’s contact details, the dates and the balance", correct: true}
     - {text: "Nothing, unless the family signs a release", whyWrong: "Resolving a contractual issue is one of the recognized grounds for limited disclosure."}
   rationale: "Disclosure to settle a contractual matter is allowed, but it is confined to the information critical to that purpose."
 - id: bcba-e4-q11
   level: apply
   stem: "A BCBA is leaving an agency to open her own practice. What should happen to the records of the clients she served there, who are staying with the agency?"
   options:
-    - {text: "They remain in the agency’s custody", correct: true}
     - {text: "She keeps encrypted copies in case of an audit", whyWrong: "Taking copies removes confidential information without authorization; the agency answers audits of its records."}
     - {text: "They are handed to each family", whyWrong: "Families may request copies, but the provider must still retain the record."}
     - {text: "She shreds the notes she wrote", whyWrong: "Her notes are part of the record and must be kept for the retention period."}
+    - {text: "They remain in the agency’s custody", correct: true}
   rationale: "When an analyst leaves an organization, the responsibility for storing and protecting its client records stays with the organization."
 - id: bcba-e4-q12
   level: apply
   vignette: "A BCBA transferred a client to a coworker eight months ago and has had no role in the case since. Her login still opens the file. She would like to know whether the toileting program that she designed succeeded."
   stem: "Which statement about opening the file is correct?"
   options:
-    - {text: "It is improper, because she has no current work need for it", correct: true}
     - {text: "It is proper, because the agency has left her access in place", whyWrong: "A working login shows that access is possible, not that it is justified."}
     - {text: "It is proper, because analysts must evaluate their programs", whyWrong: "Evaluation of this program passed to the coworker with the case."}
+    - {text: "It is improper, because she has no current work need for it", correct: true}
     - {text: "It is improper, unless the coworker agrees to it beforehand", whyWrong: "A colleague’s permission does not create a professional purpose."}
   rationale: "Use of confidential information within an agency is limited to those who need it for their present role."

@@ -13,8 +13,8 @@
   vignette: "A client’s mother sends a BCBA a photo of her son at his first successful haircut and writes, “Please share this anywhere you like!” The BCBA would like to put it on her personal account, which is visible to friends alone."
   stem: "What does the code allow?"
   options:
-    - {text: "She may not post it there, even with the mother’s written permission", correct: true}
     - {text: "She may post it once the mother signs a consent for this photo", whyWrong: "Consent for each publication is a condition for professional accounts, not personal ones."}
+    - {text: "She may not post it there, even with the mother’s written permission", correct: true}
     - {text: "She may post it with a note that it must not be reused", whyWrong: "A disclaimer belongs to the rules for professional accounts and does not open up personal ones."}
     - {text: "She may post it if she leaves out his name and diagnosis", whyWrong: "A client’s image is client content with or without a caption."}
   rationale: "Client information and images stay off an analyst’s personal accounts regardless of consent or privacy settings."
@@ -23,18 +23,18 @@
   vignette: "At intake, a family signed a general release for photos and videos to appear on a clinic’s professional page. A year later, the BCBA prepares to post a new video of the child there. She has written the required disclaimer and turned off sharing."
   stem: "What else is required?"
   options:
-    - {text: "Consent for this particular post", correct: true}
     - {text: "Blurring of the child’s face", whyWrong: "Blurring is a sensible extra, but it neither is required nor replaces consent."}
     - {text: "Renewal of the general release", whyWrong: "A fresh blanket release would have the same flaw as the old one."}
     - {text: "Waiting until services have ended", whyWrong: "Client content may appear on a professional account during services if the conditions are met."}
+    - {text: "Consent for this particular post", correct: true}
   rationale: "Informed consent is needed before each publication of client content. A blanket release does not meet that condition."
 - id: bcba-e5-q04
   level: apply
   stem: "Ifeoma has finished her degree and fieldwork and will take the certification exam next month. Which description may she put on her professional profile?"
   options:
-    - {text: "MS in applied behavior analysis", correct: true}
     - {text: "BCBA (examination pending)", whyWrong: "This attaches the credential to her name before she has earned it."}
     - {text: "Board-eligible BCBA", whyWrong: "The qualifier does not stop readers from taking her for a certificant."}
+    - {text: "MS in applied behavior analysis", correct: true}
     - {text: "BCBA-level behavior analyst, MS", whyWrong: "Borrowing the credential as a level implies a status that she does not hold."}
   rationale: "She may state the degree that she has earned. The certification may be used as a title only once it is awarded."
 - id: bcba-e5-q05
@@ -52,17 +52,17 @@
   vignette: "A clinic enrolled 50 children in a program. Thirty left early, most of them for lack of progress. Of the 20 who finished, 18 met their goals. A draft brochure says, “90% of our children meet their goals.”"
   stem: "Which revision best meets the duty to be truthful?"
   options:
-    - {text: "“Of 50 children enrolled, 20 finished and 18 of those met their goals.”", correct: true}
     - {text: "“Of the children who complete our program, 90% meet their goals.”", whyWrong: "The arithmetic is right, but it hides that most children left because they were not improving."}
     - {text: "“Up to 90% of our children meet their goals; individual results may vary.”", whyWrong: "A stock caution leaves the inflated impression in place."}
     - {text: "“Most of our children meet their goals with evidence-based care.”", whyWrong: "Eighteen of 50 is 36%, so the clinic cannot claim most."}
+    - {text: "“Of 50 children enrolled, 20 finished and 18 of those met their goals.”", correct: true}
   rationale: "Statements can mislead by what they omit. Reporting those who left lets readers judge the outcome fairly."
 - id: bcba-e5-q07
   level: apply
   stem: "A BCBA who is also a trained aromatherapist wants to list both services on her website. What does the code require?"
   options:
-    - {text: "Separating them and stating that aromatherapy is not behavioral or covered by her certification", correct: true}
     - {text: "Citing the available research on aromatherapy beside its description", whyWrong: "Citations would not tell readers that her credential has nothing to do with this service."}
+    - {text: "Separating them and stating that aromatherapy is not behavioral or covered by her certification", correct: true}
     - {text: "Describing aromatherapy as an antecedent strategy that she will evaluate with data", whyWrong: "That presents a nonbehavioral service as a behavioral one."}
     - {text: "Removing aromatherapy from the site for as long as she remains certified", whyWrong: "Analysts may offer other services if they distinguish them and add the disclaimer."}
   rationale: "Nonbehavioral services must be clearly set apart from behavioral ones and carry a disclaimer about the certification."
@@ -71,26 +71,26 @@
   vignette: "A BCBA sees that her employer’s marketing firm has published a page calling her a “board-certified autism specialist who eliminates tantrums.” She did not write or approve the text."
   stem: "What is her obligation?"
   options:
-    - {text: "Seek a correction and document her efforts", correct: true}
     - {text: "Give an accurate account to each new family at intake", whyWrong: "Families who enroll would hear the truth, while the public claim would stand."}
     - {text: "Post her correct credentials on her own professional page", whyWrong: "An accurate statement elsewhere does not fix the misleading one."}
     - {text: "Record that the text was published without her approval", whyWrong: "Analysts are responsible for promotion of their work regardless of who wrote it."}
+    - {text: "Seek a correction and document her efforts", correct: true}
   rationale: "When others make deceptive statements about an analyst’s work, the analyst makes reasonable efforts to correct them and keeps a record."
 - id: bcba-e5-q09
   level: analyze
   stem: "Which request to the parent of a current client does the code permit, assuming that privacy law is followed?"
   options:
-    - {text: "A statement about services for a grant application", correct: true}
     - {text: "A short quotation for a brochure, printed anonymously", whyWrong: "Anonymity does not remove the pressure of soliciting advertising from a current client."}
     - {text: "An honest rating on a public review site", whyWrong: "Asking for a review is soliciting a testimonial to attract clients."}
+    - {text: "A statement about services for a grant application", correct: true}
     - {text: "A voluntary video for a recruitment page for new families", whyWrong: "Calling it voluntary does not change its advertising purpose."}
   rationale: "Testimonials from current clients may be used for purposes other than advertising, such as grant applications and fundraising."
 - id: bcba-e5-q10
   level: apply
   stem: "A BCBA asks a family whose services ended three years ago for a testimonial for her website. They agree after hearing the risks and their right to withdraw it. What must appear with the testimonial?"
   options:
-    - {text: "That it was solicited, and how the author knows her", correct: true}
     - {text: "The dates of service and the goals that were addressed", whyWrong: "These details are not required and would expose more private information."}
+    - {text: "That it was solicited, and how the author knows her", correct: true}
     - {text: "Outcome data that support the family’s account", whyWrong: "A testimonial need not be accompanied by a client’s data."}
     - {text: "The author’s full name, so that it can be verified", whyWrong: "The relationship must be stated, but the code does not demand a full name."}
   rationale: "A former client’s testimonial is identified as solicited or unsolicited and carries an accurate statement of the relationship."
@@ -107,8 +107,8 @@
   level: apply
   stem: "In a members-only online group of 9,000 analysts, a BCBA asks for tips and describes the repeated errors of “my only trainee.” His profile shows his name and workplace. What is the main problem?"
   options:
-    - {text: "The trainee can be identified from the post", correct: true}
     - {text: "The advice will come from unverified sources", whyWrong: "Advice quality matters, but the harm occurs even if nobody replies."}
+    - {text: "The trainee can be identified from the post", correct: true}
     - {text: "The post lacks a disclaimer about reuse", whyWrong: "No disclaimer would make it acceptable to expose a supervisee’s performance."}
     - {text: "The employer has not approved the wording", whyWrong: "An employer’s approval would not protect the trainee’s privacy."}
   rationale: "Confidentiality in public statements extends to supervisees and trainees, and a large closed group is still a public forum."

@@ -3,19 +3,19 @@
   vignette: "For six weeks, a father has rarely carried out a 40-minute bedtime program. The BCBA has reminded him at each visit and recorded the reminders. He recently began working evening shifts. The agency’s service agreement lists lack of caregiver participation as grounds for discharge."
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Work out with him a version that fits his new schedule", correct: true}
     - {text: "Give written notice of discharge along with referrals", whyWrong: "Discharge follows real efforts to remove barriers, and reminders did not address his shifts."}
     - {text: "Set a participation deadline, citing the agreement", whyWrong: "A deadline adds pressure but leaves him at work during bedtime."}
     - {text: "Retrain him on the program with modeling and rehearsal", whyWrong: "Nothing suggests that he lacks the skill; he lacks the time."}
+    - {text: "Work out with him a version that fits his new schedule", correct: true}
   rationale: "Nonparticipation justifies discontinuation only after appropriate attempts to address barriers. An obvious barrier here has not been touched."
 - id: bcba-e6-q02
   level: apply
   vignette: "Linnea has met every goal, and her skills have held at home and school through three months of reduced hours. Reassessment shows no new needs. Her parents ask to keep weekly sessions because she enjoys them, and five months of authorization remain."
   stem: "What should the BCBA recommend?"
   options:
-    - {text: "A planned discharge, with guidance on when to seek help again", correct: true}
     - {text: "Maintenance sessions until the authorization has run out", whyWrong: "Maintenance is already shown, and available funding is not a clinical need."}
     - {text: "New enrichment goals chosen together with her parents", whyWrong: "Reassessment found no needs, so these goals would exist to justify the sessions."}
+    - {text: "A planned discharge, with guidance on when to seek help again", correct: true}
     - {text: "Transfer to another analyst for a fresh view of her needs", whyWrong: "A transfer suits stalled progress or a poor fit, not a successful course of treatment."}
   rationale: "When goals are met and maintained and no need remains, the analyst plans an orderly end to services."
 - id: bcba-e6-q03
@@ -33,8 +33,8 @@
   vignette: "Mr. Quiroga, who makes his own decisions, tells his BCBA that he wants to stop his smoking-reduction program. He has cut down by half. She explains that stopping now makes relapse more likely, and he says that he understands and still wants to stop."
   stem: "What should she do?"
   options:
-    - {text: "Give him a written plan for discontinuing the program at this point", correct: true}
     - {text: "Ask him to continue until the agreed discharge criteria are met", whyWrong: "Criteria guide the analyst’s recommendation; they do not bind a client who wants to leave."}
+    - {text: "Give him a written plan for discontinuing the program at this point", correct: true}
     - {text: "Invite his family to a meeting to review his progress together", whyWrong: "Bringing in relatives to change his mind overrides his choice and his privacy."}
     - {text: "Fade sessions over two months before she closes the case", whyWrong: "Fading can be offered, but imposing it continues services that he has declined."}
   rationale: "A client’s informed request is sufficient reason to discontinue. The analyst’s remaining duty is an orderly, documented ending."
@@ -52,9 +52,9 @@
   level: apply
   stem: "Which situation is the clearest case of client abandonment?"
   options:
-    - {text: "An analyst resigns and closes her active cases that day with a courteous email", correct: true}
     - {text: "An analyst ends services over a family’s objection after notice and three referrals", whyWrong: "Disagreement does not make a planned, supported ending abandonment."}
     - {text: "An analyst takes sudden medical leave and a briefed colleague steps in", whyWrong: "Coverage preserved the clients’ services."}
+    - {text: "An analyst resigns and closes her active cases that day with a courteous email", correct: true}
     - {text: "An analyst closes a case after months of unanswered calls and letters", whyWrong: "The family withdrew, and the analyst made reasonable efforts to reach them."}
   rationale: "Abandonment is ending needed services without reasonable notice or arrangements for continued care, however politely it is announced."
 - id: bcba-e6-q07
@@ -62,10 +62,10 @@
   vignette: "A BCBA will begin 12 weeks of parental leave in two months. She oversees six stable clients and is the sole supervisor of their four RBTs."
   stem: "Which arrangement best protects continuity?"
   options:
-    - {text: "Another BCBA, new to these clients, takes over for the whole 12 weeks", correct: true}
     - {text: "The RBTs run maintenance programs from detailed written protocols", whyWrong: "RBTs need ongoing supervision whatever programs they run."}
     - {text: "The most senior RBT leads the team and texts her about any emergency", whyWrong: "A technician cannot serve as the supervisor, and texts are not supervision."}
     - {text: "Services pause, and each family gets a home practice packet", whyWrong: "A foreseeable absence should not cost clients three months of service when coverage can be planned."}
+    - {text: "Another BCBA, new to these clients, takes over for the whole 12 weeks", correct: true}
   rationale: "A planned interruption calls for qualified coverage, arranged and communicated in advance."
 - id: bcba-e6-q08
   level: analyze
@@ -82,18 +82,18 @@
   vignette: "After 14 months, a client’s food refusal has not improved. Procedural integrity is high. The BCBA has reassessed twice, revised the plan four times and followed an expert consultant’s advice. The family is content to continue and funding is secure."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Discuss a transition to an interdisciplinary feeding program", correct: true}
     - {text: "Continue, since the family has made an informed choice", whyWrong: "Contentment and funding do not justify a service that is not helping."}
     - {text: "Rewrite the goals so that current performance shows progress", whyWrong: "Lowering the bar changes the report, not the client’s eating."}
     - {text: "Retrain the technicians and collect three more months of data", whyWrong: "Integrity is already high, so retraining addresses no known problem."}
+    - {text: "Discuss a transition to an interdisciplinary feeding program", correct: true}
   rationale: "When a client is not benefiting after reasonable revisions and consultation, the analyst moves toward a provider more likely to help."
 - id: bcba-e6-q10
   level: recall
   stem: "When should a client first learn the circumstances under which services would end?"
   options:
-    - {text: "When the service agreement is reviewed", correct: true}
     - {text: "When the first treatment goal is mastered", whyWrong: "Services can end for reasons that arise well before any goal is met."}
     - {text: "When the first authorization comes up for renewal", whyWrong: "Funding is just one of several conditions, and families need all of them in advance."}
+    - {text: "When the service agreement is reviewed", correct: true}
     - {text: "When a transition plan is drafted", whyWrong: "By then the decision to end has been made."}
   rationale: "The conditions for discontinuing and transitioning belong in the service agreement, before services start."
 - id: bcba-e6-q11
@@ -101,8 +101,8 @@
   vignette: "A family’s insurance will end in 45 days, and the appeal has been denied. They cannot pay privately. Their son’s elopement has decreased but still occurs about once a week."
   stem: "What is the best use of the remaining time?"
   options:
-    - {text: "Training his caregivers to run the elopement plan with outside supports", correct: true}
     - {text: "Introducing the remaining skill goals so that he has had exposure to each one", whyWrong: "Briefly started programs are unlikely to last, and they leave the safety risk uncovered."}
+    - {text: "Training his caregivers to run the elopement plan with outside supports", correct: true}
     - {text: "Running the plan unchanged and documenting final data for the discharge report", whyWrong: "Clean data do not prepare the family to manage alone."}
     - {text: "Repeating the functional analysis for the benefit of a future provider", whyWrong: "The treatment is working, and no next provider is in sight."}
   rationale: "Loss of funding is a legitimate reason to end services. The plan for ending should protect the client’s gains and safety."

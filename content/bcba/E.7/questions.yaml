@@ -3,8 +3,8 @@
   vignette: "A client’s grandmother has begun handing the BCBA a $5 pastry box at each of their twice-weekly visits. After two months, she apologizes on a day when she has not had time to buy one. The agency follows the code’s gift rule."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Thank her and explain that the routine needs to stop", correct: true}
     - {text: "Keep accepting, since each box is under the value limit", whyWrong: "Value is one test; these gifts have also become regular and expected."}
+    - {text: "Thank her and explain that the routine needs to stop", correct: true}
     - {text: "Keep accepting, but share the boxes with the whole team", whyWrong: "Sharing does not change the obligation that the grandmother now feels."}
     - {text: "Bring something of equal value to keep things even", whyWrong: "A regular exchange deepens the second relationship."}
   rationale: "A gift must be infrequent as well as small. Her apology shows that it has become an expectation."
@@ -12,19 +12,19 @@
   level: apply
   stem: "An agency follows the code’s gift rule and has none of its own. Which gift may its BCBA accept?"
   options:
-    - {text: "A $7 potted plant from a family at discharge", correct: true}
     - {text: "A $25 book from a trainee who has passed a course", whyWrong: "The value limit covers trainees as well as clients."}
     - {text: "A $4 coffee from a parent at every weekly meeting", whyWrong: "Each cup is small, but the gift is ongoing."}
     - {text: "A $40 scarf from a family on a religious holiday", whyWrong: "Cultural meaning calls for a gracious refusal; it does not lift the limit."}
+    - {text: "A $7 potted plant from a family at discharge", correct: true}
   rationale: "An occasional token of thanks worth no more than $10 is acceptable."
 - id: bcba-e7-q03
   level: analyze
   vignette: "The sole BCBA on a remote island is asked to treat a boy’s dangerous elopement. His mother teaches the BCBA’s daughter at the island’s one school. No other provider will travel there, and the connection is too poor for telehealth."
   stem: "What is the most appropriate course?"
   options:
-    - {text: "Accept, with written boundaries and outside review of her decisions", correct: true}
     - {text: "Decline, and give the family a list of mainland providers", whyWrong: "Those providers cannot serve him, so a dangerous behavior would go untreated."}
     - {text: "Accept, since the second relationship is not with the boy himself", whyWrong: "Overlapping roles with a stakeholder count, and they need safeguards."}
+    - {text: "Accept, with written boundaries and outside review of her decisions", correct: true}
     - {text: "Offer informal tips as a neighbor until another provider is found", whyWrong: "Advice with no defined role or assessment adds risk and removes protections."}
   rationale: "When an overlap is unavoidable and the need is real, the analyst identifies the risks, sets safeguards and documents them."
 - id: bcba-e7-q04
@@ -41,18 +41,18 @@
   level: apply
   stem: "A BCBA earns a quarterly bonus that grows with the number of treatment hours that she recommends. She has no contact with families outside work. Which term best describes her situation?"
   options:
-    - {text: "Conflict of interest", correct: true}
     - {text: "Multiple relationship", whyWrong: "She holds just one role with each family; the problem is a competing incentive."}
     - {text: "Bartering", whyWrong: "Bartering is trading goods or services in place of payment."}
     - {text: "Fraud", whyWrong: "Fraud would require knowingly false claims, and none is described."}
+    - {text: "Conflict of interest", correct: true}
   rationale: "A financial interest that could influence clinical judgment is a conflict of interest, even before any decision is affected."
 - id: bcba-e7-q06
   level: apply
   vignette: "A client’s mother has started texting the BCBA at night about her divorce. The BCBA has replied supportively and shared stories of her own. This week she noticed that she was putting off telling the mother about poor follow-through with the plan."
   stem: "What should the BCBA do first?"
   options:
-    - {text: "Talk with her about resetting their roles, and suggest other support", correct: true}
     - {text: "Transfer the case to a colleague before the next scheduled visit", whyWrong: "A transfer disrupts the child’s care and is premature before boundaries have been tried."}
+    - {text: "Talk with her about resetting their roles, and suggest other support", correct: true}
     - {text: "Reply more slowly and briefly until the texts fade out", whyWrong: "Unexplained withdrawal confuses the mother and leaves the problem unnamed."}
     - {text: "Have a technician deliver the feedback about follow-through", whyWrong: "This works around her impaired objectivity without resolving it."}
   rationale: "A friendship is forming and already affects clinical behavior. The first step is to address it directly and restore a single role."
@@ -61,9 +61,9 @@
   vignette: "A supervisor asks her trainee to house-sit for two weeks at the going rate. The trainee, whose final evaluation is next month, agrees at once and says that she is glad to help."
   stem: "Why does the trainee’s agreement fail to settle the matter?"
   options:
-    - {text: "She may not feel free to refuse her evaluator", correct: true}
     - {text: "It was given aloud instead of in writing", whyWrong: "A signature would be given under the same pressure."}
     - {text: "The hours cannot count toward her fieldwork", whyWrong: "That is true, but the risk would remain if nobody tried to count them."}
+    - {text: "She may not feel free to refuse her evaluator", correct: true}
     - {text: "The payment is above the limit for gifts", whyWrong: "Fair pay for work is not a gift; it creates a second, employer role."}
   rationale: "The power differential makes a supervisee’s consent to a second relationship unreliable."
 - id: bcba-e7-q08
@@ -80,17 +80,17 @@
   level: apply
   stem: "A client needs occupational therapy. The BCBA’s husband owns one of three suitable practices in town. How should she make the referral?"
   options:
-    - {text: "List all three and disclose the connection", correct: true}
     - {text: "List all three and keep her marriage out of it", whyWrong: "Silence hides an interest that the family would want to weigh."}
     - {text: "Recommend his practice, to ease coordination", whyWrong: "Convenience does not justify steering a client toward her household’s income."}
+    - {text: "List all three and disclose the connection", correct: true}
     - {text: "Ask the family to search for a provider on their own", whyWrong: "This avoids the conflict by withholding help that the client needs."}
   rationale: "Referrals are based on client need, include several options where possible and disclose any relationship with a provider."
 - id: bcba-e7-q10
   level: apply
   stem: "Which situation is a multiple relationship?"
   options:
-    - {text: "A BCBA hires a current client’s mother to prepare his tax return", correct: true}
     - {text: "A BCBA sees a current client’s family at a pool and returns their wave", whyWrong: "A chance encounter creates no second role."}
+    - {text: "A BCBA hires a current client’s mother to prepare his tax return", correct: true}
     - {text: "A BCBA trains both the parents and the teacher of one client", whyWrong: "Working with several stakeholders is all part of one professional role."}
     - {text: "A BCBA learns that he and a client go to the same dentist", whyWrong: "Sharing a provider creates no relationship between the two of them."}
   rationale: "Hiring a stakeholder adds a business role to the clinical one."
@@ -99,17 +99,17 @@
   vignette: "Six months into supervising an RBT, a BCBA learns that the RBT has become engaged to the BCBA’s brother. The BCBA writes the evaluations that determine the RBT’s raises. Two other qualified supervisors at the site have room."
   stem: "What is the best response?"
   options:
-    - {text: "Arrange an orderly move to another supervisor", correct: true}
     - {text: "Keep supervising, with a scored checklist for evaluations", whyWrong: "A checklist reduces bias, but safeguards are second best when the overlap can be ended."}
     - {text: "Keep supervising until the wedding makes them relatives", whyWrong: "The close personal tie exists now."}
     - {text: "Disclose the tie and let the RBT choose what happens", whyWrong: "Resolving it is the supervisor’s duty, and the RBT may not feel free to ask for a change."}
+    - {text: "Arrange an orderly move to another supervisor", correct: true}
   rationale: "A multiple relationship that develops unexpectedly should be resolved when that is feasible, and here it is."
 - id: bcba-e7-q12
   level: apply
   stem: "A BCBA knows that many families in her community give generous presents at the new year and that refusal can offend. What is the best way to handle this?"
   options:
-    - {text: "Explain the gift limit to every family when services begin", correct: true}
     - {text: "Accept the presents and donate them to the clinic’s toy shelf", whyWrong: "Passing a gift on does not undo accepting it."}
+    - {text: "Explain the gift limit to every family when services begin", correct: true}
     - {text: "Thank each family and decline privately when a present is offered", whyWrong: "Refusing with no warning causes the very offense that she foresees."}
     - {text: "Make a documented exception for cultural occasions", whyWrong: "The value limit has no holiday exception."}
   rationale: "Telling families at the outset prevents awkward refusals and lets them choose another way to say thanks."

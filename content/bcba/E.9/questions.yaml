@@ -3,8 +3,8 @@
   vignette: "During a home visit, a BCBA learns that 6-year-old Minh shares a bed with his grandmother. Everyone sleeps well, and the family has raised no concern. The BCBA feels uneasy and begins drafting a goal for sleeping alone."
   stem: "Which step best reflects cultural humility?"
   options:
-    - {text: "Examining whether the goal comes from her own upbringing", correct: true}
     - {text: "Introducing the goal gradually so that the family can adjust", whyWrong: "A gentle pace still imposes a goal that the family did not seek."}
+    - {text: "Examining whether the goal comes from her own upbringing", correct: true}
     - {text: "Sharing developmental norms so that the family can decide", whyWrong: "This presents her own group’s custom as a standard when no problem exists."}
     - {text: "Collecting baseline sleep data before proposing the goal", whyWrong: "Measurement cannot tell her whether the arrangement ought to change."}
   rationale: "With no harm and no family concern, her unease is information about her own values. Humility starts with examining it."
@@ -13,10 +13,10 @@
   vignette: "A BCBA grew up in a Punjabi Sikh household and is assigned a Punjabi Sikh family. To save them time, she skips the intake questions on diet, religious practice and family roles and fills in the answers herself."
   stem: "What is the main flaw in her approach?"
   options:
-    - {text: "She took a shared identity to mean shared practices", correct: true}
     - {text: "She entered a multiple relationship with the family", whyWrong: "Belonging to the same broad community does not create a second role."}
     - {text: "She judged the family’s customs inferior to her own", whyWrong: "She assumed similarity and made no negative judgment."}
     - {text: "She recorded details that are irrelevant to treatment", whyWrong: "Diet, observance and roles can all matter to treatment, so they should have been asked about."}
+    - {text: "She took a shared identity to mean shared practices", correct: true}
   rationale: "Practices vary widely within any group. Humility applies as much to families who seem similar as to those who seem different."
 - id: bcba-e9-q03
   level: apply
@@ -32,8 +32,8 @@
   vignette: "A trainee tells her supervisor that he has been mispronouncing her name for three months and that the nickname he sometimes uses bothers her. He is embarrassed."
   stem: "Which response best fits cultural humility?"
   options:
-    - {text: "Apologize in a sentence before practicing the correct name", correct: true}
     - {text: "Thank her and explain that the nickname was meant warmly", whyWrong: "Dwelling on intent asks her to excuse the effect."}
+    - {text: "Apologize in a sentence before practicing the correct name", correct: true}
     - {text: "Invite her to teach the team about her culture’s naming customs", whyWrong: "This turns her correction into extra work as a spokesperson."}
     - {text: "Apologize at the next staff meeting and describe his regret", whyWrong: "A public display centers his feelings and puts her on the spot."}
   rationale: "A good repair is short, accepts the correction and shows up as changed behavior."
@@ -51,9 +51,9 @@
   level: apply
   stem: "An analyst writes that a family “lacks proper mealtime structure” because its members eat by hand from a shared dish while seated on the floor. What does the note illustrate?"
   options:
-    - {text: "Ethnocentrism", correct: true}
     - {text: "Intersectionality", whyWrong: "That refers to the way a person’s several identities combine."}
     - {text: "Confirmation bias", whyWrong: "That would be favoring evidence for a hypothesis that she already held."}
+    - {text: "Ethnocentrism", correct: true}
     - {text: "Cultural adaptation", whyWrong: "That would be altering a procedure to fit the family’s practices."}
   rationale: "She treats her own group’s way of eating as the standard and describes a difference as a deficit."
 - id: bcba-e9-q07
@@ -61,27 +61,27 @@
   vignette: "A family ties a small protective amulet on a cord around their toddler’s neck. The child has pica and has twice had the amulet in the back of her mouth during sessions. The BCBA knows little about the custom."
   stem: "Which response best combines humility with her other duties?"
   options:
-    - {text: "Raise the choking risk now, inviting ideas for keeping the custom safely", correct: true}
     - {text: "Take the amulet off for sessions and put it back on afterward", whyWrong: "Acting alone disregards its meaning and leaves the risk in place for the rest of the day."}
     - {text: "Study the tradition in depth before raising it with the family", whyWrong: "A choking hazard cannot wait on background reading."}
     - {text: "Have staff block mouthing and leave the family’s custom unquestioned", whyWrong: "Silence keeps from the parents a danger that they need to know about."}
+    - {text: "Raise the choking risk now, inviting ideas for keeping the custom safely", correct: true}
   rationale: "Humility does not mean withholding expertise. The analyst names the risk and treats the family as the authority on the practice."
 - id: bcba-e9-q08
   level: apply
   stem: "A BCBA rates herself highly on a cultural humility questionnaire. Which additional evidence would best test that rating?"
   options:
-    - {text: "Anonymous reports from her clients and supervisees", correct: true}
     - {text: "The number of diversity trainings she has completed", whyWrong: "Attendance shows exposure, not how she treats people."}
     - {text: "The range of backgrounds represented on her caseload", whyWrong: "Serving diverse clients says nothing about how well she listens to them."}
     - {text: "A second self-rating taken six months later", whyWrong: "Repeating a self-report repeats its blind spots."}
+    - {text: "Anonymous reports from her clients and supervisees", correct: true}
   rationale: "Humility is best judged by the people on the receiving end, under conditions that make honesty safe."
 - id: bcba-e9-q09
   level: analyze
   vignette: "Before meeting a family who recently arrived from Somalia, a BCBA reads that some Somali families prefer providers of the same gender as the client. The client is a 12-year-old girl, and the technician with the best-matched skills is a man."
   stem: "How should the BCBA use what she read?"
   options:
-    - {text: "As a reason to ask the family about staffing preferences", correct: true}
     - {text: "As grounds for assigning a woman from the start", whyWrong: "This treats a group tendency as this family’s wish and may cost the client the best-matched technician."}
+    - {text: "As a reason to ask the family about staffing preferences", correct: true}
     - {text: "As background to set aside unless the family objects", whyWrong: "New clients may not feel able to object, so the analyst should raise it."}
     - {text: "As a point to verify with a Somali colleague at the agency", whyWrong: "A colleague cannot speak for this household."}
   rationale: "General cultural knowledge generates questions. The family supplies the answers."
@@ -98,17 +98,17 @@
   level: apply
   stem: "A BCBA has worked with many Deaf clients and many immigrant families. She finds that neither experience prepared her for the barriers facing a Deaf immigrant woman who uses another country’s sign language. Which concept best explains this?"
   options:
-    - {text: "Intersectionality", correct: true}
     - {text: "Acculturation", whyWrong: "That is the process of taking on a new culture’s practices, not the joint effect of two identities."}
     - {text: "Ethnocentrism", whyWrong: "She is not judging the client by her own group’s standards."}
+    - {text: "Intersectionality", correct: true}
     - {text: "Affinity bias", whyWrong: "That is favoring people who resemble oneself."}
   rationale: "Identities combine to produce experiences that cannot be predicted from each one separately."
 - id: bcba-e9-q12
   level: apply
   stem: "A BCBA keeps a journal to build cultural self-awareness. Which entry is most useful for that purpose?"
   options:
-    - {text: "“I got curt when the uncle answered for the mother. I was taught that parents speak for themselves.”", correct: true}
     - {text: "“The uncle answered most of my questions. Families from that region tend to be led by men.”", whyWrong: "This generalizes about the family’s group and says nothing about the writer."}
+    - {text: "“I got curt when the uncle answered for the mother. I was taught that parents speak for themselves.”", correct: true}
     - {text: "“Today’s visit felt awkward. I need to be more open-minded and respectful with everyone.”", whyWrong: "The resolve is too vague to identify a behavior or its source."}
     - {text: "“The uncle answered 14 of 18 questions. The mother answered four and left the room twice.”", whyWrong: "This is good objective recording of others, with no look at her own reaction."}
   rationale: "Useful self-reflection names one’s own response, the event that evoked it and the learning history behind it."

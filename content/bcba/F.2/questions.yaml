@@ -4,18 +4,18 @@
   figure: {type: bar, alt: "Percent of instructions followed: English at school 20, English at home 25, Vietnamese at school 85, Vietnamese at home 90.", xLabel: "Language and place", yLabel: "Percent followed", yMax: 100, bars: [{label: "Eng. school", value: 20}, {label: "Eng. home", value: 25}, {label: "Viet. school", value: 85}, {label: "Viet. home", value: 90}]}
   stem: "Which interpretation is best supported?"
   options:
-    - {text: "Low scores reflect limited exposure to English", correct: true}
     - {text: "Low scores reflect a general listener deficit", whyWrong: "She follows 85% to 90% of the same instructions in Vietnamese."}
     - {text: "Low scores reflect distraction in the classroom", whyWrong: "Scores differ by language and hardly at all by place."}
     - {text: "Low scores reflect confusion from using two languages", whyWrong: "Her home language is strong, and English is simply new."}
+    - {text: "Low scores reflect limited exposure to English", correct: true}
   rationale: "The skill is present in the language that she has learned. This is a language difference."
 - id: bcba-f2-q02
   level: apply
   vignette: "On an adaptive checklist, 7-year-old Selam gets no credit for using a knife and fork. Her family eats with their hands, using flatbread, and she does so as neatly as her siblings. She brings the same food to school."
   stem: "How should the BCBA treat this item in the report?"
   options:
-    - {text: "As a skill that her daily life has not called for", correct: true}
     - {text: "As a fine motor delay that needs further testing", whyWrong: "Her neat eating gives no sign of a motor problem."}
+    - {text: "As a skill that her daily life has not called for", correct: true}
     - {text: "As a self-care deficit to target in the first plan", whyWrong: "She already eats independently in the way that her settings expect."}
     - {text: "As passed, since she would probably be able to do it", whyWrong: "Crediting an unobserved skill makes the record inaccurate."}
   rationale: "A missed item can reflect lack of opportunity or relevance. The report should say so instead of labeling it a deficit."
@@ -24,28 +24,28 @@
   vignette: "A boy’s parents report daily tantrums when they give him instructions, which they do in Arabic. A functional analysis run in English by clinic staff, using tabletop tasks, produces no tantrums in any condition."
   stem: "What is the best next step?"
   options:
-    - {text: "Test again with his parents’ usual instructions in Arabic", correct: true}
     - {text: "Lengthen the sessions and keep the conditions the same", whyWrong: "More exposure to the wrong antecedents is unlikely to evoke the behavior."}
     - {text: "Conclude that the tantrums are automatically reinforced", whyWrong: "That pattern involves persistent behavior, and here there was none."}
+    - {text: "Test again with his parents’ usual instructions in Arabic", correct: true}
     - {text: "Use harder tabletop tasks in the demand condition", whyWrong: "This guesses at difficulty while ignoring the known differences from home."}
   rationale: "Test conditions should reproduce the language, people and demands under which the behavior occurs."
 - id: bcba-f2-q04
   level: apply
   stem: "Which intake question is most likely to reveal cultural variables that matter for assessment?"
   options:
-    - {text: "“What does a good day at home look like for your family?”", correct: true}
     - {text: "“Which ethnic group should I record for your family?”", whyWrong: "A category does not reveal this household’s practices."}
     - {text: "“Do you have any cultural issues that we should know about?”", whyWrong: "This closed question frames culture as a problem and usually gets a no."}
     - {text: "“How do people from your country view autism?”", whyWrong: "This asks the parent to speak for a nation instead of for the family."}
+    - {text: "“What does a good day at home look like for your family?”", correct: true}
   rationale: "Open questions about routines and hopes bring out the values and expectations of the particular family."
 - id: bcba-f2-q05
   level: analyze
   vignette: "An interpreter translated an English-language adaptive scale aloud for a recently arrived family, changing several items that had no equivalent. The scale was normed on English-speaking US households. The standard score is 62."
   stem: "How should the BCBA report the result?"
   options:
-    - {text: "Descriptively, stating that the norms may not apply", correct: true}
     - {text: "As a valid score, since a qualified interpreter was used", whyWrong: "Skilled interpreting does not make altered items match the norms."}
     - {text: "With points added to offset the language barrier", whyWrong: "No basis exists for the size of such a correction."}
+    - {text: "Descriptively, stating that the norms may not apply", correct: true}
     - {text: "As an age equivalent in place of the standard score", whyWrong: "Age equivalents come from the same unsuitable norms."}
   rationale: "The administration and the family both differ from those on which the norms rest, so the score’s limits must be stated."
 - id: bcba-f2-q06
@@ -53,8 +53,8 @@
   vignette: "During a tact assessment, a BCBA notices that the interpreter says much more than she did and sometimes gives the first sound of the answer. The child scores far higher than his parents expected."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Repeat the probes after briefing the interpreter", correct: true}
     - {text: "Keep the scores and note that an interpreter helped", whyWrong: "The scores would still present prompted responses as a baseline."}
+    - {text: "Repeat the probes after briefing the interpreter", correct: true}
     - {text: "Repeat the probes in English with no interpreter", whyWrong: "That would measure his English instead of his tacts."}
     - {text: "Have a parent take over the interpreting", whyWrong: "A parent is at least as likely to give hints."}
   rationale: "Interpreters need to know that added cues are prompts. Uncontaminated probes are required for a true baseline."
@@ -82,17 +82,17 @@
   level: apply
   stem: "A BCBA is assembling items for an edible preference assessment in the home of a family that she has just met. What should she do first?"
   options:
-    - {text: "Ask which foods the family serves and permits", correct: true}
     - {text: "Bring the clinic’s standard array for consistency", whyWrong: "A standard array may hold unfamiliar or forbidden foods."}
     - {text: "Choose dishes typical of the family’s home country", whyWrong: "This assumes preferences from national origin."}
+    - {text: "Ask which foods the family serves and permits", correct: true}
     - {text: "Offer a wide range and drop any that draw objections", whyWrong: "The child might be given a forbidden food before anyone objects."}
   rationale: "Items should be familiar and acceptable in that household, which the analyst learns by asking."
 - id: bcba-f2-q10
   level: analyze
   stem: "In a picture-naming probe, a bilingual child names 12 pictures in Spanish only, 8 in English only and 10 in both languages. With conceptual scoring, what is her score?"
   options:
-    - {text: "30", correct: true}
     - {text: "18", whyWrong: "This counts only the pictures named in English."}
+    - {text: "30", correct: true}
     - {text: "22", whyWrong: "This counts only the pictures named in her stronger language."}
     - {text: "40", whyWrong: "This counts twice the 10 pictures named in both languages."}
   rationale: "Conceptual scoring credits each concept once, in whichever language it appears: 12 plus 8 plus 10 is 30."
@@ -101,20 +101,20 @@
   vignette: "During an interview, a grandfather says that his grandson’s condition is a spiritual test and that the family prays about it daily. He adds that he wishes the boy could sit through a meal with them."
   stem: "Which response best advances the assessment?"
   options:
-    - {text: "“Tell me what happens at meals now.”", correct: true}
     - {text: "“May I share what research says about the causes?”", whyWrong: "Debating causes is unnecessary and risks the relationship."}
     - {text: "“Could we track whether the prayer is helping?”", whyWrong: "The family did not offer its faith as a treatment to be tested."}
     - {text: "“Let’s see first what the skills testing shows.”", whyWrong: "This sets aside a clear, observable family priority."}
+    - {text: "“Tell me what happens at meals now.”", correct: true}
   rationale: "The analyst can respect a family’s explanation and move to the observable goal that they have named."
 - id: bcba-f2-q12
   level: analyze
   vignette: "A family that came to the country as refugees gives brief answers at intake and declines video recording. They ask twice whether the government will see the forms. They have kept every appointment."
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Explain who can see their information, including the limits", correct: true}
     - {text: "Record that caregiver engagement is likely to be a barrier", whyWrong: "Perfect attendance suggests commitment; their concern is privacy."}
     - {text: "Promise that nothing they say will ever leave the agency", whyWrong: "That is untrue, given mandated reporting and funder requirements."}
     - {text: "Switch to written questionnaires that they can do at home", whyWrong: "Forms are the very thing that worries them."}
+    - {text: "Explain who can see their information, including the limits", correct: true}
   rationale: "Their history may make disclosure feel dangerous. Honest information about confidentiality is the basis for accurate reporting."
 - id: bcba-f2-q13
   level: apply
@@ -130,8 +130,8 @@
   vignette: "The parents of 16-year-old Farid, who moved to the US as adults, ask for goals on greeting elders formally in Dari. Farid grew up in the US, speaks fluently for himself and was not at the intake meeting. The BCBA has recorded “family values: traditional.”"
   stem: "What is most clearly missing from the assessment?"
   options:
-    - {text: "Farid’s own account of his priorities", correct: true}
     - {text: "A review of research on Afghan customs", whyWrong: "Group-level reading cannot show what this teenager values."}
+    - {text: "Farid’s own account of his priorities", correct: true}
     - {text: "A standardized measure of social skills", whyWrong: "A score would not reveal whose goals these are."}
     - {text: "A baseline of his greetings with elders", whyWrong: "Measuring the target assumes that it has been properly chosen."}
   rationale: "Acculturation and values can differ within a household. The client’s perspective must be assessed along with the parents’."
@@ -140,9 +140,9 @@
   vignette: "A trainee observes a girl slapping her own face hard enough to bruise during family prayers. He suggests leaving it out of the assessment, since it “may be part of their religion.” He has not asked the family, and nobody else present does it."
   stem: "What should the supervising BCBA advise?"
   options:
-    - {text: "Ask the family about it as a possible target", correct: true}
     - {text: "Omit it unless the family raises it first", whyWrong: "Injury should not go unexamined because of an untested guess."}
     - {text: "Recommend that she be kept out of prayers", whyWrong: "This removes her from a valued routine before any assessment."}
+    - {text: "Ask the family about it as a possible target", correct: true}
     - {text: "Record it as escape from religious demands", whyWrong: "One observation cannot establish a function."}
   rationale: "Attributing behavior to culture without asking is stereotyping. Behavior that causes injury needs to be assessed."
 - id: bcba-f2-q16
@@ -150,8 +150,8 @@
   vignette: "A BCBA’s three baseline observations of a child’s bedtime fell during a religious festival, when the household had guests and stayed up past midnight. The parents say that the rest of the year looks quite different."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Observe again once the usual routine resumes", correct: true}
     - {text: "Use the data, since three points make a baseline", whyWrong: "The number of points does not make unrepresentative nights typical."}
+    - {text: "Observe again once the usual routine resumes", correct: true}
     - {text: "Recommend an earlier bedtime during festivals", whyWrong: "This intervenes in a valued practice that was not the referral concern."}
     - {text: "Replace the data with the parents’ estimates", whyWrong: "Recall is a weak substitute when direct observation is possible."}
   rationale: "A baseline should represent ordinary conditions. Asking about the family’s calendar helps in scheduling it."

@@ -13,9 +13,9 @@
   figure: {type: table, alt: "Percent correct under usual conditions and with a reward. Amara: 30 and 90. Boris: 25 and 30. Chen: 90 and 95. Dalia: 55 and 95.", title: "Percent correct", columns: ["Student", "Usual", "Reward"], rows: [["Amara", "30", "90"], ["Boris", "25", "30"], ["Chen", "90", "95"], ["Dalia", "55", "95"]]}
   stem: "Who most clearly needs instruction in subtraction?"
   options:
-    - {text: "Boris", correct: true}
     - {text: "Amara", whyWrong: "Her jump to 90% shows that she has the skill and lacked motivation."}
     - {text: "Chen", whyWrong: "The reward changed little because he was already accurate."}
+    - {text: "Boris", correct: true}
     - {text: "Dalia", whyWrong: "She reaches 95% with no teaching once the reward is offered."}
   rationale: "Performance that stays low despite a strong incentive points to a skill deficit."
 - id: bcba-f3-q03
@@ -23,18 +23,18 @@
   vignette: "On a 12-step laundry probe, Giacomo fails to sort the clothes, which is step 1. The assessor ends the probe and scores 0%. His sister says that he runs the washer at home once she has sorted the load."
   stem: "What should the assessor do to get a truer picture?"
   options:
-    - {text: "Probe the later steps after doing missed ones for him", correct: true}
     - {text: "Repeat the same probe on three more days", whyWrong: "Stopping at step 1 again would hide the later steps each time."}
     - {text: "Prompt each step and score those completed", whyWrong: "Prompted steps do not show what he can do independently."}
     - {text: "Credit the steps that his sister reports", whyWrong: "Her report is a lead that still needs to be confirmed by observation."}
+    - {text: "Probe the later steps after doing missed ones for him", correct: true}
   rationale: "A single-opportunity probe underestimates skill when an early step is missing. The multiple-opportunity method tests every step."
 - id: bcba-f3-q04
   level: analyze
   vignette: "Right after lunch and a long play period, an assessor holds up snacks and toys one at a time. Niamh neither reaches for them nor asks for them. The assessor is about to record that she has no mands."
   stem: "What is the best next step?"
   options:
-    - {text: "Test again when she is trying to get the items", correct: true}
     - {text: "Record the deficit and begin echoic training", whyWrong: "The test gave her no reason to ask, so no deficit has been shown."}
+    - {text: "Test again when she is trying to get the items", correct: true}
     - {text: "Ask “What is this?” and score her answers as mands", whyWrong: "Naming an item on request is a tact."}
     - {text: "Model each name and score her repetitions as mands", whyWrong: "Repeating a model is an echoic."}
   rationale: "Mands can be assessed only while a motivating operation is in effect, and her lack of reaching suggests that none was."
@@ -43,19 +43,19 @@
   vignette: "Desmond, 20, will start work in a hotel laundry in three months. His analyst wants to know which skills to teach for that job."
   stem: "Which step should come first?"
   options:
-    - {text: "Watch what experienced workers do in that laundry", correct: true}
     - {text: "Give a norm-referenced test of adaptive behavior", whyWrong: "A standing among peers will not reveal what this workplace requires."}
     - {text: "Give an early language milestones assessment", whyWrong: "Its items follow young children’s development and are unrelated to the job."}
     - {text: "Begin teaching a standard list of job skills", whyWrong: "A generic list may omit needed skills and include needless ones."}
+    - {text: "Watch what experienced workers do in that laundry", correct: true}
   rationale: "An ecological inventory identifies the demands of the actual setting, against which his skills can then be compared."
 - id: bcba-f3-q06
   level: apply
   vignette: "Xiadani’s family speaks Spanish at home, and she has had little contact with English. Tested in English, she follows 2 of 20 simple directions. Her parents say that she follows directions well."
   stem: "What can the analyst conclude about her listener skills?"
   options:
-    - {text: "They have not been fairly tested", correct: true}
     - {text: "They are well below what her parents believe", whyWrong: "The test confounded listener skill with knowledge of English."}
     - {text: "They reflect a performance deficit", whyWrong: "Nothing shows that she understood and lacked motivation."}
+    - {text: "They have not been fairly tested", correct: true}
     - {text: "They are typical for a child of her age", whyWrong: "The parents’ report is promising but has not been confirmed."}
   rationale: "A test in an unfamiliar language cannot show whether the repertoire exists. She should be assessed in Spanish."
 - id: bcba-f3-q07
@@ -74,18 +74,18 @@
   vignette: "After a year of services, Beatrix has mastered 45 new daily living skills, and her raw score on a norm-referenced scale has risen. Her standard score is 70, the same as last year. Her father asks if she has learned anything."
   stem: "Which interpretation is accurate?"
   options:
-    - {text: "She gained enough to hold her standing", correct: true}
     - {text: "She gained skills that the scale does not measure", whyWrong: "Her raw score rose, so the scale did register gains."}
     - {text: "She lost as many old skills as she gained", whyWrong: "That would have left her raw score unchanged."}
     - {text: "She fell further behind the children of her own age in rank", whyWrong: "A lower standing would appear as a lower standard score."}
+    - {text: "She gained enough to hold her standing", correct: true}
   rationale: "A standard score compares her with children who are also a year older, so real growth can leave it unchanged."
 - id: bcba-f3-q09
   level: apply
   vignette: "During baseline probes of picture naming, a technician says the right name after each error and has the learner repeat it. Scores climb from 10% to 50% over three probes."
   stem: "What should the supervisor change?"
   options:
-    - {text: "Replace the corrections with praise for taking part", correct: true}
     - {text: "Keep the corrections and average the three probes", whyWrong: "An average would blend the starting level with the effects of teaching."}
+    - {text: "Replace the corrections with praise for taking part", correct: true}
     - {text: "Give the right name before each picture is shown", whyWrong: "That would turn the probe into a test of echoing."}
     - {text: "Keep probing this way until the scores level off", whyWrong: "The stable level would reflect instruction and not the initial skill."}
   rationale: "Corrections are teaching. Probes should sample independent performance while keeping the learner willing to take part."
@@ -103,18 +103,18 @@
   level: apply
   stem: "A 5-year-old reads aloud from a newspaper with few errors. Before placing her in an advanced reading group, what should the analyst probe?"
   options:
-    - {text: "Whether she can answer questions about what she reads", correct: true}
     - {text: "Whether she can read longer words aloud", whyWrong: "That is more of the same textual skill."}
     - {text: "Whether she can name the letters of the alphabet", whyWrong: "Letter names add little once she is reading words."}
+    - {text: "Whether she can answer questions about what she reads", correct: true}
     - {text: "Whether she can read aloud in other typefaces", whyWrong: "That tests generalization of decoding and says nothing of understanding."}
   rationale: "Fluent decoding may be a splinter skill. Comprehension is a separate repertoire that needs its own test."
 - id: bcba-f3-q12
   level: apply
   stem: "A teacher wants a brief weekly measure of how a student is progressing in the passages used in class. Which approach fits?"
   options:
-    - {text: "Curriculum-based assessment", correct: true}
     - {text: "Norm-referenced assessment", whyWrong: "Such tests are not built for weekly use or tied to class material."}
     - {text: "Ecological inventory", whyWrong: "That identifies what a setting demands and does not track growth."}
+    - {text: "Curriculum-based assessment", correct: true}
     - {text: "Indirect assessment", whyWrong: "Interviews and ratings would not measure his reading itself."}
   rationale: "Short, repeated, direct probes of the material being taught are curriculum-based."
 - id: bcba-f3-q13
@@ -132,8 +132,8 @@
   vignette: "A trainee cashier makes change correctly on 20 of 20 untimed trials, so the skill is marked as a strength. At work, lines build up at his register, and coworkers take over while he is still counting."
   stem: "What did the assessment fail to measure?"
   options:
-    - {text: "Fluency", correct: true}
     - {text: "Accuracy", whyWrong: "Twenty correct trials established that, and no errors are reported at work."}
+    - {text: "Fluency", correct: true}
     - {text: "Motivation", whyWrong: "He keeps counting until someone takes over, so effort is not lacking."}
     - {text: "Maintenance", whyWrong: "The skill has not been lost over time; it is too slow."}
   rationale: "Percent correct without timing can hide a skill that is too slow to work in its setting."
@@ -142,18 +142,18 @@
   vignette: "In a two-picture test of listener skills, Oksana scores 50%. The correct picture was on each side equally often. The trial record shows that she chose the left picture on all 20 trials."
   stem: "What does the score show?"
   options:
-    - {text: "No evidence that the spoken words control her choices", correct: true}
     - {text: "Mastery of about half of the words that were tested", whyWrong: "Her correct trials were just those on which the answer lay on the left."}
     - {text: "An emerging skill that needs a little more practice", whyWrong: "Fifty percent is chance with two pictures."}
     - {text: "A preference for about half of the pictures", whyWrong: "Her choices followed position, whichever picture was there."}
+    - {text: "No evidence that the spoken words control her choices", correct: true}
   rationale: "Chance-level accuracy with a complete side bias reflects control by position."
 - id: bcba-f3-q16
   level: apply
   vignette: "After six weeks, Lennart has made no progress in following a picture schedule. He walks to the shelves willingly and can do every activity on them, but he brings back items unrelated to the picture."
   stem: "Which prerequisite should be assessed?"
   options:
-    - {text: "Matching pictures to objects", correct: true}
     - {text: "Naming the pictures aloud", whyWrong: "A person can follow a schedule without speaking."}
+    - {text: "Matching pictures to objects", correct: true}
     - {text: "Imitating actions with objects", whyWrong: "He can already perform the activities."}
     - {text: "Tolerating transitions", whyWrong: "He goes to the shelves willingly."}
   rationale: "His errors occur at the point where a picture must control the selection of an item."
@@ -170,8 +170,8 @@
   level: recall
   stem: "What does a criterion-referenced assessment tell an analyst?"
   options:
-    - {text: "Which skills meet a set standard", correct: true}
     - {text: "How far a score lies from the average for that age", whyWrong: "That is what a norm-referenced test reports."}
     - {text: "Which consequences maintain a behavior", whyWrong: "That is the purpose of a functional assessment."}
     - {text: "Which goals the family values most", whyWrong: "Priorities come from talking with the client and family."}
+    - {text: "Which skills meet a set standard", correct: true}
   rationale: "Each skill is compared with a definition of mastery, which makes such tools useful for choosing targets."

@@ -3,9 +3,9 @@
   vignette: "Caspian hits when toys are taken from him, and a functional analysis showed a tangible function. His analyst needs to identify preferred toys while evoking as little hitting as possible."
   stem: "Which format is best?"
   options:
-    - {text: "Free-operant preference assessment", correct: true}
     - {text: "Paired-stimulus preference assessment", whyWrong: "The chosen toy is taken back after each of many trials."}
     - {text: "Multiple stimulus without replacement", whyWrong: "Each selection ends with that toy being removed for good."}
+    - {text: "Free-operant preference assessment", correct: true}
     - {text: "Multiple stimulus with replacement", whyWrong: "The toy returns to the array, but it must still be taken from him between trials."}
   rationale: "With continuous access to all items, the event that evokes his hitting does not occur during the assessment."
 
@@ -14,9 +14,9 @@
   vignette: "Mrs. Abernathy has advanced dementia. When two or more objects are set before her, she does not look between them or pick one. She will reach for and handle some objects that are offered by themselves."
   stem: "Which format should the analyst use?"
   options:
-    - {text: "Single-stimulus preference assessment", correct: true}
     - {text: "Paired-stimulus preference assessment", whyWrong: "This requires choosing between two objects, which she does not do."}
     - {text: "Multiple stimulus without replacement", whyWrong: "A full array demands even more scanning than a pair."}
+    - {text: "Single-stimulus preference assessment", correct: true}
     - {text: "Multiple stimulus with replacement", whyWrong: "Returning items to the array does not remove the need to scan it."}
   rationale: "Presenting items one at a time and recording approach or engagement requires no choice response."
 
@@ -35,8 +35,8 @@
   level: apply
   stem: "An analyst plans a paired-stimulus assessment of seven items, presenting each pair once. How many trials are needed?"
   options:
-    - {text: "21", correct: true}
     - {text: "14", whyWrong: "This doubles the number of items and leaves many pairs untested."}
+    - {text: "21", correct: true}
     - {text: "42", whyWrong: "This presents each pair twice, once in each position."}
     - {text: "49", whyWrong: "This squares the items, which includes pairing each with itself."}
   rationale: "Seven times six, divided by two, gives 21 distinct pairs."
@@ -57,10 +57,10 @@
       - ["6", "Book", "Spring", "Spring"]
   stem: "What is the best interpretation of this data sheet?"
   options:
-    - {text: "Placement controlled the selections", correct: true}
     - {text: "The three items are about equally and highly preferred", whyWrong: "Each scores 50%, but that follows automatically from choosing one side."}
     - {text: "Preference shifted as the learner tired of each item", whyWrong: "Satiation would not make each choice land on the same side."}
     - {text: "None of the items will work as a reinforcer", whyWrong: "These trials reveal nothing about the items’ value, for or against."}
+    - {text: "Placement controlled the selections", correct: true}
   rationale: "The item on the right was taken on all six trials. A position bias makes the percentages uninterpretable."
 
 - id: bcba-f4-q06
@@ -81,10 +81,10 @@
       - {label: "Puzzle", value: 5}
   stem: "What should the analyst do next?"
   options:
-    - {text: "Assess the leisure items again with no food present", correct: true}
     - {text: "Tell the team that only food is likely to reinforce", whyWrong: "Low rank beside food does not mean that the activities lack value."}
     - {text: "Replace the three leisure items with new ones and repeat", whyWrong: "New activities would probably be crowded out by the snacks too."}
     - {text: "Repeat the same assessment just before lunch", whyWrong: "Hunger would push the snacks even further ahead."}
+    - {text: "Assess the leisure items again with no food present", correct: true}
   rationale: "Food often displaces leisure items in a mixed assessment. Separate assessments reveal preferences within each category."
 
 - id: bcba-f4-q07
@@ -101,8 +101,8 @@
       - ["4th", "Comic", "Top", "Comic"]
   stem: "On what percentage of the trials in which it was available was the clay selected?"
   options:
-    - {text: "50%", correct: true}
     - {text: "25%", whyWrong: "This divides by all 12 trials, including those after the clay had been removed."}
+    - {text: "50%", correct: true}
     - {text: "33%", whyWrong: "This is the share of sessions in which it was picked first."}
     - {text: "75%", whyWrong: "This is the tablet’s score, three selections in four trials."}
   rationale: "The clay was available for 2, 1 and 3 trials and was chosen once per session: 3 of 6."
@@ -133,9 +133,9 @@
   level: apply
   stem: "Stickers rank first in Noemi’s paired-stimulus assessment. Which finding would show that they are reinforcers?"
   options:
-    - {text: "She sorts more when sorting earns stickers than when it doesn’t", correct: true}
     - {text: "She picks stickers first again in the next day’s MSWO", whyWrong: "A second format confirms the preference and still tests no contingency."}
     - {text: "She plays with stickers for most of a free period", whyWrong: "Long engagement is another index of preference."}
+    - {text: "She sorts more when sorting earns stickers than when it doesn’t", correct: true}
     - {text: "She smiles and claps whenever she is given a sticker", whyWrong: "Signs of pleasure do not show that any response has been strengthened."}
   rationale: "A reinforcer is identified by an increase in the behavior on which it is contingent."
 
@@ -154,10 +154,10 @@
       - {label: "No item", value: 2}
   stem: "What do the results indicate?"
   options:
-    - {text: "Coffee alone is likely to sustain the job", correct: true}
     - {text: "Video and music do not function as reinforcers", whyWrong: "Video and music both beat the no-item condition and maintained easy responding."}
     - {text: "Video is best, as it needs the fewest responses", whyWrong: "A low breakpoint means that he quit sooner for it."}
     - {text: "Any of the three should do, as each worked before", whyWrong: "Items that are equal at one response can differ sharply as the price rises."}
+    - {text: "Coffee alone is likely to sustain the job", correct: true}
   rationale: "Breakpoints estimate how much work an item will support, and just one exceeds 20."
 
 - id: bcba-f4-q11
@@ -165,8 +165,8 @@
   vignette: "When two identical tasks are side by side, Liesel works only at the one that earns her top-ranked item and never at the one that earns a low-ranked puzzle. A trainee concludes that the puzzle is not a reinforcer."
   stem: "Which test would best check that conclusion?"
   options:
-    - {text: "Offer the puzzle as the sole consequence and compare with baseline", correct: true}
     - {text: "Swap the positions of the two tasks and run the comparison again", whyWrong: "This checks for side bias while the puzzle still competes with the favorite."}
+    - {text: "Offer the puzzle as the sole consequence and compare with baseline", correct: true}
     - {text: "Add a third task that earns nothing beside the other two", whyWrong: "She would probably keep working for the favorite, leaving both others at zero."}
     - {text: "Run a second paired-stimulus assessment with the puzzle included", whyWrong: "Another ranking would again show relative preference only."}
   rationale: "Concurrent arrangements measure relative value. A single-operant test shows whether an item reinforces when nothing better is on offer."
@@ -176,9 +176,9 @@
   vignette: "Bubbles have ranked first for Anwar in four weekly assessments. Today they rank last. His father mentions that they blew bubbles for an hour in the waiting room and parking lot."
   stem: "What most likely explains today’s result?"
   options:
-    - {text: "An abolishing operation", correct: true}
     - {text: "A position bias", whyWrong: "Nothing suggests that his choices followed a location."}
     - {text: "An extinction effect", whyWrong: "Choosing bubbles has not stopped producing them."}
+    - {text: "An abolishing operation", correct: true}
     - {text: "An establishing operation", whyWrong: "That would have raised the value of bubbles, as a long time without them might."}
   rationale: "Extended recent access temporarily lowers an item’s value, and with it the item’s rank."
 
@@ -208,19 +208,19 @@
       - ["Ball", "100%", "3"]
   stem: "What should the analyst take from these results?"
   options:
-    - {text: "The chimes and mirror are the best candidates", correct: true}
     - {text: "The five items are about equally good candidates", whyWrong: "Approaching whatever is offered is common in this format and overstates preference."}
     - {text: "The results are invalid and should be discarded", whyWrong: "Approach is uninformative here, but the engagement times separate the items well."}
     - {text: "The chimes are a proven reinforcer", whyWrong: "No response was shown to increase when chimes followed it."}
+    - {text: "The chimes and mirror are the best candidates", correct: true}
   rationale: "When every item is approached, duration of engagement distinguishes likely reinforcers from false positives."
 
 - id: bcba-f4-q15
   level: apply
   stem: "On each trial, a learner picks from five toys. The toy that he picked is put back for the next trial, and he picks the train ten times out of ten. Which change would best reveal a ranking?"
   options:
-    - {text: "Leave each chosen toy out of the later trials", correct: true}
     - {text: "Run ten more trials in the same way", whyWrong: "He would probably go on choosing the train."}
     - {text: "Rotate the toys’ positions between trials", whyWrong: "This controls for side bias but leaves the favorite available every time."}
+    - {text: "Leave each chosen toy out of the later trials", correct: true}
     - {text: "Add three more toys to the array", whyWrong: "More competitors would also go unchosen while the train is there."}
   rationale: "Replacing the chosen item lets one favorite absorb every selection. Removing it forces choices among the rest."
 
@@ -229,8 +229,8 @@
   vignette: "A family has recently arrived from Eritrea. Their son Yonas selects almost nothing from the clinic’s standard box of toys and snacks, most of which he has never seen. He chooses readily between objects at home."
   stem: "What should the analyst do next?"
   options:
-    - {text: "Build a new pool from what his family says he enjoys", correct: true}
     - {text: "Present the same items one at a time instead", whyWrong: "He is able to choose, so the format is not the obstacle."}
+    - {text: "Build a new pool from what his family says he enjoys", correct: true}
     - {text: "Prompt a selection on each trial and score those choices", whyWrong: "Prompted selections reflect the prompt and not his preference."}
     - {text: "Conclude that social reinforcers will suit him better", whyWrong: "Rejecting unfamiliar items says nothing about other objects or about attention."}
   rationale: "An assessment can only rank what is in it. A caregiver interview supplies familiar, culturally relevant items."
@@ -260,8 +260,8 @@
       - ["Pinwheel", "4", "100%"]
   stem: "Which item should be tried first as a reinforcer for a hard new skill?"
   options:
-    - {text: "Pinwheel", correct: true}
     - {text: "Stickers", whyWrong: "The teacher’s top pick was the item that Oriana chose least."}
+    - {text: "Pinwheel", correct: true}
     - {text: "Crayons", whyWrong: "Doing fairly well on both lists counts for less than being chosen every time."}
     - {text: "Blocks", whyWrong: "They were chosen on just a third of their trials."}
   rationale: "Observed selection predicts reinforcer effects better than another person’s ranking."
@@ -282,8 +282,8 @@
   vignette: "Ngozi chooses readily between two objects, but with a larger array she takes whatever is nearest. She gives items back calmly. Her analyst has an hour and wants a clear ranking of six items."
   stem: "Which format suits this learner and purpose?"
   options:
-    - {text: "Paired-stimulus preference assessment", correct: true}
     - {text: "Multiple stimulus without replacement", whyWrong: "Her picks from a six-item array would reflect distance and not preference."}
     - {text: "Single-stimulus preference assessment", whyWrong: "She can choose, and offering items singly often gives ties at the top."}
+    - {text: "Paired-stimulus preference assessment", correct: true}
     - {text: "Free-operant preference assessment", whyWrong: "Its chief benefit is avoiding removals, which she tolerates, and it may leave most items unranked."}
   rationale: "Presenting two items at a time fits her choice skills and yields a full hierarchy when time allows."

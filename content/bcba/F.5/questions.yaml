@@ -2,10 +2,10 @@
   level: apply
   stem: "Which activity is a descriptive assessment?"
   options:
-    - {text: "Coding the events around yelling at a usual lunch", correct: true}
     - {text: "Asking the lunch staff what tends to precede and follow the yelling", whyWrong: "An interview gathers reports, which makes it indirect."}
     - {text: "Having staff respond to yelling on some days and not others", whyWrong: "Arranging consequences is an experimental manipulation."}
     - {text: "Having staff score likely reasons for yelling on a scale", whyWrong: "A rating scale relies on memory and opinion, with no observation."}
+    - {text: "Coding the events around yelling at a usual lunch", correct: true}
   rationale: "Descriptive methods observe behavior directly under natural conditions, with nothing manipulated."
 
 - id: bcba-f5-q02
@@ -22,10 +22,10 @@
     legend: ["None", "1–2", "3 or more"]
   stem: "When should she come?"
   options:
-    - {text: "Thursday at 1:00", correct: true}
     - {text: "Tuesday at 9:00", whyWrong: "That hour had shouting on just one day of five."}
     - {text: "Thursday at 11:00", whyWrong: "One light cell in an otherwise empty row is not a pattern."}
     - {text: "Monday at 2:00", whyWrong: "Shouting ran into this hour once and was absent on the other days."}
+    - {text: "Thursday at 1:00", correct: true}
   rationale: "A scatterplot’s main use is to locate the periods in which behavior is reliably likely, so that closer observation pays off."
 
 - id: bcba-f5-q03
@@ -42,9 +42,9 @@
     legend: ["None", "1–2", "3 or more"]
   stem: "What does the record establish?"
   options:
-    - {text: "Hitting is associated with something about that hour", correct: true}
     - {text: "Hitting is reinforced by getting out of the math work", whyWrong: "The grid holds no information on what follows hitting."}
     - {text: "Hitting is evoked by the crowding in that particular room", whyWrong: "Crowding is one of several features of the period that cannot be separated here."}
+    - {text: "Hitting is associated with something about that hour", correct: true}
     - {text: "Hitting is maintained by that teacher’s attention", whyWrong: "The teacher’s responses were not recorded."}
   rationale: "A scatterplot shows a correlation with time. Subject, room and teacher all change together, and no consequence is measured."
 
@@ -62,8 +62,8 @@
     legend: ["None", "1–2", "3 or more"]
   stem: "What is the best next step?"
   options:
-    - {text: "Regroup the episodes by activity", correct: true}
     - {text: "Treat the scratching as automatically reinforced", whyWrong: "Lack of a clock pattern does not rule out social triggers that move around the day."}
+    - {text: "Regroup the episodes by activity", correct: true}
     - {text: "Retrain the staff on how to fill in the grid", whyWrong: "Agreement was good, so the scatter is unlikely to be recording error."}
     - {text: "Divide the same grid into 15-minute periods for another week", whyWrong: "Finer clock times will not line up events whose order changes daily."}
   rationale: "When routines do not follow the clock, a time grid can hide a strong relation with particular activities."
@@ -99,9 +99,9 @@
       - ["No whining", "10", "70"]
   stem: "What is the conditional probability of attention given whining?"
   options:
-    - {text: ".75", correct: true}
     - {text: ".15", whyWrong: "This divides by all 100 intervals and not by those with whining."}
     - {text: ".60", whyWrong: "This is the share of attention that was preceded by whining, 15 of 25."}
+    - {text: ".75", correct: true}
     - {text: ".25", whyWrong: "This is the overall probability of attention, whatever the child did."}
   rationale: "Attention followed in 15 of the 20 intervals that contained whining."
 
@@ -120,8 +120,8 @@
       - ["Peer laughs", ".20", ".20"]
   stem: "Which hypothesis do these data favor?"
   options:
-    - {text: "Escape from schoolwork", correct: true}
     - {text: "Attention from adults", whyWrong: "It follows banging most often, but it is just as likely when he does not bang."}
+    - {text: "Escape from schoolwork", correct: true}
     - {text: "Access to preferred items", whyWrong: "Items are slightly less likely after banging than otherwise."}
     - {text: "Reactions from peers", whyWrong: "Laughter occurs at the same low level either way."}
   rationale: "Task removal is the only event whose probability rises when the behavior occurs."
@@ -151,10 +151,10 @@
       - ["Dad cooking", "Throws spoon", "Dad explains rule"]
   stem: "Which possible function best fits this record of a child’s throwing?"
   options:
-    - {text: "Access to attention", correct: true}
     - {text: "Escape from demands", whyWrong: "No demand was in place before any of the throws."}
     - {text: "Getting a preferred item", whyWrong: "No item was withheld beforehand or handed over afterward."}
     - {text: "Producing a loud noise", whyWrong: "That would not explain why each throw comes while the adults are occupied."}
+    - {text: "Access to attention", correct: true}
   rationale: "Each episode begins with a parent’s attention elsewhere and ends with that attention on the child."
 
 - id: bcba-f5-q10
@@ -172,8 +172,8 @@
   vignette: "A teacher writes an ABC entry each time Rosamund swears. In 18 of 20 entries, an instruction came just before. The teacher gives instructions about once a minute all day."
   stem: "What is needed to judge whether instructions are related to swearing?"
   options:
-    - {text: "A record of instructions at times when she does not swear", correct: true}
     - {text: "Twenty more entries that are written in just the same way", whyWrong: "More entries triggered by swearing would still omit the rest of the day."}
+    - {text: "A record of instructions at times when she does not swear", correct: true}
     - {text: "A second observer’s entries for the same swearing episodes", whyWrong: "Agreement would confirm the entries but supply no comparison."}
     - {text: "A rating of how intense each episode was", whyWrong: "Intensity does not show whether instructions raise the chance of swearing."}
   rationale: "An event that is nearly always present will precede almost anything. Continuous recording supplies the background probability that narrative records lack."
@@ -183,9 +183,9 @@
   vignette: "Parents report that Evaristo bites when told to brush his teeth or get dressed. In four home visits, the analyst sees no biting. She notes that the parents dress him themselves and no longer mention brushing."
   stem: "What best explains the observations?"
   options:
-    - {text: "The parents no longer make the demands that evoke biting", correct: true}
     - {text: "The parents’ report exaggerated how serious the problem is", whyWrong: "The report concerns situations that never arose, so it has not been contradicted."}
     - {text: "The biting has undergone extinction", whyWrong: "Extinction would require biting to occur and no longer end the demand."}
+    - {text: "The parents no longer make the demands that evoke biting", correct: true}
     - {text: "The child behaved well because a visitor was present", whyWrong: "Reactivity is possible, but the missing demands account for the result more directly."}
   rationale: "Caregivers often learn to avoid triggers, so natural observation can miss a relation that is still intact."
 
@@ -194,20 +194,20 @@
   vignette: "An analyst asks a teacher to run ten minutes of hard work, ten of divided attention and ten with a favorite toy put away, all in the usual classroom. She tells the teacher to react to any problem behavior as she normally would."
   stem: "Which method is this?"
   options:
-    - {text: "Structured descriptive assessment", correct: true}
     - {text: "Trial-based functional analysis", whyWrong: "That would program a specific consequence for the behavior and include control segments."}
     - {text: "ABC narrative recording", whyWrong: "That takes events as they come, with no situations set up."}
     - {text: "Indirect assessment", whyWrong: "Behavior is being observed and not recalled."}
+    - {text: "Structured descriptive assessment", correct: true}
   rationale: "Antecedents are arranged so that they are sure to occur, while consequences are left to vary naturally."
 
 - id: bcba-f5-q14
   level: analyze
   stem: "In one observation, a worker is corrected 40 times and walks off 10 times. Eight of the walk-offs come right after a correction. What is the probability of walking off, given a correction?"
   options:
-    - {text: ".20", correct: true}
     - {text: ".80", whyWrong: "This is the probability that a correction came first, given a walk-off."}
     - {text: ".25", whyWrong: "This counts all ten walk-offs, including two that followed no correction."}
     - {text: ".16", whyWrong: "This divides by corrections and walk-offs added together."}
+    - {text: ".20", correct: true}
   rationale: "The condition sets the denominator: 8 of the 40 corrections were followed by walking off."
 
 - id: bcba-f5-q15
@@ -215,9 +215,9 @@
   vignette: "Across many store trips, Ludmila gets candy after about one tantrum in six. She never gets candy there at any other time. Her uncle says that candy can’t be the reason, since tantrums usually fail."
   stem: "How should the analyst interpret the data?"
   options:
-    - {text: "Tantrums raise her odds of candy, so it remains a candidate", correct: true}
     - {text: "Candy follows too few tantrums to maintain them", whyWrong: "Intermittent reinforcement can maintain behavior very well."}
     - {text: "Tantrums are on extinction and should fade in time", whyWrong: "Extinction would mean that they never produced candy."}
+    - {text: "Tantrums raise her odds of candy, so it remains a candidate", correct: true}
     - {text: "Candy has been demonstrated to be the reinforcer", whyWrong: "Observation suggests the relation but has not tested it."}
   rationale: "A probability of about .17 against a background of zero is a positive contingency."
 
@@ -246,8 +246,8 @@
     legend: ["None", "1–2", "3 or more"]
   stem: "Which change would make this record more informative?"
   options:
-    - {text: "Raise the cutoffs that separate the codes", correct: true}
     - {text: "Continue the same grid for two more weeks", whyWrong: "More days would fill with the same top code."}
+    - {text: "Raise the cutoffs that separate the codes", correct: true}
     - {text: "Merge the hours into half-day blocks", whyWrong: "Longer periods would hide even more variation."}
     - {text: "Reduce the codes to present or absent", whyWrong: "Every cell would then read “present.”"}
   rationale: "All hours exceed the top cutoff, so a twentyfold difference in rate is invisible. Codes must fit the behavior’s range."
@@ -257,10 +257,10 @@
   vignette: "Observations show that Hollis’s screaming is usually followed by his sister’s arguing with him, and seldom by any adult response. The analyst is now planning a functional analysis."
   stem: "How are the observations best used?"
   options:
-    - {text: "To add a test in which a child supplies the attention", correct: true}
     - {text: "To justify leaving the control condition out", whyWrong: "A test still needs a comparison, whatever was observed."}
     - {text: "To rule out attention as a function of the screaming", whyWrong: "Adults seldom respond, but his sister’s arguing is attention too."}
     - {text: "To serve as the test condition’s first data points", whyWrong: "Uncontrolled observations cannot be plotted as experimental sessions."}
+    - {text: "To add a test in which a child supplies the attention", correct: true}
   rationale: "Descriptive data identify the natural form and source of consequences, so that test conditions can resemble them."
 
 - id: bcba-f5-q19

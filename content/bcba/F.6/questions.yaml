@@ -10,9 +10,9 @@
           - {label: "", series: {"Ignore": [1, null, null, null, 0.5, null, null, null, 0, null, null, null, 0, null, null, null], "Attention": [null, 4, null, null, null, 5, null, null, null, 6, null, null, null, 6, null, null], "Play": [null, null, 0, null, null, null, 0.5, null, null, null, 0, null, null, null, 0, null], "Demand": [null, null, null, 0.5, null, null, null, 0, null, null, null, 0.5, null, null, null, 0]}}
   stem: "According to this analysis, what maintains the screaming?"
   options:
-    - {text: "Social positive reinforcement", correct: true}
     - {text: "Social negative reinforcement", whyWrong: "The demand path, where screams end tasks, is no higher than play."}
     - {text: "Automatic positive reinforcement", whyWrong: "Screaming for its own sound would persist in the ignore sessions, where it dies out."}
+    - {text: "Social positive reinforcement", correct: true}
     - {text: "Automatic negative reinforcement", whyWrong: "Relief of discomfort would not depend on whether an adult responds."}
   rationale: "Screaming is elevated only where it produces attention, a stimulus added by another person."
 
@@ -29,8 +29,8 @@
           - {label: "", series: {"Attention": [0, null, null, null, 0.5, null, null, null, 0, null, null, null], "Tangible": [null, 0.5, null, null, null, 0, null, null, null, 0, null, null], "Play": [null, null, 0, null, null, null, 0, null, null, null, 0.5, null], "Demand": [null, null, null, 3, null, null, null, 4, null, null, null, 4.5]}}
   stem: "Which message matches the results?"
   options:
-    - {text: "“I need to stop for a bit”", correct: true}
     - {text: "“Come and talk with me”", whyWrong: "Aggression was near zero when it produced attention."}
+    - {text: "“I need to stop for a bit”", correct: true}
     - {text: "“I want my toy back, please”", whyWrong: "Removing and returning items did not raise aggression above play."}
     - {text: "“Am I doing a good job?”", whyWrong: "This recruits praise during work, but what aggression produced in those sessions was a break."}
   rationale: "Aggression is elevated only where it ends demands, so the replacement should produce escape."
@@ -48,10 +48,10 @@
           - {label: "Extended", series: {"Alone": [7, 8, 7, 8, 7, 8]}}
   stem: "Which conclusion do the two phases support?"
   options:
-    - {text: "The behavior is maintained by its own sensory result", correct: true}
     - {text: "The behavior is maintained by both attention and escape", whyWrong: "Neither test exceeds play, and responding continues with nobody present."}
     - {text: "The client failed to tell the social conditions apart", whyWrong: "A socially maintained response would have declined over repeated alone sessions."}
     - {text: "The behavior is undergoing extinction when alone", whyWrong: "The final path is level, with no decline."}
+    - {text: "The behavior is maintained by its own sensory result", correct: true}
   rationale: "Responding that is high everywhere and persists without any social consequence indicates automatic reinforcement."
 
 - id: bcba-f6-q04
@@ -66,9 +66,9 @@
           - {label: "", series: {"Attention": [0.5, null, null, null, 0, null, null, null, 0.5, null, null, null, 0, null, null, null], "Tangible": [null, 6, null, null, null, 7, null, null, null, 6, null, null, null, 7, null, null], "Play": [null, null, 0, null, null, null, 0.5, null, null, null, 0, null, null, null, 0.5, null], "Demand": [null, null, null, 3, null, null, null, 3, null, null, null, 3.5, null, null, null, 3]}}
   stem: "What should a treatment for this client’s kicking address?"
   options:
-    - {text: "Access to items and escape from tasks", correct: true}
     - {text: "Getting back preferred things, and nothing else", whyWrong: "The tangible path is highest, but demand is also consistently above play."}
     - {text: "Adult attention and reactions to the kicks", whyWrong: "The attention path overlaps the control, so reactions are not what maintains kicking."}
+    - {text: "Access to items and escape from tasks", correct: true}
     - {text: "Sensory effects of the kicking itself", whyWrong: "Near-zero rates in play and attention argue against an automatic function."}
   rationale: "Each test is compared with the control and not with the other tests. Two are clearly elevated."
 
@@ -106,8 +106,8 @@
       - ["Tangible", "10%", "80%"]
   stem: "In which everyday situation is disruption most likely?"
   options:
-    - {text: "A classmate takes over the computer that he was using", correct: true}
     - {text: "The teacher turns away from him to help another student", whyWrong: "Withdrawing attention produced no more disruption than giving it."}
+    - {text: "A classmate takes over the computer that he was using", correct: true}
     - {text: "The teacher hands him a long worksheet", whyWrong: "One demand trial in ten is too little to indicate an escape function."}
     - {text: "He is left to play with a favorite game", whyWrong: "Free access is the tangible control, where disruption was rare."}
   rationale: "Only the tangible trials show a large gap between test and control, so losing an item is the evoking event."
@@ -126,9 +126,9 @@
           - {label: "", series: {"Attention": [0, null, null, 0, null, null, 0, null, null], "Play": [null, 0, null, null, 0, null, null, 0, null], "Demand": [null, null, 0, null, null, 0.1, null, null, 0]}}
   stem: "What is the best next step?"
   options:
-    - {text: "Coach her mother to run sessions with household tasks", correct: true}
     - {text: "Test for a sensory function with alone sessions", whyWrong: "Aggression needs another person, and automatic behavior would be high and not absent."}
     - {text: "Rule out escape and begin treating for attention", whyWrong: "The attention test was equally empty, and the reported demands were never tried."}
+    - {text: "Coach her mother to run sessions with household tasks", correct: true}
     - {text: "Repeat the same conditions for nine more sessions", whyWrong: "Conditions that lack the trigger are unlikely to begin evoking the behavior."}
   rationale: "Near-zero responding suggests that the relevant establishing operation is missing. The reported person and tasks should be built in."
 
@@ -145,10 +145,10 @@
           - {label: "", series: {"Attention": [0, null, null, 1, null, null, 1, null, null, 0, null, null], "Demand": [null, 10, null, null, null, 12, null, 10, null, null, 12, null], "Play": [null, null, 8, null, 0, null, null, null, 10, null, null, 9]}}
   stem: "Which change is most likely to clarify the results?"
   options:
-    - {text: "Wait for calm before each session", correct: true}
     - {text: "Drop the play condition and compare the two tests", whyWrong: "Removing the control hides the problem and leaves no proper comparison."}
     - {text: "Give a break whenever crying occurs in the play condition", whyWrong: "Adding a contingency would turn the control into another test."}
     - {text: "Make the tasks harder in the demand condition", whyWrong: "Demand already evokes crying, and more of it would spill over further."}
+    - {text: "Wait for calm before each session", correct: true}
   rationale: "Crying early in the sessions that follow demands is a carryover effect. Time between sessions lets it subside."
 
 - id: bcba-f6-q09
@@ -165,8 +165,8 @@
   level: apply
   stem: "Which arrangement is a proper control condition for a standard functional analysis?"
   options:
-    - {text: "Favorite toys, frequent attention and no tasks", correct: true}
     - {text: "An empty room with no toys, people or tasks", whyWrong: "This is the test for automatic reinforcement."}
+    - {text: "Favorite toys, frequent attention and no tasks", correct: true}
     - {text: "Favorite toys, with attention after each target response", whyWrong: "A contingency on the target makes this a test."}
     - {text: "Easy tasks, with praise for each correct answer", whyWrong: "Any demand may establish escape as a reinforcer."}
   rationale: "The control removes the establishing operations for all the tested functions and provides no consequence for the target."
@@ -176,10 +176,10 @@
   vignette: "A trainee designs an attention condition. The therapist chats with the client every 20 seconds and also expresses concern after each instance of self-hitting. Rates are near zero."
   stem: "What is the main flaw?"
   options:
-    - {text: "The establishing operation has been removed", correct: true}
     - {text: "The consequence is not contingent on the behavior", whyWrong: "Concern does follow each hit, so the contingency is present."}
     - {text: "Statements of concern are too mild to reinforce", whyWrong: "Concern is a common and often effective form of attention."}
     - {text: "The condition lacks a task for the client", whyWrong: "Adding demands would bring in a second motivation."}
+    - {text: "The establishing operation has been removed", correct: true}
   rationale: "A test for attention requires a period without it. Frequent free attention abolishes the motivation that the test depends on."
 
 - id: bcba-f6-q12
@@ -187,8 +187,8 @@
   vignette: "Ezekiel’s eye poking is so dangerous that even one instance must be avoided. Observations show that he nearly always whines and rubs his forehead a few seconds beforehand."
   stem: "Which variation is most appropriate?"
   options:
-    - {text: "Precursor functional analysis", correct: true}
     - {text: "Latency-based functional analysis", whyWrong: "Each test session would still run until one eye poke occurred."}
+    - {text: "Precursor functional analysis", correct: true}
     - {text: "Brief functional analysis", whyWrong: "Fewer sessions would still allow repeated poking within them."}
     - {text: "Extended alone condition", whyWrong: "This would let the poking go on with nobody there to stop it."}
   rationale: "Placing the contingencies on a mild response that reliably comes first can identify the function without evoking the dangerous one."
@@ -198,9 +198,9 @@
   vignette: "A school has no spare room and cannot release Ananya from class. Her aide can spare a few minutes at a time when natural chances arise. The behavior is mild, and the team wants experimental evidence."
   stem: "Which method fits best?"
   options:
-    - {text: "Trial-based functional analysis", correct: true}
     - {text: "Brief functional analysis", whyWrong: "This still needs a block of consecutive sessions in a controlled space."}
     - {text: "ABC continuous recording", whyWrong: "It fits the classroom but manipulates nothing."}
+    - {text: "Trial-based functional analysis", correct: true}
     - {text: "Pairwise functional analysis", whyWrong: "Alternating full test and control sessions needs the time and space that are lacking."}
   rationale: "Short test and control segments can be embedded in ongoing routines across the day."
 
@@ -220,9 +220,9 @@
   vignette: "Delphina, who does not speak, has no history of self-injury. Last week she began hitting the side of her jaw, and she has been refusing crunchy food. Her team asks for a functional analysis."
   stem: "What should the analyst do first?"
   options:
-    - {text: "Refer her for a dental and medical examination", correct: true}
     - {text: "Run a series of alone sessions", whyWrong: "Persistence when alone would not reveal or relieve a painful tooth."}
     - {text: "Run a latency-based analysis to limit the hitting", whyWrong: "A safer format still delays care for a likely source of pain."}
+    - {text: "Refer her for a dental and medical examination", correct: true}
     - {text: "Test for escape by presenting crunchy foods", whyWrong: "This could hurt her and would miss why the food became aversive."}
   rationale: "Sudden onset, a specific site and a change in eating point to pain, which should be investigated before behavior is evoked on purpose."
 
@@ -231,8 +231,8 @@
   vignette: "The approved protocol says to end a session if self-biting breaks the skin. Three minutes into the final session, the therapist sees a small bleeding spot. The results so far are nearly clear."
   stem: "What should happen?"
   options:
-    - {text: "Stop now and have the wound looked at", correct: true}
     - {text: "Finish the session while blocking further bites", whyWrong: "The criterion calls for ending, and blocking would also change the condition."}
+    - {text: "Stop now and have the wound looked at", correct: true}
     - {text: "Bandage the spot and resume the session clock", whyWrong: "Resuming overrides a limit that was agreed on in advance."}
     - {text: "Switch to the play condition for the time remaining", whyWrong: "Running a different condition is still running a session after the stop rule was met."}
   rationale: "Termination criteria are set beforehand so that the wish for complete data cannot outweigh safety."
@@ -242,10 +242,10 @@
   vignette: "Interviews and observations give no sign that Ptolemy’s hand mouthing ever produces food. A trainee adds a condition in which each instance earns a favorite snack. Mouthing in that condition starts at the control level and climbs over sessions."
   stem: "What is the main concern?"
   options:
-    - {text: "The analysis may have taught a new function", correct: true}
     - {text: "The snack may have lost its value over the sessions", whyWrong: "Satiation would produce a falling path."}
     - {text: "The interviews must have missed a tangible function", whyWrong: "A gradual climb from the control level looks like acquisition, and observation agreed with the interviews."}
     - {text: "The rise may be an extinction burst", whyWrong: "Mouthing is being reinforced in that condition, with nothing withheld."}
+    - {text: "The analysis may have taught a new function", correct: true}
   rationale: "Delivering a potent item after a behavior can strengthen it even if that never happens in daily life, yielding a false positive."
 
 - id: bcba-f6-q18
@@ -263,9 +263,9 @@
   level: apply
   stem: "An analyst is planning a functional analysis of hitting other people. Which standard condition is ordinarily left out?"
   options:
-    - {text: "Alone condition", correct: true}
     - {text: "Play condition", whyWrong: "A control is needed to interpret any test."}
     - {text: "Escape condition", whyWrong: "Ending demands is a common function of aggression."}
+    - {text: "Alone condition", correct: true}
     - {text: "Attention condition", whyWrong: "Aggression reliably draws reactions, so this is a relevant test."}
   rationale: "Aggression cannot occur with no one present, so the condition would yield no information."
 
@@ -274,10 +274,10 @@
   vignette: "A standard attention test, in which the therapist reads a magazine, evokes nothing from Bellamy. His parents say that the behavior occurs mostly when they are talking with each other or with guests."
   stem: "How should the test be modified?"
   options:
-    - {text: "Have the therapist converse with a second adult", correct: true}
     - {text: "Have the therapist leave the room entirely", whyWrong: "With nobody to respond, this becomes a test for automatic reinforcement."}
     - {text: "Have the therapist give longer and louder reprimands", whyWrong: "A different consequence cannot matter until the behavior is evoked."}
     - {text: "Have the therapist talk with him throughout", whyWrong: "Continuous attention would remove the motivation."}
+    - {text: "Have the therapist converse with a second adult", correct: true}
   rationale: "A divided-attention arrangement reproduces the specific antecedent that the family describes."
 
 - id: bcba-f6-q21
@@ -306,8 +306,8 @@
   vignette: "In a 90-minute outpatient visit, Sigrid’s hitting is highest in the one attention session. The analyst then gives attention for signing “play” and none for hitting, returns to attention for hitting, and switches once more."
   stem: "What is the purpose of these last three sessions?"
   options:
-    - {text: "To confirm that responding follows the reinforcer", correct: true}
     - {text: "To find out whether the hitting has a second function as well", whyWrong: "No other reinforcer is being tested."}
+    - {text: "To confirm that responding follows the reinforcer", correct: true}
     - {text: "To show that signing will be maintained at home after the visit has ended", whyWrong: "A few clinic sessions cannot establish maintenance or generalization."}
     - {text: "To measure how much attention is needed to reinforce signing", whyWrong: "The amount of attention is not varied."}
   rationale: "A contingency reversal strengthens a brief analysis by showing that responding follows the reinforcer."
@@ -335,8 +335,8 @@
   level: recall
   stem: "What allows a functional analysis to support conclusions that a descriptive assessment cannot?"
   options:
-    - {text: "Events are arranged and compared with a control", correct: true}
     - {text: "Behavior is observed directly as it happens", whyWrong: "Both methods rely on direct observation."}
     - {text: "Sessions take place in a clinic instead of a classroom", whyWrong: "The setting does not define the method, and analyses can be run in classrooms."}
+    - {text: "Events are arranged and compared with a control", correct: true}
     - {text: "Two observers record each of the sessions", whyWrong: "Agreement improves confidence in data of any kind without showing cause."}
   rationale: "Systematic manipulation is what turns a correlation into a demonstrated functional relation."

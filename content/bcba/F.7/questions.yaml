@@ -4,8 +4,8 @@
   figure: {type: line, alt: "Slaps per day are between 0 and 3 on days 1 to 7, then between 28 and 36 on days 8 to 12.", xLabel: "Days", yLabel: "Face slaps per day", panels: [{phases: [{label: "FCT", values: [2, 1, 3, 0, 1, 2, 1, 30, 34, 28, 36, 33]}]}]}
   stem: "With protective measures in place, what should the analyst arrange first?"
   options:
-    - {text: "An examination by a physician", correct: true}
     - {text: "A new functional analysis", whyWrong: "Evoking more slapping is premature while untreated pain is a likely cause."}
+    - {text: "An examination by a physician", correct: true}
     - {text: "A denser schedule for mands", whyWrong: "That addresses resurgence after thinning, and no schedule has changed."}
     - {text: "A booster training for all of the staff", whyWrong: "Integrity is above 95%, and staff errors would not wake him at night."}
   rationale: "Abrupt onset across all contexts, with sleep disruption and no environmental change, points to a medical variable."
@@ -15,20 +15,20 @@
   figure: {type: bar, alt: "Percent of intervals out of seat: Jamila 38, peer 1 41, peer 2 35, peer 3 40.", xLabel: "Student", yLabel: "Percent of intervals out of seat", yMax: 100, bars: [{label: "Jamila", value: 38}, {label: "Peer 1", value: 41}, {label: "Peer 2", value: 35}, {label: "Peer 3", value: 40}]}
   stem: "Which recommendation do the data support?"
   options:
-    - {text: "Classwide consultation about seat leaving", correct: true}
     - {text: "An individualized functional behavior assessment", whyWrong: "That would fit if Jamila stood out from her classmates."}
     - {text: "A pediatric evaluation for hyperactivity", whyWrong: "Behavior that matches the peer level gives no reason to suspect a disorder."}
     - {text: "A token system for Jamila’s in-seat behavior", whyWrong: "This singles out one child for a pattern that the whole room shares."}
+    - {text: "Classwide consultation about seat leaving", correct: true}
   rationale: "All four students are out of their seats about equally often, which locates the need in the classroom and not in Jamila."
 - id: bcba-f7-q03
   level: apply
   vignette: "Parents seek help for a 4-year-old who eats only purées. During an observed meal, he turns away from solids and the spoon is removed. He also coughs after sips of water, and his voice sounds wet afterward. He has had pneumonia twice."
   stem: "What should come next?"
   options:
-    - {text: "Referral for a swallowing evaluation", correct: true}
     - {text: "Texture fading, beginning with purées", whyWrong: "Advancing textures could be dangerous if he is aspirating."}
     - {text: "A functional analysis of food refusal", whyWrong: "It would involve presenting bites before they are known to be safe."}
     - {text: "Referral to a dietitian for supplements", whyWrong: "Nutrition may matter, but that leaves the airway signs unexamined."}
+    - {text: "Referral for a swallowing evaluation", correct: true}
   rationale: "Coughing, a wet voice and repeated pneumonia suggest aspiration. Swallowing safety comes before any feeding intervention, even when escape is evident."
 - id: bcba-f7-q04
   level: analyze
@@ -45,8 +45,8 @@
   figure: {type: table, title: "Aggression per minute", alt: "On constipated days: demand 3.1, attention 0.1, play 0. On other days: demand 0.9, attention 0, play 0.", columns: ["Condition", "Constipated days", "Other days"], rows: [["Demand", "3.1", "0.9"], ["Attention", "0.1", "0"], ["Play", "0", "0"]]}
   stem: "An analyst sorts an adult’s functional analysis results using his home’s bowel chart. Which course do the data support?"
   options:
-    - {text: "Treat the escape function while referring for medical care", correct: true}
     - {text: "Refer for medical care in place of behavioral services", whyWrong: "Aggression still occurs nearly once a minute in demands on his other days."}
+    - {text: "Treat the escape function while referring for medical care", correct: true}
     - {text: "Treat the escape function, as it excludes a medical cause", whyWrong: "The rate more than triples with constipation, so health plays a part."}
     - {text: "Extend the analysis until the results are differentiated", whyWrong: "The demand condition already stands apart on both kinds of day."}
   rationale: "Aggression is escape-maintained throughout, and constipation appears to act as an establishing operation. Both need attention."
@@ -55,9 +55,9 @@
   vignette: "A manager asks an analyst to reduce the rocking of Wendeline, an autistic data clerk. She rocks gently at her own desk. Her output is above average, coworkers have not complained, and she says that it helps her concentrate."
   stem: "What should the analyst conclude?"
   options:
-    - {text: "The rocking does not warrant an intervention", correct: true}
     - {text: "A subtler replacement should be taught", whyWrong: "A replacement presumes that the rocking is a problem for her."}
     - {text: "An occupational therapist should assess her", whyWrong: "There is no impairment for another discipline to address."}
+    - {text: "The rocking does not warrant an intervention", correct: true}
     - {text: "The function must be identified before deciding", whyWrong: "Whether behavior needs changing is settled before asking what maintains it."}
   rationale: "The behavior harms nobody, limits nothing and is valued by the person herself."
 - id: bcba-f7-q07
@@ -65,10 +65,10 @@
   vignette: "A 15-year-old receiving services for homework refusal tells the analyst that he has been thinking about killing himself and has saved up pills. In the past, dramatic complaints have gotten him out of assignments."
   stem: "What should the analyst do?"
   options:
-    - {text: "Stay with him and get an emergency risk evaluation", correct: true}
     - {text: "Respond neutrally and keep the homework demand in place", whyWrong: "Treating a disclosure with a plan and means as escape behavior could be fatal."}
     - {text: "Give his parents a list of therapists to call this week", whyWrong: "A routine referral is too slow when he has the means at hand."}
     - {text: "Write a safety contract and reinforce coping", whyWrong: "A contract does not replace evaluation by someone qualified in suicide risk."}
+    - {text: "Stay with him and get an emergency risk evaluation", correct: true}
   rationale: "Suicidal thoughts with access to means require immediate action and qualified evaluation, whatever the suspected function."
 - id: bcba-f7-q08
   level: apply
@@ -85,17 +85,17 @@
   figure: {type: bar, alt: "Percent of instructions followed: spoken face to face 70, spoken from behind 10, gestured 95, pictured 95.", xLabel: "How the instruction was given", yLabel: "Percent followed", yMax: 100, bars: [{label: "Said, facing", value: 70}, {label: "Said, behind", value: 10}, {label: "Gestured", value: 95}, {label: "Pictured", value: 95}]}
   stem: "A preschooler is referred for noncompliance. The same tasks are presented in four ways, and the pattern holds even for “Come get a cookie.” What should the analyst recommend first?"
   options:
-    - {text: "An audiological evaluation", correct: true}
     - {text: "Three-step guided compliance", whyWrong: "She already does the same tasks readily when she can see the cue."}
     - {text: "A new preference assessment", whyWrong: "Weak reinforcers would lower responding in all four formats."}
+    - {text: "An audiological evaluation", correct: true}
     - {text: "A high-probability sequence", whyWrong: "Momentum cannot help with instructions that she may not be detecting."}
   rationale: "Responding collapses only when sound is the sole cue, even for a treat. Hearing should be checked before this is treated as noncompliance."
 - id: bcba-f7-q10
   level: apply
   stem: "With consent, an analyst writes to a client’s psychiatrist about changes since a dose increase. Which sentence is appropriate?"
   options:
-    - {text: "“Daytime sleep rose from 5 to 70 minutes afterward; could you review?”", correct: true}
     - {text: "“The data show that the new dose is oversedating him during the daytime.”", whyWrong: "A before-and-after change does not establish cause, and sedation is a medical judgment."}
+    - {text: "“Daytime sleep rose from 5 to 70 minutes afterward; could you review?”", correct: true}
     - {text: "“We recommend going back to the earlier dose so that teaching can resume.”", whyWrong: "Recommending a dose is outside the analyst’s scope of practice."}
     - {text: "“Staff feel that he has not been himself lately; please advise us.”", whyWrong: "This withholds the measurements that would help the prescriber most."}
   rationale: "A good referral supplies objective data and a clear request, and leaves medical conclusions to the physician."
@@ -104,8 +104,8 @@
   vignette: "A care home asks for a behavior plan for Mr. Okonkwo, 84, who has mild dementia. Until two days ago he was calm and sociable. He now shouts, pulls at his clothes and drifts between drowsiness and agitation. Staff have been soothing him each time."
   stem: "What should the analyst advise?"
   options:
-    - {text: "Have a medical provider examine him today", correct: true}
     - {text: "Collect ABC data, then review in a week", whyWrong: "A week’s delay is unsafe with an acute change in alertness."}
+    - {text: "Have a medical provider examine him today", correct: true}
     - {text: "Give attention on a fixed-time schedule", whyWrong: "Staff soothing follows the behavior but would not explain his drowsiness."}
     - {text: "Request a move to the memory care unit", whyWrong: "Dementia does not ordinarily advance this much in two days."}
   rationale: "Sudden change with fluctuating alertness in an older adult may be delirium from a treatable illness."
@@ -114,18 +114,18 @@
   vignette: "Assessment shows that Ilse, a 9-year-old with autism, is at age level in language, academics and self-care, and has friends. She cannot tolerate dental or medical exams and has missed needed care. Her insurer would authorize 30 hours a week."
   stem: "Which recommendation follows from the data?"
   options:
-    - {text: "Brief weekly sessions targeting exam cooperation", correct: true}
     - {text: "Comprehensive services at the full authorized level", whyWrong: "Available funding is not evidence of need across domains."}
     - {text: "No services, given her age-level skills", whyWrong: "Missing health care is a significant, treatable problem."}
     - {text: "Thirty hours at first, faded as she progresses", whyWrong: "Even briefly, this displaces school and friends for needs that she does not have."}
+    - {text: "Brief weekly sessions targeting exam cooperation", correct: true}
   rationale: "Scope and intensity should match assessed need. One circumscribed problem calls for focused treatment."
 - id: bcba-f7-q13
   level: apply
   stem: "Four children are screened. Whose data most clearly establish a need for behavior-analytic services?"
   options:
-    - {text: "A 7-year-old who has run into traffic three times this year", correct: true}
     - {text: "A 2-year-old who has a two-minute tantrum on most days", whyWrong: "Brief daily tantrums are typical at this age."}
     - {text: "A 4-year-old who wets the bed about two nights every week", whyWrong: "Night wetting is developmentally ordinary at four."}
+    - {text: "A 7-year-old who has run into traffic three times this year", correct: true}
     - {text: "A 10-year-old who lines up his model cars each day after school", whyWrong: "A frequent but harmless pastime costs him nothing."}
   rationale: "Need depends on risk and impact, not on frequency. Rare behavior that could be fatal warrants services."
 - id: bcba-f7-q14
@@ -142,8 +142,8 @@
   level: apply
   stem: "An assessment shows that a client needs an evaluation for stuttering. The analyst’s spouse owns one of three suitable speech clinics nearby. How should the referral be made?"
   options:
-    - {text: "List all three clinics, disclosing the relationship", correct: true}
     - {text: "Name the spouse’s clinic, for easier coordination", whyWrong: "Steering the family there serves the analyst’s household income."}
+    - {text: "List all three clinics, disclosing the relationship", correct: true}
     - {text: "List the three clinics, with no comment on any", whyWrong: "The family would be choosing unaware of a financial tie."}
     - {text: "Add a fluency goal and avoid the conflict", whyWrong: "This withholds an evaluation that the client needs."}
   rationale: "Referrals rest on client need, offer options where they exist and make any personal interest known."
@@ -151,10 +151,10 @@
   level: apply
   stem: "At reassessment, a client has met all goals, gains have held for six months of faded sessions, and neither he nor his parents name new concerns. Funding remains. What should the analyst recommend?"
   options:
-    - {text: "A planned end to services that leaves a way back", correct: true}
     - {text: "Continued sessions until the funding runs out", whyWrong: "An unused authorization is not a clinical need."}
     - {text: "New goals from the next curriculum level", whyWrong: "Unscored curriculum items are not in themselves socially significant."}
     - {text: "Transfer to another analyst, for a fresh look", whyWrong: "There is no unmet need for a different provider to take on."}
+    - {text: "A planned end to services that leaves a way back", correct: true}
   rationale: "Assessment data can show that services are no longer needed, and then they should end in an orderly way."
 - id: bcba-f7-q17
   level: apply

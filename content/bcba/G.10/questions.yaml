@@ -12,9 +12,9 @@
   vignette: "Anselm follows one-step directions on 95% of opportunities. Given three-step directions, he promptly does the last step and stops. Offering his favorite activity for completing all three makes no difference, though he can do each step when asked separately."
   stem: "Which intervention fits these findings?"
   options:
-    - {text: "Teach him to repeat the steps to himself as he works", correct: true}
     - {text: "Find a stronger reinforcer for finishing the steps", whyWrong: "His favorite activity had no effect, and he starts promptly, so motivation is not the gap."}
     - {text: "Precede the direction with several easy requests", whyWrong: "That helps a learner who will not start, and he starts right away."}
+    - {text: "Teach him to repeat the steps to himself as he works", correct: true}
     - {text: "Teach each of the steps with physical guidance", whyWrong: "He can already do each action when it is requested by itself."}
   rationale: "He is willing and has the component actions, but the early parts of a long direction lose control. Self-instruction keeps them present until he acts."
 - id: bcba-g10-q03
@@ -22,8 +22,8 @@
   vignette: "Ms. Thibodeaux can explain that daily stretching will slowly improve her shoulder, and she stretches correctly in the clinic. At home she keeps putting it off. She never misses a tax deadline, even though that penalty would come months later."
   stem: "Why is the stretching rule probably less effective than the tax rule?"
   options:
-    - {text: "Any one session makes too small a difference", correct: true}
     - {text: "Its outcome comes too long after the behavior", whyWrong: "The tax penalty is also long delayed, and that rule controls her behavior."}
+    - {text: "Any one session makes too small a difference", correct: true}
     - {text: "She lacks a general repertoire of following rules", whyWrong: "Her record with tax deadlines shows that she follows some rules very well."}
     - {text: "It names a response that she has not mastered", whyWrong: "She stretches correctly in the clinic."}
   rationale: "Rules about sizable, probable outcomes work despite delay. Rules about outcomes that are small and merely cumulative often need an added contingency."
@@ -32,9 +32,9 @@
   vignette: "A foreman tells an apprentice to clamp boards before cutting them and praises her for doing as he says. She clamps every board while he is in the shop. When he is away, she does not."
   stem: "Her clamping is best described as which of these?"
   options:
-    - {text: "Pliance", correct: true}
     - {text: "Tracking", whyWrong: "If cleaner, safer cuts maintained it, she would clamp when alone too."}
     - {text: "Imitation", whyWrong: "The foreman told her what to do and did not demonstrate it."}
+    - {text: "Pliance", correct: true}
     - {text: "Self-instruction", whyWrong: "Nothing suggests that she states the rule to herself, and the behavior depends on his presence."}
   rationale: "Rule following that depends on the rule giver’s monitoring and approval is pliance."
 - id: bcba-g10-q05
@@ -42,10 +42,10 @@
   vignette: "Each morning a preschool teacher asks Ravi what he will do at playtime. He says “Share the trucks” and gets a sticker. He now makes the statement every day, but his sharing has not changed."
   stem: "How should the procedure be revised?"
   options:
-    - {text: "Give the sticker after playtime if he did what he said", correct: true}
     - {text: "Give the sticker for a more detailed statement of his plan", whyWrong: "This would shape longer promises, with still no consequence for sharing."}
     - {text: "Ask for the statement again just before playtime", whyWrong: "The statement has no history of being tied to action, however recently it was made."}
     - {text: "Give the sticker after playtime if he says that he shared", whyWrong: "An unchecked report can earn the sticker whether or not it is true."}
+    - {text: "Give the sticker after playtime if he did what he said", correct: true}
   rationale: "Reinforcing the promise strengthens promising. Correspondence training makes reinforcement depend on a match between saying and doing."
 - id: bcba-g10-q06
   level: analyze
@@ -60,8 +60,8 @@
   level: apply
   stem: "A father is being coached to give effective instructions to his 4-year-old. Which should the analyst hold up as the example?"
   options:
-    - {text: "“Put the blocks in the bin.”", correct: true}
     - {text: "“Can you put the blocks away?”", whyWrong: "A question offers a choice that he does not mean to offer."}
+    - {text: "“Put the blocks in the bin.”", correct: true}
     - {text: "“Stop leaving your toys out.”", whyWrong: "This names what to stop and gives no action to take now."}
     - {text: "“Let’s get your room looking nice.”", whyWrong: "The child cannot tell which response would count, or who is to make it."}
   rationale: "Effective instructions are direct, specific statements of one thing to do."
@@ -69,8 +69,8 @@
   level: apply
   stem: "A teacher posts three clear rules and reviews them daily. Students can recite them, and behavior improves for a week before drifting back. What should the analyst recommend?"
   options:
-    - {text: "Acknowledging students when they follow a rule", correct: true}
     - {text: "Reviewing the rules twice a day as a class", whyWrong: "Students already recite them, so more review adds nothing that is missing."}
     - {text: "Rewriting the rules in simpler language", whyWrong: "A week of improvement shows that the wording was understood."}
+    - {text: "Acknowledging students when they follow a rule", correct: true}
     - {text: "Adding rules that cover more situations", whyWrong: "More statements with no consequences would fade in the same way."}
   rationale: "Rules are antecedents. They keep their control only when following them is reinforced."

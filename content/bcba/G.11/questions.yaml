@@ -12,18 +12,18 @@
   vignette: "Fenwick is learning to keep his hearing aids in. He met criteria of 1, 2 and 3 minutes with ease. Since the criterion moved to 10 minutes, he has earned nothing for four sessions and now takes them out within seconds."
   stem: "What should the analyst do?"
   options:
-    - {text: "Return to a brief duration that he has met before", correct: true}
     - {text: "Hold at 10 minutes until the extinction burst has passed", whyWrong: "Wearing is what is being extinguished here, and more unreinforced sessions will weaken it further."}
     - {text: "Hold at 10 minutes and double the size of the reinforcer", whyWrong: "A larger reinforcer cannot act if he never reaches the criterion."}
     - {text: "Lower the criterion to 8 minutes for the next several sessions", whyWrong: "Eight minutes is still far beyond anything he has done."}
+    - {text: "Return to a brief duration that he has met before", correct: true}
   rationale: "Behavior that deteriorates after a large step has lost contact with reinforcement. Return to a criterion he can meet and advance in smaller steps."
 - id: bcba-g11-q03
   level: analyze
   vignette: "For three months, Itzel has received bubbles every time she says “buh.” She says “bubba” a few times a week, which earns the same bubbles. The team wonders why she is getting no closer to the whole word."
   stem: "Which element of shaping is missing?"
   options:
-    - {text: "Withholding the reinforcer for the earlier form", correct: true}
     - {text: "Choosing a starting response that she can make", whyWrong: "“Buh” is frequent and resembles the word, so the starting point was sound."}
+    - {text: "Withholding the reinforcer for the earlier form", correct: true}
     - {text: "Reinforcing the first form on a dense schedule", whyWrong: "“Buh” has been reinforced every time for months."}
     - {text: "Using a reinforcer that is related to the response", whyWrong: "Bubbles are exactly what the word names."}
   rationale: "Shaping requires differential reinforcement. While the easier form pays as well as the closer one, nothing selects improvement."
@@ -31,18 +31,18 @@
   level: analyze
   stem: "A percentile schedule reinforces a bout of work if it is longer than at least three of the previous five. Those five lasted 40, 15, 55, 20 and 30 seconds. Which is the shortest of these bouts that would qualify?"
   options:
-    - {text: "31 seconds", correct: true}
     - {text: "21 seconds", whyWrong: "This beats only two of the five, the bouts of 15 and 20 seconds."}
     - {text: "41 seconds", whyWrong: "This qualifies by beating four, but a shorter listed bout also qualifies."}
     - {text: "56 seconds", whyWrong: "This beats all five, which is more than the schedule asks."}
+    - {text: "31 seconds", correct: true}
   rationale: "Ranked, the bouts are 15, 20, 30, 40 and 55 seconds. Beating three of them means exceeding 30."
 - id: bcba-g11-q05
   level: analyze
   vignette: "Night staff decided to stop answering when Mr. Okonkwo tapped on his bed rail. They went in when he knocked, and later resolved to ignore knocking too, but went in when he pounded. Months later, he begins by pounding and seldom taps."
   stem: "Which process best explains the lasting change?"
   options:
-    - {text: "Shaping", correct: true}
     - {text: "Extinction burst", whyWrong: "A burst supplied the harder responses, but it would have passed had staff not answered them."}
+    - {text: "Shaping", correct: true}
     - {text: "Chaining", whyWrong: "In a chain, tapping and knocking would remain as steps before pounding."}
     - {text: "Spontaneous recovery", whyWrong: "That is the return of an extinguished response, and tapping has not come back."}
   rationale: "Staff reinforced progressively more forceful responses while withholding attention for milder ones, which shaped magnitude by accident."
@@ -60,18 +60,18 @@
   level: apply
   stem: "For which goal is shaping most clearly the procedure of choice?"
   options:
-    - {text: "A first speech sound, for a child who does not echo", correct: true}
     - {text: "A new hand sign, for a child who imitates movements", whyWrong: "A model can produce the whole sign at once."}
     - {text: "A login routine, for an adult who follows written steps", whyWrong: "Written instructions will be much faster than waiting for approximations."}
+    - {text: "A first speech sound, for a child who does not echo", correct: true}
     - {text: "A laundry routine, for a teen who can do each step", whyWrong: "The responses exist and need linking, which calls for chaining."}
   rationale: "Shaping is slow, so it is best kept for responses that cannot be instructed, modeled or physically guided."
 - id: bcba-g11-q08
   level: apply
   stem: "A diving coach is shaping a tighter midair tuck, but her praise comes after the diver surfaces and progress is poor. Which change would help most?"
   options:
-    - {text: "Sounding an agreed signal at the instant of a good tuck", correct: true}
     - {text: "Giving warmer praise once the diver has left the pool", whyWrong: "This comes even later, after the entry and the swim."}
     - {text: "Praising just the dives that are correct from start to finish", whyWrong: "Requiring the terminal performance abandons approximations."}
+    - {text: "Sounding an agreed signal at the instant of a good tuck", correct: true}
     - {text: "Praising every dive to keep the diver’s effort high", whyWrong: "Nondifferential praise cannot select tighter tucks over looser ones."}
   rationale: "Shaping depends on precise timing. A brief conditioned reinforcer can mark the approximation as it happens."
 - id: bcba-g11-q09

@@ -2,8 +2,8 @@
   level: apply
   stem: "A father pulls a sweater over Mireille’s head and arms, then teaches her to tug down the hem. Once she does that alone, he also leaves the second sleeve for her. Which method is he using?"
   options:
-    - {text: "Backward chaining", correct: true}
     - {text: "Forward chaining", whyWrong: "Teaching would have begun with picking up the sweater or pulling it over her head."}
+    - {text: "Backward chaining", correct: true}
     - {text: "Total-task chaining", whyWrong: "She would attempt every step each time, with help as needed."}
     - {text: "Shaping", whyWrong: "He is adding separate steps, and is not refining the form of a single response."}
   rationale: "The last step is taught first, and earlier steps are added in reverse order as she masters them."
@@ -13,10 +13,10 @@
   figure: {type: table, title: "Baseline probe", alt: "Independent on opening the door, putting in the bowl, closing the door, pressing start, opening the door again and carrying the bowl. Not independent on step 4, setting the time, or step 7, putting on mitts.", columns: ["Step", "Independent"], rows: [["1. Open door", "Yes"], ["2. Put in bowl", "Yes"], ["3. Close door", "Yes"], ["4. Set time", "No"], ["5. Press start", "Yes"], ["6. Open door", "Yes"], ["7. Put on mitts", "No"], ["8. Carry bowl", "Yes"]]}
   stem: "Which teaching plan makes the most efficient use of these results?"
   options:
-    - {text: "Run the whole task with help where needed", correct: true}
     - {text: "Train step 1 to criterion, then add step 2", whyWrong: "He would spend sessions meeting criteria on three steps that he already does."}
     - {text: "Train step 8 to criterion while staff do the rest", whyWrong: "Staff would be doing five steps that he can do, while he practices one that he knows."}
     - {text: "Split each step in two, then probe him again", whyWrong: "Six steps are already independent at their present size."}
+    - {text: "Run the whole task with help where needed", correct: true}
   rationale: "He has most of the steps, imitates and tolerates the full task. Those features favor total-task chaining."
 - id: bcba-g12-q03
   level: analyze
@@ -31,9 +31,9 @@
   level: apply
   stem: "In a well-learned cash machine routine, inserting the card brings up a screen that asks for a code. How does that screen function?"
   options:
-    - {text: "It reinforces inserting the card and is an SD for typing", correct: true}
     - {text: "It reinforces typing and is an SD for inserting the card", whyWrong: "The screen follows the card and comes before typing, so these roles are reversed."}
     - {text: "It is the terminal reinforcer for the routine", whyWrong: "The cash at the end is what maintains the whole sequence."}
+    - {text: "It reinforces inserting the card and is an SD for typing", correct: true}
     - {text: "It is a prompt that ought to be faded", whyWrong: "The screen is a natural part of the task and should keep its control."}
   rationale: "Each stimulus change inside a chain is a conditioned reinforcer for the previous response and a discriminative stimulus for the next."
 - id: bcba-g12-q05
@@ -41,8 +41,8 @@
   vignette: "Ottoline does each step of mopping correctly, but after each one she stands still until her coach says “Keep going.” The coach has said this after every step since training began. She is eager for the coffee break that follows the job."
   stem: "What is the most likely problem?"
   options:
-    - {text: "The coach’s words have become the cue for each step", correct: true}
     - {text: "The steps in the task analysis are too large for her", whyWrong: "She performs each step correctly once she starts it."}
+    - {text: "The coach’s words have become the cue for each step", correct: true}
     - {text: "The reinforcer at the end of the chain is too weak", whyWrong: "She is eager for the break, and her pauses end precisely when the coach speaks."}
     - {text: "The steps were taught to her in the wrong order", whyWrong: "She always goes on to the right step, although “Keep going” does not say which one it is."}
   rationale: "A prompt delivered between every pair of steps can become part of the chain. Control needs to be transferred to the result of the preceding step."
@@ -51,18 +51,18 @@
   vignette: "Hyun-woo assembles a sandwich order with every step correct and no prompts. He takes six minutes, with long pauses, and the deli needs it done in three. His coach now praises each accurate sandwich."
   stem: "Which change addresses the remaining problem?"
   options:
-    - {text: "Reserve praise for beating a time limit", correct: true}
     - {text: "Reteach the order from the last step backward", whyWrong: "The sequence is already acquired, and reteaching sets no requirement for speed."}
     - {text: "Post a picture of each step above the counter", whyWrong: "Pictures help with omitted or misordered steps, and he has none."}
     - {text: "Praise each step, and not just the finished order", whyWrong: "Slow steps would earn as much praise as quick ones."}
+    - {text: "Reserve praise for beating a time limit", correct: true}
   rationale: "When a chain is accurate but slow, reinforcement should depend on completing it in time, an arrangement called a chain with a limited hold."
 - id: bcba-g12-q07
   level: apply
   stem: "After 20 sessions of shoe tying, a motivated learner is independent on every step but one, “make the bow,” which still needs full guidance. What should the analyst do first?"
   options:
-    - {text: "Divide that step into several smaller ones", correct: true}
     - {text: "Restart the task using forward chaining", whyWrong: "The other steps are mastered, and the same oversized step would be waiting at the end."}
     - {text: "Give a larger reinforcer when the shoe is tied", whyWrong: "The current reinforcer was enough to teach all of the other steps."}
+    - {text: "Divide that step into several smaller ones", correct: true}
     - {text: "Switch to single-opportunity probes", whyWrong: "A different scoring method would change the numbers and teach nothing."}
   rationale: "Trouble confined to one step suggests that the step holds several responses. The task analysis should be made finer at that point."
 - id: bcba-g12-q08
@@ -70,17 +70,17 @@
   vignette: "Whenever Caspian throws his cup, his grandmother says “Pick it up,” and when he does, she hugs and praises him. She is otherwise busy during meals. He now throws the cup and picks it up, unasked, many times a meal, and gets a hug each time."
   stem: "Which change is most likely to break this sequence?"
   options:
-    - {text: "Move the hugs to times when he is eating calmly", correct: true}
     - {text: "Hug him just for the pickups that he does unasked", whyWrong: "His pickups are already unasked, so the throw and pickup would keep paying."}
     - {text: "Have him wipe the floor as well before he gets the hug", whyWrong: "This adds a link while keeping the reinforcer at the end of a chain that starts with throwing."}
     - {text: "Explain why cups stay on the table before each hug", whyWrong: "The explanation is still more attention that follows a throw."}
+    - {text: "Move the hugs to times when he is eating calmly", correct: true}
   rationale: "Attention at the end maintains the entire chain, including the throw that starts it. The reinforcer should be moved to behavior that does not begin with throwing."
 - id: bcba-g12-q09
   level: apply
   stem: "A trainee masters step 12 of a 12-step closing routine. Probes show that he can already do steps 10 and 11, so the trainer next teaches step 9. What should the trainee do on those trials?"
   options:
-    - {text: "Perform steps 9 through 12", correct: true}
     - {text: "Perform step 9, then step 12", whyWrong: "Known steps are skipped in training, but he still has to carry them out in order."}
+    - {text: "Perform steps 9 through 12", correct: true}
     - {text: "Perform steps 1 through 9", whyWrong: "Starting from the first step belongs to forward chaining."}
     - {text: "Perform step 9 by itself", whyWrong: "Practiced alone, the step would not be linked to the rest of the chain and its outcome."}
   rationale: "In backward chaining with leap-aheads, steps already in the repertoire get no separate training, but the learner performs them on the way to the end."

@@ -12,9 +12,9 @@
   vignette: "Two tutors present flashcards to Abenaa one at a time. She gives 12 correct answers per minute with one tutor and 6 with the other. With both, she answers within a second and makes no errors."
   stem: "What does the difference in rate most likely reflect?"
   options:
-    - {text: "How quickly each tutor presents trials", correct: true}
     - {text: "How fluent she is with each tutor’s cards", whyWrong: "Her latency and accuracy are the same with both."}
     - {text: "How reinforcing each tutor’s praise is", whyWrong: "Weaker reinforcement would show as slower or poorer answers, and hers do not differ."}
+    - {text: "How quickly each tutor presents trials", correct: true}
     - {text: "How far the skill has generalized", whyWrong: "Errorless, prompt answers for both people show that it has generalized."}
   rationale: "In trial-based teaching the instructor sets the ceiling on rate. With equal latency and accuracy, the difference must lie in the time between trials."
 - id: bcba-g13-q03
@@ -22,8 +22,8 @@
   vignette: "Lorcan can request 40 items when an adult holds one up and asks “What do you want?” At home he stands silently near things that are out of reach. His parents want him to ask on his own."
   stem: "Which arrangement best targets that goal?"
   options:
-    - {text: "Let him make the first move near favorite toys", correct: true}
     - {text: "Run the same trials at home with his parents asking", whyWrong: "This would extend the skill to new people while leaving it dependent on the question."}
+    - {text: "Let him make the first move near favorite toys", correct: true}
     - {text: "Teach 20 more item names in the current format", whyWrong: "He does not use the 40 he has unless someone asks."}
     - {text: "Time him naming pictures of his favorite things", whyWrong: "Faster naming is a tact skill and gives no practice at approaching someone to ask."}
   rationale: "His requests are controlled by the adult’s question. Initiation is taught by arranging motivation and letting the learner go first, as in incidental teaching."
@@ -41,18 +41,18 @@
   level: apply
   stem: "A typist reaches 50 words a minute in 1-minute timings but averages 28 in 10-minute timings on the same day, in the same quiet room. Which outcome of fluency is lacking?"
   options:
-    - {text: "Endurance", correct: true}
     - {text: "Retention", whyWrong: "That is tested after a period without practice, and these timings were on one day."}
     - {text: "Stability", whyWrong: "That is tested by adding distraction, and the room stayed quiet."}
     - {text: "Application", whyWrong: "That is tested by using the skill within a more complex task, and the task did not change."}
+    - {text: "Endurance", correct: true}
   rationale: "The only thing that changed was the length of the timing. Holding a rate over longer periods is endurance."
 - id: bcba-g13-q06
   level: apply
   vignette: "After each trial, a technician spends about 20 seconds entering data and finding the next cards. Zainab responds well once a trial begins, but she wanders off during the gaps. She completes few trials per session."
   stem: "Which change should the analyst make first?"
   options:
-    - {text: "Shorten the intertrial interval", correct: true}
     - {text: "Lengthen the response interval", whyWrong: "She answers well once a trial starts and does not need more time to respond."}
+    - {text: "Shorten the intertrial interval", correct: true}
     - {text: "Use a more intrusive prompt", whyWrong: "Prompts address errors within trials, and her trouble comes between them."}
     - {text: "Replace the targets with easier ones", whyWrong: "She leaves when nothing is happening, and not when work is presented."}
   rationale: "The wandering occurs in long, empty pauses. Brisk pacing tends to reduce off-task behavior and adds learning opportunities."
@@ -60,18 +60,18 @@
   level: apply
   stem: "Which goal is the best match for discrete-trial teaching?"
   options:
-    - {text: "Telling apart two similar medication labels", correct: true}
     - {text: "Reading a familiar passage aloud at a faster pace", whyWrong: "Speed is built in uninterrupted timings, which trials would break up."}
     - {text: "Playing alone with blocks for longer stretches", whyWrong: "Sustained play is ongoing behavior with no need for a teacher’s cue."}
     - {text: "Starting more conversations during lunch breaks", whyWrong: "If a teacher cues each attempt, the learner is no longer the one initiating."}
+    - {text: "Telling apart two similar medication labels", correct: true}
   rationale: "Discrete trials offer repeated, controlled presentations with immediate feedback, which is what a new and fine discrimination needs."
 - id: bcba-g13-q08
   level: analyze
   stem: "A student’s aim is 60 words a minute. In each 1-minute timing he reads the 30 words on his sheet correctly and then waits for the beep. His chart is flat at 30. What should change?"
   options:
-    - {text: "The number of words available", correct: true}
     - {text: "The reinforcer for beating his score", whyWrong: "He has no way to beat 30, whatever is offered."}
     - {text: "The difficulty of the words", whyWrong: "He reads all of them correctly with time to spare."}
+    - {text: "The number of words available", correct: true}
     - {text: "The level of the aim", whyWrong: "His true rate has not been measured, so there is no basis for lowering the aim."}
   rationale: "The materials impose a ceiling. A free-operant timing needs more items than the learner can finish."
 - id: bcba-g13-q09

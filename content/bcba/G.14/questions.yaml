@@ -2,18 +2,18 @@
   level: apply
   stem: "A clinic announces that any technician who finishes all session notes on time this month may leave early on the last Friday. Which arrangement is this?"
   options:
-    - {text: "Independent group contingency", correct: true}
     - {text: "Interdependent group contingency", whyWrong: "No one would leave early unless the staff as a whole met a criterion."}
     - {text: "Dependent group contingency", whyWrong: "One technician’s notes would decide the outcome for everyone."}
     - {text: "Good Behavior Game", whyWrong: "There are no teams and no marks for rule violations."}
+    - {text: "Independent group contingency", correct: true}
   rationale: "The same criterion is offered to everyone, and each person’s outcome depends on that person’s behavior alone."
 - id: bcba-g14-q02
   level: analyze
   vignette: "Each morning a camp counselor secretly draws one camper’s name. If that camper’s bunk passes inspection, the whole cabin gets extra swim time. No one knows whose name was drawn, so all eight campers tidy up."
   stem: "Which arrangement is the counselor using?"
   options:
-    - {text: "Dependent group contingency", correct: true}
     - {text: "Interdependent group contingency", whyWrong: "All of the campers tidy, but seven of the bunks have no bearing on the outcome."}
+    - {text: "Dependent group contingency", correct: true}
     - {text: "Independent group contingency", whyWrong: "A camper with a tidy bunk can still miss the swim because of someone else."}
     - {text: "Noncontingent reinforcement", whyWrong: "The name is random, but the swim still depends on a bunk passing."}
   rationale: "One member’s performance determines the consequence for the group. Keeping that member anonymous does not change the type."
@@ -33,19 +33,19 @@
   figure: {type: bar, alt: "Quiz scores of five members: Aiko 100, Bram 98, Cyrus 97, Dov 55, Esi 55.", xLabel: "Member", yLabel: "Quiz score", yMax: 100, bars: [{label: "Aiko", value: 100}, {label: "Bram", value: 98}, {label: "Cyrus", value: 97}, {label: "Dov", value: 55}, {label: "Esi", value: 55}]}
   stem: "Which revision most directly addresses the weakness in these data?"
   options:
-    - {text: "Require a personal minimum to share in the privilege", correct: true}
     - {text: "Base the criterion on a group total of 400 points", whyWrong: "A total of 400 is the same as a mean of 80, and three members would still carry it."}
     - {text: "Base the criterion on the group’s median score", whyWrong: "The median is 97, so the two low scores would matter even less."}
+    - {text: "Require a personal minimum to share in the privilege", correct: true}
     - {text: "Offer a more valuable privilege for the same mean", whyWrong: "Dov and Esi would receive the better privilege for the same performance."}
   rationale: "The mean of 81 hides two members who earn the consequence without improving. Their own scores need to matter."
 - id: bcba-g14-q05
   level: apply
   stem: "A warehouse manager wants experienced packers to start coaching new ones. Which bonus plan is most likely to produce that?"
   options:
-    - {text: "Everyone earns it if the whole shift’s accuracy reaches 97%", correct: true}
     - {text: "Each packer earns it by reaching 97% accuracy", whyWrong: "A veteran’s bonus would be unaffected by how the new packers do."}
     - {text: "The most accurate packer on the shift earns it", whyWrong: "Competition makes helping a coworker costly."}
     - {text: "Everyone earns it if the senior packer reaches 97%", whyWrong: "Only one veteran’s work would count, so new packers’ errors would not matter."}
+    - {text: "Everyone earns it if the whole shift’s accuracy reaches 97%", correct: true}
   rationale: "Under an interdependent contingency, improving a teammate’s performance improves one’s own chance of reinforcement."
 - id: bcba-g14-q06
   level: analyze
@@ -62,8 +62,8 @@
   vignette: "Teams win afternoon free time by staying under six marks for the whole school day. Behavior is good until a team gets its sixth mark, often by midmorning. That team is then more disruptive than in baseline for the rest of the day."
   stem: "Which change best addresses this pattern?"
   options:
-    - {text: "Play several short rounds with a fresh score in each", correct: true}
     - {text: "Lower the limit from six marks to three", whyWrong: "Teams would be out even earlier in the day."}
+    - {text: "Play several short rounds with a fresh score in each", correct: true}
     - {text: "Make the afternoon free time twice as long", whyWrong: "A bigger prize gives no reason to behave once it has been lost."}
     - {text: "Reshuffle the members of the teams each morning", whyWrong: "Any team that reaches the limit would still have nothing left to earn."}
   rationale: "Once the limit is passed, no contingency remains in force. Shorter periods keep reinforcement available throughout the day."
@@ -71,17 +71,17 @@
   level: analyze
   stem: "A crew shares a bonus for each month with no reported injuries. Reports fall to zero, yet observed safe practices are unchanged and first-aid supplies go as fast as ever. What should the bonus depend on?"
   options:
-    - {text: "The crew’s percentage of safe behaviors", correct: true}
     - {text: "Each worker’s own count of reported injuries", whyWrong: "This would ease peer pressure but still pay each worker for keeping quiet."}
     - {text: "A full quarter with no reported injuries", whyWrong: "Higher stakes would increase the pressure to conceal."}
+    - {text: "The crew’s percentage of safe behaviors", correct: true}
     - {text: "The crew’s use of first-aid supplies", whyWrong: "Workers could meet this by leaving injuries untreated."}
   rationale: "The contingency has reduced reporting, while injuries apparently continue. Group consequences should be tied to the behavior that is actually wanted."
 - id: bcba-g14-q09
   level: apply
   stem: "Residents of a group home get a movie night when every one of them has finished his or her own assigned chore. Which arrangement is this?"
   options:
-    - {text: "Interdependent group contingency", correct: true}
     - {text: "Independent group contingency", whyWrong: "Chores are done individually, but no one earns the movie alone."}
     - {text: "Dependent group contingency", whyWrong: "No selected resident or subgroup is singled out; everyone’s chore counts."}
+    - {text: "Interdependent group contingency", correct: true}
     - {text: "Level system", whyWrong: "Residents do not move through tiers with different privileges."}
   rationale: "All members must meet the criterion before any of them receives the shared consequence."

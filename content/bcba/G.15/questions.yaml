@@ -13,8 +13,8 @@
   vignette: "Stores in Joaquim’s town have card readers that require tapping, inserting or swiping, and some also ask for a code. Tap readers are the most common. There is time to teach him in three stores."
   stem: "Which three should the analyst choose?"
   options:
-    - {text: "Stores that span the ways of paying", correct: true}
     - {text: "Stores that have the most common kind of reader", whyWrong: "Three tap readers would leave him unprepared for inserting, swiping or a code."}
+    - {text: "Stores that span the ways of paying", correct: true}
     - {text: "Stores that differ most in size, noise and layout", whyWrong: "These features vary, but they do not determine which response is needed."}
     - {text: "Stores drawn at random from a list of those in town", whyWrong: "A random three could easily miss one of the reader types."}
   rationale: "General case programming selects teaching examples that sample the full range of relevant stimulus and response variations."
@@ -22,10 +22,10 @@
   level: apply
   stem: "A client was taught to decline food by saying “No, thank you” to her aide at lunch. Which later observation shows response generalization?"
   options:
-    - {text: "She tells her aide “I’ll pass” at lunch", correct: true}
     - {text: "She tells a waiter “No, thank you”", whyWrong: "The taught words occur with a new person, which is stimulus generalization."}
     - {text: "She still uses the phrase six months later", whyWrong: "Persistence of the taught response over time is maintenance."}
     - {text: "She uses the phrase when asked her name", whyWrong: "The same response in an unsuitable situation is overgeneralization."}
+    - {text: "She tells her aide “I’ll pass” at lunch", correct: true}
   rationale: "An untaught form that serves the same function as the taught one is response generalization."
 - id: bcba-g15-q04
   level: analyze
@@ -41,8 +41,8 @@
   vignette: "Sigrid learned to clear plates at a restaurant by practicing on many different tables whose diners had left. On the job she clears quickly and neatly. She also takes plates from people who are still eating."
   stem: "What should be added to her training?"
   options:
-    - {text: "Tables that should be left alone", correct: true}
     - {text: "Vacated tables with more kinds of dishes", whyWrong: "More positive examples would broaden a response that is already too broad."}
+    - {text: "Tables that should be left alone", correct: true}
     - {text: "Practice under several different supervisors", whyWrong: "The skill already occurs on the job; who is watching is not the issue."}
     - {text: "A leaner schedule of praise", whyWrong: "Thinning helps a skill persist but does not teach when to withhold it."}
   rationale: "Training held no occasions on which clearing was wrong. Negative teaching examples set the limits of generalization."
@@ -50,19 +50,19 @@
   level: apply
   stem: "While teaching a boy to give his phone number, a tutor unpredictably changes her tone, where she sits, the lighting and the time of day. Which tactic is this?"
   options:
-    - {text: "Training loosely", correct: true}
     - {text: "Programming common stimuli", whyWrong: "She is not copying features from any particular target setting."}
     - {text: "Indiscriminable contingency", whyWrong: "What is unpredictable here is the surroundings, and not which responses will be reinforced."}
     - {text: "Mediated generalization", whyWrong: "He is given no aid or self-cue to carry into other settings."}
+    - {text: "Training loosely", correct: true}
   rationale: "Varying noncritical features of instruction keeps any one of them from gaining control of the response."
 - id: bcba-g15-q07
   level: analyze
   vignette: "Eamon earns points for staying on task in math, and he now does so there. In his other four classes, which he knows are never scored, he does not. All five teachers can jot a rating, but the school can support just one reward decision a day."
   stem: "Which plan is most likely to spread the behavior?"
   options:
-    - {text: "Reveal at dismissal which class counted that day", correct: true}
     - {text: "Announce each morning which class will count that day", whyWrong: "He could tell which four classes do not matter, just as he does now."}
     - {text: "Score a different class on each fixed weekday", whyWrong: "A fixed rotation soon becomes predictable."}
+    - {text: "Reveal at dismissal which class counted that day", correct: true}
     - {text: "Score math on a random half of the school days", whyWrong: "This could help behavior last in math, but the other classes would still never pay."}
   rationale: "When he cannot discriminate which setting will produce the delayed reward, working in all of them is the way to earn it."
 - id: bcba-g15-q08
@@ -70,8 +70,8 @@
   vignette: "Maelle was taught to say “dog” to a photo of a beagle, and then failed probes with a poodle, a husky and a pug. The analyst next taught the poodle photo to mastery."
   stem: "Which result would now be evidence of generalization?"
   options:
-    - {text: "Naming the husky and the pug with no help", correct: true}
     - {text: "Naming the beagle and the poodle in mixed order", whyWrong: "Both photos have been taught directly."}
+    - {text: "Naming the husky and the pug with no help", correct: true}
     - {text: "Naming the poodle with reinforcement withheld", whyWrong: "The poodle stopped being a probe item once it was taught."}
     - {text: "Naming the husky after a spoken model", whyWrong: "A prompted response may be purely echoic."}
   rationale: "Generalization is shown by unprompted responses to examples that have never been taught."
@@ -79,8 +79,8 @@
   level: apply
   stem: "A student’s careful work carries over to a new classroom but then declines. The teacher there praises warmly when she notices good work, which is seldom. What should the analyst teach the student?"
   options:
-    - {text: "To show the teacher finished work a few times a class", correct: true}
     - {text: "To complete a wider variety of assignments", whyWrong: "The skill did transfer to the new work, so more exemplars are not the gap."}
     - {text: "To bring the old classroom’s folder along", whyWrong: "A common stimulus helps evoke a skill, and this one was evoked but then went unreinforced."}
     - {text: "To call the teacher over after each problem", whyWrong: "Recruiting this often is likely to annoy a busy teacher and lose her praise."}
+    - {text: "To show the teacher finished work a few times a class", correct: true}
   rationale: "A natural reinforcer is available but dormant. Recruiting it at a modest rate lets the generalized behavior contact reinforcement."

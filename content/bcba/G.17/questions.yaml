@@ -22,17 +22,17 @@
   vignette: "Odalys earns about ten tokens a day and loses five for each insult. She is polite while she has tokens, but two early slips usually empty her account. Insults are then frequent until dismissal."
   stem: "Which revision is most appropriate?"
   options:
-    - {text: "Reduce the fine relative to her earnings", correct: true}
     - {text: "Carry a negative balance into the next day", whyWrong: "Debt would push the backups further out of reach and weaken earning as well."}
     - {text: "Raise the fine for the first insult of the day", whyWrong: "She would reach zero after one slip in place of two."}
     - {text: "Collect the day’s fines at dismissal", whyWrong: "This delays the consequence and still leaves her with nothing."}
+    - {text: "Reduce the fine relative to her earnings", correct: true}
   rationale: "Response cost works while there is something to lose. Fines and earnings should be balanced so that she keeps a reserve."
 - id: bcba-g17-q04
   level: apply
   stem: "A swimmer who dunks a teammate must sit on the pool deck for two minutes, watching the others continue their game. Which procedure is this?"
   options:
-    - {text: "Contingent observation", correct: true}
     - {text: "Planned ignoring", whyWrong: "The swimmer would stay in the game while others briefly withheld attention."}
+    - {text: "Contingent observation", correct: true}
     - {text: "Response cost", whyWrong: "No quantity of points or possessions is taken away."}
     - {text: "Negative practice", whyWrong: "That would have the swimmer repeat the problem behavior."}
   rationale: "The swimmer stays in the setting and can see the activity but cannot take part for a set time."
@@ -41,18 +41,18 @@
   vignette: "A two-minute chair time-out has not changed Bertrand’s toy throwing at day care. It is run exactly as written. During the free period when he throws, there are no demands, two worn toys are available, and adults speak to him about twice an hour."
   stem: "What should the analyst change first?"
   options:
-    - {text: "Add activities and attention to the free period", correct: true}
     - {text: "Extend the time-out to ten minutes", whyWrong: "Longer removal from a barren setting still costs him very little."}
     - {text: "Move the chair into a separate room", whyWrong: "This is more restrictive and does nothing about how little he is leaving behind."}
+    - {text: "Add activities and attention to the free period", correct: true}
     - {text: "Require a quiet minute before he is released", whyWrong: "A release rule concerns behavior in the chair, which is not the reported problem."}
   rationale: "Time-out works through the contrast with time-in. When time-in holds almost no reinforcement, there is nothing to lose."
 - id: bcba-g17-q06
   level: apply
   stem: "A school forbids taking away regular recess or anything a student has earned. Which plan is a response cost that respects this policy?"
   options:
-    - {text: "Grant ten extra free minutes daily and subtract one per call-out", correct: true}
     - {text: "Award a point per finished page and subtract one per call-out", whyWrong: "This is response cost, but the fines come out of earned points."}
     - {text: "Award an extra free minute for each period with no call-outs", whyWrong: "This respects the policy but is a DRO; nothing is removed."}
+    - {text: "Grant ten extra free minutes daily and subtract one per call-out", correct: true}
     - {text: "Have the student raise a hand five times after each call-out", whyWrong: "This adds effort and is positive practice."}
   rationale: "In bonus response cost, fines are taken from an extra supply that was given freely for that purpose."
 - id: bcba-g17-q07
@@ -60,8 +60,8 @@
   vignette: "Kalinda’s automatically reinforced eye pressing threatens her sight, and medical causes have been addressed. Competing items and differential reinforcement, run with high integrity, have reduced it by just 20%. Her guardian and the review committee have approved adding a brief hands-down procedure."
   stem: "How should the procedure be introduced?"
   options:
-    - {text: "At the start of every attempt, with reinforcement still in place", correct: true}
     - {text: "After about every third attempt, with reinforcement still in place", whyWrong: "Intermittent delivery at the outset suppresses less and prolongs both the injury and the procedure."}
+    - {text: "At the start of every attempt, with reinforcement still in place", correct: true}
     - {text: "At the start of every attempt, with reinforcement paused", whyWrong: "Removing alternatives makes punishment less effective and leaves her with less to do."}
     - {text: "At the end of every episode, with reinforcement paused", whyWrong: "The pressing would already have produced its reinforcer and its harm, and no alternative would pay."}
   rationale: "When punishment is justified, it should be immediate, consistent and early in the sequence, alongside rich reinforcement for other behavior."
@@ -69,10 +69,10 @@
   level: apply
   stem: "Peer laughter maintains a teen’s rude jokes. Peers still laugh, but each joke now costs him 50 cents of his allowance, and jokes decline. Which procedure is responsible?"
   options:
-    - {text: "Response cost", correct: true}
     - {text: "Extinction", whyWrong: "The maintaining reinforcer, laughter, still follows the jokes."}
     - {text: "Time-out", whyWrong: "He loses a fixed amount, and not a period of access to reinforcement."}
     - {text: "Overcorrection", whyWrong: "He is not required to repair anything or practice another response."}
+    - {text: "Response cost", correct: true}
   rationale: "A specific amount of a reinforcer is removed after each response, and the behavior decreases."
 - id: bcba-g17-q09
   level: apply

@@ -3,8 +3,8 @@
   vignette: "In three 40-minute baseline observations, Solveig picks at her skin 8, 12 and 10 times. The responses are brief and spread fairly evenly. Her analyst plans an interval DRO."
   stem: "Which starting interval is best supported by the baseline?"
   options:
-    - {text: "3.5 minutes", correct: true}
     - {text: "15 seconds", whyWrong: "This treats the rate, 0.25 per minute, as a time; it is far denser than her pauses require."}
+    - {text: "3.5 minutes", correct: true}
     - {text: "10 minutes", whyWrong: "Ten is the mean count per observation. She seldom goes that many minutes without picking."}
     - {text: "7.5 minutes", whyWrong: "This is nearly twice her usual pause, so she would rarely earn the reinforcer at first."}
   rationale: "Thirty responses in 120 minutes gives a mean interresponse time of about 4 minutes. The first DRO interval is set at or slightly below that."
@@ -23,10 +23,10 @@
   vignette: "Tavita, 19, shoves staff to escape chores. Staff cannot safely keep a chore going after a shove, so shoving will continue to produce a pause of about 30 seconds. He can say “break” but rarely does."
   stem: "Which consequence for saying “break” is most likely to shift his responding?"
   options:
-    - {text: "A prompt 3-minute break with music", correct: true}
     - {text: "A prompt 30-second break in the same spot", whyWrong: "This just equals what shoving produces, and shoving has the longer history."}
     - {text: "A 5-minute break once the chore is finished", whyWrong: "The break is larger but comes after all the work, while a shove brings relief at once."}
     - {text: "A 3-minute break after every fourth request", whyWrong: "Three of four requests would fail while every shove succeeds."}
+    - {text: "A prompt 3-minute break with music", correct: true}
   rationale: "When extinction is not possible, the two responses are concurrent options. The alternative should win on duration and quality while losing nothing on delay or schedule."
 - id: bcba-g2-q04
   level: apply
@@ -41,8 +41,8 @@
   level: apply
   stem: "A mailroom trainee sorts without errors at 6 letters a minute, and the job requires 15. Which contingency addresses the problem most directly?"
   options:
-    - {text: "Reinforce minutes with at least 8 letters, then raise the number", correct: true}
     - {text: "Reinforce the first letter sorted after each minute has passed", whyWrong: "A fixed-interval schedule pays the same for one letter a minute as for fifteen."}
+    - {text: "Reinforce minutes with at least 8 letters, then raise the number", correct: true}
     - {text: "Reinforce letters sorted at least 10 seconds after the last", whyWrong: "A minimum pause is a DRL requirement and would hold the trainee at 6 a minute or fewer."}
     - {text: "Reinforce minutes with no errors, then lengthen the interval", whyWrong: "Errors are already absent, and the trainee could meet this by slowing down."}
   rationale: "The skill is accurate but slow. DRH reinforces rates above a criterion that starts near the current level and rises."
@@ -51,9 +51,9 @@
   vignette: "Yusra earns a turn with a toy after every two minutes without hitting. Hitting has fallen to near zero. She is often screaming when the timer ends, staff deliver the toy as the plan directs, and screaming has doubled."
   stem: "Which revision addresses the cause of the increase?"
   options:
-    - {text: "Add screaming to the omission requirement", correct: true}
     - {text: "Shorten the interval to one minute", whyWrong: "More frequent deliveries would give screaming more chances to be followed by the toy."}
     - {text: "Check for hitting just as the timer ends", whyWrong: "A momentary rule loosens the requirement for hitting and still lets the toy follow screams."}
+    - {text: "Add screaming to the omission requirement", correct: true}
     - {text: "Retrain staff to follow the written procedure", whyWrong: "Staff are doing what the plan says; the flaw is in the plan."}
   rationale: "DRO reinforces whatever is happening when the interval ends, provided the target is absent. Delivery should require the absence of other problem behavior too."
 - id: bcba-g2-q07
@@ -70,17 +70,17 @@
   level: apply
   stem: "A commuter wants to stop biting her nails on the train. Reinforcing which response would make the plan a DRI?"
   options:
-    - {text: "Knitting with her hands in her lap", correct: true}
     - {text: "Listening to a podcast on headphones", whyWrong: "This is an alternative activity, but she can bite her nails while listening."}
     - {text: "Going three stops with no biting", whyWrong: "Time without the behavior is a DRO requirement and names no response to strengthen."}
     - {text: "Tapping her foot at each urge", whyWrong: "Foot tapping leaves her hands and mouth free, so both can happen together."}
+    - {text: "Knitting with her hands in her lap", correct: true}
   rationale: "DRI reinforces a response that physically cannot occur together with the target. Hands that are knitting cannot be at her mouth."
 - id: bcba-g2-q09
   level: apply
   stem: "Tearing worksheets used to get Lucian out of math. Now tearing brings a fresh sheet, and finishing a row of problems brings a short rest. Which processes are programmed for finishing and for tearing, in that order?"
   options:
-    - {text: "Negative reinforcement; extinction", correct: true}
     - {text: "Positive reinforcement; extinction", whyWrong: "Finishing removes work for a while; no item or attention is described as being added."}
+    - {text: "Negative reinforcement; extinction", correct: true}
     - {text: "Negative reinforcement; response cost", whyWrong: "Tearing costs him nothing that he had earned; it just no longer ends the task."}
     - {text: "Positive reinforcement; response cost", whyWrong: "A rest from math is a removal, and no reinforcer is taken away after tearing."}
   rationale: "Escape now follows the alternative and is withheld after the problem behavior. This is differential negative reinforcement of alternative behavior with extinction."

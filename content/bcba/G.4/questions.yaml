@@ -22,17 +22,17 @@
   vignette: "Farid’s tokens can be traded for pretzels and nothing else. He works steadily for them in the late morning. After lunch he pushes the token board away, although the tasks and the instructor are the same."
   stem: "Which change would best keep the tokens effective all day?"
   options:
-    - {text: "Let them buy toys and activities too", correct: true}
     - {text: "Lower the price of pretzels after lunch", whyWrong: "Cheaper pretzels are of little use to someone who has just eaten."}
     - {text: "Give two for each response after lunch", whyWrong: "More tokens still lead to a single food that has lost its value by then."}
     - {text: "Hold the exchange sooner after they are earned", whyWrong: "The current wait supports steady work in the morning, so delay is not the variable."}
+    - {text: "Let them buy toys and activities too", correct: true}
   rationale: "A token with one backup depends on one motivating operation. Varied backups make it a generalized conditioned reinforcer."
 - id: bcba-g4-q04
   level: analyze
   stem: "After 200 pairings of a chime with juice, which result would best show that the chime is now a conditioned reinforcer?"
   options:
-    - {text: "Panel pressing rises when it produces the chime alone", correct: true}
     - {text: "The child turns toward the juice when the chime sounds", whyWrong: "This shows an antecedent effect of the chime, and says nothing yet about it as a consequence."}
+    - {text: "Panel pressing rises when it produces the chime alone", correct: true}
     - {text: "Block stacking rises when it produces the chime and juice", whyWrong: "The juice could account for the whole increase."}
     - {text: "The child smiles each time the chime sounds", whyWrong: "A reaction to the sound is not an increase in behavior that produces the sound."}
   rationale: "A stimulus is a reinforcer if it strengthens a response that it follows. Testing it apart from the juice isolates its own effect."
@@ -41,18 +41,18 @@
   vignette: "Wren, age 4, has few words and has never used tokens. Staff introduced a ten-token board and explained it to her. She drops the tokens on the floor and leaves before the board is full, though she works well when a toy is handed to her directly."
   stem: "What should the analyst do next?"
   options:
-    - {text: "Have her trade single tokens for the toy", correct: true}
     - {text: "Explain the board again using a picture of the toy", whyWrong: "With few words and no exchange history, she is unlikely to be reached by another description."}
     - {text: "Run a preference assessment to find a stronger toy", whyWrong: "The toy already works when delivered directly; the tokens are what lack value."}
+    - {text: "Have her trade single tokens for the toy", correct: true}
     - {text: "Fasten the tokens to the board and guide her to stay for all ten", whyWrong: "Nine tokens would still be followed by more work, which is a poor way to pair them with the toy."}
   rationale: "Tokens gain value through exchange. Start with one token traded at once, and raise the requirement gradually."
 - id: bcba-g4-q06
   level: analyze
   stem: "Every 4 correct answers earn a token. Trading is allowed once 10 tokens are earned, and each minute of a game costs 2 tokens. What happens by the first exchange?"
   options:
-    - {text: "40 answers have earned 5 minutes", correct: true}
     - {text: "40 answers have earned 20 minutes", whyWrong: "This multiplies the ten tokens by the price; they should be divided by it."}
     - {text: "80 answers have earned 5 minutes", whyWrong: "The price of two affects what tokens buy and does not double the work needed for ten."}
+    - {text: "40 answers have earned 5 minutes", correct: true}
     - {text: "80 answers have earned 20 minutes", whyWrong: "This multiplies both the work and the payoff by the price of a minute."}
   rationale: "Ten tokens at 4 answers each take 40 answers. At 2 tokens a minute, those ten buy 5 minutes."
 - id: bcba-g4-q07
@@ -60,17 +60,17 @@
   vignette: "A youth residence uses poker chips as tokens. Chore completion has dropped by half, yet store purchases are as high as ever. Last week staff handed out 90 chips and the store took in 210, and no resident had savings."
   stem: "Which repair fits the problem?"
   options:
-    - {text: "Switch to points that staff log for each resident", correct: true}
     - {text: "Add more appealing items to the store", whyWrong: "Purchases are high, so the menu is still attractive."}
     - {text: "Pay more chips for each completed chore", whyWrong: "Better pay cannot compete with chips that can be had for no chores."}
     - {text: "Make unspent chips expire at the end of each week", whyWrong: "Expiration addresses hoarding, and no one had savings."}
+    - {text: "Switch to points that staff log for each resident", correct: true}
   rationale: "More chips were spent than earned, so residents are getting them outside the contingency. Tokens should be hard to counterfeit or obtain elsewhere."
 - id: bcba-g4-q08
   level: apply
   stem: "Ignacio has met his classroom goals on a token system for three months and will move to a class that has none. Which step best prepares him?"
   options:
-    - {text: "Keep praising while requiring more work per token", correct: true}
     - {text: "Phase out praise while keeping the tokens as they are", whyWrong: "Praise is the consequence that the next class will offer, so it is the one to keep."}
+    - {text: "Keep praising while requiring more work per token", correct: true}
     - {text: "Keep giving tokens while closing the classroom store", whyWrong: "Tokens that buy nothing lose their function, which amounts to abrupt extinction."}
     - {text: "Add costlier prizes so that he saves for longer periods", whyWrong: "Bigger contrived prizes make his current class even less like the next one."}
   rationale: "A token system is withdrawn by thinning the tokens gradually while the social consequences that will remain take over."

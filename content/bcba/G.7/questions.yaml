@@ -3,8 +3,8 @@
   vignette: "Ezekiel is starting to learn to zip his coat and can do none of it yet. In other programs, he repeats an error many times once he has made it, and corrections often lead to crying. He is comfortable with hand-over-hand help."
   stem: "Which approach is the best fit?"
   options:
-    - {text: "Most-to-least prompting", correct: true}
     - {text: "Least-to-most prompting", whyWrong: "Each trial would open with an unaided attempt, producing the errors that he tends to repeat."}
+    - {text: "Most-to-least prompting", correct: true}
     - {text: "No-no prompting", whyWrong: "This allows two errors with feedback before help arrives, and corrections upset him."}
     - {text: "Trial-and-error teaching", whyWrong: "With no part of the skill in place, he would seldom reach reinforcement."}
   rationale: "A brand-new skill, persistent errors and distress at correction all favor starting with full help and reducing it."
@@ -13,10 +13,10 @@
   vignette: "After a stroke, Mr. Vasquez-Lind can do most of his shaving routine, though the step he forgets differs from day to day. He uses an electric razor and takes mistakes calmly. He has said that he dislikes being helped when he does not need it."
   stem: "How should his aide prompt?"
   options:
-    - {text: "Wait at each step, then add help by degrees", correct: true}
     - {text: "Guide each step by hand, then ease off over weeks", whyWrong: "He would get heavy help on many steps that he can do, against his stated wish."}
     - {text: "Model each step just before he attempts it", whyWrong: "This prompts every step and gives him no chance to show which ones he remembers."}
     - {text: "Give a reminder on the step he missed yesterday", whyWrong: "The forgotten step changes daily, so yesterday’s error does not predict today’s."}
+    - {text: "Wait at each step, then add help by degrees", correct: true}
   rationale: "Least-to-most prompting suits a partly intact skill when errors are harmless. It supplies help only where he needs it that day."
 - id: bcba-g7-q03
   level: analyze
@@ -32,9 +32,9 @@
   level: apply
   stem: "A trainee is learning which of five keys opens the stockroom. Which form of help is a stimulus prompt?"
   options:
-    - {text: "Wrapping the correct key in yellow tape", correct: true}
     - {text: "Telling her to try the square one", whyWrong: "A spoken hint is a verbal response prompt and leaves the keys unchanged."}
     - {text: "Showing her by opening the door first", whyWrong: "A demonstration is a model, one of the response prompts."}
+    - {text: "Wrapping the correct key in yellow tape", correct: true}
     - {text: "Saying “That’s it” once she picks correctly", whyWrong: "This comes after the response, so it is a consequence."}
   rationale: "A stimulus prompt alters the task materials so that the correct one stands out."
 - id: bcba-g7-q05
@@ -53,17 +53,17 @@
   vignette: "A most-to-least protocol requires three sessions at each of five prompt levels. Oksana is on the second level for wiping tables and has made no errors. Her mother mentions that she has begun wiping the table at home unaided."
   stem: "What should the analyst add to the protocol?"
   options:
-    - {text: "Periodic trials with no prompt, to see if levels can be skipped", correct: true}
     - {text: "A sixth prompt level, to make the fading steps smaller", whyWrong: "Smaller steps help when errors appear during fading, and she has made none."}
     - {text: "Physical guidance at home, to keep the settings consistent", whyWrong: "This would add help to a performance that is already independent."}
     - {text: "A fourth session at each level, to confirm that she is stable", whyWrong: "This would prolong help that she may no longer need."}
+    - {text: "Periodic trials with no prompt, to see if levels can be skipped", correct: true}
   rationale: "Most-to-least prompting gives no chance to show independence until the end. Unprompted probes reveal when a learner is ahead of the protocol."
 - id: bcba-g7-q07
   level: apply
   stem: "Jericho reads well but repeats spoken prompts whole, answering “How old are you?” with “Say nine.” Which prompt is best for teaching him to answer questions aloud?"
   options:
-    - {text: "A card with the answer printed on it", correct: true}
     - {text: "The same spoken prompt given more slowly", whyWrong: "He would be likely to echo the slower phrase whole as well."}
+    - {text: "A card with the answer printed on it", correct: true}
     - {text: "A light touch on the chin after the question", whyWrong: "Touch cannot tell him which words to say."}
     - {text: "The question repeated with an expectant look", whyWrong: "Repeating the question supplies no answer and invites him to echo it."}
   rationale: "A prompt should use a skill the learner has. Text evokes the exact answer and gives him no extra speech to repeat."
@@ -80,8 +80,8 @@
   level: apply
   stem: "A report says that an errorless program is working because the learner has been “100% correct, with or without prompts,” for a month. Which measure would best test that claim?"
   options:
-    - {text: "Percentage of trials correct before any help is given", correct: true}
     - {text: "Percentage of trials that ended in an error", whyWrong: "Errors are already known to be zero, as they would be if every trial were fully prompted."}
     - {text: "Number of trials completed in each session", whyWrong: "This shows how much teaching occurred and not what was learned."}
+    - {text: "Percentage of trials correct before any help is given", correct: true}
     - {text: "Number of reinforcers earned in each session", whyWrong: "Prompted responses can earn reinforcers too, so the count hides the same problem."}
   rationale: "Errorless procedures guarantee high combined accuracy. Learning shows only in independent responses."

@@ -2,19 +2,19 @@
   level: apply
   stem: "An objective reads: “Kasimir will state his home address correctly on 9 of 10 opportunities for three consecutive days.” Which component is missing?"
   options:
-    - {text: "The antecedent conditions", correct: true}
     - {text: "An observable response", whyWrong: "Stating an address can be heard and scored."}
     - {text: "A level of accuracy", whyWrong: "Nine of ten opportunities sets the level."}
     - {text: "A consistency standard", whyWrong: "Three consecutive days says how consistently he must perform."}
+    - {text: "The antecedent conditions", correct: true}
   rationale: "Nothing says what counts as an opportunity, such as who asks, where, or with what help."
 - id: bcba-h1-q02
   level: apply
   stem: "Each of these follows “Given a bus timetable, on 4 of 5 trials, Rosalind will.” Which ending makes the objective measurable?"
   options:
-    - {text: "circle the next departure", correct: true}
     - {text: "recognize the correct route", whyWrong: "Recognizing could happen with nothing for an observer to see."}
     - {text: "understand the columns", whyWrong: "Understanding is inferred from some performance, and none is named."}
     - {text: "show awareness of the time", whyWrong: "“Show” sounds observable, but the action that would show awareness is left open."}
+    - {text: "circle the next departure", correct: true}
   rationale: "A numerical criterion is useful only when attached to an action that observers can agree on. Circling leaves a visible result."
 - id: bcba-h1-q03
   level: analyze
@@ -31,17 +31,17 @@
   vignette: "Once Evander begins an assignment, he works steadily and accurately until it is done. However, he typically sits for 12 minutes after the direction before he picks up his pencil. His teacher asks for a goal."
   stem: "Which criterion matches the concern?"
   options:
-    - {text: "Starts writing within 1 minute of the direction", correct: true}
     - {text: "Writes for 12 minutes in a row without stopping", whyWrong: "This is a duration goal, and he already keeps going once he starts."}
     - {text: "Answers at least 90% of the items correctly", whyWrong: "His accuracy is not a problem."}
+    - {text: "Starts writing within 1 minute of the direction", correct: true}
     - {text: "Completes 3 items per minute while he is writing", whyWrong: "He could reach this rate and still sit for 12 minutes first."}
   rationale: "The problem is the time between the direction and the start of work, so the goal should be stated as a latency."
 - id: bcba-h1-q05
   level: analyze
   stem: "In baseline, a client yelled 36 times in 3 hours and 24 times in 2 hours. The team wants a 75% reduction. Which criterion states that goal?"
   options:
-    - {text: "3 or fewer per hour", correct: true}
     - {text: "9 or fewer per hour", whyWrong: "Nine is 75% of baseline, which is a reduction of just 25%."}
+    - {text: "3 or fewer per hour", correct: true}
     - {text: "7.5 or fewer per hour", whyWrong: "This is a quarter of the mean count per observation, which ignores the hours observed."}
     - {text: "15 or fewer per hour", whyWrong: "This is a quarter of the total count, and is higher than the baseline rate."}
   rationale: "Sixty yells in 5 hours is 12 per hour. Removing 75% leaves 3 per hour."
@@ -49,18 +49,18 @@
   level: apply
   stem: "Day program staff propose: “During crafts, Mr. Lindqvist will not leave his seat or make noise for 30 minutes on 4 of 5 days.” What is the main flaw?"
   options:
-    - {text: "It could be met by doing nothing", correct: true}
     - {text: "It cannot be observed reliably", whyWrong: "Leaving a seat and making noise are easy to see and hear."}
     - {text: "It omits the setting for the behavior", whyWrong: "“During crafts” states the condition."}
     - {text: "It lacks a standard for mastery", whyWrong: "Thirty minutes on four of five days is a standard."}
+    - {text: "It could be met by doing nothing", correct: true}
   rationale: "He could meet this goal asleep. It fails the dead man’s test and should name something that he will do and benefit from."
 - id: bcba-h1-q07
   level: apply
   vignette: "At intake, Parisa’s parents say that what they want most is for her to “be more confident.” She is 11 and attends a general education class. No data have been collected yet."
   stem: "What should the analyst do first to turn this into a goal?"
   options:
-    - {text: "Find out what they would see her doing differently", correct: true}
     - {text: "Have them rate her confidence from 1 to 10 each day", whyWrong: "A number attached to an undefined label still identifies no behavior to teach."}
+    - {text: "Find out what they would see her doing differently", correct: true}
     - {text: "Define confidence as eye contact and a loud voice", whyWrong: "These are observable, but may have nothing to do with what the family means."}
     - {text: "Explain that confidence is outside the scope of services", whyWrong: "The label probably summarizes real behavior that can be identified and taught."}
   rationale: "A broad label is translated by asking those who use it for concrete examples. The goal is then both observable and true to their concern."
@@ -70,9 +70,9 @@
   figure: {type: bar, alt: "Mean conversations started per recess: Jomo 0.5, first peer 3, second peer 4, third peer 5, fourth peer 4.", xLabel: "Student", yLabel: "Initiations per recess", yMax: 6, bars: [{label: "Jomo", value: 0.5}, {label: "Peer 1", value: 3}, {label: "Peer 2", value: 4}, {label: "Peer 3", value: 5}, {label: "Peer 4", value: 4}]}
   stem: "Which long-term criterion do these data support?"
   options:
-    - {text: "From 3 to 5 per recess", correct: true}
     - {text: "From 1 to 2 per recess", whyWrong: "This could be a first step, but it is below every competent peer."}
     - {text: "At least 8 per recess", whyWrong: "Twice the typical rate could strike classmates as intrusive."}
+    - {text: "From 3 to 5 per recess", correct: true}
     - {text: "At most 4 per recess", whyWrong: "A ceiling with no floor is already met by his baseline."}
   rationale: "The range shown by competent peers in the same setting gives a socially valid target."
 - id: bcba-h1-q09
@@ -99,18 +99,18 @@
   vignette: "A clinic counts a target as mastered after one session at 80% with the usual technician. Liesel has mastered 40 targets this way. She does as well with her parents as with staff, but after three weeks she fails about half of the targets with everyone."
   stem: "Which new criterion best addresses the problem?"
   options:
-    - {text: "90% on three separate days and at a later check", correct: true}
     - {text: "80% in one session with each of two different adults", whyWrong: "This tests transfer across people, which is already good."}
     - {text: "80% in one session at the clinic and one at home", whyWrong: "Her losses come with time, and not with a change of place."}
     - {text: "100% in one session, counting prompted responses", whyWrong: "Counting prompted responses would let targets pass with even less independent skill."}
+    - {text: "90% on three separate days and at a later check", correct: true}
   rationale: "The weakness is maintenance. A higher level, shown repeatedly and again after a delay, makes mastery predict lasting performance."
 - id: bcba-h1-q12
   level: analyze
   vignette: "Ansel, 16, has twice given his bank details to strangers who messaged him. His draft objective is to list five rules of online safety with 100% accuracy on three occasions. He could already list four of them before the second incident."
   stem: "Which target would make the objective more valid?"
   options:
-    - {text: "Declining staged requests for his details", correct: true}
     - {text: "Listing ten rules of online safety from memory", whyWrong: "Stating rules did not protect him before, and a longer list is the same kind of behavior."}
+    - {text: "Declining staged requests for his details", correct: true}
     - {text: "Explaining the reason behind each rule", whyWrong: "This is still talk about safety, with no request to respond to."}
     - {text: "Going a month with no reported incident", whyWrong: "A month might pass with no stranger asking, so the skill would go untested."}
   rationale: "An objective should measure the behavior of concern under the conditions in which it matters. Simulated messages, arranged with consent, provide those occasions."
@@ -119,17 +119,17 @@
   vignette: "Mrs. Quiñones wants to walk for 20 minutes at a stretch within six months, and her physician agrees. In baseline she walks for 3 to 4 minutes before sitting down."
   stem: "Which is the best first short-term objective?"
   options:
-    - {text: "Walk 6 minutes without sitting on three days in a row", correct: true}
     - {text: "Walk 3 minutes without sitting on five days in a row", whyWrong: "She does this already, so meeting it would show no progress."}
     - {text: "Walk 18 minutes without sitting on one day this week", whyWrong: "This is more than four times her baseline and is nearly the six-month goal."}
+    - {text: "Walk 6 minutes without sitting on three days in a row", correct: true}
     - {text: "Walk noticeably farther than usual on three days in a row", whyWrong: "Observers could disagree about what is noticeably farther."}
   rationale: "A short-term objective is a measurable, reachable step beyond baseline on the same dimension as the long-term goal."
 - id: bcba-h1-q14
   level: apply
   stem: "An objective reads: “When handed a menu at a restaurant, Dmitri will order a meal aloud without prompts, by June 1.” What still needs to be added?"
   options:
-    - {text: "How consistently he must do it", correct: true}
     - {text: "How much help he may receive", whyWrong: "“Without prompts” already settles that."}
+    - {text: "How consistently he must do it", correct: true}
     - {text: "Which reinforcer he will earn", whyWrong: "Reinforcers are part of the teaching plan and not of the objective."}
     - {text: "What will cue him to respond", whyWrong: "Being handed a menu at a restaurant is the stated occasion."}
   rationale: "A deadline is not a mastery criterion. The objective does not say whether one success or several in a row will count."
@@ -137,9 +137,9 @@
   level: analyze
   stem: "A set of five sight words is mastered at 80% correct overall, with each word shown four times a session. A learner scores exactly 80% for three sessions. What could this criterion conceal?"
   options:
-    - {text: "One word that is never read correctly", correct: true}
     - {text: "Two words that are never read correctly", whyWrong: "Missing two words every time would cap the score at 60%."}
     - {text: "A decline in total score across sessions", whyWrong: "The total was the same in all three sessions."}
+    - {text: "One word that is never read correctly", correct: true}
     - {text: "Guessing at random among the five words", whyWrong: "Random guessing would yield about 20% correct."}
   rationale: "Sixteen of 20 can be four perfect words and one that is always missed. Applying the criterion to each target prevents this."
 - id: bcba-h1-q16

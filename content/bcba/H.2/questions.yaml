@@ -4,20 +4,20 @@
   figure: {type: bar, alt: "Mean responses per minute by condition: attention 0.1, demand 2.8, tangible 0.2, play 0.1.", xLabel: "Condition", yLabel: "Responses per minute", yMax: 3, bars: [{label: "Attention", value: 0.1}, {label: "Demand", value: 2.8}, {label: "Tangible", value: 0.2}, {label: "Play", value: 0.1}]}
   stem: "Which intervention should the analyst recommend?"
   options:
-    - {text: "A break from work whenever he requests one", correct: true}
     - {text: "Teacher check-ins delivered every few minutes", whyWrong: "This follows the teacher’s hypothesis, but the attention condition was no higher than play."}
     - {text: "A short stay in a quiet corner after each episode", whyWrong: "Leaving the task after ripping would deliver the reinforcer that the analysis identified."}
     - {text: "A picture card for requesting his favorite toys", whyWrong: "Responding in the tangible condition was near the control level."}
+    - {text: "A break from work whenever he requests one", correct: true}
   rationale: "Ripping is elevated only in the demand condition. Treatment should provide escape for appropriate behavior."
 - id: bcba-h2-q02
   level: apply
   vignette: "Two treatments have reduced Ysolde’s aggression equally well and take similar staff effort. She has no spoken language and does not answer questions reliably with pictures. The team wants her preference to decide between them."
   stem: "How should the analyst determine it?"
   options:
-    - {text: "Let her pick between cues that lead to each condition", correct: true}
     - {text: "Ask her parents which treatment she seems to enjoy more", whyWrong: "A proxy’s impression is indirect, and her own choices can be measured."}
     - {text: "Run a paired-stimulus assessment of the toys used in each", whyWrong: "That would rank toys, and not the contingencies under which she gets them."}
     - {text: "Describe both treatments and have her point to a happy face", whyWrong: "This depends on language skills that she has not shown."}
+    - {text: "Let her pick between cues that lead to each condition", correct: true}
   rationale: "A concurrent-chains arrangement lets a person show a preference among procedures by selecting the cue that produces each one."
 - id: bcba-h2-q03
   level: analyze
@@ -33,9 +33,9 @@
   level: apply
   stem: "An analyst is comparing four treatments for an adult’s automatically reinforced skin picking. Which body of evidence should carry the most weight?"
   options:
-    - {text: "Six independent single-case experiments on that function", correct: true}
     - {text: "A before-and-after report on 200 clients by the developer", whyWrong: "A large sample does not make up for having no control and no independent replication."}
     - {text: "A randomized trial on preschoolers’ escape-maintained tantrums", whyWrong: "The design is strong, but the population, behavior and function all differ."}
+    - {text: "Six independent single-case experiments on that function", correct: true}
     - {text: "A survey in which most clinicians endorse the treatment", whyWrong: "Popularity shows acceptance and does not demonstrate an effect."}
   rationale: "The best available evidence is well controlled, independently replicated and relevant to the client’s problem."
 - id: bcba-h2-q05
@@ -43,8 +43,8 @@
   vignette: "Hamish, who has no history of self-injury, began hitting the left side of his jaw nine days ago. It occurs across all activities and wakes him at night. He has also stopped eating crunchy food."
   stem: "What should the analyst recommend first?"
   options:
-    - {text: "A dental and medical examination", correct: true}
     - {text: "A multielement functional analysis", whyWrong: "Evoking self-injury is not justified while an untreated source of pain is likely."}
+    - {text: "A dental and medical examination", correct: true}
     - {text: "A competing stimulus assessment", whyWrong: "This presumes a sensory reinforcer and could mask a symptom."}
     - {text: "Two weeks of scatterplot data", whyWrong: "Waiting for a pattern would delay care for what looks like pain."}
   rationale: "Sudden onset, one location, night waking and a change in eating all suggest a physical cause, which is addressed before behavioral treatment."
@@ -53,8 +53,8 @@
   vignette: "Zephyrine screams until she is given a tablet. Her mother has received an eviction warning over noise and says that she will have to hand it over whenever screaming gets loud. She is eager to try teaching a request."
   stem: "Which recommendation fits this home?"
   options:
-    - {text: "Long turns for requests and very short turns for screams", correct: true}
     - {text: "Long turns for requests and no turns for screams of any volume", whyWrong: "Her mother has said that she cannot hold out, so loud screams would end up being the ones that pay."}
+    - {text: "Long turns for requests and very short turns for screams", correct: true}
     - {text: "No turns for quiet screams and short turns for loud ones", whyWrong: "This differentially reinforces volume and teaches no request."}
     - {text: "Equal turns for requests and for screams of any volume", whyWrong: "With identical payoffs, there is little reason to give up the established response."}
   rationale: "Extinction cannot be carried out here, and attempting it risks shaping louder screams. Differential reinforcement that favors the request is both workable and function-based."
@@ -73,18 +73,18 @@
   vignette: "Housekeepers at a care home often skip steps when disinfecting rooms. Each can describe the procedure and performs it perfectly when asked to demonstrate. Supplies and time are ample, and no one ever checks the rooms."
   stem: "Which intervention do these findings indicate?"
   options:
-    - {text: "Spot checks with performance feedback", correct: true}
     - {text: "A round of behavioral skills training", whyWrong: "Perfect demonstrations show that the skill is already there."}
     - {text: "A list of the steps on each cart", whyWrong: "A job aid helps people who forget the steps, and they can recite them."}
     - {text: "Fewer rooms assigned per shift", whyWrong: "The assessment found that time is sufficient."}
+    - {text: "Spot checks with performance feedback", correct: true}
   rationale: "Skill and resources are in place, but correct work has no consequence. A performance deficit of this kind calls for monitoring and feedback."
 - id: bcba-h2-q09
   level: apply
   stem: "For a client’s mild, nondangerous interrupting, DRA alone and DRA with response cost have similar research support and are equally feasible. What should decide the starting choice?"
   options:
-    - {text: "Which one is less restrictive", correct: true}
     - {text: "Which one has more components", whyWrong: "Added parts bring added burden and risk with no expected gain here."}
     - {text: "Which one the analyst has used more", whyWrong: "Habit is not a reason to expose a client to a punishment procedure."}
+    - {text: "Which one is less restrictive", correct: true}
     - {text: "Which one was studied most recently", whyWrong: "A newer publication date does not make similar evidence stronger."}
   rationale: "When options are likely to be equally effective, begin with the one that restricts the client least."
 - id: bcba-h2-q10
@@ -92,18 +92,18 @@
   vignette: "A functional analysis shows that Marguerite’s pinching is maintained by escape during self-care tasks and by access to music during leisure time. A trainee proposes teaching her to sign “break” throughout the day."
   stem: "What should the supervising analyst advise?"
   options:
-    - {text: "Add a separate request for use in leisure time", correct: true}
     - {text: "Approve the plan, as it covers both of the settings", whyWrong: "A break during leisure does not produce music, so that function would go untreated."}
     - {text: "Teach a sign for music in place of the break sign", whyWrong: "This swaps one untreated function for the other."}
     - {text: "Add a brief time-out for pinching in both settings", whyWrong: "During self-care, time-out would provide the escape that maintains pinching."}
+    - {text: "Add a separate request for use in leisure time", correct: true}
   rationale: "Behavior with two functions needs a treatment for each, matched to the context in which that function operates."
 - id: bcba-h2-q11
   level: analyze
   vignette: "Leopold, a ninth grader, is disruptive when asked to read his science text, and he is then sent out. He reads at a third-grade level. When the same content is read aloud to him, he works for the whole period."
   stem: "Which intervention best follows from the assessment?"
   options:
-    - {text: "Audio versions of the text, plus reading instruction", correct: true}
     - {text: "Escape extinction during reading, plus praise", whyWrong: "Keeping him at a text that he cannot read leaves the reason for escape untouched."}
+    - {text: "Audio versions of the text, plus reading instruction", correct: true}
     - {text: "Points for each page that he reads by himself", whyWrong: "An incentive cannot close a six-year gap in skill."}
     - {text: "Third-grade science topics, plus frequent breaks", whyWrong: "He handles grade-level content when he hears it, so this lowers the wrong demand."}
   rationale: "Escape is motivated by a reading deficit and not by the subject. The plan should give him access to the content while teaching the missing skill."
@@ -111,9 +111,9 @@
   level: apply
   stem: "An analyst finds no treatment studies involving her client’s rare genetic syndrome. Medical causes are ruled out, and his aggression is clearly maintained by attention. What is the best course?"
   options:
-    - {text: "Adapt a treatment supported for that function and track its effect", correct: true}
     - {text: "Use the approach most praised in the syndrome’s parent forum", whyWrong: "Shared diagnosis does not turn testimonials into evidence."}
     - {text: "Design a new procedure around the syndrome’s typical traits", whyWrong: "This sets aside both his own assessment and a large relevant literature."}
+    - {text: "Adapt a treatment supported for that function and track its effect", correct: true}
     - {text: "Limit services to crisis management until studies appear", whyWrong: "Useful evidence exists for his behavior’s function, so withholding treatment is unwarranted."}
   rationale: "Evidence-based practice uses the best available evidence. Research on the same behavioral function applies, and the client’s data test the choice."
 - id: bcba-h2-q13
@@ -140,8 +140,8 @@
   vignette: "A child eats just eight foods but is growing well and has been medically cleared. The best-studied treatment uses escape extinction, run by specialist teams. The family’s analyst has used reinforcement-based feeding programs but never that treatment, and the home technicians are new."
   stem: "Which recommendation is most appropriate now?"
   options:
-    - {text: "Begin by reinforcing small steps toward tasting", correct: true}
     - {text: "Begin escape extinction from a published protocol", whyWrong: "Reading a protocol does not supply the expertise needed for a risky feeding procedure."}
+    - {text: "Begin by reinforcing small steps toward tasting", correct: true}
     - {text: "Have the parents run escape extinction at dinner", whyWrong: "This hands the riskiest option to the people with the least training."}
     - {text: "Refer the child to an inpatient feeding program", whyWrong: "That intensity is out of proportion for a healthy child who has tried nothing milder."}
   rationale: "The problem is not urgent, and a less intrusive, supported option lies within the team’s skill. Implementer expertise and risk count alongside the volume of research."
@@ -149,8 +149,8 @@
   level: analyze
   stem: "A family wants to adapt a newly started communication program for attention-maintained behavior. Which requested change would remove an active ingredient?"
   options:
-    - {text: "Answering the day’s requests together at bedtime", correct: true}
     - {text: "Teaching the request in the family’s home language", whyWrong: "The language changes the form of the response while its effect stays the same."}
     - {text: "Using a respectful title for elders in the request", whyWrong: "A culturally fitting phrase can produce attention just as well."}
     - {text: "Giving quiet conversation in place of loud praise", whyWrong: "This is still attention delivered for the request."}
+    - {text: "Answering the day’s requests together at bedtime", correct: true}
   rationale: "Surface features can be adapted freely. Prompt reinforcement of the request is what lets it compete with the problem behavior."

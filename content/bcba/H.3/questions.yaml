@@ -2,9 +2,9 @@
   level: apply
   stem: "Assessment shows that a seventh grader’s rude noises are maintained by classmates’ laughter. Which alternative is functionally equivalent?"
   options:
-    - {text: "Telling the class a joke at an agreed time", correct: true}
     - {text: "Raising a hand to talk with the teacher", whyWrong: "This produces adult attention, and his reinforcer comes from peers."}
     - {text: "Asking for a short break in the hallway", whyWrong: "This produces escape and takes him away from his audience."}
+    - {text: "Telling the class a joke at an agreed time", correct: true}
     - {text: "Working quietly to earn time on the computer", whyWrong: "This is desirable, but it earns an activity in place of laughter."}
   rationale: "A functionally equivalent response produces the same reinforcer from the same source, here laughter from peers."
 - id: bcba-h3-q02
@@ -22,10 +22,10 @@
   vignette: "Femi, 22, bangs on store counters when he cannot find an item, and clerks then come to help. He shops alone and does not speak. He learns signs, gestures and device buttons equally quickly and has no preference among them."
   stem: "Which alternative response is the best choice?"
   options:
-    - {text: "Playing a recorded request for help on his phone", correct: true}
     - {text: "Making the formal manual sign for help", whyWrong: "Most clerks do not know sign language, so it would often go unreinforced."}
     - {text: "Standing quietly beside the counter", whyWrong: "This is easy to overlook and would pay off more slowly than banging."}
     - {text: "Tapping his chin, as he does at home", whyWrong: "A private gesture works only with people who have learned it."}
+    - {text: "Playing a recorded request for help on his phone", correct: true}
   rationale: "In the community, the response must be recognizable to untrained listeners or it will not be reinforced."
 - id: bcba-h3-q04
   level: analyze
@@ -33,8 +33,8 @@
   figure: {type: table, title: "What follows each response", alt: "Button presses are answered 90 percent of the time, after a mean of 9 minutes, with a 2-minute visit. Shouts are answered 90 percent of the time, after a mean of 30 seconds, with a 2-minute visit.", columns: ["Measure", "Button", "Shout"], rows: [["Answered", "90%", "90%"], ["Mean wait", "9 min", "30 sec"], ["Visit length", "2 min", "2 min"]]}
   stem: "On which dimension is the button losing to shouting?"
   options:
-    - {text: "Immediacy of reinforcement", correct: true}
     - {text: "Probability of reinforcement", whyWrong: "Both responses are answered nine times in ten."}
+    - {text: "Immediacy of reinforcement", correct: true}
     - {text: "Magnitude of reinforcement", whyWrong: "Visits last two minutes after either response."}
     - {text: "Effort of the response", whyWrong: "She presses the button with ease."}
   rationale: "The one difference is the wait: 9 minutes against 30 seconds. The button will compete when it brings an aide sooner than shouting does."
@@ -43,17 +43,17 @@
   vignette: "Sorcha completes long sets of familiar math problems without trouble, even when the teacher is busy elsewhere. She throws her book when she meets a problem that she cannot solve. After a break, she returns to the same problem and throws the book again."
   stem: "Which request is the best replacement?"
   options:
-    - {text: "“Show me how to do this.”", correct: true}
     - {text: "“I’d like to take a break.”", whyWrong: "Breaks leave the hard problem waiting, and throwing resumes when she returns."}
     - {text: "“Can I do fewer problems?”", whyWrong: "She finishes long sets, so the amount of work is not the trouble."}
+    - {text: "“Show me how to do this.”", correct: true}
     - {text: "“Am I doing good work?”", whyWrong: "This recruits praise, and she works well without attention."}
   rationale: "Difficulty is what makes the task aversive. A request for help removes that feature and keeps her learning."
 - id: bcba-h3-q06
   level: apply
   stem: "A teenager chews pen caps into sharp pieces. The chewing persists when he is alone and appears to be maintained by oral stimulation. Which alternative is the best match?"
   options:
-    - {text: "Taking a piece of gum from his pocket", correct: true}
     - {text: "Squeezing a foam ball under his desk", whyWrong: "This stimulates his hands and leaves the oral reinforcer unmatched."}
+    - {text: "Taking a piece of gum from his pocket", correct: true}
     - {text: "Asking a classmate to chat for a minute", whyWrong: "The chewing does not depend on social consequences."}
     - {text: "Biting on a brightly colored teething ring", whyWrong: "The sensation matches, but an infant’s item could stigmatize a teenager."}
   rationale: "The alternative should give similar stimulation, be safe and suit his age and setting."
@@ -62,10 +62,10 @@
   vignette: "Kiran bangs his head within seconds of losing a toy. He echoes words on about a third of attempts, and he accepts hand guidance readily. The analyst wants to keep the time without the toy as short as possible in early teaching."
   stem: "Which first communication response serves that aim?"
   options:
-    - {text: "Touching a picture card", correct: true}
     - {text: "Saying the word “toy”", whyWrong: "Speech cannot be guided, so on most trials he would be left waiting without the toy."}
     - {text: "Signing “I want the toy”", whyWrong: "A series of signs can be guided but takes longer than one touch."}
     - {text: "Waiting calmly for a count of ten", whyWrong: "This lengthens his exposure to the very condition that evokes head banging."}
+    - {text: "Touching a picture card", correct: true}
   rationale: "A simple response that can be physically prompted at once lets the reinforcer return before self-injury begins. Speech can be added later."
 - id: bcba-h3-q08
   level: apply
@@ -81,9 +81,9 @@
   level: apply
   stem: "A student curses to get out of essay writing. On a competing behavior pathway, which entry belongs in the box for the replacement behavior?"
   options:
-    - {text: "Handing in a pass to put the essay aside briefly", correct: true}
     - {text: "Finishing the essay to earn a good grade", whyWrong: "This is the desired behavior, which leads to a different reinforcer."}
     - {text: "Getting a choice of topics before the essay", whyWrong: "This is an antecedent strategy carried out by the teacher."}
+    - {text: "Handing in a pass to put the essay aside briefly", correct: true}
     - {text: "Apologizing to the teacher after cursing", whyWrong: "An apology follows the problem behavior and cannot take its place."}
   rationale: "The replacement is an acceptable response that leads to the same consequence as the problem behavior, in this case escape."
 - id: bcba-h3-q10
@@ -91,9 +91,9 @@
   vignette: "Baptiste’s aggression stops only when demands end, his toys are returned and an adult joins his play, all at once. When he was taught to ask for a break alone, he asked and then hit until the toys and the adult followed. His aggression causes injuries."
   stem: "Which response should be taught next?"
   options:
-    - {text: "One short phrase that produces all three outcomes", correct: true}
     - {text: "A request for toys, with one for attention to come later", whyWrong: "Aggression would probably continue for whichever reinforcer was still missing."}
     - {text: "A full sentence that names each of the three outcomes", whyWrong: "A long sentence is too effortful to compete with aggression at the start."}
+    - {text: "One short phrase that produces all three outcomes", correct: true}
     - {text: "A calm “okay” for times when his request is denied", whyWrong: "Tolerance is taught after a request has reliably replaced the aggression."}
   rationale: "When reinforcers operate in combination, an omnibus mand can replace dangerous behavior quickly. Specific requests are differentiated afterward."
 - id: bcba-h3-q11
@@ -101,17 +101,17 @@
   vignette: "Delphine, 15, was given a large red card to hold up when she needs to leave class. Teachers honor it at once, and she uses it perfectly in private practice. In class she walks out without it, saying that everyone stares at the card."
   stem: "What is the best next step?"
   options:
-    - {text: "Have her pick a discreet signal", correct: true}
     - {text: "Add more practice with the card", whyWrong: "She already performs the response perfectly."}
     - {text: "Award points for using the card", whyWrong: "This pays her to endure embarrassment that a different form would avoid."}
     - {text: "Have teachers remind her aloud", whyWrong: "Public reminders would draw even more stares."}
+    - {text: "Have her pick a discreet signal", correct: true}
   rationale: "The response works but is unacceptable to the person who must use it. The client’s own view is central to social validity."
 - id: bcba-h3-q12
   level: analyze
   stem: "A child who screams to get snacks is taught to fold his hands, which earns stickers. He now folds his hands often and screams as much as before. What is the flaw in the chosen alternative?"
   options:
-    - {text: "It does not produce the maintaining reinforcer", correct: true}
     - {text: "It takes more effort than screaming does", whyWrong: "He folds his hands often, so effort is no barrier."}
+    - {text: "It does not produce the maintaining reinforcer", correct: true}
     - {text: "It has not been adequately acquired", whyWrong: "The response is occurring at a high rate."}
     - {text: "It is followed by an ineffective consequence", whyWrong: "Stickers did increase hand folding; they just do not replace food."}
   rationale: "Strengthening a response with an unrelated reinforcer leaves screaming as his only way to get a snack."
@@ -129,17 +129,17 @@
   vignette: "A manager asks an analyst to replace the gentle rocking of Ptolemy, an autistic data clerk, with sitting still. His work is excellent and coworkers have not complained. Ptolemy says that rocking helps him concentrate and that he does not want to stop."
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Leaving the rocking untargeted", correct: true}
     - {text: "Teaching a less visible movement", whyWrong: "Even a matched alternative imposes a change that he does not want and that gains him nothing."}
     - {text: "Limiting rocking to scheduled breaks", whyWrong: "This removes it from the times when he finds it useful."}
     - {text: "Running a functional analysis first", whyWrong: "Knowing the function would not create a reason to reduce a harmless behavior."}
+    - {text: "Leaving the rocking untargeted", correct: true}
   rationale: "A replacement is warranted when change benefits the client. This behavior is harmless, and the client values it."
 - id: bcba-h3-q15
   level: apply
   stem: "A man who does not speak slaps staff to end grooming. Before slapping, he sometimes does each of the following. Which is the best one to strengthen as his way of saying “stop”?"
   options:
-    - {text: "Setting the towel down on the counter", correct: true}
     - {text: "Shaking his fist at the staff member", whyWrong: "It is milder than a slap, but a threat will not be acceptable to others."}
+    - {text: "Setting the towel down on the counter", correct: true}
     - {text: "Tensing the muscles of his jaw", whyWrong: "Staff would often miss so subtle a response."}
     - {text: "Biting lightly on his own wrist", whyWrong: "Reinforcing this would strengthen a form of self-injury."}
   rationale: "An existing response makes a good alternative if it is safe, acceptable and easy for others to notice."

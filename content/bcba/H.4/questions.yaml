@@ -4,18 +4,18 @@
   figure: {type: line, alt: "At school, whining is about 8 a day for five days and then falls to 1 by day 11. At home, it is about 5 a day for five days and then rises to 11 by day 11.", xLabel: "Days", yLabel: "Whining episodes", yMax: 12, panels: [{title: "School", phases: [{label: "Baseline", values: [8, 7, 8, 9, 8]}, {label: "Extinction", values: [8, 6, 4, 2, 1, 1]}]}, {title: "Home", phases: [{label: "No change", values: [5, 4, 5, 5, 5, 6, 8, 9, 10, 11, 11]}]}]}
   stem: "What do the home data illustrate?"
   options:
-    - {text: "Behavioral contrast", correct: true}
     - {text: "Extinction burst", whyWrong: "A burst occurs where reinforcement is withheld, and whining still works at home."}
     - {text: "Stimulus generalization", whyWrong: "Generalization of the treatment effect would have lowered whining at home."}
+    - {text: "Behavioral contrast", correct: true}
     - {text: "Resurgence", whyWrong: "No alternative response at home has stopped being reinforced."}
   rationale: "Behavior fell where the contingency changed and rose above its baseline where the contingency stayed the same."
 - id: bcba-h4-q02
   level: apply
   stem: "Parents are about to stop returning a tablet when their daughter shrieks. Which addition is most likely to make a burst smaller?"
   options:
-    - {text: "Handing it over whenever she points to it quietly", correct: true}
     - {text: "Keeping the tablet from her for a day beforehand", whyWrong: "Deprivation would raise the tablet’s value and intensify shrieking."}
     - {text: "Giving in to every third shriek for the first week", whyWrong: "Intermittent reinforcement would teach her to keep shrieking."}
+    - {text: "Handing it over whenever she points to it quietly", correct: true}
     - {text: "Explaining the new rule each time that she shrieks", whyWrong: "This adds attention after shrieks and gives her no way to get the tablet."}
   rationale: "Bursts are less likely when another response produces the same reinforcer."
 - id: bcba-h4-q03
@@ -23,8 +23,8 @@
   vignette: "Severin strikes his head against hard edges, and caregivers respond with attention. One more forceful blow could detach his retina. He lives at home, where one adult is present at a time."
   stem: "Which starting plan best manages the risk of side effects?"
   options:
-    - {text: "Near-continuous free attention, with protective blocking", correct: true}
     - {text: "Planned ignoring, with a warning to caregivers about bursts", whyWrong: "A warning prepares the adults but does nothing to make a harder blow safe."}
+    - {text: "Near-continuous free attention, with protective blocking", correct: true}
     - {text: "Planned ignoring, with attention for the hardest blows", whyWrong: "This would selectively reinforce the most dangerous responses."}
     - {text: "Attention after each full hour that passes with no blows", whyWrong: "So lean a schedule leaves him deprived of attention and likely to escalate."}
   rationale: "When even a brief burst could cause permanent harm, the plan should remove the motivation and protect him, and should not depend on extinction."
@@ -43,19 +43,19 @@
   vignette: "In Apolline’s home, her father carries out all of the time-outs, while her mother handles play and rewards. Her hitting has decreased. She has also started leaving the room whenever her father comes in."
   stem: "Which change best addresses the new behavior?"
   options:
-    - {text: "Have her father deliver much of the play and rewards", correct: true}
     - {text: "Have her father give a warning before each time-out", whyWrong: "He would still be associated with nothing but penalties."}
     - {text: "Have her mother bring her back when she leaves", whyWrong: "Blocking avoidance leaves the reason for it unchanged."}
     - {text: "Have her mother explain why time-outs are needed", whyWrong: "An explanation does not alter what her father’s arrival predicts."}
+    - {text: "Have her father deliver much of the play and rewards", correct: true}
   rationale: "A person paired only with punishment becomes someone to avoid. Pairing him with plentiful reinforcement counters that effect."
 - id: bcba-h4-q06
   level: analyze
   vignette: "An aide was authorized to use a sharp reprimand when a student climbs on furniture. Each reprimand stops the climbing for a few minutes, though its daily rate is unchanged. A month later she is reprimanding three times as often, for many minor behaviors."
   stem: "Which process best explains the change in the aide’s behavior?"
   options:
-    - {text: "Negative reinforcement", correct: true}
     - {text: "Positive punishment", whyWrong: "That was the intended effect on the student; the aide’s own behavior has increased."}
     - {text: "Behavioral contrast", whyWrong: "No change in consequences for her in a second setting is described."}
+    - {text: "Negative reinforcement", correct: true}
     - {text: "Extinction burst", whyWrong: "Her reprimands are still producing their usual immediate result."}
   rationale: "Each reprimand briefly removes behavior that the aide finds aversive. That relief is why punishment tends to be overused and why its use should be monitored."
 - id: bcba-h4-q07
@@ -72,8 +72,8 @@
   level: apply
   stem: "After fines for blurting out answers begin, a student stops blurting and also stops raising her hand and speaking in groups. What should be added to the plan?"
   options:
-    - {text: "Frequent reinforcement for speaking at the right times", correct: true}
     - {text: "A second fine for failing to take part in groups", whyWrong: "More punishment is likely to deepen her withdrawal."}
+    - {text: "Frequent reinforcement for speaking at the right times", correct: true}
     - {text: "A reward for each class period with no blurting", whyWrong: "Total silence would earn this reward too."}
     - {text: "The same fines for blurting in her other classes", whyWrong: "This could spread the suppression to more settings."}
   rationale: "Punishment has suppressed similar, appropriate behavior. Reinforcing those responses restores them and sharpens the discrimination."
@@ -82,17 +82,17 @@
   vignette: "On the first night of a bedtime plan, Marit’s calling out lasted longer than ever, and after 40 minutes she began throwing toys. Her parents, who had expected quick improvement, then let her into their bed. The next night she threw toys within five minutes."
   stem: "Which omission from the planning most likely led to this result?"
   options:
-    - {text: "Preparing the parents for a temporary escalation", correct: true}
     - {text: "Checking that parental contact was the reinforcer", whyWrong: "Escalation when contact was withheld suggests that the function was identified correctly."}
     - {text: "Arranging for the plan to be used at nap time too", whyWrong: "That guards against contrast, and this problem arose at bedtime itself."}
     - {text: "Warning that the behavior can return weeks later", whyWrong: "That concerns spontaneous recovery, and the behavior had not yet declined."}
+    - {text: "Preparing the parents for a temporary escalation", correct: true}
   rationale: "Unprepared for a burst, the parents reinforced a more intense response. Caregivers need to know what may happen and have a response that they can carry out."
 - id: bcba-h4-q10
   level: apply
   stem: "A day program is about to stop reinforcing a client’s repeated demands for soda, which also occur at his residence. Which step best guards against behavioral contrast?"
   options:
-    - {text: "Starting the same plan in both places", correct: true}
     - {text: "Reaching zero at the program before involving the residence", whyWrong: "That leaves one setting still paying off, which is the condition that produces contrast."}
+    - {text: "Starting the same plan in both places", correct: true}
     - {text: "Rotating several staff through the plan at the program", whyWrong: "This helps the effect spread across program staff and leaves the residence unchanged."}
     - {text: "Making the two settings easier to tell apart", whyWrong: "Clearer cues would help him direct his demands to the residence."}
   rationale: "Contrast appears in a setting where the old contingency remains. Consistent consequences across settings remove that condition."
@@ -101,18 +101,18 @@
   vignette: "To shorten Oisín’s episodes of lying on the floor, staff give him a favorite toy as soon as he stands up. He cannot get that toy in any other way. Episodes are now much shorter but occur four times as often."
   stem: "Which change would correct this?"
   options:
-    - {text: "Provide the toy for stretches of staying upright", correct: true}
     - {text: "Provide the toy just for standing within five seconds", whyWrong: "He would still need to drop first, and could cycle even faster."}
     - {text: "Provide a different toy each time that he stands", whyWrong: "Variety would make dropping and standing more rewarding."}
     - {text: "Provide the toy for a longer time after he stands", whyWrong: "A larger payoff would strengthen the whole sequence."}
+    - {text: "Provide the toy for stretches of staying upright", correct: true}
   rationale: "Reinforcing the end of a problem behavior made starting it the only route to the toy. The reinforcer should be available without the drop."
 - id: bcba-h4-q12
   level: apply
   stem: "A boy whose parents scold him loudly for spills begins scolding his little sister in the same words and tone. Which side effect of punishment is this?"
   options:
-    - {text: "Imitation of the punishing agent", correct: true}
     - {text: "Aggression elicited by the punisher", whyWrong: "An elicited reaction would come right after being scolded and would not copy the wording."}
     - {text: "Avoidance of the punishing agent", whyWrong: "Nothing suggests that he is staying away from his parents."}
+    - {text: "Imitation of the punishing agent", correct: true}
     - {text: "Contrast in an unpunished setting", whyWrong: "That would be more spilling somewhere else."}
   rationale: "The matching words and tone show that the parents’ behavior served as a model."
 - id: bcba-h4-q13
@@ -129,8 +129,8 @@
   vignette: "Vashti earns a chocolate for each correct response, about 60 a day, and is learning quickly. Her father reports that she no longer eats dinner. She also works well for music and spinning tops."
   stem: "What should the analyst do?"
   options:
-    - {text: "Shift to the leisure items and thin the schedule", correct: true}
     - {text: "Cut the number of teaching trials in half", whyWrong: "This gives up learning and still supplies 30 chocolates a day."}
+    - {text: "Shift to the leisure items and thin the schedule", correct: true}
     - {text: "Offer chocolate for each bite of her dinner", whyWrong: "This adds more of the item that is displacing meals."}
     - {text: "Drop programmed reinforcers from her sessions", whyWrong: "Abrupt removal would put new skills on extinction when good substitutes exist."}
   rationale: "Heavy use of food can affect appetite and health. Other effective reinforcers keep the gains without that cost."
@@ -139,10 +139,10 @@
   vignette: "A resident takes food from housemates’ shelves between meals, when no other snacks are available. One staff member fines him for it. Taking food has dropped to zero during her shifts and continues at its old rate whenever she is out of the building."
   stem: "Which change is most likely to reduce the behavior at all times?"
   options:
-    - {text: "Give him a snack shelf of his own", correct: true}
     - {text: "Increase the size of her fines", whyWrong: "The behavior is already at zero when she is there, and fines do not occur when she is not."}
     - {text: "Have her fine him on an intermittent schedule", whyWrong: "Her absence would still signal that no fine is coming."}
     - {text: "Have her review the rule before she leaves", whyWrong: "A reminder changes neither his hunger nor the consequences after she goes."}
+    - {text: "Give him a snack shelf of his own", correct: true}
   rationale: "Punishment has come under the control of one person’s presence. An acceptable way to get the same reinforcer works whether or not anyone is watching."
 - id: bcba-h4-q16
   level: analyze

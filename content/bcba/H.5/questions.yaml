@@ -4,9 +4,9 @@
   figure: {type: line, alt: "Hitting is about 4 per minute in sessions 1 to 4, falls to 0 during sessions 5 to 10, then rises to 3 in session 12 and declines to 1 by session 15.", xLabel: "Sessions", yLabel: "Hits per minute", panels: [{phases: [{label: "Baseline", values: [4, 4.5, 4, 4.2]}, {label: "Card pays", values: [2, 1, 0.3, 0, 0, 0]}, {label: "Neither pays", values: [2, 3, 2.5, 1.5, 1]}]}]}
   stem: "What does the last phase show?"
   options:
-    - {text: "Resurgence", correct: true}
     - {text: "Reinstatement", whyWrong: "That follows deliveries of the reinforcer, and no toys were given in the last phase."}
     - {text: "ABA renewal", whyWrong: "She did not move out of one setting and back into another."}
+    - {text: "Resurgence", correct: true}
     - {text: "Spontaneous recovery", whyWrong: "There was no break from sessions, and the return coincided with a contingency change."}
   rationale: "A previously reinforced response came back when the alternative that had replaced it stopped being reinforced."
 - id: bcba-h5-q02
@@ -15,19 +15,19 @@
   figure: {type: line, alt: "Screams are 9 to 11 per session in a home baseline, fall to 0 across six clinic treatment sessions, then jump to 7 in the first home treatment session and fall to 1 by the fifth.", xLabel: "Sessions", yLabel: "Screams per session", panels: [{phases: [{label: "Home baseline", values: [10, 9, 11, 10, 10]}, {label: "Plan at clinic", values: [6, 3, 1, 0, 0, 0]}, {label: "Plan at home", values: [7, 5, 3, 2, 1]}]}]}
   stem: "What best describes the increase at session 12?"
   options:
-    - {text: "Renewal", correct: true}
     - {text: "Resurgence", whyWrong: "His requests were still reinforced every time."}
     - {text: "Behavioral contrast", whyWrong: "Contrast occurs in an untreated setting, and the plan was in force at home."}
     - {text: "Rapid reacquisition", whyWrong: "No scream was reinforced, and screaming fell across the home sessions."}
+    - {text: "Renewal", correct: true}
   rationale: "The behavior returned with a change of context while the treatment contingencies stayed intact."
 - id: bcba-h5-q03
   level: apply
   vignette: "Begging for candy in the car was extinguished two months ago, and Perrin has had none there since. During an ordinary daily ride, his mother finds a spare candy and hands it to him while he is sitting quietly. He begs for the rest of the trip."
   stem: "Which kind of relapse is this?"
   options:
-    - {text: "Reinstatement", correct: true}
     - {text: "Rapid reacquisition", whyWrong: "The candy followed quiet sitting, so begging has not been reinforced again."}
     - {text: "Spontaneous recovery", whyWrong: "He rides daily, and the begging followed a specific event and not a break."}
+    - {text: "Reinstatement", correct: true}
     - {text: "Behavioral contrast", whyWrong: "No contingency changed in some other setting."}
   rationale: "Response-independent delivery of the former reinforcer brought back the extinguished behavior."
 - id: bcba-h5-q04
@@ -36,8 +36,8 @@
   figure: {type: line, alt: "Daily episodes are 14, 10, 6, 3 and 1 in week 1; 6, 3, 1, 0 and 0 in week 2; and 3, 1, 0, 0 and 0 in week 3.", xLabel: "School days", yLabel: "Episodes per day", panels: [{phases: [{label: "Week 1", values: [14, 10, 6, 3, 1]}, {label: "Week 2", values: [6, 3, 1, 0, 0]}, {label: "Week 3", values: [3, 1, 0, 0, 0]}]}]}
   stem: "What should the analyst advise?"
   options:
-    - {text: "Keep using extinction as it is written", correct: true}
     - {text: "Add a penalty on Mondays", whyWrong: "The Monday peaks are already shrinking without a more restrictive step."}
+    - {text: "Keep using extinction as it is written", correct: true}
     - {text: "Repeat the functional assessment", whyWrong: "The steep overall decline indicates that the right reinforcer is being withheld."}
     - {text: "Retrain the teacher and her aide", whyWrong: "Integrity is perfect, so there is no error to correct."}
   rationale: "Small returns after each weekend, each lower than the last, are typical of spontaneous recovery. They fade if extinction continues."
@@ -54,9 +54,9 @@
   level: analyze
   stem: "Spitting was reinforced at a foster home and eliminated in a hospital. It reappears on the first day at a new school that follows the plan exactly. Which label fits?"
   options:
-    - {text: "ABC renewal", correct: true}
     - {text: "ABA renewal", whyWrong: "The child would have had to return to the foster home."}
     - {text: "AAB renewal", whyWrong: "Treatment would have had to take place in the foster home."}
+    - {text: "ABC renewal", correct: true}
     - {text: "Reinstatement", whyWrong: "No renewed delivery of the old reinforcer is described."}
   rationale: "The behavior was learned in one context, treated in a second and returned in a third."
 - id: bcba-h5-q07
@@ -64,8 +64,8 @@
   vignette: "Calla asks for attention with a speech device and has not scratched anyone in months, with two exceptions. Both came on days when the device’s battery died. Staff now charge it nightly, but other failures are possible."
   stem: "Which addition best prepares for those occasions?"
   options:
-    - {text: "Teach her to wave for attention as well", correct: true}
     - {text: "Practice with the device in more rooms", whyWrong: "Varied contexts guard against renewal and would not help when the device is dead."}
+    - {text: "Teach her to wave for attention as well", correct: true}
     - {text: "Give longer attention for device requests", whyWrong: "A richer payoff would make the loss greater when the device fails."}
     - {text: "Add more words and phrases to the device", whyWrong: "All of them would be lost together in a failure."}
   rationale: "Scratching resurges when her one alternative stops working. A second response that needs no equipment can still contact reinforcement."
@@ -84,27 +84,27 @@
   level: analyze
   stem: "An analyst richly reinforces an alternative response in the room where problem behavior has long been reinforced. What risk does behavioral momentum theory predict?"
   options:
-    - {text: "The problem behavior may grow more persistent", correct: true}
     - {text: "The alternative response may be slow to be acquired", whyWrong: "Rich reinforcement speeds acquisition."}
     - {text: "The problem behavior may take on a new function", whyWrong: "The theory concerns resistance to change and makes no claim about shifts in function."}
     - {text: "The room may become a conditioned aversive stimulus", whyWrong: "That comes from pairing with aversive events, and this room is paired with more reinforcement."}
+    - {text: "The problem behavior may grow more persistent", correct: true}
   rationale: "The theory ties persistence to all reinforcement obtained in a context. Adding reinforcers can lower a behavior’s rate while raising its resistance to extinction."
 - id: bcba-h5-q10
   level: apply
   vignette: "Since a new baby arrived, Linus’s parents respond to about one in ten of his polite requests, down from nearly all. They still never give in to tantrums. His tantrums have returned after five months at zero."
   stem: "What should the analyst work on first?"
   options:
-    - {text: "A sustainable way to honor more requests", correct: true}
     - {text: "Stricter use of extinction for tantrums", whyWrong: "The parents already never give in."}
     - {text: "Reteaching the words of the polite request", whyWrong: "He is still making the request; it has stopped paying."}
     - {text: "A brief time-out following each tantrum", whyWrong: "Punishment would leave him with no effective way to get what he needs."}
+    - {text: "A sustainable way to honor more requests", correct: true}
   rationale: "Tantrums resurged when reinforcement for the alternative dropped sharply. The repair is to restore it at a level that the family can sustain."
 - id: bcba-h5-q11
   level: apply
   stem: "A client has had no aggression for a month under ideal conditions. Which step before discharge would tell the most about his risk of resurgence?"
   options:
-    - {text: "Letting his requests go unanswered for short spells", correct: true}
     - {text: "Running the usual plan in an unfamiliar building", whyWrong: "A change of place with intact contingencies tests for renewal."}
+    - {text: "Letting his requests go unanswered for short spells", correct: true}
     - {text: "Observing him on his return from a two-week break", whyWrong: "A return after time away tests for spontaneous recovery."}
     - {text: "Collecting another month of data in the same way", whyWrong: "More data under ideal conditions cannot show what happens when they lapse."}
   rationale: "Resurgence is triggered by a loss of reinforcement for the alternative, so a safe, planned challenge should sample that condition."
@@ -112,9 +112,9 @@
   level: analyze
   stem: "Four clients are leaving a clinic after successful communication training. Whose risk of relapse is greatest?"
   options:
-    - {text: "One going home, where busy parents will often miss requests", correct: true}
     - {text: "One going home, where requests will be honored as before", whyWrong: "This client faces a change of context but no loss of reinforcement."}
     - {text: "One going to a new school, where requests will be honored", whyWrong: "Renewal is possible here, but nothing sets up resurgence."}
+    - {text: "One going home, where busy parents will often miss requests", correct: true}
     - {text: "One going to a class where the plan is already running well", whyWrong: "The destination is already a treatment context with intact contingencies."}
   rationale: "A return to the original context together with poorer reinforcement for the alternative combines the triggers of renewal and resurgence."
 - id: bcba-h5-q13
@@ -141,8 +141,8 @@
   vignette: "Ottavia’s whining for later bedtimes took months to develop and was then extinguished. One night she whined once, and her tired father let her stay up. Within two nights of his giving in, whining was back at its original level."
   stem: "What best describes the speed of this return?"
   options:
-    - {text: "Rapid reacquisition", correct: true}
     - {text: "Spontaneous recovery", whyWrong: "That could explain the single whine, but such returns are small and fade unless reinforced."}
+    - {text: "Rapid reacquisition", correct: true}
     - {text: "Extinction burst", whyWrong: "A burst occurs when reinforcement is withheld, and here it was restored."}
     - {text: "Response generalization", whyWrong: "The same response came back, with no new forms."}
   rationale: "When the original contingency is restored, an extinguished behavior is relearned much faster than it was first acquired."
@@ -150,8 +150,8 @@
   level: analyze
   stem: "A worker’s break requests are still honored every time, but breaks were cut from five minutes to 30 seconds. His long-absent yelling has returned, with no other change. Which statement is accurate?"
   options:
-    - {text: "A smaller reinforcer can produce resurgence", correct: true}
     - {text: "Continuous reinforcement rules out resurgence", whyWrong: "The schedule is just one way in which an alternative’s payoff can worsen."}
     - {text: "The yelling is best explained as ratio strain", whyWrong: "The number of responses required for a break has not risen."}
+    - {text: "A smaller reinforcer can produce resurgence", correct: true}
     - {text: "He has become satiated on breaks from work", whyWrong: "He is getting less escape than before, and satiation would reduce behavior that produces it."}
   rationale: "Resurgence follows a worsening of conditions for the alternative. Lower magnitude can be enough, without extinction."

@@ -4,10 +4,10 @@
   figure: {type: line, alt: "Integrity is 90 to 95 percent for four weeks, then falls steadily from 75 in week 5 to 35 in week 10. Engagement is 80 to 85 percent for five weeks, then falls from 70 in week 6 to 30 in week 10.", xLabel: "Weeks", yLabel: "Percent", yMax: 100, panels: [{phases: [{label: "Plan in effect", series: {"Integrity": [95, 95, 90, 95, 75, 60, 50, 45, 40, 35], "Engagement": [80, 85, 82, 85, 83, 70, 58, 50, 35, 30]}}]}]}
   stem: "What should the analyst do first?"
   options:
-    - {text: "Help the team return to the written plan", correct: true}
     - {text: "Assess preferences for new reinforcers", whyWrong: "The reinforcers worked while they were delivered, and delivery is what declined."}
     - {text: "Design and introduce a different plan", whyWrong: "The present one produced high engagement whenever it was followed."}
     - {text: "Lower the criterion for engagement", whyWrong: "She sustained 80% or more for five weeks, so the criterion is within reach."}
+    - {text: "Help the team return to the written plan", correct: true}
   rationale: "Integrity fell first and engagement followed. A plan that worked when implemented should be restored before it is replaced."
 - id: bcba-h6-q02
   level: analyze
@@ -15,17 +15,17 @@
   figure: {type: line, alt: "Across eight sessions, integrity stays between 95 and 100 percent, and disruption stays between 58 and 64 percent of intervals with no trend.", xLabel: "Sessions", yLabel: "Percent", yMax: 100, panels: [{phases: [{label: "DRO", series: {"Integrity": [96, 100, 98, 95, 100, 97, 100, 98], "Disruption": [62, 58, 61, 64, 59, 62, 60, 61]}}]}]}
   stem: "Which decision do the data support?"
   options:
-    - {text: "Redesign the intervention", correct: true}
     - {text: "Retrain the implementers", whyWrong: "They are already carrying out nearly every step correctly."}
     - {text: "Recalibrate the observers", whyWrong: "Agreement is high, so there is no sign of a measurement fault."}
     - {text: "Check integrity more often", whyWrong: "Integrity was scored in every session and is not in doubt."}
+    - {text: "Redesign the intervention", correct: true}
   rationale: "With high integrity and no change from baseline, the plan itself is what is failing."
 - id: bcba-h6-q03
   level: apply
   stem: "A plan says to give a break for each card exchange and to keep working through screams. Which event is an error of commission?"
   options:
-    - {text: "The aide grants a break after a scream", correct: true}
     - {text: "The aide overlooks one of the card exchanges", whyWrong: "Failing to deliver a planned reinforcer is an omission."}
+    - {text: "The aide grants a break after a scream", correct: true}
     - {text: "The aide forgets to put the card on the desk", whyWrong: "A required setup step was left out, which is an omission."}
     - {text: "The aide continues the task after a scream", whyWrong: "This is what the plan directs."}
   rationale: "A commission error is doing something that the plan does not call for, here delivering the reinforcer after problem behavior."
@@ -46,9 +46,9 @@
   figure: {type: table, title: "Percent correct", alt: "Scores on steps 1, 2 and 3: Ama 100, 30, 95; Bo 95, 25, 100; Cruz 100, 35, 100; Dee 95, 30, 95.", columns: ["Staff", "Step 1", "Step 2", "Step 3"], rows: [["Ama", "100", "30", "95"], ["Bo", "95", "25", "100"], ["Cruz", "100", "35", "100"], ["Dee", "95", "30", "95"]]}
   stem: "What should the analyst examine first?"
   options:
-    - {text: "How the second step was described to staff", correct: true}
     - {text: "Why Bo has the lowest single score", whyWrong: "Bo’s 25% is barely different from the others’ scores on that step."}
     - {text: "Whether staff need a general incentive", whyWrong: "Near-perfect work on two steps argues against a broad lack of motivation."}
+    - {text: "How the second step was described to staff", correct: true}
     - {text: "Whether staff tire as the protocol goes on", whyWrong: "Fatigue would also lower the third step, which is nearly perfect."}
   rationale: "When every implementer fails the same step, the cause probably lies in something they share, such as the instructions."
 - id: bcba-h6-q06
@@ -66,19 +66,19 @@
   figure: {type: bar, alt: "Percent correct: quiz 100, role-play 100, announced visit 95, video with no supervisor present 50.", xLabel: "Condition", yLabel: "Percent correct", yMax: 100, bars: [{label: "Quiz", value: 100}, {label: "Role-play", value: 100}, {label: "Announced", value: 95}, {label: "Video, alone", value: 50}]}
   stem: "Which response fits this pattern?"
   options:
-    - {text: "Feedback on a random sample of recordings", correct: true}
     - {text: "Modeling and rehearsal to a mastery criterion", whyWrong: "Role-play and live scores show that the skill is already mastered."}
     - {text: "A second announced visit in each week", whyWrong: "This adds more of the one condition in which the work is already good."}
     - {text: "A shorter and simpler written protocol", whyWrong: "The present protocol is run at 95% when a supervisor is there."}
+    - {text: "Feedback on a random sample of recordings", correct: true}
   rationale: "Accurate work occurs only when a supervisor is present. Consequences need to reach the sessions in which no one is watching."
 - id: bcba-h6-q08
   level: apply
   vignette: "Mr. Achterberg can explain each step of his son’s three-step prompting plan and is eager to use it. He mistimes the prompts at home. He makes the same errors in a calm role-play with the analyst."
   stem: "What is the best way to raise his integrity?"
   options:
-    - {text: "Coached practice until he is accurate", correct: true}
     - {text: "A clearer handout describing the steps", whyWrong: "He can already describe the steps."}
     - {text: "A reward for each day of correct use", whyWrong: "An incentive cannot produce timing that he has not learned."}
+    - {text: "Coached practice until he is accurate", correct: true}
     - {text: "Fewer distractions during the home routine", whyWrong: "The errors persist in a calm role-play."}
   rationale: "Errors under ideal conditions indicate a skill deficit, which calls for modeling, rehearsal and feedback."
 - id: bcba-h6-q09
@@ -87,8 +87,8 @@
   figure: {type: bar, alt: "Integrity by hour: 3 p.m. 95 percent, 4 p.m. 92, 5 p.m. 35, 6 p.m. 94, 7 p.m. 96.", xLabel: "Hour", yLabel: "Percent of deliveries made", yMax: 100, bars: [{label: "3 p.m.", value: 95}, {label: "4 p.m.", value: 92}, {label: "5 p.m.", value: 35}, {label: "6 p.m.", value: 94}, {label: "7 p.m.", value: 96}]}
   stem: "What should the analyst propose?"
   options:
-    - {text: "Rearranging duties during the cooking hour", correct: true}
     - {text: "Retraining her on the attention schedule", whyWrong: "She runs it accurately for four hours out of five."}
+    - {text: "Rearranging duties during the cooking hour", correct: true}
     - {text: "Giving her a rest break late in the shift", whyWrong: "Her last two hours are among her best, so fatigue is not indicated."}
     - {text: "Posting her daily integrity scores", whyWrong: "Feedback cannot put her in two rooms at once."}
   rationale: "Errors confined to the hour with a competing task point to a barrier in the environment."
@@ -106,9 +106,9 @@
   level: analyze
   stem: "A parent using DRA for toy-maintained tantrums makes four kinds of error, each on about 20% of opportunities. Which should be corrected first?"
   options:
-    - {text: "Handing over the toy during a tantrum", correct: true}
     - {text: "Failing to hand over the toy after a request", whyWrong: "Requests would still pay four times in five, which usually maintains them."}
     - {text: "Letting a turn with the toy run a minute long", whyWrong: "A longer turn after a request does not strengthen tantrums."}
+    - {text: "Handing over the toy during a tantrum", correct: true}
     - {text: "Leaving out praise when delivering the toy", whyWrong: "The functional reinforcer still follows the request."}
   rationale: "Intermittently reinforcing problem behavior keeps it going. Such commission errors usually harm DRA more than occasional omissions."
 - id: bcba-h6-q12
@@ -116,17 +116,17 @@
   vignette: "A technician has scored 100% in three integrity observations of Saskia’s plan. Saskia did not bolt during any of them, so the five steps for responding to bolting were marked not applicable. She bolts about twice a month."
   stem: "What should the analyst do about those five steps?"
   options:
-    - {text: "Check them in a staged role-play", correct: true}
     - {text: "Count them as mastered", whyWrong: "The perfect scores include no instance of those steps."}
     - {text: "Score them as omissions", whyWrong: "A step cannot be omitted when there was no occasion for it."}
     - {text: "Remove them from the checklist", whyWrong: "Bolting still occurs, and the response to it is a safety matter."}
+    - {text: "Check them in a staged role-play", correct: true}
   rationale: "Integrity is unknown for steps that had no opportunity. Simulation lets rare, important steps be assessed safely."
 - id: bcba-h6-q13
   level: apply
   stem: "A teacher’s self-completed checklists show 100% integrity, but the student is not improving and the token supply looks untouched. What should the analyst do next?"
   options:
-    - {text: "Watch the teacher run the plan during a lesson", correct: true}
     - {text: "Replace the tokens with a stronger reinforcer", whyWrong: "It is not yet known whether the tokens have been delivered at all."}
+    - {text: "Watch the teacher run the plan during a lesson", correct: true}
     - {text: "Have the teacher fill in the checklist twice a day", whyWrong: "More self-report would share the same bias."}
     - {text: "Tell the principal that the records are false", whyWrong: "The supply is a clue and not proof; tokens may be reused, or a step misunderstood."}
   rationale: "Self-report tends to overestimate integrity. When other evidence conflicts with it, direct observation settles the question."
@@ -145,8 +145,8 @@
   figure: {type: line, alt: "Integrity is 45 to 55 percent in four sessions before feedback. With daily feedback it rises to 80 and 90, then stays at 95 to 100 for six sessions.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Baseline", values: [50, 45, 55, 50]}, {label: "Daily feedback", values: [80, 90, 100, 95, 100, 100, 95, 100]}]}]}
   stem: "What is the best next step?"
   options:
-    - {text: "Move from daily to weekly checks in stages", correct: true}
     - {text: "End the checks and rely on client data", whyWrong: "Integrity often declines when feedback stops abruptly, and the client would bear the cost of finding out."}
+    - {text: "Move from daily to weekly checks in stages", correct: true}
     - {text: "Continue daily checks until all are 100%", whyWrong: "Six sessions at 95% or above is stable enough for a low-risk plan."}
     - {text: "Repeat the initial training as a booster", whyWrong: "There has been no decline for a booster to repair."}
   rationale: "High, stable integrity with good outcomes supports thinning observation and feedback while continuing to sample."
@@ -156,8 +156,8 @@
   figure: {type: table, title: "One month of teaching", alt: "Ines ran 400 trials with 96 percent integrity and 12 targets were mastered. Jory ran 390 with 94 percent and 11 were mastered. Kofi ran 410 with 55 percent and 3 were mastered.", columns: ["Staff", "Trials", "Integrity", "Mastered"], rows: [["Ines", "400", "96%", "12"], ["Jory", "390", "94%", "11"], ["Kofi", "410", "55%", "3"]]}
   stem: "Which action do the data best support?"
   options:
-    - {text: "Find out which steps Kofi gets wrong", correct: true}
     - {text: "Have Kofi run more trials each day", whyWrong: "He already runs the most, and more inaccurate trials would not help."}
     - {text: "Hold a refresher for the three of them", whyWrong: "Ines and Jory are accurate and getting results."}
     - {text: "Change Barnaby’s prompting procedure", whyWrong: "He learns well from the two people who follow it."}
+    - {text: "Find out which steps Kofi gets wrong", correct: true}
   rationale: "Learning tracks integrity, and the problem lies with one implementer. His errors should be identified so that support can be targeted."

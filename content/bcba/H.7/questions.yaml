@@ -4,9 +4,9 @@
   figure: {type: line, alt: "Baseline is 10 percent for three sessions. In eight teaching sessions, independence rises steadily: 15, 20, 30, 35, 40, 45, 55 and 60 percent.", xLabel: "Sessions", yLabel: "Percent of steps independent", yMax: 100, panels: [{phases: [{label: "Baseline", values: [10, 10, 10]}, {label: "Teaching", values: [15, 20, 30, 35, 40, 45, 55, 60], criterion: 90}]}]}
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Continue the same teaching", correct: true}
     - {text: "Add a stronger prompt", whyWrong: "Independence is rising every session with the present prompts."}
     - {text: "Lower the goal to 70%", whyWrong: "Her trend reaches 90% with sessions to spare."}
+    - {text: "Continue the same teaching", correct: true}
     - {text: "Move on to maintenance", whyWrong: "At 60%, the skill has not been mastered."}
   rationale: "She is gaining about six points a session and needs 30 more with nine sessions left. The trend is on course."
 - id: bcba-h7-q02
@@ -26,10 +26,10 @@
   figure: {type: line, alt: "Outbursts fall from 20 to 12 over five baseline days, by two a day. With the aide they continue from 10 to 2 over five days, by two a day.", xLabel: "Days", yLabel: "Outbursts per day", panels: [{phases: [{label: "Baseline", values: [20, 18, 16, 14, 12]}, {label: "Aide", values: [10, 8, 6, 4, 2]}]}]}
   stem: "What should the analyst conclude?"
   options:
-    - {text: "The baseline trend could explain the decline", correct: true}
     - {text: "The lack of overlap confirms an effect", whyWrong: "A continuing trend produces no overlap even when an intervention does nothing."}
     - {text: "The lower mean level confirms an effect", whyWrong: "Means mislead when the data were already heading down."}
     - {text: "The aide has slowed the student’s progress", whyWrong: "The slope is the same in both phases."}
+    - {text: "The baseline trend could explain the decline", correct: true}
   rationale: "The treatment data fall exactly where the baseline trend predicts. The graph does not show that the aide is responsible or needed."
 - id: bcba-h7-q04
   level: analyze
@@ -37,9 +37,9 @@
   figure: {type: line, alt: "Street entries are about 10 a week in baseline. In treatment they drop to 6 and 4, then stay at 3 for six weeks.", xLabel: "Weeks", yLabel: "Street entries per week", panels: [{phases: [{label: "Baseline", values: [10, 11, 9]}, {label: "Treatment", values: [6, 4, 3, 3, 3, 3, 3, 3]}]}]}
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Add components to strengthen the treatment", correct: true}
     - {text: "Begin fading, given the 70% reduction", whyWrong: "A large percentage change still leaves three chances a week of being struck."}
     - {text: "Hold steady until the trend reaches zero", whyWrong: "The data have been flat for six weeks and are not heading to zero."}
+    - {text: "Add components to strengthen the treatment", correct: true}
     - {text: "Return to baseline to confirm the effect", whyWrong: "Withdrawing treatment for a life-threatening behavior is an unjustified risk."}
   rationale: "The effect is clear but not clinically sufficient. A plateau at a dangerous level requires modification."
 - id: bcba-h7-q05
@@ -48,8 +48,8 @@
   figure: {type: line, alt: "Percent correct over twelve sessions: 90, 95, 35, 90, 30, 40, 95, 90, 35, 95, 30 and 90.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [90, 95, 35, 90, 30, 40, 95, 90, 35, 95, 30, 90]}]}]}
   stem: "What is the best next step?"
   options:
-    - {text: "Compare what precedes high and low days", correct: true}
     - {text: "Step back to teach a prerequisite skill", whyWrong: "Seven sessions at 90% or above show that he has the prerequisites."}
+    - {text: "Compare what precedes high and low days", correct: true}
     - {text: "Graph weekly means to reveal the trend", whyWrong: "Averaging would hide the two distinct levels that need explaining."}
     - {text: "Return to full prompts in every session", whyWrong: "He needs no prompts on most days, and the cause of the others would stay unknown."}
   rationale: "Data that jump between two levels suggest an uncontrolled variable, such as sleep or meals. Identify it before changing the teaching."
@@ -59,8 +59,8 @@
   figure: {type: table, title: "Weekly probes", alt: "Aim and score by week: week 1, 10 and 11; week 2, 14 and 12; week 3, 18 and 16; week 4, 22 and 23; week 5, 26 and 24; week 6, 30 and 27; week 7, 34 and 29; week 8, 38 and 30.", columns: ["Week", "Aim", "Score"], rows: [["1", "10", "11"], ["2", "14", "12"], ["3", "18", "16"], ["4", "22", "23"], ["5", "26", "24"], ["6", "30", "27"], ["7", "34", "29"], ["8", "38", "30"]]}
   stem: "When was the rule first met?"
   options:
-    - {text: "Week 7", correct: true}
     - {text: "Week 3", whyWrong: "Just two scores had fallen below the line by then."}
+    - {text: "Week 7", correct: true}
     - {text: "Week 5", whyWrong: "This is the third low score overall, but week 4 broke the run."}
     - {text: "Week 8", whyWrong: "This is the fourth low score in a row, a week after the rule was met."}
   rationale: "Weeks 5, 6 and 7 are the first three consecutive scores under the aim line. Scores can rise every week and still trigger the rule."
@@ -81,18 +81,18 @@
   figure: {type: line, alt: "With DRO, mouthing is 62, 58, 60, 57 and 60 percent of intervals. With free access to competing items, it is 30, 18, 10, 8 and 5 percent.", xLabel: "Sessions", yLabel: "Percent of intervals", yMax: 100, panels: [{phases: [{label: "Comparison", series: {"DRO": [62, null, null, 58, 60, null, 57, null, null, 60], "Items": [null, 30, 18, null, null, 10, null, 8, 5, null]}}]}]}
   stem: "Which decision do the data support?"
   options:
-    - {text: "Adopt the competing items by themselves", correct: true}
     - {text: "Adopt the DRO with a longer interval", whyWrong: "The DRO path is the higher one, and a leaner schedule is unlikely to improve it."}
     - {text: "Combine the two into one package", whyWrong: "One treatment alone has reached 5%, so the added effort is not justified."}
     - {text: "Extend the comparison for ten sessions", whyWrong: "The paths are far apart with no overlap, so more sessions would just delay treatment."}
+    - {text: "Adopt the competing items by themselves", correct: true}
   rationale: "The paths separate clearly, and the lower one represents the better outcome for a reduction target."
 - id: bcba-h7-q09
   level: analyze
   stem: "A client’s outbursts fell from 12 per session to 6 when a new plan began. In the same week, sessions were shortened from four hours to two. What do these data show?"
   options:
-    - {text: "The rate has stayed the same", correct: true}
     - {text: "The rate has been halved", whyWrong: "The count was halved, but so was the time in which to count."}
     - {text: "The rate has doubled", whyWrong: "That would require 12 outbursts in the shorter session."}
+    - {text: "The rate has stayed the same", correct: true}
     - {text: "The rates cannot be compared", whyWrong: "Both counts and both durations are known, so each converts to a rate."}
   rationale: "Twelve in four hours and six in two hours are both three per hour. There is no evidence yet of an effect."
 - id: bcba-h7-q10
@@ -100,8 +100,8 @@
   vignette: "Leander’s aggression has been at zero or one episode a day for six weeks. On Tuesday he had nine episodes and was found to have an ear infection. After it was treated, he had none on Thursday or Friday."
   stem: "What should the analyst do with the behavior plan?"
   options:
-    - {text: "Leave it in place, noting the infection", correct: true}
     - {text: "Add a consequence for high-rate days", whyWrong: "This would penalize behavior that was probably occasioned by pain."}
+    - {text: "Leave it in place, noting the infection", correct: true}
     - {text: "Return to its densest reinforcement schedule", whyWrong: "He has already recovered on the current schedule."}
     - {text: "Suspend it pending a new functional analysis", whyWrong: "One explained spike does not cast doubt on six weeks of success."}
   rationale: "A single outlier with a known, resolved cause is annotated on the graph. Decisions rest on the pattern."
@@ -121,27 +121,27 @@
   figure: {type: table, title: "Daily averages", alt: "From baseline to now, hits went from 14 to 0, tasks presented from 20 to 1, tasks completed from 5 to 1, and break requests stayed at 0.", columns: ["Measure", "Baseline", "Now"], rows: [["Hits", "14", "0"], ["Tasks presented", "20", "1"], ["Tasks completed", "5", "1"], ["Break requests", "0", "0"]]}
   stem: "What most likely accounts for the drop in hitting?"
   options:
-    - {text: "Staff have nearly stopped presenting tasks", correct: true}
     - {text: "The replacement response has taken over", whyWrong: "She has made no break requests."}
     - {text: "She has learned to tolerate her routine", whyWrong: "She completes fewer tasks than she did in baseline."}
+    - {text: "Staff have nearly stopped presenting tasks", correct: true}
     - {text: "Hitting has undergone escape extinction", whyWrong: "Extinction requires that demands continue, and they have almost vanished."}
   rationale: "The establishing operation has been removed and no skill has been gained. Effectiveness is judged on all of a plan’s goals."
 - id: bcba-h7-q13
   level: apply
   stem: "A low-risk teaching program has stalled despite good integrity. The team suggests a new prompt, a new reinforcer and shorter sessions, and wants to learn what helps. How should the analyst proceed?"
   options:
-    - {text: "Try the likeliest change alone for several sessions", correct: true}
     - {text: "Introduce the three changes on the same day", whyWrong: "Any improvement could not be traced to a particular change."}
     - {text: "Let each technician choose a change each day", whyWrong: "Changes would be confounded with people and applied unsystematically."}
     - {text: "Add one more change in each of the next sessions", whyWrong: "A single session per change is too little to reveal a trend."}
+    - {text: "Try the likeliest change alone for several sessions", correct: true}
   rationale: "When there is no urgency, changing one variable and watching several sessions shows whether that change matters."
 - id: bcba-h7-q14
   level: apply
   vignette: "Gulliver’s plan includes a picture schedule, break requests, praise and a time-out. His aggression has been below the goal level for four months across settings. The team agrees to begin simplifying the plan."
   stem: "Which component should be withdrawn first?"
   options:
-    - {text: "The time-out", correct: true}
     - {text: "The break requests", whyWrong: "These are his replacement for aggression and should remain for good."}
+    - {text: "The time-out", correct: true}
     - {text: "The picture schedule", whyWrong: "It is an unintrusive support that costs him nothing to keep."}
     - {text: "The contingent praise", whyWrong: "Praise is a natural consequence that will help the gains last."}
   rationale: "When goals are met, the most restrictive component is removed first while the data are monitored."
@@ -150,9 +150,9 @@
   vignette: "After 15 sessions of matching printed words to pictures, Isaura remains at chance. Two prompting methods have been run accurately, and she works eagerly for the reinforcers in other programs. A probe shows that she cannot match identical printed words."
   stem: "Which modification is best supported?"
   options:
-    - {text: "Teach her to tell printed words apart", correct: true}
     - {text: "Try a third method of prompting", whyWrong: "Any prompt would have to transfer to stimuli that she does not yet discriminate."}
     - {text: "Double the number of trials per session", whyWrong: "Fifteen flat sessions give no sign that more of the same will work."}
+    - {text: "Teach her to tell printed words apart", correct: true}
     - {text: "Run a new preference assessment", whyWrong: "The reinforcers are effective in her other programs."}
   rationale: "No progress from the outset, with integrity and motivation intact, suggests a missing prerequisite. The probe identifies it."
 - id: bcba-h7-q16
@@ -160,8 +160,8 @@
   vignette: "For a year, attention-based treatment kept Matteus’s yelling near zero. Since he began a demanding job, yelling has climbed for five weeks, almost entirely during tasks, and he is often sent to sit down. The plan is run accurately and he is in good health."
   stem: "What should the analyst do next?"
   options:
-    - {text: "Reassess what now maintains his yelling", correct: true}
     - {text: "Deliver attention on a denser schedule", whyWrong: "This assumes the old function, although yelling now occurs with tasks and ends them."}
     - {text: "Retrain his job coaches on the plan", whyWrong: "The plan is already being run accurately."}
     - {text: "Wait for the renewal effect to pass", whyWrong: "Renewal under an intact plan fades, and this has grown for five weeks."}
+    - {text: "Reassess what now maintains his yelling", correct: true}
   rationale: "A new pattern of antecedents and consequences suggests that yelling has acquired an escape function. The plan should be modified after reassessment."

@@ -3,8 +3,8 @@
   vignette: "A client’s aggression has not changed after six weeks on a reinforcement-based plan. The BCBA has reviewed the graphs remotely each week but has not watched a session. She is now drafting a time-out procedure."
   stem: "Which risk of inadequate supervision does this best illustrate?"
   options:
-    - {text: "Escalating from a plan that may never have been run correctly", correct: true}
     - {text: "Losing staff who feel overcorrected and closely watched", whyWrong: "These staff have not been watched or corrected at all."}
+    - {text: "Escalating from a plan that may never have been run correctly", correct: true}
     - {text: "Making technicians depend on her prompts and reminders", whyWrong: "Dependence grows from too much help, and she has given none in sessions."}
     - {text: "Collecting data that are distorted by an observer’s presence", whyWrong: "Reactivity needs an observer, and none has been there."}
   rationale: "Without observation she cannot separate an ineffective plan from poor implementation, so the client may get a needlessly restrictive procedure."
@@ -23,8 +23,8 @@
   figure: {type: line, alt: "Over four weeks before feedback, integrity runs 55, 58, 52, 56 and client correct responses run 30, 28, 33, 30. Over six weeks of feedback, integrity runs 80, 92, 95, 96, 94, 97 and client correct responses run 31, 36, 50, 64, 75, 84.", xLabel: "Weeks", yLabel: "Percent", yMax: 100, panels: [{phases: [{label: "Before", series: {"Integrity": [55, 58, 52, 56], "Client": [30, 28, 33, 30]}}, {label: "Feedback", series: {"Integrity": [80, 92, 95, 96, 94, 97], "Client": [31, 36, 50, 64, 75, 84]}}]}]}
   stem: "Which description fits the data?"
   options:
-    - {text: "Client gains followed the improvement in implementation", correct: true}
     - {text: "Client gains came first and then lifted implementation", whyWrong: "Integrity reached 92% while the client was still at 36%."}
+    - {text: "Client gains followed the improvement in implementation", correct: true}
     - {text: "Client gains were under way before feedback started", whyWrong: "The client stayed near 30% through the first four weeks."}
     - {text: "Client gains stopped when implementation leveled off", whyWrong: "The client kept rising from 50% to 84% while integrity held steady."}
   rationale: "Integrity rose at once and learning rose afterward, the order expected when supervision helps clients by way of staff behavior."
@@ -32,9 +32,9 @@
   level: apply
   stem: "An agency employed an average of 60 technicians last year. During the year, 24 left and 30 were hired. What was its annual turnover rate?"
   options:
-    - {text: "40%", correct: true}
     - {text: "10%", whyWrong: "This uses the net gain of 6 employees instead of the departures."}
     - {text: "50%", whyWrong: "This divides the 30 hires by the average staff."}
+    - {text: "40%", correct: true}
     - {text: "80%", whyWrong: "This divides departures by hires instead of by the average staff."}
   rationale: "Turnover is departures divided by average staff: 24 of 60 is 40%."
 - id: bcba-i1-q05
@@ -42,27 +42,27 @@
   vignette: "A clinic pays the same wages as its competitors and offers stable schedules, yet it loses most new technicians within four months. All pass a thorough initial training. In exit interviews they say, “Once I was on a hard case, I never saw anyone.”"
   stem: "Which investment is most likely to improve retention?"
   options:
-    - {text: "Regular coaching visits in technicians’ first months on a case", correct: true}
     - {text: "A longer and more demanding initial training", whyWrong: "The complaint concerns what happens after training ends."}
     - {text: "A bonus paid after a full year of employment", whyWrong: "A distant bonus does not change the unsupported sessions that people are leaving."}
     - {text: "Screening applicants for resilience and independence", whyWrong: "This treats a gap in support as a flaw in the workers."}
+    - {text: "Regular coaching visits in technicians’ first months on a case", correct: true}
   rationale: "The interviews point to missing supervisor contact, a known influence on turnover and one that the clinic controls."
 - id: bcba-i1-q06
   level: analyze
   vignette: "A supervisor enters treatment rooms when she has heard of a mistake, and she leaves once it is corrected. Over several months, technicians report fewer and fewer problems to her. Complaints from families have risen."
   stem: "What is the most likely reason for the decline in reports?"
   options:
-    - {text: "Reporting problems has been punished", correct: true}
     - {text: "The corrections have eliminated most errors", whyWrong: "Rising complaints suggest that problems continue."}
     - {text: "Reporting problems has been negatively reinforced", whyWrong: "Reinforcement of any kind would make reports more frequent."}
+    - {text: "Reporting problems has been punished", correct: true}
     - {text: "The technicians have learned to solve problems alone", whyWrong: "Successful problem solving would not go with more complaints."}
   rationale: "Each report has produced a corrective visit, so reports have decreased. Supervision that consists of correction teaches staff to conceal problems."
 - id: bcba-i1-q07
   level: apply
   stem: "A director asks for evidence that a new supervision system benefits clients. Which measure answers the question most directly?"
   options:
-    - {text: "Skills mastered per month of service", correct: true}
     - {text: "Steps that technicians perform correctly", whyWrong: "Integrity is a staff outcome, one step removed from client benefit."}
+    - {text: "Skills mastered per month of service", correct: true}
     - {text: "Supervision hours logged per client", whyWrong: "Hours measure the amount of supervision, not its effect."}
     - {text: "Technicians still employed after a year", whyWrong: "Retention is chiefly an organizational outcome."}
   rationale: "Benefit to clients is shown by change in client behavior."
@@ -71,10 +71,10 @@
   vignette: "A technician with five years of experience scored 98% on her last integrity check, which was ten months ago. Her BCBA has since used their meetings to review graphs. A visiting analyst finds that she now skips the error correction step."
   stem: "Which benefit of ongoing observation was lost?"
   options:
-    - {text: "Early detection and repair of treatment drift", correct: true}
     - {text: "Prevention of observer reactivity", whyWrong: "Observation produces reactivity; it does not prevent it."}
     - {text: "Initial acquisition of the procedure", whyWrong: "Her 98% score shows that she had acquired it."}
     - {text: "Protection against staff burnout", whyWrong: "Nothing in the case suggests exhaustion or detachment."}
+    - {text: "Early detection and repair of treatment drift", correct: true}
   rationale: "Even skilled staff gradually depart from procedures, and only watching the work reveals it."
 - id: bcba-i1-q09
   level: analyze
@@ -90,9 +90,9 @@
   level: apply
   stem: "Which outcome best shows that one BCBA’s supervision has benefited the profession beyond her own agency?"
   options:
-    - {text: "Her former trainees coach their staff well at other organizations", correct: true}
     - {text: "Her technicians earn the agency’s highest integrity scores", whyWrong: "That is a benefit to current staff and their clients."}
     - {text: "Her clients’ families renew and recommend her agency’s services", whyWrong: "That mainly benefits the agency itself."}
+    - {text: "Her former trainees coach their staff well at other organizations", correct: true}
     - {text: "Her records pass the board’s audit with no findings", whyWrong: "A clean audit shows her own compliance and nothing about wider effects."}
   rationale: "Supervisees tend to supervise as they were supervised, which spreads good practice through the field."
 - id: bcba-i1-q11
@@ -100,10 +100,10 @@
   vignette: "In January, an agency introduced structured supervision, raised wages by 15% and began guaranteeing weekly hours. Annual turnover fell from 62% to 35%. The director wants to announce that the supervision model caused the drop."
   stem: "What should the BCBA advise?"
   options:
-    - {text: "The effect of supervision cannot be separated from the other changes", correct: true}
     - {text: "The claim is justified by the size and timing of the drop", whyWrong: "A large, well-timed change is equally consistent with the raise."}
     - {text: "The claim will be justified if turnover stays low for another year", whyWrong: "All three changes would still be in place together."}
     - {text: "The drop should be credited to wages and guaranteed hours", whyWrong: "The data no more isolate those factors than they isolate supervision."}
+    - {text: "The effect of supervision cannot be separated from the other changes", correct: true}
   rationale: "Three plausible influences on retention began at once, so none can be singled out as the cause."
 - id: bcba-i1-q12
   level: apply
@@ -118,8 +118,8 @@
   level: apply
   stem: "A BCBA’s supervision consists of office meetings at which technicians describe how their sessions went. Which problem is this format most likely to miss?"
   options:
-    - {text: "A cue that a technician gives without realizing it", correct: true}
     - {text: "A technician’s confusion about a newly written program", whyWrong: "Staff can notice and report their own confusion."}
+    - {text: "A cue that a technician gives without realizing it", correct: true}
     - {text: "A parent’s repeated requests to change the schedule", whyWrong: "Such requests are easy to pass on in a meeting."}
     - {text: "A client’s loss of interest in a favorite toy", whyWrong: "A technician would see this and could describe it."}
   rationale: "Self-report cannot reveal behavior that the performer does not notice. That is a main benefit of direct observation."

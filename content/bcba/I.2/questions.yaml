@@ -3,17 +3,17 @@
   vignette: "A graduate student asks a BCBA at his agency to supervise his fieldwork, starting today. The BCBA meets the supervisor requirements, knows this kind of work and has time. The student has a session in an hour and hopes to count it."
   stem: "What must come before any hours are counted?"
   options:
-    - {text: "A signed supervision contract", correct: true}
     - {text: "A baseline assessment of his skills", whyWrong: "Assessment is an early supervision activity, but it takes place under the contract."}
     - {text: "A first observation with a client", whyWrong: "Observation is required during fieldwork, not as a condition of starting it."}
+    - {text: "A signed supervision contract", correct: true}
     - {text: "A written list of his career goals", whyWrong: "Goals help to plan supervision but do not establish the relationship."}
   rationale: "Fieldwork begins once both parties have agreed in writing to its terms."
 - id: bcba-i2-q02
   level: apply
   stem: "Which expectation for a trainee is stated most usefully?"
   options:
-    - {text: "“Upload your updated graphs by noon each Thursday.”", correct: true}
     - {text: "“Come to each meeting prepared and ready to learn.”", whyWrong: "Two people could disagree about what counts as prepared."}
+    - {text: "“Upload your updated graphs by noon each Thursday.”", correct: true}
     - {text: "“Keep your clients’ graphs reasonably up to date.”", whyWrong: "It names a product but gives no deadline or standard."}
     - {text: "“Take ownership of your data and show initiative.”", whyWrong: "Ownership and initiative are labels, not observable acts."}
   rationale: "A clear expectation names an observable result and when it is due."
@@ -22,29 +22,29 @@
   vignette: "At the end of a month, a supervisor declines to sign for a trainee’s hours because two assignments were late. The trainee protests that she had no idea late work could cost her hours. Their contract lists the meeting schedule, fees, assignments and due dates."
   stem: "Which addition to the contract would most directly have prevented this dispute?"
   options:
-    - {text: "The conditions for verifying hours", correct: true}
     - {text: "The steps for ending supervision", whyWrong: "Neither person is trying to end the relationship."}
     - {text: "The rubric for grading her work", whyWrong: "The quality of the work was never in question."}
     - {text: "The method for logging hours", whyWrong: "They disagree about a consequence, not about how many hours were worked."}
+    - {text: "The conditions for verifying hours", correct: true}
   rationale: "She knew the deadlines but not the consequence. A contract should state in measurable terms when the supervisor will and will not sign."
 - id: bcba-i2-q04
   level: analyze
   vignette: "A BCBA has canceled a quarter of her observations in the past two months, and her written feedback is running three weeks late. Her director asks her to take two more trainees, noting that a colleague supervises more people than she does."
   stem: "What should she do?"
   options:
-    - {text: "Tell the director, with her data, that she is at capacity", correct: true}
     - {text: "Accept them and move all of her trainees to group meetings", whyWrong: "Groups cannot replace the individual observation that she is already missing."}
     - {text: "Accept them for a trial quarter and then review the results", whyWrong: "Her present results already show that she is overextended."}
+    - {text: "Tell the director, with her data, that she is at capacity", correct: true}
     - {text: "Ask the board what number of trainees she is allowed", whyWrong: "The code makes volume a matter of self-assessment, not a fixed number."}
   rationale: "Supervisory volume is whatever allows effective supervision. When she reaches that limit, she documents it and tells her employer."
 - id: bcba-i2-q05
   level: apply
   stem: "A BCBA whose whole career has been in early intervention is asked to supervise a trainee whose fieldwork will be a factory safety program. What is the best response?"
   options:
-    - {text: "Help the trainee find a supervisor with experience in that area", correct: true}
     - {text: "Accept and read the safety literature alongside the trainee", whyWrong: "Learning at the same time as the trainee leaves nobody able to judge the work."}
     - {text: "Accept and limit feedback to measurement and graphing", whyWrong: "She would still be accountable for all of the trainee’s activities."}
     - {text: "Accept once the contract discloses her lack of experience", whyWrong: "Disclosure does not create supervisory competence."}
+    - {text: "Help the trainee find a supervisor with experience in that area", correct: true}
   rationale: "Analysts supervise only within their own scope of competence."
 - id: bcba-i2-q06
   level: analyze
@@ -60,8 +60,8 @@
   level: apply
   stem: "An RBT will provide 100 service hours this month. Which plan meets the board’s minimum supervision requirements?"
   options:
-    - {text: "A 3-hour individual observation plus a 2-hour live video meeting", correct: true}
     - {text: "A single 6-hour individual observation in the client’s home", whyWrong: "The hours are enough, but two contacts are required."}
+    - {text: "A 3-hour individual observation plus a 2-hour live video meeting", correct: true}
     - {text: "A 2-hour individual observation plus a 2-hour meeting in the office", whyWrong: "Four hours is 4% of the service hours."}
     - {text: "A 3-hour individual observation plus two 1-hour phone calls", whyWrong: "Phone calls are not face-to-face, which leaves three hours and one contact."}
   rationale: "Five hours is 5% of 100, and the plan has two real-time, face-to-face contacts, including an individual one with observation."
@@ -70,27 +70,27 @@
   vignette: "On her first visits, a newly assigned supervisor notices that a technician stiffens, stumbles over instructions and avoids her afterward. The technician’s last supervisor came by mainly to write people up. No client is at risk."
   stem: "What should the supervisor emphasize in the next few visits?"
   options:
-    - {text: "Commenting specifically on what the technician does well", correct: true}
     - {text: "Watching by camera so that the technician is not disturbed", whyWrong: "Staying out of sight gives the technician no new experience of being supervised."}
     - {text: "Building a friendship with the technician over shared lunches", whyWrong: "Friendship blurs the role and is not needed for rapport."}
+    - {text: "Commenting specifically on what the technician does well", correct: true}
     - {text: "Holding off on visits until the technician asks for one", whyWrong: "This reinforces avoidance and leaves the work unsupervised."}
   rationale: "Supervisors have been paired with punishment for this technician. Pairing visits with earned, specific praise changes what observation signals."
 - id: bcba-i2-q09
   level: apply
   stem: "A technician delivered tokens about ten seconds after each correct response. Which corrective statement is best?"
   options:
-    - {text: "“Tokens came about ten seconds late. Aim for two, so he connects them with the answer. Let’s try it.”", correct: true}
     - {text: "“You’re so good with him. Timing could be a little tighter. And I love your energy today!”", whyWrong: "The correction is vague and buried between compliments."}
     - {text: "“Remember that immediacy is one of the most important dimensions of reinforcement for any learner.”", whyWrong: "A general principle does not tell her what she did or what to change."}
     - {text: "“You seemed a bit distracted during the token program. Try to stay focused on him, and it will go better.”", whyWrong: "This guesses at an inner cause and names no behavior."}
+    - {text: "“Tokens came about ten seconds late. Aim for two, so he connects them with the answer. Let’s try it.”", correct: true}
   rationale: "Good correction describes the behavior, gives the standard and the reason, and leads to practice."
 - id: bcba-i2-q10
   level: analyze
   vignette: "In September, a supervisor notices that a trainee interrupts parents. Not wanting to harm their new relationship, he says nothing and keeps notes. In December he rates her unsatisfactory in professionalism and lists eleven dated examples."
   stem: "What was his main error?"
   options:
-    - {text: "Withholding feedback while she could have used it", correct: true}
     - {text: "Basing a formal rating on informal observations", whyWrong: "Dated, direct observations are a sound basis for a rating."}
+    - {text: "Withholding feedback while she could have used it", correct: true}
     - {text: "Evaluating an interpersonal skill along with clinical ones", whyWrong: "Interpersonal skills are a proper part of supervision."}
     - {text: "Giving more examples than she could take in at once", whyWrong: "The list is long because of the three-month silence, which is the real problem."}
   rationale: "Feedback must be timely. A formal evaluation should hold no surprises."
@@ -109,9 +109,9 @@
   vignette: "A supervisor ends each meeting by asking for feedback. Early on, trainees offered suggestions, and each time she courteously explained why her way was better. Now they say that everything is fine."
   stem: "Which change is most likely to restore honest feedback?"
   options:
-    - {text: "Visibly adopting one of their earlier suggestions", correct: true}
     - {text: "Asking for feedback at the start of each meeting", whyWrong: "Moving the prompt does not change the consequence that suppressed their answers."}
     - {text: "Assuring them that she welcomes honest criticism", whyWrong: "Her words would conflict with their experience."}
+    - {text: "Visibly adopting one of their earlier suggestions", correct: true}
     - {text: "Requiring one suggestion from each trainee weekly", whyWrong: "A quota would produce safe, empty comments."}
   rationale: "Giving feedback has met only rebuttal. It will return when it produces change."
 - id: bcba-i2-q13
@@ -128,8 +128,8 @@
   level: apply
   stem: "A trainee has two supervisors, who keep giving her opposite directions about the same client’s program. What would best prevent this?"
   options:
-    - {text: "A written division of cases and duties between the two supervisors", correct: true}
     - {text: "A rule that she follows the most recent direction", whyWrong: "The program would swing back and forth with each visit."}
+    - {text: "A written division of cases and duties between the two supervisors", correct: true}
     - {text: "A log in which she records and reconciles their advice", whyWrong: "This hands the least powerful person a conflict that the supervisors should settle."}
     - {text: "An agreement that she picks the direction with better evidence", whyWrong: "A trainee should not have to overrule one of the people accountable for the case."}
   rationale: "When supervision is shared, the supervisors define their roles in advance and coordinate with each other."
@@ -138,28 +138,28 @@
   vignette: "A BCBA confirmed that her trainee could score an assessment accurately and then assigned him to score one. He made an error, and it reached the funder in a report that she signed."
   stem: "Who is accountable for getting the report corrected?"
   options:
-    - {text: "The BCBA, as supervisor of the work", correct: true}
     - {text: "The trainee, since he had shown competence", whyWrong: "Confirmed competence made delegation proper but did not transfer accountability."}
     - {text: "The agency, as holder of the funder’s contract", whyWrong: "An agency’s obligations do not replace the certificant’s own."}
     - {text: "The funder’s reviewer, who accepted the report", whyWrong: "A reader is not responsible for a provider’s inaccurate submission."}
+    - {text: "The BCBA, as supervisor of the work", correct: true}
   rationale: "Supervisors remain accountable for the professional activities that supervisees carry out under them."
 - id: bcba-i2-q16
   level: recall
   stem: "For at least how long must a BCBA keep supervision documentation?"
   options:
-    - {text: "Seven years", correct: true}
     - {text: "Two years", whyWrong: "That is far shorter than the retention period; records may be audited much later."}
     - {text: "Five years", whyWrong: "Records destroyed at five years would be gone two years too soon."}
+    - {text: "Seven years", correct: true}
     - {text: "Ten years", whyWrong: "Another law or contract might require this, but it is not the board’s minimum."}
   rationale: "Supervision records are retained for at least seven years, and longer if another rule requires it."
 - id: bcba-i2-q17
   level: apply
   stem: "Which question is most likely to get a supervisor useful feedback from a new supervisee?"
   options:
-    - {text: "“What is one thing I could do to make observations more helpful?”", correct: true}
     - {text: "“Are you happy with how our supervision has been going so far?”", whyWrong: "A yes-or-no question from an evaluator invites a polite yes."}
     - {text: "“You’d tell me if anything about my style bothered you, right?”", whyWrong: "This asks for reassurance, not information."}
     - {text: "“How do I compare with the other supervisors you have worked with?”", whyWrong: "A comparison is awkward to give and identifies no behavior to change."}
+    - {text: "“What is one thing I could do to make observations more helpful?”", correct: true}
   rationale: "A specific, open question that assumes room for improvement makes honest answers easier."
 - id: bcba-i2-q18
   level: analyze

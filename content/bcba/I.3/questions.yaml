@@ -3,8 +3,8 @@
   vignette: "Two trainees must reach 90% on a caregiver training checklist. One led workshops in a previous career and passes at once. The other has never spoken in front of adults and scores 70%."
   stem: "Which response is equitable?"
   options:
-    - {text: "Give the second trainee more rehearsal toward the same criterion", correct: true}
     - {text: "Pass the second trainee at 80%, in view of her starting point", whyWrong: "A lower bar sends her to families with less skill."}
+    - {text: "Give the second trainee more rehearsal toward the same criterion", correct: true}
     - {text: "Give both trainees the same added practice and retest them", whyWrong: "Identical treatment spends time on someone who has no need of it."}
     - {text: "Let the second trainee specialize in assessment and reports", whyWrong: "Steering her away denies her a core competency."}
   rationale: "Equity varies the support and keeps the standard."
@@ -14,10 +14,10 @@
   figure: {type: table, alt: "Anouk, clinic, skill score 88%, led 7 assessments. Bashir, clinic, 82%, led 6. Citlali, homes, 91%, led 1. Dov, homes, 86%, led 0.", title: "Six months of fieldwork", columns: ["Trainee", "Site", "Skill score", "Led"], rows: [["Anouk", "Clinic", "88%", "7"], ["Bashir", "Clinic", "82%", "6"], ["Citlali", "Homes", "91%", "1"], ["Dov", "Homes", "86%", "0"]]}
   stem: "Which change do the data on assessments led best support?"
   options:
-    - {text: "Scheduling assessments ahead on a rotation", correct: true}
     - {text: "Giving each assessment to the top scorer", whyWrong: "This would hand everything to Citlali and leave three trainees without practice."}
     - {text: "Coaching Citlali and Dov to be more assertive", whyWrong: "They have already asked; they are simply not in the building."}
     - {text: "Adding skills training for the home-based trainees", whyWrong: "Their scores are as high as those of the clinic trainees."}
+    - {text: "Scheduling assessments ahead on a rotation", correct: true}
   rationale: "Opportunities track location, not skill or interest. A planned rotation removes the advantage of being nearby."
 - id: bcba-i3-q03
   level: analyze
@@ -33,8 +33,8 @@
   level: apply
   stem: "A supervisor suspects that her opinions of trainees color how she grades their written behavior plans. Which step addresses this most directly?"
   options:
-    - {text: "Scoring the plans against a rubric with names removed", correct: true}
     - {text: "Reading each plan twice and averaging her two grades", whyWrong: "The same impression would influence both readings."}
+    - {text: "Scoring the plans against a rubric with names removed", correct: true}
     - {text: "Ranking the plans and assigning grades on a curve", whyWrong: "Ranks are just as open to her opinions of the authors."}
     - {text: "Having trainees explain their plans before she grades", whyWrong: "This adds more personal cues, not fewer."}
   rationale: "Masking authorship and fixing the criteria put the grade under the control of the work."
@@ -43,9 +43,9 @@
   vignette: "A new technician tells her supervisor that she is hard of hearing and misses much of the whispered coaching given during sessions. Her integrity scores are below those of her peers."
   stem: "What should the supervisor do first?"
   options:
-    - {text: "Ask her which ways of getting feedback would work", correct: true}
     - {text: "Book a sign language interpreter for her sessions", whyWrong: "Many hard-of-hearing people do not sign, so this is a guess."}
     - {text: "Stop live coaching and send a monthly summary", whyWrong: "She would get later and thinner feedback than her peers."}
+    - {text: "Ask her which ways of getting feedback would work", correct: true}
     - {text: "Reassign her to clients with simpler programs", whyWrong: "This limits her work instead of removing the barrier."}
   rationale: "Accommodations are worked out with the person, who knows best what gives her access."
 - id: bcba-i3-q06
@@ -63,8 +63,8 @@
   vignette: "An agency promotes technicians who complete an advanced workshop. The workshop is open to all, unpaid and held on weeknights across town. Almost none of the staff who have young children or rely on buses have completed it."
   stem: "Which change best promotes equity?"
   options:
-    - {text: "Offering the workshop on site during paid hours", correct: true}
     - {text: "Waiving the workshop for parents and bus riders", whyWrong: "They would be promoted without the skills that it teaches."}
+    - {text: "Offering the workshop on site during paid hours", correct: true}
     - {text: "Publicizing the workshop earlier and more widely", whyWrong: "Staff know about it; they cannot get to it."}
     - {text: "Raising the pay increase that follows the workshop", whyWrong: "A bigger incentive does not supply child care or transportation."}
   rationale: "A neutral-looking arrangement is blocking access. Removing the barrier keeps the requirement and opens it to everyone."
@@ -73,19 +73,19 @@
   vignette: "A trainee returns from parental leave with strong evaluations. A demanding case that she had asked for becomes available. Her supervisor, wishing to spare her stress, plans to give it to someone else without mentioning it."
   stem: "What should the supervisor do instead?"
   options:
-    - {text: "Offer her the case with a frank account of its demands", correct: true}
     - {text: "Promise her the next such case in six months", whyWrong: "This still decides for her on the basis of an assumption about parents."}
     - {text: "Give her the case and quietly reduce its requirements", whyWrong: "Secretly lowering expectations deprives her of the full experience."}
+    - {text: "Offer her the case with a frank account of its demands", correct: true}
     - {text: "Ask her coworkers whether she seems ready for it", whyWrong: "Her readiness is documented, and the choice is hers to make."}
   rationale: "Protective assumptions restrict opportunity. A qualified supervisee should get the information and make her own decision."
 - id: bcba-i3-q09
   level: apply
   stem: "Which evaluation item is least open to rater bias?"
   options:
-    - {text: "States the agenda in the first five minutes of a meeting", correct: true}
     - {text: "Projects confidence and warmth when meeting with caregivers", whyWrong: "What reads as confident or warm varies with the rater’s culture."}
     - {text: "Fits in well with the values of the clinical team", whyWrong: "Judgments of fit tend to reward similarity."}
     - {text: "Shows leadership potential for her level", whyWrong: "Potential is a prediction, not something observed."}
+    - {text: "States the agenda in the first five minutes of a meeting", correct: true}
   rationale: "An observable action with a clear criterion leaves little to the rater’s impressions."
 - id: bcba-i3-q10
   level: analyze
@@ -93,8 +93,8 @@
   figure: {type: bar, alt: "Hours observed last month: Yusra 12, Piet 7, Marisol 7, Kenji 7.", xLabel: "Technician", yLabel: "Hours observed", yMax: 14, bars: [{label: "Yusra", value: 12}, {label: "Piet", value: 7}, {label: "Marisol", value: 7}, {label: "Kenji", value: 7}]}
   stem: "How should the supervisor interpret the difference?"
   options:
-    - {text: "As equitable, because it follows a measured need", correct: true}
     - {text: "As favoritism, because one person got more time", whyWrong: "Favoritism rests on something irrelevant, and her scores are relevant."}
+    - {text: "As equitable, because it follows a measured need", correct: true}
     - {text: "As excess scrutiny of the newest employee", whyWrong: "Closer support for low integrity protects clients and helps her learn."}
     - {text: "As acceptable only if the others are repaid the hours", whyWrong: "Fairness does not require identical totals when everyone’s needs are met."}
   rationale: "Unequal support is fair when it is based on performance data and nobody else is shortchanged."
@@ -103,19 +103,19 @@
   vignette: "A BCBA goes rock climbing with two of his five trainees. On those trips they discuss cases and job openings, and he has since recommended both for a conference panel. He says that the others are welcome to come climbing."
   stem: "Which change best addresses the inequity?"
   options:
-    - {text: "Moving career guidance into scheduled supervision", correct: true}
     - {text: "Sending the other three a personal invitation to climb", whyWrong: "Access to mentoring would still depend on sharing his hobby."}
     - {text: "Taking up a different pastime with each other trainee", whyWrong: "This multiplies social relationships with people whom he evaluates."}
     - {text: "Asking the two climbers to pass on what they learn", whyWrong: "Secondhand tips do not equal his attention or his recommendations."}
+    - {text: "Moving career guidance into scheduled supervision", correct: true}
   rationale: "Professional benefits should flow through channels that every supervisee can use."
 - id: bcba-i3-q12
   level: analyze
   vignette: "A technician reports that a client’s grandfather repeatedly mocks her religion during home sessions. She likes the case, needs the hours and wants to stay on it."
   stem: "What should her supervisor do first?"
   options:
-    - {text: "Address the conduct with the family", correct: true}
     - {text: "Move her to a different client for her protection", whyWrong: "Removal against her wishes makes her bear the cost of reporting."}
     - {text: "Coach her to withhold attention from the remarks", whyWrong: "This makes harassment her problem to treat."}
+    - {text: "Address the conduct with the family", correct: true}
     - {text: "Have her record the remarks for another month", whyWrong: "Her report is enough to act on, and waiting prolongs the harm."}
   rationale: "Supervisors are responsible for a workplace free of harassment, and the remedy should not penalize the person who reported it."
 - id: bcba-i3-q13
@@ -141,8 +141,8 @@
   level: apply
   stem: "A trainee with dyslexia asks for an accommodation in report writing, an essential part of the job. Which is a reasonable accommodation?"
   options:
-    - {text: "Providing dictation and read-aloud software", correct: true}
     - {text: "Assigning her reports to another trainee", whyWrong: "This removes an essential function and the chance to learn it."}
     - {text: "Applying a more lenient accuracy criterion to her", whyWrong: "This lowers the standard on which clients depend."}
     - {text: "Telling the team why her drafts need patience", whyWrong: "This discloses private information and removes no barrier."}
+    - {text: "Providing dictation and read-aloud software", correct: true}
   rationale: "An accommodation changes how the work is done while the essential task and its standard remain."

@@ -3,8 +3,8 @@
   vignette: "A BCBA has signed a contract with a new trainee who worked for four years as a technician at another agency. The trainee has excellent references and says that she has mastered discrete-trial teaching and preference assessments."
   stem: "What should the BCBA do before setting goals?"
   options:
-    - {text: "Watch her perform a sample of those skills", correct: true}
     - {text: "Credit those skills and begin with advanced ones", whyWrong: "Experience and references do not show how she performs now."}
+    - {text: "Watch her perform a sample of those skills", correct: true}
     - {text: "Start her at the first unit of the usual curriculum", whyWrong: "This may spend months on skills that she already has."}
     - {text: "Give her a written test on those procedures", whyWrong: "A test shows what she can say about them, not what she does."}
   rationale: "Goals rest on a baseline, and performance skills are best assessed by observing them."
@@ -14,9 +14,9 @@
   figure: {type: bar, alt: "Percent of steps correct: blocking 65, token delivery 70, graphing 30, session notes 50.", xLabel: "Skill", yLabel: "Percent of steps correct", yMax: 100, bars: [{label: "Blocking", value: 65}, {label: "Tokens", value: 70}, {label: "Graphing", value: 30}, {label: "Notes", value: 50}]}
   stem: "Which skill should be the first goal?"
   options:
-    - {text: "Blocking", correct: true}
     - {text: "Graphing", whyWrong: "It has the lowest score, but graphing errors can be fixed later with no injury."}
     - {text: "Tokens", whyWrong: "It is closest to mastery, but a quick success matters less than safety."}
+    - {text: "Blocking", correct: true}
     - {text: "Notes", whyWrong: "Notes matter for billing and communication, yet they pose no immediate danger."}
   rationale: "Priority follows risk, not the lowest score. At 65%, the blocking procedure could fail when the client runs."
 - id: bcba-i4-q03
@@ -34,8 +34,8 @@
   level: apply
   stem: "Which supervision goal is written best?"
   options:
-    - {text: "Given a referral, completes 90% of interview steps with two families in a row", correct: true}
     - {text: "Given a reading list, develops a thorough understanding of interviewing by May", whyWrong: "Understanding is not observable, and no criterion is set."}
+    - {text: "Given a referral, completes 90% of interview steps with two families in a row", correct: true}
     - {text: "Spends ten hours observing intake interviews with at least three analysts", whyWrong: "This describes an activity and says nothing about resulting skill."}
     - {text: "Feels confident leading interviews, as shown by a self-rating of 4 out of 5", whyWrong: "Confidence can rise while performance stays poor."}
   rationale: "A useful goal states the condition, an observable performance and a mastery criterion."
@@ -43,9 +43,9 @@
   level: apply
   stem: "A supervisor needs to know whether a technician can carry out the response to a client’s rare but dangerous choking episodes. Which assessment method fits best?"
   options:
-    - {text: "Role-play", correct: true}
     - {text: "Direct observation", whyWrong: "Waiting for a real episode would test the skill when failure could be fatal."}
     - {text: "Self-assessment", whyWrong: "Her confidence does not show that she can do the steps."}
+    - {text: "Role-play", correct: true}
     - {text: "Work sample", whyWrong: "An incident report shows her writing, not her response in the moment."}
   rationale: "Simulation lets a supervisor see performance of skills that are rarely needed or too risky to test live."
 - id: bcba-i4-q06
@@ -53,18 +53,18 @@
   vignette: "A trainee never questions anything in group supervision, and her supervisor considers a goal on “critical analysis.” Her written case critiques turn out to be the sharpest in the group. She mentions that where she was educated, challenging a teacher in public is insulting."
   stem: "What do these findings suggest?"
   options:
-    - {text: "The setting is masking a skill that she has", correct: true}
     - {text: "She has a deficit in analyzing clinical cases", whyWrong: "Her written critiques show strong analysis."}
     - {text: "Her written work overstates her real ability", whyWrong: "Nothing casts doubt on it, and she has explained her silence."}
     - {text: "She finds group supervision too elementary", whyWrong: "She attributed her silence to respect, not boredom."}
+    - {text: "The setting is masking a skill that she has", correct: true}
   rationale: "A cultural history can suppress a response in one context. Assessing in a second way kept the supervisor from targeting the wrong skill."
 - id: bcba-i4-q07
   level: analyze
   vignette: "A technician noticed that his supervisor’s protocol listed a food to which the client is allergic. He quietly avoided the food but told nobody. He explains that he was raised never to point out a senior person’s mistake."
   stem: "Which goal is most appropriate?"
   options:
-    - {text: "Reporting safety concerns promptly, in wording he finds respectful", correct: true}
     - {text: "Openly challenging one of the supervisor’s decisions at each team meeting", whyWrong: "This demands a general change of style that the job does not require."}
+    - {text: "Reporting safety concerns promptly, in wording he finds respectful", correct: true}
     - {text: "Checking each protocol against the client’s allergy list before sessions", whyWrong: "He already caught the error; the missing step was telling someone."}
     - {text: "Continuing to work around errors in keeping with his values", whyWrong: "Other staff would still be following an unsafe protocol."}
   rationale: "Speaking up about safety is essential, so the goal stays. Its form can be fitted to his cultural history."
@@ -83,9 +83,9 @@
   vignette: "A trainee is eager to lead a functional analysis. In baseline probes, her definitions of target behavior are vague, and her live recording agrees with the supervisor’s on about half of intervals. She can name and describe each condition."
   stem: "Which goal should come first?"
   options:
-    - {text: "Defining and measuring behavior reliably", correct: true}
     - {text: "Running each test condition in role-play", whyWrong: "Well-run conditions yield nothing if the behavior is not measured dependably."}
     - {text: "Interpreting multielement graphs", whyWrong: "Interpretation comes later and depends on sound data."}
+    - {text: "Defining and measuring behavior reliably", correct: true}
     - {text: "Explaining the logic of the conditions", whyWrong: "She can already describe them."}
   rationale: "Definition and measurement are prerequisites for the skill that she wants, so they are taught first."
 - id: bcba-i4-q10
@@ -94,18 +94,18 @@
   figure: {type: table, alt: "Four observations. Gain attention: plus, plus, minus, plus. Give cue: all plus. Wait 3 seconds: all minus. Reinforce: all plus. Record: plus, minus, plus, plus.", title: "Competency checklist", columns: ["Step", "1", "2", "3", "4"], rows: [["Attention", "+", "+", "–", "+"], ["Give cue", "+", "+", "+", "+"], ["Wait 3 s", "–", "–", "–", "–"], ["Reinforce", "+", "+", "+", "+"], ["Record", "+", "–", "+", "+"]]}
   stem: "Which goal is best supported?"
   options:
-    - {text: "Pausing for the learner’s response on every trial", correct: true}
     - {text: "Raising her overall score from 70% to 80%", whyWrong: "She could reach 80% while still never waiting."}
     - {text: "Securing the learner’s attention before each cue is given", whyWrong: "That step was missed once, which is not a consistent error."}
     - {text: "Relearning the whole procedure from the first step", whyWrong: "Four of the five steps are mostly or wholly correct."}
+    - {text: "Pausing for the learner’s response on every trial", correct: true}
   rationale: "Step-level data show one error that occurs every time. The goal should target that step."
 - id: bcba-i4-q11
   level: apply
   stem: "A supervisor wants a baseline of a new BCaBA’s skill at writing behavior plans. Which source is most direct?"
   options:
-    - {text: "Two recent plans, scored with a rubric", correct: true}
     - {text: "Her grade in a course on intervention", whyWrong: "A grade blends many performances from another setting."}
     - {text: "A reference from her previous supervisor", whyWrong: "A reference is someone else’s general impression."}
+    - {text: "Two recent plans, scored with a rubric", correct: true}
     - {text: "A direct observation of her running a plan", whyWrong: "Implementing a plan is a different skill from writing one."}
   rationale: "Skills that leave a product are assessed most directly through work samples."
 - id: bcba-i4-q12
@@ -113,8 +113,8 @@
   vignette: "A trainee’s programs and graphs are excellent. She has also missed three deadlines, double-booked two families and arrived at meetings without her materials. She asks to spend next quarter on advanced verbal behavior programming."
   stem: "Which goal does the assessment most clearly call for?"
   options:
-    - {text: "Using a system to plan her tasks", correct: true}
     - {text: "Designing advanced language programs", whyWrong: "Her interest can be included, but it is not what is hurting families now."}
+    - {text: "Using a system to plan her tasks", correct: true}
     - {text: "Stating the code’s rules on timeliness", whyWrong: "Nothing suggests that she is unaware that deadlines matter."}
     - {text: "Building rapport with caregivers", whyWrong: "The trouble with families comes from scheduling, not her manner."}
   rationale: "Organization and time management are professional skills that supervisors assess and teach like any others."
@@ -132,17 +132,17 @@
   level: apply
   stem: "A trainee grew up speaking Spanish at home and did all of her coursework in English. Her supervisor would like her to lead caregiver training in Spanish, and she is interested. What should come first?"
   options:
-    - {text: "A mock training scored by a Spanish-fluent analyst", correct: true}
     - {text: "Assigning her the Spanish-speaking families", whyWrong: "This assumes a clinical skill from conversational fluency."}
     - {text: "A check of her caregiver training in English", whyWrong: "That would not show whether she can explain procedures in Spanish."}
     - {text: "Having her translate a handout into Spanish", whyWrong: "Written translation is a different skill from live coaching."}
+    - {text: "A mock training scored by a Spanish-fluent analyst", correct: true}
   rationale: "Skills are assessed, not inferred from background, and under conditions like those in which they will be used."
 - id: bcba-i4-q15
   level: apply
   stem: "A supervisee mastered every competency in a preschool clinic. She now moves to a supported employment program for adults. What should her supervisor do about her goals?"
   options:
-    - {text: "Reassess her against the demands of the new setting", correct: true}
     - {text: "Carry over her mastered status and probe it yearly", whyWrong: "Mastery with preschoolers may not transfer to adults at work."}
+    - {text: "Reassess her against the demands of the new setting", correct: true}
     - {text: "Repeat the preschool competencies with adult clients", whyWrong: "The new job requires skills that the old list never included."}
     - {text: "Wait for errors to show which goals are needed", whyWrong: "Clients would bear the cost of finding out."}
   rationale: "A change of population or setting changes what is required, so goals need a new assessment."
@@ -151,10 +151,10 @@
   vignette: "A trainee scores 100% when asked to define and identify extinction and differential reinforcement. She follows written plans accurately. Given a new case with a clear assessment result, she cannot say which procedure she would choose or why."
   stem: "Which goal fits this pattern?"
   options:
-    - {text: "Selecting and justifying treatments for unfamiliar cases", correct: true}
     - {text: "Defining the procedures faster in timed drills", whyWrong: "Her definitions are accurate, and speed will not teach selection."}
     - {text: "Implementing written plans with higher integrity", whyWrong: "She already follows plans accurately."}
     - {text: "Conducting functional assessments without assistance", whyWrong: "The assessment result was supplied; she was stuck on the next step."}
+    - {text: "Selecting and justifying treatments for unfamiliar cases", correct: true}
   rationale: "Defining, implementing and deciding are separate repertoires. The gap is in clinical decision making."
 - id: bcba-i4-q17
   level: apply

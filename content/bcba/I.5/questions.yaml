@@ -3,28 +3,28 @@
   vignette: "A BCBA gives new aides a written summary of a prompting procedure, explains it and demonstrates it twice. All of them pass a quiz. In the classroom the next day, most make several errors."
   stem: "What should be added to the training?"
   options:
-    - {text: "Rehearsal with feedback", correct: true}
     - {text: "A rationale and research summary", whyWrong: "More explanation adds to knowledge, which the quiz shows they have."}
     - {text: "Video models of the procedure", whyWrong: "They have already seen it modeled; they have not tried it."}
+    - {text: "Rehearsal with feedback", correct: true}
     - {text: "A harder quiz with case examples", whyWrong: "Any quiz measures saying, not doing."}
   rationale: "The training had instructions and modeling but lacked the practice and feedback that complete behavioral skills training."
 - id: bcba-i5-q02
   level: apply
   stem: "Under a competency-based approach, when does a technician’s training on a procedure end?"
   options:
-    - {text: "When she meets the criterion with a client", correct: true}
     - {text: "When she meets the criterion in role-play", whyWrong: "Role-play is a step on the way; the skill must also appear on the job."}
     - {text: "When she completes the scheduled hours", whyWrong: "Time spent is the standard in time-based training."}
+    - {text: "When she meets the criterion with a client", correct: true}
     - {text: "When she explains each step without notes", whyWrong: "Describing steps is a verbal skill, not the performance itself."}
   rationale: "Competency-based training continues until the skill is performed to criterion in the work setting."
 - id: bcba-i5-q03
   level: apply
   stem: "A manager wants group home staff to “care more about residents’ engagement.” Which is the best pinpoint?"
   options:
-    - {text: "Offers each resident a choice of activity every half hour", correct: true}
     - {text: "Shows real enthusiasm toward residents during leisure periods", whyWrong: "Observers could not agree on what counts as real enthusiasm."}
     - {text: "Refrains from sitting in the staff office during leisure time", whyWrong: "A person could meet this while doing nothing for the residents."}
     - {text: "Understands why engagement matters for quality of life", whyWrong: "Understanding is not an observable performance."}
+    - {text: "Offers each resident a choice of activity every half hour", correct: true}
   rationale: "A pinpoint is an active, observable, measurable behavior under the performer’s control."
 - id: bcba-i5-q04
   level: analyze
@@ -42,8 +42,8 @@
   vignette: "Aides are supposed to record each toileting trip on a computer at the far end of the hall. They know how and agree that it matters, but they record about half. The BCBA mounts a tablet beside the bathroom door, and recording rises to 95%."
   stem: "Which strategy did the BCBA mainly use?"
   options:
-    - {text: "Reducing response effort", correct: true}
     - {text: "Task clarification", whyWrong: "The aides already knew what was expected, and no duties were spelled out."}
+    - {text: "Reducing response effort", correct: true}
     - {text: "Performance feedback", whyWrong: "They were given no information about their past recording."}
     - {text: "Competency-based training", whyWrong: "No teaching or criterion was involved."}
   rationale: "Moving the equipment to where the behavior occurs made recording easier."
@@ -62,9 +62,9 @@
   vignette: "A supervisor begins praising a technician at staff meetings each time she submits a program idea. Her submissions drop from three a week to none. She later says that in her family, being singled out from a group is shameful."
   stem: "What should the supervisor do?"
   options:
-    - {text: "Acknowledge her ideas in a way that she chooses", correct: true}
     - {text: "Keep up the praise until she becomes used to it", whyWrong: "This continues a consequence that is suppressing the behavior."}
     - {text: "Make the public praise more specific and immediate", whyWrong: "Better-timed public attention would still be aversive to her."}
+    - {text: "Acknowledge her ideas in a way that she chooses", correct: true}
     - {text: "Stop commenting on ideas from staff of her background", whyWrong: "This turns one person’s preference into a stereotype and removes all recognition."}
   rationale: "Public praise functioned as a punisher. Responsive management keeps recognition and fits its form to the person."
 - id: bcba-i5-q08
@@ -72,18 +72,18 @@
   vignette: "One BCBA must teach a mealtime safety procedure to 90 staff members in 12 homes, with new hires arriving every month. Each home has an experienced, stable manager."
   stem: "Which approach is most efficient while still likely to produce correct performance?"
   options:
-    - {text: "Teach the managers to train their own staff to criterion", correct: true}
     - {text: "Hold one large workshop with a lecture and a demonstration", whyWrong: "This omits practice and does nothing for next month’s hires."}
     - {text: "Train and check each of the staff members personally", whyWrong: "It would work, but one person could not keep up with 12 homes."}
     - {text: "Send out a written protocol with a quiz and a signature page", whyWrong: "Reading and signing rarely produce accurate performance."}
+    - {text: "Teach the managers to train their own staff to criterion", correct: true}
   rationale: "Pyramidal training extends hands-on training through people who are already on site."
 - id: bcba-i5-q09
   level: analyze
   vignette: "A BCBA taught three lead teachers to run a reading procedure with 100% accuracy and asked them to train their aides. The aides now average 55%. The BCBA learns that the leads described the procedure over lunch."
   stem: "What did the BCBA’s pyramidal training leave out?"
   options:
-    - {text: "Teaching the leads how to train", correct: true}
     - {text: "Bringing the leads to mastery of the procedure", whyWrong: "They performed it with complete accuracy."}
+    - {text: "Teaching the leads how to train", correct: true}
     - {text: "Giving the aides an incentive for accuracy", whyWrong: "Incentives cannot produce a skill that was never properly taught."}
     - {text: "Selecting leads with more classroom seniority", whyWrong: "Seniority does not supply training skills."}
   rationale: "Performing a skill and teaching it are different repertoires. Trainers need to learn to model, rehearse and give feedback."
@@ -93,9 +93,9 @@
   figure: {type: line, alt: "Across ten alternating sessions, integrity with the supervisor present is 95, 97, 94, 98, 96 percent. With the supervisor absent it is 60, 55, 58, 52, 56 percent.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "", series: {"Present": [95, null, 97, null, 94, null, 98, null, 96, null], "Absent": [null, 60, null, 55, null, 58, null, 52, null, 56]}}]}]}
   stem: "Which change is best supported?"
   options:
-    - {text: "Base feedback on randomly chosen recordings", correct: true}
     - {text: "Repeat skills training until she meets criterion", whyWrong: "She exceeds 90% whenever he is there, so the skill is intact."}
     - {text: "Lengthen the Tuesday visits and add more praise", whyWrong: "This strengthens performance in the condition where it is already high."}
+    - {text: "Base feedback on randomly chosen recordings", correct: true}
     - {text: "Add a second scheduled visit on Thursdays", whyWrong: "Another predictable visit leaves the remaining sessions unchanged."}
   rationale: "Accurate work is under the stimulus control of the supervisor’s presence. Consequences need to reach performance when he is away."
 - id: bcba-i5-q11
@@ -111,8 +111,8 @@
   level: apply
   stem: "Wearing protective arm guards makes a technician hot and itchy as soon as she puts them on, every time. In a PIC/NIC analysis, how is this consequence classified?"
   options:
-    - {text: "Negative, immediate, certain", correct: true}
     - {text: "Negative, future, uncertain", whyWrong: "That describes something like a possible reprimand at a later audit."}
+    - {text: "Negative, immediate, certain", correct: true}
     - {text: "Positive, future, uncertain", whyWrong: "That describes the benefit of perhaps avoiding a bite someday."}
     - {text: "Positive, immediate, certain", whyWrong: "In this tool, positive means welcome to the performer, not that a stimulus is added."}
   rationale: "The discomfort is unwelcome, happens at once and happens every time, so it easily outweighs an uncertain safety benefit."
@@ -121,10 +121,10 @@
   vignette: "A clinic starts paying a bonus for the number of teaching trials run per hour. Trials double. Observers find that technicians now skip error correction and mostly present targets that clients mastered long ago."
   stem: "What is the best revision?"
   options:
-    - {text: "Count only correctly run trials on current targets", correct: true}
     - {text: "Keep the bonus and retrain staff on error correction", whyWrong: "Skipping the step would still earn more money."}
     - {text: "Lower the number of trials needed for the bonus", whyWrong: "Easy, rushed trials would remain the quickest way to earn it."}
     - {text: "Pay the bonus to the team instead of to individuals", whyWrong: "A group payout for the same count rewards the same shortcuts."}
+    - {text: "Count only correctly run trials on current targets", correct: true}
   rationale: "The incentive reinforced exactly what it measured. Adding quality to the pinpoint aligns it with client benefit."
 - id: bcba-i5-q14
   level: apply
@@ -140,8 +140,8 @@
   vignette: "In role-play, a trainer always acted as a learner who answered correctly, and the technician reached 100%. With her client, she is accurate after correct answers but freezes when he makes an error or does not respond."
   stem: "How should the training be changed?"
   options:
-    - {text: "Script a range of learner responses into rehearsal", correct: true}
     - {text: "Require more sessions at 100% in the same role-play", whyWrong: "More of the same practice never presents the situations that she fails."}
+    - {text: "Script a range of learner responses into rehearsal", correct: true}
     - {text: "Add a lecture on the theory of error correction", whyWrong: "She needs to practice the steps, not hear their rationale."}
     - {text: "Provide a preferred reward for accuracy with the client", whyWrong: "Reinforcement cannot strengthen responses that she has never learned."}
   rationale: "Training must sample the situations that occur on the job."
@@ -150,36 +150,36 @@
   vignette: "While observing, a BCBA sees a technician about to hand whole grapes to a client whose plan requires all food to be cut up because of choking risk. The technician has said that she prefers to get feedback in writing after sessions."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Step in immediately to stop the delivery", correct: true}
     - {text: "Describe the error in that day’s written feedback", whyWrong: "Her preference governs routine feedback, not a present danger."}
     - {text: "Wait for a pause and then speak with her privately", whyWrong: "The client would have the grapes by then."}
     - {text: "Model cutting the food at the next snack time", whyWrong: "Later teaching is useful but does not prevent this hazard."}
+    - {text: "Step in immediately to stop the delivery", correct: true}
   rationale: "Errors that threaten safety are interrupted at once. Discussion can follow in the format that she prefers."
 - id: bcba-i5-q17
   level: analyze
   vignette: "A manager reprimands anyone whose weekly paperwork falls below 80% complete and says nothing otherwise. Nearly every employee now finishes between 80% and 83%, mostly in the last hour before the check."
   stem: "Which contingency best explains the pattern?"
   options:
-    - {text: "Negative reinforcement", correct: true}
     - {text: "Positive reinforcement", whyWrong: "Nothing is delivered for completing paperwork."}
     - {text: "Negative punishment", whyWrong: "No reinforcer is being removed, and completion is being maintained, not reduced."}
+    - {text: "Negative reinforcement", correct: true}
     - {text: "Extinction", whyWrong: "Completion continues because it has an effect: it prevents the reprimand."}
   rationale: "Work that avoids a penalty tends to settle at the minimum and to occur just before the deadline."
 - id: bcba-i5-q18
   level: apply
   stem: "A director plans to reward accurate data entry with coffee shop cards, which she herself loves. What should the BCBA suggest doing first?"
   options:
-    - {text: "Have staff rank several affordable rewards", correct: true}
     - {text: "Ask the shift managers what their staff would like", whyWrong: "Managers are often poor at predicting employees’ preferences."}
     - {text: "Give everyone a card to build goodwill", whyWrong: "A free card neither identifies preferences nor depends on accuracy."}
     - {text: "Choose a larger reward to be given annually", whyWrong: "A long delay would weaken even a preferred reward."}
+    - {text: "Have staff rank several affordable rewards", correct: true}
   rationale: "Staff preferences vary and should be assessed directly."
 - id: bcba-i5-q19
   level: apply
   stem: "Staff in a day program each assume that someone else is setting up the afternoon activities. The supervisor meets with them once to specify who sets up what, and by when. What is this intervention?"
   options:
-    - {text: "Task clarification", correct: true}
     - {text: "Performance feedback", whyWrong: "Feedback reports on past performance; this specifies future duties."}
+    - {text: "Task clarification", correct: true}
     - {text: "Behavioral skills training", whyWrong: "No modeling or rehearsal took place."}
     - {text: "Goal setting", whyWrong: "No target level of performance was set."}
   rationale: "Spelling out duties, owners and timing is task clarification, an antecedent intervention."
@@ -189,9 +189,9 @@
   figure: {type: line, alt: "Three panels of 12 sessions. Aide 1: baseline near 30 for 2 sessions, written protocol near 50 for 3, rehearsal 85 rising to 98. Aide 2: baseline near 25 for 4 sessions, written near 45 for 3, rehearsal 88 rising to 96. Aide 3: baseline near 35 for 6 sessions, written near 55 for 3, rehearsal 90 rising to 97.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{title: "Aide 1", phases: [{label: "BL", values: [30, 29]}, {label: "Written", values: [50, 52, 49]}, {label: "Rehearsal", values: [85, 92, 95, 94, 96, 95, 98]}]}, {title: "Aide 2", phases: [{label: "BL", values: [25, 27, 24, 25]}, {label: "Written", values: [46, 44, 45]}, {label: "Rehearsal", values: [88, 93, 95, 94, 96]}]}, {title: "Aide 3", phases: [{label: "BL", values: [35, 33, 36, 34, 36, 35]}, {label: "Written", values: [55, 56, 54]}, {label: "Rehearsal", values: [90, 95, 97]}]}]}
   stem: "What do the data show about the written protocol?"
   options:
-    - {text: "It helped, but left every aide short of mastery", correct: true}
     - {text: "It had no effect until rehearsal was added", whyWrong: "Each aide gained about 20 points when it was introduced."}
     - {text: "It would have produced mastery given more time", whyWrong: "Performance was flat within that phase for all three."}
+    - {text: "It helped, but left every aide short of mastery", correct: true}
     - {text: "It helped the first aide and spread to the others", whyWrong: "The other baselines stayed level until each aide got the protocol."}
   rationale: "Scores rose to a stable 45% to 55% with written instructions and passed 90% only with practice and feedback."
 - id: bcba-i5-q21
@@ -208,8 +208,8 @@
   level: apply
   stem: "A team averages 60% on-time session starts. Which arrangement is most likely to improve this?"
   options:
-    - {text: "A goal of 75% with a graph updated daily", correct: true}
     - {text: "A goal of 100% with a review at year’s end", whyWrong: "The goal is remote from baseline, and the feedback is far too late."}
+    - {text: "A goal of 75% with a graph updated daily", correct: true}
     - {text: "A request to do better, with a graph updated daily", whyWrong: "The feedback is frequent, but there is no specific level to aim for."}
     - {text: "A goal of 75% announced in a staff memo", whyWrong: "The goal is sound, but staff cannot see how they are doing."}
   rationale: "Specific, attainable goals work best in combination with frequent feedback."

@@ -3,18 +3,18 @@
   vignette: "A program manager tells a BCBA that the night staff are “unmotivated and sloppy” and asks her to run the PDC-HS on them."
   stem: "What should the BCBA do first?"
   options:
-    - {text: "Identify the specific task that is not being done", correct: true}
     - {text: "Interview the manager using the checklist’s four domains", whyWrong: "The tool’s questions apply to one defined performance, and none has been named."}
     - {text: "Survey the night staff about preferred rewards", whyWrong: "This assumes a consequence problem before any assessment."}
     - {text: "Review the training records of each night employee", whyWrong: "Records cannot be interpreted until she knows which skill is at issue."}
+    - {text: "Identify the specific task that is not being done", correct: true}
   rationale: "Diagnosis begins with a pinpoint. Labels such as sloppy do not identify a behavior to analyze."
 - id: bcba-i6-q02
   level: apply
   stem: "A technician rarely runs a client’s error correction procedure. What is the quickest way to tell a skill deficit from a performance deficit?"
   options:
-    - {text: "Ask her to demonstrate it", correct: true}
     - {text: "Check that she attended the training", whyWrong: "Attendance does not show that she acquired the skill."}
     - {text: "Ask her how confident she feels", whyWrong: "Confidence and ability often diverge."}
+    - {text: "Ask her to demonstrate it", correct: true}
     - {text: "Count her omissions for a week", whyWrong: "A count shows the size of the problem but not its cause."}
   rationale: "If she performs it correctly on request, the skill is present and the cause lies in the work environment."
 - id: bcba-i6-q03
@@ -43,9 +43,9 @@
   vignette: "A plan says to keep a task in place when Eamon screams. His aide performs this perfectly in role-play and can explain why it matters. In class, she removes the worksheet when he screams, and he quiets at once. She has been doing so more and more often."
   stem: "What most likely maintains the aide’s behavior?"
   options:
-    - {text: "Negative reinforcement", correct: true}
     - {text: "Positive reinforcement", whyWrong: "The immediate change is that screaming ends; nothing is added."}
     - {text: "Negative punishment", whyWrong: "Her removing the worksheet is increasing, so it is not being punished."}
+    - {text: "Negative reinforcement", correct: true}
     - {text: "Automatic reinforcement", whyWrong: "The consequence comes through another person’s behavior."}
   rationale: "Removing the task ends an aversive event for the aide. The client’s behavior is shaping hers."
 - id: bcba-i6-q06
@@ -53,18 +53,18 @@
   vignette: "Fourteen of a clinic’s 15 technicians, including its most skilled, make the same error on step 6 of a new protocol. They follow other protocols accurately, and each believes that she is doing step 6 as written."
   stem: "What should the BCBA examine first?"
   options:
-    - {text: "The wording of the protocol", correct: true}
     - {text: "Each technician’s reinforcer preferences", whyWrong: "They are trying to comply, so motivation is not the likely cause."}
     - {text: "The clinic’s hiring standards", whyWrong: "The same staff do well on everything else."}
     - {text: "The frequency of supervisor visits", whyWrong: "More visits would detect the error but not explain why everyone shares it."}
+    - {text: "The wording of the protocol", correct: true}
   rationale: "A uniform error among otherwise accurate staff points to a common antecedent."
 - id: bcba-i6-q07
   level: apply
   vignette: "A new aide is asked to show how she would transfer a resident from bed to wheelchair. With the equipment at hand, no time pressure and her supervisor encouraging her, she misses four of nine steps. Her file shows that she completed an online module on transfers."
   stem: "Which intervention is indicated?"
   options:
-    - {text: "Behavioral skills training", correct: true}
     - {text: "Task clarification", whyWrong: "Being told what is expected will not build a physical skill."}
+    - {text: "Behavioral skills training", correct: true}
     - {text: "Graphic feedback", whyWrong: "A graph of errors would not show her how to do the steps."}
     - {text: "Performance improvement plan", whyWrong: "Formal action is premature when she has never been effectively taught."}
   rationale: "She cannot perform under ideal conditions, which marks a skill deficit whatever her file says."
@@ -84,8 +84,8 @@
   figure: {type: line, alt: "Baseline: 35, 40, 32, 38 percent. Retraining: 40, 36, 41, 37 percent. Supplies moved into the room: 82, 90, 94, 92, 95 percent.", xLabel: "Days", yLabel: "Percent of tasks completed", yMax: 100, panels: [{phases: [{label: "Baseline", values: [35, 40, 32, 38]}, {label: "Retraining", values: [40, 36, 41, 37]}, {label: "Supplies moved", values: [82, 90, 94, 92, 95]}]}]}
   stem: "Which account of the original problem fits the data best?"
   options:
-    - {text: "Materials were too hard to get", correct: true}
     - {text: "The employee had never learned the tasks", whyWrong: "Retraining changed nothing, and performance rose with no further teaching."}
+    - {text: "Materials were too hard to get", correct: true}
     - {text: "The supervisor gave too little praise", whyWrong: "Performance improved with no change in praise."}
     - {text: "The expectations had not been explained", whyWrong: "Retraining would have conveyed the expectations, and it had no effect."}
   rationale: "Performance changed only when supplies were relocated, which suggests a barrier of access and effort."
@@ -94,9 +94,9 @@
   vignette: "At a residence, staff who finish their documentation early are sent to help with laundry, a chore that they dislike. Over several months, the formerly quick workers have come to finish just as their shifts end."
   stem: "Which change addresses the cause?"
   options:
-    - {text: "Assign laundry independently of when notes are done", correct: true}
     - {text: "Set an earlier deadline and post it in the office", whyWrong: "A new rule leaves the penalty for finishing in place."}
     - {text: "Provide templates and fluency practice for notes", whyWrong: "These workers have already shown that they can be quick."}
+    - {text: "Assign laundry independently of when notes are done", correct: true}
     - {text: "Explain how prompt notes benefit the residents", whyWrong: "A rationale does not compete well with an immediate disliked chore."}
   rationale: "Finishing early has been punished with extra work. The fix is to remove that contingency."
 - id: bcba-i6-q11
@@ -104,18 +104,18 @@
   vignette: "A technician with two years of excellent performance has been late and distracted for the past two weeks. Her clients, schedule, materials and supervision are unchanged."
   stem: "What should her supervisor do first?"
   options:
-    - {text: "Ask her privately what has changed", correct: true}
     - {text: "Begin a written improvement plan", whyWrong: "Formal action comes before any attempt to learn the cause."}
     - {text: "Retrain her on the attendance policy", whyWrong: "Two good years show that she knows the policy."}
     - {text: "Offer her weekly personal counseling", whyWrong: "A supervisor who becomes a counselor takes on a second role."}
+    - {text: "Ask her privately what has changed", correct: true}
   rationale: "A sudden drop in a reliable performer, with nothing different at work, calls for a conversation to find the new variable."
 - id: bcba-i6-q12
   level: analyze
   vignette: "Progress reports at an agency reach funders about two weeks late. Analysts finish their drafts on time. Each draft then passes through a scheduler, a billing clerk and a director, and nobody can say where it waits."
   stem: "Which tool best fits this problem?"
   options:
-    - {text: "Process map", correct: true}
     - {text: "Competency checklist", whyWrong: "That scores one person’s skill, and the analysts are doing their part."}
+    - {text: "Process map", correct: true}
     - {text: "Preference assessment", whyWrong: "That identifies possible rewards, but no performer has been identified as the problem."}
     - {text: "Performance improvement plan", whyWrong: "That addresses one employee’s persistent shortfall."}
   rationale: "The delay lies in handoffs between roles. Mapping the process shows where the work stalls."
@@ -124,10 +124,10 @@
   vignette: "Staff at a group home once recorded sleep data every night. They still can, the forms are at hand and a reminder is posted. The completed sheets go into a box that nobody has opened in months, and recording has dwindled."
   stem: "Which intervention best matches the cause?"
   options:
-    - {text: "Showing staff each week how their data guide decisions", correct: true}
     - {text: "Moving the reminder and printing it in a brighter color", whyWrong: "A prompt is already present; the behavior has no effect on anything."}
     - {text: "Reviewing the definitions and practicing with the form", whyWrong: "The skill is still in their repertoire."}
     - {text: "Replacing the paper forms with a tablet application", whyWrong: "A new format would send data into the same silence."}
+    - {text: "Showing staff each week how their data guide decisions", correct: true}
   rationale: "Recording has been on extinction. Making its results visible supplies a consequence."
 - id: bcba-i6-q14
   level: analyze
@@ -144,9 +144,9 @@
   vignette: "Based on an interview with a manager, a BCBA concluded that aides skipped a walking program for lack of feedback. Four weeks of feedback, delivered as planned, have changed nothing. The BCBA has not yet visited during the scheduled walk time."
   stem: "What should she do next?"
   options:
-    - {text: "Observe the shift when walks are due", correct: true}
     - {text: "Add a tangible reward to the feedback", whyWrong: "This intensifies a treatment based on a hypothesis that the data have not supported."}
     - {text: "Start progressive discipline for the aides", whyWrong: "The cause has not been established, so discipline may punish people for a barrier."}
+    - {text: "Observe the shift when walks are due", correct: true}
     - {text: "Continue the feedback for another month", whyWrong: "Four flat weeks with good integrity are enough to question the diagnosis."}
   rationale: "Interview results are hypotheses. When the matched intervention fails, reassess with direct observation."
 - id: bcba-i6-q16
@@ -163,8 +163,8 @@
   vignette: "A technician follows a mealtime plan at 95% in the clinic and in one family’s home. In a second home, with the same plan and materials, she scores 95% when the father is out and 50% when he is in the room. He sighs and objects whenever his son protests."
   stem: "Which intervention is most likely to help?"
   options:
-    - {text: "Working through the father’s concerns about the plan", correct: true}
     - {text: "Giving the technician booster training in that home", whyWrong: "She is accurate in that very home when he is out."}
+    - {text: "Working through the father’s concerns about the plan", correct: true}
     - {text: "Posting the plan’s steps in the family’s kitchen", whyWrong: "She does not forget the steps at other times."}
     - {text: "Simplifying the plan so that it takes less effort", whyWrong: "The effort is the same whether or not he is present."}
   rationale: "Her performance varies with the father’s presence, which signals disapproval for following the plan. The intervention should address that consequence."
@@ -173,17 +173,17 @@
   vignette: "A technician often leaves sessions early. Over three months, his supervisor confirmed that he knows the rule, found no scheduling or personal barrier, and provided feedback and incentives. The documented pattern has not changed."
   stem: "What is the appropriate next step?"
   options:
-    - {text: "A written plan with criteria, dates and consequences", correct: true}
     - {text: "Another round of training on the attendance policy", whyWrong: "He already knows the rule."}
     - {text: "A schedule with shorter sessions for his clients", whyWrong: "This cuts clients’ services to fit the problem."}
     - {text: "A transfer to another supervisor’s clinical team", whyWrong: "Moving him passes the problem to other clients."}
+    - {text: "A written plan with criteria, dates and consequences", correct: true}
   rationale: "When function-based supports have been tried and documented without effect, a formal performance improvement plan is warranted."
 - id: bcba-i6-q19
   level: recall
   stem: "How is the PDC-HS normally completed?"
   options:
-    - {text: "By interviewing the direct supervisor, with some direct observation", correct: true}
     - {text: "By having the employee fill in an anonymous self-rating", whyWrong: "The employee may be asked to describe or show the task, but it is not a self-report survey."}
     - {text: "By alternating test and control conditions during work", whyWrong: "That would be an experimental analysis."}
+    - {text: "By interviewing the direct supervisor, with some direct observation", correct: true}
     - {text: "By scoring each step of a client’s treatment protocol during a session", whyWrong: "That describes a procedural integrity check."}
   rationale: "The tool is an informant assessment in which several items are verified by observing the employee and the workplace."

@@ -4,17 +4,17 @@
   figure: {type: line, alt: "Before coaching, integrity is 60, 58, 62 percent and client correct responses are 33, 35, 32. During seven weeks of coaching, integrity is 85, 94, 96, 95, 97, 96, 98 and client correct responses are 34, 31, 35, 33, 32, 35, 33.", xLabel: "Weeks", yLabel: "Percent", yMax: 100, panels: [{phases: [{label: "Before", series: {"Integrity": [60, 58, 62], "Client": [33, 35, 32]}}, {label: "Coaching", series: {"Integrity": [85, 94, 96, 95, 97, 96, 98], "Client": [34, 31, 35, 33, 32, 35, 33]}}]}]}
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Revise the client’s teaching program", correct: true}
     - {text: "Increase the frequency of coaching", whyWrong: "Integrity has been at 94% or higher for six weeks, leaving little to gain."}
     - {text: "Assign a different technician", whyWrong: "Another person running the same program correctly should get the same result."}
     - {text: "Continue both without any change", whyWrong: "Six flat weeks under accurate teaching are enough to act on."}
+    - {text: "Revise the client’s teaching program", correct: true}
   rationale: "Coaching achieved its aim. A client who does not learn from a correctly run program needs a different program."
 - id: bcba-i7-q02
   level: apply
   stem: "Which is an outcome measure of supervision?"
   options:
-    - {text: "Competencies that trainees perform to criterion", correct: true}
     - {text: "Observations completed on schedule each month", whyWrong: "This records what the supervisor did."}
+    - {text: "Competencies that trainees perform to criterion", correct: true}
     - {text: "Feedback forms returned within a day", whyWrong: "Prompt feedback is part of the process, not its result."}
     - {text: "Articles assigned and discussed in group meetings", whyWrong: "Coverage of content does not show a change in trainees."}
   rationale: "Outcome measures describe changes in supervisees or clients. The others describe supervisory activity."
@@ -34,9 +34,9 @@
   figure: {type: line, alt: "Three panels of 12 weeks. Noor: baseline 50, 52, 49, then 75 rising to 96. Emeka: baseline between 44 and 48 for six weeks, then 72 rising to 95. Sunniva: baseline between 54 and 58 for nine weeks, then 80, 91, 95.", xLabel: "Weeks", yLabel: "Percent of steps correct", yMax: 100, panels: [{title: "Noor", phases: [{label: "Baseline", values: [50, 52, 49]}, {label: "Video", values: [75, 88, 92, 94, 93, 95, 96, 94, 96]}]}, {title: "Emeka", phases: [{label: "Baseline", values: [45, 47, 44, 48, 46, 45]}, {label: "Video", values: [72, 86, 92, 93, 95, 95]}]}, {title: "Sunniva", phases: [{label: "Baseline", values: [55, 57, 54, 56, 58, 55, 56, 54, 56]}, {label: "Video", values: [80, 91, 95]}]}]}
   stem: "Which feature best rules out time on the job as the explanation?"
   options:
-    - {text: "Each baseline stayed level until feedback began", correct: true}
     - {text: "All three technicians finished above 90%", whyWrong: "High final scores could also come from experience."}
     - {text: "The first technician’s gains lasted nine weeks", whyWrong: "Durability does not identify what produced the gains."}
+    - {text: "Each baseline stayed level until feedback began", correct: true}
     - {text: "The three baselines began at similar levels", whyWrong: "Similar starting points say nothing about why scores later rose."}
   rationale: "If experience were responsible, the longer baselines would have risen before the intervention reached them."
 - id: bcba-i7-q05
@@ -44,10 +44,10 @@
   vignette: "A supervisor planned to give an aide feedback twice a week for six weeks. The aide’s performance has not improved. The supervisor’s log shows that 3 of the 12 feedback meetings took place."
   stem: "What is the best decision?"
   options:
-    - {text: "Deliver the feedback as planned before judging it", correct: true}
     - {text: "Replace feedback with a monetary incentive", whyWrong: "Feedback has not failed; it has hardly been tried."}
     - {text: "Raise the planned schedule to daily feedback", whyWrong: "A heavier plan is even less likely to be carried out."}
     - {text: "Put the aide on a performance improvement plan", whyWrong: "The shortfall so far is in the supervisor’s behavior."}
+    - {text: "Deliver the feedback as planned before judging it", correct: true}
   rationale: "With 25% of the intervention delivered, flat data say little about its effectiveness."
 - id: bcba-i7-q06
   level: analyze
@@ -65,9 +65,9 @@
   vignette: "A supervisor hands each trainee a satisfaction form to fill in and sign while she completes their monthly verification paperwork. Every rating for two years has been a 5."
   stem: "Which change would most improve the validity of these data?"
   options:
-    - {text: "Having a third party collect unsigned forms", correct: true}
     - {text: "Expanding the scale from five points to ten", whyWrong: "Trainees under the same pressure would circle 10."}
     - {text: "Giving out the form weekly instead of monthly", whyWrong: "More frequent ratings would carry the same bias."}
+    - {text: "Having a third party collect unsigned forms", correct: true}
     - {text: "Adding a line that urges trainees to be honest", whyWrong: "An instruction does not remove the risk of criticizing an evaluator."}
   rationale: "Signed ratings given to someone who controls one’s hours are under the control of that power. Anonymity makes candor safer."
 - id: bcba-i7-q08
@@ -76,8 +76,8 @@
   figure: {type: table, alt: "Five checks, oldest first. Ilse: 85, 96, 98, 85, 97. Joaquin: 70, 82, 90, 92, 91. Keoni: 88, 94, 89, 99, 100. Lupe: 92, 88, 93, 89, 94.", title: "Integrity checks (%)", columns: ["Name", "1", "2", "3", "4", "5"], rows: [["Ilse", "85", "96", "98", "85", "97"], ["Joaquin", "70", "82", "90", "92", "91"], ["Keoni", "88", "94", "89", "99", "100"], ["Lupe", "92", "88", "93", "89", "94"]]}
   stem: "Who meets the rule?"
   options:
-    - {text: "Joaquin", correct: true}
     - {text: "Ilse", whyWrong: "Her run of high scores was broken by 85% on the fourth check."}
+    - {text: "Joaquin", correct: true}
     - {text: "Keoni", whyWrong: "He has the highest recent scores, but just two in a row reach 90%."}
     - {text: "Lupe", whyWrong: "Three of her checks pass, but they are not consecutive."}
   rationale: "Joaquin’s last three checks are 90%, 92% and 91%. The rule concerns consecutive scores, not the average."
@@ -97,8 +97,8 @@
   vignette: "A trainee learned to conduct caregiver training with one easygoing parent and scored 95% on three occasions. In the same week, she scores 55% and 60% with two other families and 96% with the first parent."
   stem: "Which outcome has supervision failed to produce so far?"
   options:
-    - {text: "Generalization", correct: true}
     - {text: "Maintenance", whyWrong: "She still performs well with the original parent, so the skill has lasted."}
+    - {text: "Generalization", correct: true}
     - {text: "Acquisition", whyWrong: "Repeated scores of 95% show that she learned it."}
     - {text: "Social validity", whyWrong: "That concerns whether people find the goals and methods acceptable."}
   rationale: "The skill occurs under training conditions but not with new families."
@@ -107,9 +107,9 @@
   vignette: "A BCBA designed a coaching program, delivered it and scored all of the sessions herself. Her scores show a rise from 60% to 95%. Several items on her checklist call for judgment."
   stem: "Which step would most increase confidence in the result?"
   options:
-    - {text: "Having a colleague score the videos in scrambled order", correct: true}
     - {text: "Rescoring the videos herself a month later", whyWrong: "She would still know which sessions came after coaching."}
     - {text: "Scoring five more sessions herself in the coaching phase", whyWrong: "More scores from the same observer carry the same bias."}
+    - {text: "Having a colleague score the videos in scrambled order", correct: true}
     - {text: "Asking the staff whether they feel that they have improved", whyWrong: "Self-reports do not verify her measurements."}
   rationale: "An independent observer who does not know the phase controls for the designer’s expectations."
 - id: bcba-i7-q12
@@ -118,18 +118,18 @@
   figure: {type: table, alt: "Scores for four trainees. Measurement: 94, 91, 96, 90. Assessment: 90, 72, 93, 91. Teaching: 92, 95, 90, 94. Caregiver training: 62, 58, 65, 60.", title: "Final scores (%) by trainee", columns: ["Area", "1", "2", "3", "4"], rows: [["Measuring", "94", "91", "96", "90"], ["Assessing", "90", "72", "93", "91"], ["Teaching", "92", "95", "90", "94"], ["Caregivers", "62", "58", "65", "60"]]}
   stem: "Which change to her supervision is best supported?"
   options:
-    - {text: "Redesigning how she teaches work with caregivers", correct: true}
     - {text: "Redesigning how she teaches assessment", whyWrong: "One trainee fell short there, which suggests an individual need."}
     - {text: "Selecting trainees from stronger university programs", whyWrong: "The same gap appears across different universities."}
     - {text: "Adding equal practice time in each of the four areas", whyWrong: "Most areas are already above the criterion."}
+    - {text: "Redesigning how she teaches work with caregivers", correct: true}
   rationale: "A weakness shared by all of one supervisor’s trainees points to the supervision."
 - id: bcba-i7-q13
   level: apply
   vignette: "An agency compares two ways of training a procedure. Both bring staff to 95% and hold at three months, and staff rate them equally. Live training takes four trainer hours per person. The video package, already made, takes one."
   stem: "Which decision do the data support?"
   options:
-    - {text: "Adopt the video package for its lower cost", correct: true}
     - {text: "Keep live training for its stronger effects", whyWrong: "The two produced the same performance."}
+    - {text: "Adopt the video package for its lower cost", correct: true}
     - {text: "Combine the two for better maintenance", whyWrong: "Both already maintain, so combining adds cost with no shown benefit."}
     - {text: "Let acceptability to staff settle the choice", whyWrong: "Staff rated the methods equally."}
   rationale: "When effectiveness, maintenance and acceptability are equal, efficiency decides."
@@ -147,26 +147,26 @@
   vignette: "A technician’s integrity on a prompting protocol averages 60%, yet her client is mastering targets faster than ever. Probes by a second observer confirm the client’s gains."
   stem: "What should the supervisor do first?"
   options:
-    - {text: "Look at which steps she is changing", correct: true}
     - {text: "Retrain her until she follows the protocol", whyWrong: "Her departures may be the reason that the client is learning."}
     - {text: "Stop measuring integrity for this client", whyWrong: "Without it, nobody would know what is producing the gains."}
+    - {text: "Look at which steps she is changing", correct: true}
     - {text: "Have the client’s data collected again", whyWrong: "The gains have already been independently confirmed."}
   rationale: "Low integrity with good progress means that something other than the written plan is working. Identify it, then revise the plan or the performance."
 - id: bcba-i7-q16
   level: apply
   stem: "An RBT has scored above 95% for six months, and her clients are progressing. She provides 120 service hours a month and receives 12 hours of supervision. No funder or state rule exceeds the board’s. Which change is both supported and allowed?"
   options:
-    - {text: "Thinning to 8 hours a month with continued checks", correct: true}
     - {text: "Thinning to 4 hours a month with continued checks", whyWrong: "Four hours is below 5% of 120, which is 6."}
     - {text: "Meeting for 6 hours a month with no observation", whyWrong: "At least one contact each month must include watching her work."}
     - {text: "Observing for 18 hours once in each quarter", whyWrong: "The minimum applies to each calendar month."}
+    - {text: "Thinning to 8 hours a month with continued checks", correct: true}
   rationale: "Strong data justify thinning, but never below the monthly minimum. Eight hours is about 6.7% of her service hours."
 - id: bcba-i7-q17
   level: apply
   stem: "A BCBA evaluates her supervision with one survey, sent after each trainee has finished fieldwork. What is the main weakness of this timing?"
   options:
-    - {text: "The results come too late to help that trainee", correct: true}
     - {text: "Former trainees are under more pressure to be kind", whyWrong: "Pressure is, if anything, lower once hours have been signed."}
+    - {text: "The results come too late to help that trainee", correct: true}
     - {text: "The survey will make trainees behave differently in sessions", whyWrong: "A survey sent afterward cannot affect earlier sessions."}
     - {text: "The results cannot be compared across trainees", whyWrong: "The same survey at the same point compares well."}
   rationale: "Evaluation should be ongoing so that supervision can be adjusted while it is still under way."
@@ -175,8 +175,8 @@
   vignette: "After a supervisor began correcting errors aloud during sessions, technicians’ integrity rose from 70% to 95%. Anonymous comments now describe dread of her visits, and two technicians have asked for transfers."
   stem: "What is the best decision?"
   options:
-    - {text: "Change how corrections are given while tracking integrity", correct: true}
     - {text: "Keep the method, since the performance data are strong", whyWrong: "A method that drives staff away will not sustain its gains."}
     - {text: "Stop giving corrections and rely on praise from now on", whyWrong: "This discards a useful component when its delivery is the problem."}
     - {text: "Share the integrity graph so that staff see the benefit", whyWrong: "Evidence of effect does not make the experience less aversive."}
+    - {text: "Change how corrections are given while tracking integrity", correct: true}
   rationale: "Supervision must be both effective and acceptable. She should adjust the delivery and confirm that performance holds."

@@ -3,10 +3,10 @@
   vignette: "A smoke alarm sounds during a drill at a group home. The technician starts a timer at the first beep and stops it when Wendell begins to rise from the couch."
   stem: "What is the technician measuring?"
   options:
-    - {text: "Latency", correct: true}
     - {text: "Duration", whyWrong: "That timer would start as Wendell began moving and stop when he had finished leaving."}
     - {text: "Interresponse time", whyWrong: "That needs two responses by Wendell, and the beep is not something he did."}
     - {text: "Rate", whyWrong: "That would require counting his responses and dividing by the time observed."}
+    - {text: "Latency", correct: true}
   rationale: "The timer runs from a cue, the alarm, to the start of the response. That span is latency."
 
 - id: rbt-a1-q02
@@ -24,9 +24,9 @@
   level: apply
   stem: "A child has about two crying episodes each day. Some last a minute and others half an hour. Which measure will best show whether he spends less of his day crying?"
   options:
-    - {text: "Duration", correct: true}
     - {text: "Frequency", whyWrong: "The tally could stay at two a day even if both episodes became much briefer."}
     - {text: "Latency", whyWrong: "That shows how soon crying follows a trigger and leaves out how long it goes on."}
+    - {text: "Duration", correct: true}
     - {text: "Rate", whyWrong: "Episodes per hour treats a one-minute cry and a half-hour cry as equal."}
   rationale: "The episodes vary widely in length and the concern is time spent, so each one should be timed from start to end."
 
@@ -35,8 +35,8 @@
   vignette: "At 9:15:00 a job coach says, “Please stock the shelf.” Tomasz picks up the first can at 9:15:40. He places the last can at 9:19:40 and sits down at 9:20:00."
   stem: "What is the duration of stocking?"
   options:
-    - {text: "4 minutes", correct: true}
     - {text: "40 seconds", whyWrong: "That is the latency, from the coach’s request to the first can."}
+    - {text: "4 minutes", correct: true}
     - {text: "4 minutes 40 seconds", whyWrong: "That starts the clock at the request, so it includes time before he began."}
     - {text: "4 minutes 20 seconds", whyWrong: "That runs on until he sat down, although stocking ended with the last can."}
   rationale: "Duration runs from the start of the behavior (9:15:40) to its end (9:19:40)."
@@ -46,18 +46,18 @@
   figure: {type: table, alt: "Three screams. The first starts at 2:00:10 and ends at 2:00:25. The second starts at 2:01:05 and ends at 2:01:15. The third starts at 2:03:00 and ends at 2:03:20.", title: "Screaming", columns: ["Episode", "Start", "End"], rows: [["1", "2:00:10", "2:00:25"], ["2", "2:01:05", "2:01:15"], ["3", "2:03:00", "2:03:20"]]}
   stem: "What is the interresponse time between the first and second screams?"
   options:
-    - {text: "40 seconds", correct: true}
     - {text: "15 seconds", whyWrong: "That is how long the first scream lasted."}
     - {text: "65 seconds", whyWrong: "That runs from the start of the first scream to the end of the second, so it includes both screams."}
     - {text: "50 seconds", whyWrong: "That stops the clock at the end of the second scream instead of at its start."}
+    - {text: "40 seconds", correct: true}
   rationale: "IRT runs from the end of one response (2:00:25) to the start of the next (2:01:05)."
 
 - id: rbt-a1-q06
   level: recall
   stem: "What makes a measurement procedure continuous?"
   options:
-    - {text: "Every response in the observation is recorded", correct: true}
     - {text: "Data are taken on each day that services occur", whyWrong: "Daily data can still be samples; the term describes what happens within an observation."}
+    - {text: "Every response in the observation is recorded", correct: true}
     - {text: "The observation is split into equal intervals", whyWrong: "Scoring intervals is the mark of discontinuous measurement."}
     - {text: "The behavior goes on for long periods", whyWrong: "Brief responses can be measured continuously too, by counting each one."}
   rationale: "A continuous measure captures all instances during the observation period instead of sampling them."
@@ -77,9 +77,9 @@
   level: apply
   stem: "A plan calls for latency data on starting homework after a parent’s reminder. When should the technician stop the timer?"
   options:
-    - {text: "When work on the assignment gets under way", correct: true}
     - {text: "When the learner finishes the last item", whyWrong: "That would add the whole working time to the delay in starting."}
     - {text: "When the parent finishes the reminder", whyWrong: "That is the moment to start this timer."}
+    - {text: "When work on the assignment gets under way", correct: true}
     - {text: "When the learner first takes a break", whyWrong: "That ends a stretch of working, which belongs to a duration measure."}
   rationale: "Latency ends at the onset of the response, here the first work on the homework."
 
@@ -88,9 +88,9 @@
   vignette: "Kenji’s sessions last anywhere from 45 minutes to 3 hours. His technician tallies each time he throws an object. The supervisor wants to compare throwing fairly from one session to another."
   stem: "What else must the technician write down?"
   options:
-    - {text: "The length of each observation", correct: true}
     - {text: "The length of each throw", whyWrong: "Throws are all brief, and timing them would not correct for unequal sessions."}
     - {text: "The time until the first throw", whyWrong: "One delay says nothing about how much chance he had to throw all session."}
+    - {text: "The length of each observation", correct: true}
     - {text: "The kind of object thrown", whyWrong: "That adds description but leaves the tallies just as hard to compare."}
   rationale: "Counts from sessions of different lengths become comparable when each is divided by the time observed."
 
@@ -98,18 +98,18 @@
   level: analyze
   stem: "Over a month, the average time between a student’s call-outs in class grows from 2 minutes to 10 minutes. What has happened to calling out?"
   options:
-    - {text: "Its rate has fallen", correct: true}
     - {text: "Its rate has risen", whyWrong: "More call-outs per hour would squeeze the gaps between them."}
     - {text: "Its duration has risen", whyWrong: "The figures describe the pauses, so the length of each call-out is unknown."}
     - {text: "Its latency has fallen", whyWrong: "No cue was timed; both figures run from one call-out to the next."}
+    - {text: "Its rate has fallen", correct: true}
   rationale: "Longer interresponse times leave room for fewer responses in the same period: about 30 an hour has become about 6."
 
 - id: rbt-a1-q11
   level: apply
   stem: "Which behavior is best suited to frequency recording?"
   options:
-    - {text: "Tossing a cup off the table", correct: true}
     - {text: "Humming for seconds or minutes at a time", whyWrong: "Bouts of such different lengths would each get one tally, hiding how much humming there was."}
+    - {text: "Tossing a cup off the table", correct: true}
     - {text: "Staying seated through a meal", whyWrong: "This is one long response, so the time it lasts is what matters."}
     - {text: "Tapping a finger very rapidly", whyWrong: "Responses that run together this quickly cannot be tallied accurately."}
   rationale: "Counting works best for brief responses of similar length with a clear start and end."
@@ -141,10 +141,10 @@
   vignette: "Once he gets going, Anselm dresses quickly and correctly. His father’s concern is that he sits on the bed for a long while after being asked to get dressed."
   stem: "Which data sheet entry speaks to that concern?"
   options:
-    - {text: "“Picked up his shirt 6 minutes after the request”", correct: true}
     - {text: "“Took 3 minutes from first garment to last”", whyWrong: "That is the duration of dressing, which is already quick."}
     - {text: "“Put on 5 garments following the request”", whyWrong: "That count shows how much he did and leaves out the wait before he did it."}
     - {text: "“Paused 10 seconds between his shirt and his pants”", whyWrong: "That is a gap between responses after he has started."}
+    - {text: "“Picked up his shirt 6 minutes after the request”", correct: true}
   rationale: "The problem is the delay between the instruction and starting, so the useful entry is a latency."
 
 - id: rbt-a1-q15
@@ -152,8 +152,8 @@
   vignette: "A technician is counting a teenager’s swearing during a 60-minute home session. For 15 of those minutes the teenager is in the yard with his uncle, out of earshot. She hears 6 swear words in the remaining time."
   stem: "What should she record?"
   options:
-    - {text: "6 responses in 45 minutes", correct: true}
     - {text: "6 responses in 60 minutes", whyWrong: "That treats the time in the yard as if she had listened and heard nothing."}
+    - {text: "6 responses in 45 minutes", correct: true}
     - {text: "8 responses in 60 minutes", whyWrong: "That adds two responses that she estimated and never heard."}
     - {text: "8 responses in 45 minutes", whyWrong: "The time is right, but the count has been scaled up beyond what she heard."}
   rationale: "A continuous record covers the time actually observed, so she reports what she heard and how long she could hear."

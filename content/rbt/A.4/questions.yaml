@@ -2,10 +2,10 @@
   level: apply
   stem: "A technician is setting up a line graph of how many minutes Philippa exercises each day. What belongs on the horizontal axis?"
   options:
-    - {text: "Days", correct: true}
     - {text: "Minutes", whyWrong: "The measure of behavior goes on the vertical axis."}
     - {text: "Types of exercise", whyWrong: "Categories along the bottom would make this a bar graph."}
     - {text: "Condition names", whyWrong: "These are written above the data, between phase change lines."}
+    - {text: "Days", correct: true}
   rationale: "The x-axis of a line graph shows the passage of time."
 
 - id: rbt-a4-q02
@@ -24,8 +24,8 @@
   figure: {type: line, alt: "Call-outs in ten sessions. Under Baseline the values are 8, 9, 8 and 9. A vertical line follows. Under Tokens the values are 8, 8, 4, 3, 2 and 2.", xLabel: "Sessions", yLabel: "Call-outs", panels: [{phases: [{label: "Baseline", values: [8, 9, 8, 9]}, {label: "Tokens", values: [8, 8, 4, 3, 2, 2]}]}]}
   stem: "In which session were tokens first used?"
   options:
-    - {text: "Session 5", correct: true}
     - {text: "Session 4", whyWrong: "That is the last point to the left of the phase change line, so it is still baseline."}
+    - {text: "Session 5", correct: true}
     - {text: "Session 7", whyWrong: "Call-outs dropped then, but tokens had already been in use for two sessions."}
     - {text: "Session 1", whyWrong: "Measurement began then, under the baseline label."}
   rationale: "The first point to the right of a phase change line is the first session of the new condition, whether or not behavior changes at once."
@@ -46,10 +46,10 @@
   vignette: "A technician watches Noemi for her full two-hour session. For the first time in months, she does not bite her hand at all."
   stem: "How should this session be graphed?"
   options:
-    - {text: "Plot a point at zero", correct: true}
     - {text: "Leave a gap in the path", whyWrong: "A gap tells the reader that no data were taken, which hides a real result."}
     - {text: "Add a phase change line", whyWrong: "Her behavior changed, but the procedures did not."}
     - {text: "Write a note in place of a point", whyWrong: "A note can accompany a data point but cannot stand in for one."}
+    - {text: "Plot a point at zero", correct: true}
   rationale: "She was observed and the behavior did not occur. Zero is real data."
 
 - id: rbt-a4-q06
@@ -57,9 +57,9 @@
   figure: {type: table, alt: "Eight trials of matching. Trials 3 and 6 are minus; the other six are plus.", title: "Matching (+ is correct)", columns: ["Trial", "Result"], rows: [["1", "+"], ["2", "+"], ["3", "–"], ["4", "+"], ["5", "+"], ["6", "–"], ["7", "+"], ["8", "+"]]}
   stem: "The y-axis of this program’s graph reads “Percent correct.” What value should be entered for the session?"
   options:
-    - {text: "75", correct: true}
     - {text: "6", whyWrong: "That is the number correct, which has not been converted to the graph’s unit."}
     - {text: "60", whyWrong: "That assumes ten trials, and just eight were run."}
+    - {text: "75", correct: true}
     - {text: "25", whyWrong: "That is the percentage of errors."}
   rationale: "The entry must match the axis: 6 correct out of 8 trials is 75%."
 
@@ -78,9 +78,9 @@
   level: apply
   stem: "Which event calls for a phase change line on a graph of a client’s elopement?"
   options:
-    - {text: "The supervisor adds a break card to the plan", correct: true}
     - {text: "Elopement reaches a new low", whyWrong: "A change in the data is shown by the points themselves."}
     - {text: "A new calendar month begins", whyWrong: "The x-axis already shows time, and conditions are the same."}
+    - {text: "The supervisor adds a break card to the plan", correct: true}
     - {text: "A second observer checks one session", whyWrong: "An agreement check leaves the client’s intervention as it was."}
   rationale: "Phase change lines mark changes in the conditions in effect, such as a new part of the intervention."
 
@@ -90,18 +90,18 @@
   figure: {type: line, alt: "Percent correct plotted for six sessions: 40, 50, 50, 70, 20 and 90.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [40, 50, 50, 70, 20, 90]}]}]}
   stem: "What should she do?"
   options:
-    - {text: "Replot session 5 at 80 and log the fix", correct: true}
     - {text: "Correct the fifth data sheet and initial the change", whyWrong: "The sheet is the original record, made during the session; the graph is copied from it."}
     - {text: "Remove the fifth point and leave a gap", whyWrong: "Data exist for that session, so its true value should appear."}
     - {text: "Report a loss of skill in the fifth session", whyWrong: "The learner scored 80% that day; the dip is an entry error."}
+    - {text: "Replot session 5 at 80 and log the fix", correct: true}
   rationale: "The graph shows 20 where the original record shows 80. An entry error is fixed from the raw data in a way that can be traced."
 
 - id: rbt-a4-q10
   level: apply
   stem: "A technician times each of a client’s tantrums and graphs the sum for each day. Which y-axis label fits?"
   options:
-    - {text: "Total minutes of tantrums", correct: true}
     - {text: "Tantrums per minute", whyWrong: "That is a rate, which comes from counting instead of timing."}
+    - {text: "Total minutes of tantrums", correct: true}
     - {text: "Number of tantrums", whyWrong: "That would be a tally, with no information about length."}
     - {text: "Minutes per tantrum", whyWrong: "That is an average, which would require dividing the sum by the number of episodes."}
   rationale: "The y-axis label names the behavior and the unit plotted, here summed duration."
@@ -111,9 +111,9 @@
   figure: {type: line, alt: "Two paths over six sessions. Grabbing is 9, 8, 6, 3, 2 and 1. Asking is 0, 2, 4, 6, 8 and 9.", xLabel: "Sessions", yLabel: "Responses per hour", panels: [{phases: [{label: "Teaching", series: {"Grabbing": [9, 8, 6, 3, 2, 1], "Asking": [0, 2, 4, 6, 8, 9]}}]}]}
   stem: "In which session did asking first occur more often than grabbing?"
   options:
-    - {text: "Session 4", correct: true}
     - {text: "Session 2", whyWrong: "Asking first appeared then, at 2 an hour against 8 for grabbing."}
     - {text: "Session 3", whyWrong: "The paths are close, but grabbing is still higher, 6 to 4."}
+    - {text: "Session 4", correct: true}
     - {text: "Session 6", whyWrong: "The gap in favor of asking is widest then, but it opened earlier."}
   rationale: "Use the legend to tell the paths apart. In session 4, asking is at 6 and grabbing at 3."
 
@@ -122,8 +122,8 @@
   vignette: "A supervisor wants one picture for a family meeting. It should compare Anouk’s average rate of requests at home, at school and at day camp. Day-to-day change is not of interest."
   stem: "Which display fits?"
   options:
-    - {text: "Bar graph", correct: true}
     - {text: "Line graph", whyWrong: "That shows change across sessions, which the supervisor does not need here."}
+    - {text: "Bar graph", correct: true}
     - {text: "Cumulative record", whyWrong: "That shows a running total over time instead of separate averages."}
     - {text: "Scatterplot", whyWrong: "That shows the times of day at which a behavior clusters."}
   rationale: "Bars compare summary values across separate categories, such as settings."
@@ -143,10 +143,10 @@
   level: recall
   stem: "Which two data points should be left unconnected on a line graph?"
   options:
-    - {text: "The last of baseline and the first of treatment", correct: true}
     - {text: "A very high point and a low one after it", whyWrong: "Consecutive points in one condition are joined however far apart their values are."}
     - {text: "A point at zero and the one after it", whyWrong: "Zero is a measured value and is part of the data path."}
     - {text: "The first and the second of treatment", whyWrong: "These are consecutive points within the same condition."}
+    - {text: "The last of baseline and the first of treatment", correct: true}
   rationale: "A data path does not cross a phase change line."
 
 - id: rbt-a4-q15
@@ -155,8 +155,8 @@
   figure: {type: line, alt: "The vertical axis is labeled Spitting per hour. Five sessions show 8, 7, 7, 6 and 5.", xLabel: "Sessions", yLabel: "Spitting per hour", panels: [{phases: [{label: "Intervention", values: [8, 7, 7, 6, 5]}]}]}
   stem: "What value should she plot?"
   options:
-    - {text: "4", correct: true}
     - {text: "12", whyWrong: "That is the raw count, which would look like a sharp rise on a graph of rate."}
     - {text: "2", whyWrong: "That divides by the session number instead of the hours observed."}
     - {text: "36", whyWrong: "That multiplies the count by the hours instead of dividing."}
+    - {text: "4", correct: true}
   rationale: "The y-axis is in responses per hour, so 12 responses in 3 hours is plotted as 4."

@@ -3,8 +3,8 @@
   figure: {type: line, alt: "Steps completed over nine sessions: 2, 3, 5, 4, 6, 8, 9, 11 and 10.", xLabel: "Sessions", yLabel: "Steps completed", panels: [{phases: [{label: "Teaching", values: [2, 3, 5, 4, 6, 8, 9, 11, 10]}]}]}
   stem: "Which description fits these data?"
   options:
-    - {text: "Increasing trend", correct: true}
     - {text: "Decreasing trend", whyWrong: "The last point dips, but one session does not reverse the direction of nine."}
+    - {text: "Increasing trend", correct: true}
     - {text: "Zero trend", whyWrong: "A flat path would end near where it began; this one goes from 2 to 10."}
     - {text: "High variability", whyWrong: "The points stay close to a straight line, with dips of just one step."}
   rationale: "Trend is the overall direction. A line through these points climbs from left to right."
@@ -25,9 +25,9 @@
   figure: {type: line, alt: "Baseline values are 15, 14, 15, 14 and 15. Intervention values are 5, 6, 5, 6 and 5.", xLabel: "Sessions", yLabel: "Interruptions per hour", panels: [{phases: [{label: "Baseline", values: [15, 14, 15, 14, 15]}, {label: "Intervention", values: [5, 6, 5, 6, 5]}]}]}
   stem: "What changed from baseline to intervention?"
   options:
-    - {text: "Level", correct: true}
     - {text: "Trend", whyWrong: "The path is flat within each phase, so its direction is the same."}
     - {text: "Variability", whyWrong: "The points stay within one response of each other in both phases."}
+    - {text: "Level", correct: true}
     - {text: "Level and trend", whyWrong: "The data stepped down, but neither phase has a slope."}
   rationale: "The data moved from about 15 to about 5 while staying flat and stable. That is a change in height alone."
 
@@ -36,10 +36,10 @@
   figure: {type: line, alt: "Baseline values are 50, 85, 15, 20, 80 and 50. Checklist values are 50, 52, 48, 51, 49 and 50.", xLabel: "Shifts", yLabel: "Percent of tasks done", yMax: 100, panels: [{phases: [{label: "Baseline", values: [50, 85, 15, 20, 80, 50]}, {label: "Checklist", values: [50, 52, 48, 51, 49, 50]}]}]}
   stem: "What is the clearest difference after the checklist was introduced?"
   options:
-    - {text: "Variability decreased", correct: true}
     - {text: "Level decreased", whyWrong: "The highest points are gone, but both phases average 50%."}
     - {text: "Level increased", whyWrong: "The lowest points are gone, but the average has not moved."}
     - {text: "Trend increased", whyWrong: "The checklist phase is flat from its first shift to its last."}
+    - {text: "Variability decreased", correct: true}
   rationale: "Both phases center on 50%. The points went from wide swings to a narrow band."
 
 - id: rbt-a7-q05
@@ -60,10 +60,10 @@
   figure: {type: line, alt: "Scratching per hour over nine sessions: 2, 2, 1, 2, 4, 5, 7, 9 and 11.", xLabel: "Sessions", yLabel: "Scratching others per hour", panels: [{phases: [{label: "Intervention", values: [2, 2, 1, 2, 4, 5, 7, 9, 11]}]}]}
   stem: "What should she do?"
   options:
-    - {text: "Tell her supervisor today, changing nothing yet", correct: true}
     - {text: "Suspend the plan until the meeting", whyWrong: "Stopping an intervention is the supervisor’s decision."}
     - {text: "Gather more data to bring to the meeting", whyWrong: "Five straight increases in a harmful behavior should not wait two weeks."}
     - {text: "Add richer reinforcement to the plan", whyWrong: "That changes the plan without the supervisor’s direction."}
+    - {text: "Tell her supervisor today, changing nothing yet", correct: true}
   rationale: "Scratching shows a clear trend in the wrong direction. The technician reports it promptly and leaves changes to the supervisor."
 
 - id: rbt-a7-q07
@@ -71,8 +71,8 @@
   figure: {type: line, alt: "Percent correct over ten sessions: 10, 25, 40, 50, 55, 50, 55, 50, 55 and 50.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [10, 25, 40, 50, 55, 50, 55, 50, 55, 50]}]}]}
   stem: "The goal for this skill is 90%. Which summary is accurate?"
   options:
-    - {text: "Scores rose, then flattened short of the goal", correct: true}
     - {text: "Scores are rising steadily toward the goal", whyWrong: "That was true for four sessions, but the last six show no gain."}
+    - {text: "Scores rose, then flattened short of the goal", correct: true}
     - {text: "Scores rose, then fell back toward the start", whyWrong: "The later points hold near 50%, far above the opening 10%."}
     - {text: "Scores are too variable to summarize", whyWrong: "The later points differ by just 5 percentage points."}
   rationale: "An early increasing trend gave way to a zero trend near 50%. This plateau is worth reporting."
@@ -83,9 +83,9 @@
   figure: {type: line, alt: "Percent independent over nine sessions: 85, 90, 85, 90, 30, 90, 85, 90 and 85.", xLabel: "Sessions", yLabel: "Percent independent", yMax: 100, panels: [{phases: [{label: "Teaching", values: [85, 90, 85, 90, 30, 90, 85, 90, 85]}]}]}
   stem: "Which description is best?"
   options:
-    - {text: "A high, flat path with one outlier", correct: true}
     - {text: "A falling trend, then a rising trend", whyWrong: "A trend takes several points, and the drop and recovery involve a single session."}
     - {text: "A lasting drop in level at session 5", whyWrong: "The very next point is back at 90%."}
+    - {text: "A high, flat path with one outlier", correct: true}
     - {text: "A moderate level with constant bounce", whyWrong: "Eight of the nine points lie between 85% and 90%."}
   rationale: "One unusual point, with a likely explanation, does not alter the overall level or trend."
 
@@ -105,10 +105,10 @@
   figure: {type: line, alt: "Two paths over seven sessions. Break requests are 1, 2, 4, 5, 7, 9 and 10. Yelling is 6, 7, 6, 7, 6, 7 and 6.", xLabel: "Sessions", yLabel: "Responses per hour", panels: [{phases: [{label: "Intervention", series: {"Requests": [1, 2, 4, 5, 7, 9, 10], "Yelling": [6, 7, 6, 7, 6, 7, 6]}}]}]}
   stem: "Which statement matches the graph?"
   options:
-    - {text: "Requests are rising while yelling is flat", correct: true}
     - {text: "Requests are rising while yelling is falling", whyWrong: "Yelling ends below requests, but it is still at 6 or 7 an hour."}
     - {text: "Requests are flat while yelling is rising", whyWrong: "That swaps the two paths in the legend."}
     - {text: "Requests are flat while yelling is falling", whyWrong: "Requests went from 1 to 10, and yelling has not dropped."}
+    - {text: "Requests are rising while yelling is flat", correct: true}
   rationale: "Read each path by itself. Being overtaken by another path does not give yelling a downward trend."
 
 - id: rbt-a7-q11
@@ -117,8 +117,8 @@
   figure: {type: line, alt: "Nail biting per hour in six baseline sessions: 14, 12, 11, 8, 7 and 5.", xLabel: "Sessions", yLabel: "Nail biting per hour", panels: [{phases: [{label: "Baseline", values: [14, 12, 11, 8, 7, 5]}]}]}
   stem: "Which feature of the data most likely explains her request?"
   options:
-    - {text: "The behavior is already improving", correct: true}
     - {text: "The behavior is steadily worsening", whyWrong: "For a behavior to be reduced, a falling path is a change for the better."}
+    - {text: "The behavior is already improving", correct: true}
     - {text: "The points bounce too much to read", whyWrong: "Each point lies close to a smooth downward line."}
     - {text: "The points are too few to show a trend", whyWrong: "Six points in one direction are plenty to show one."}
   rationale: "With a therapeutic trend in baseline, any further drop could not be credited to the intervention, which may not even be needed."
@@ -127,9 +127,9 @@
   level: apply
   stem: "Four learners’ last five scores are listed in order. Which set is the most variable?"
   options:
-    - {text: "20, 75, 30, 90, 35", correct: true}
     - {text: "90, 95, 90, 95, 90", whyWrong: "These scores are the highest in level, but they barely differ."}
     - {text: "20, 30, 40, 50, 60", whyWrong: "These change by a steady trend, with no bounce around it."}
+    - {text: "20, 75, 30, 90, 35", correct: true}
     - {text: "15, 10, 15, 10, 15", whyWrong: "These go up and down, but within a band of 5 points."}
   rationale: "Variability is the size of the bounce from session to session, here 45 to 60 points each time."
 
@@ -137,8 +137,8 @@
   level: recall
   stem: "On a line graph, what does level refer to?"
   options:
-    - {text: "Where the points sit on the vertical axis", correct: true}
     - {text: "How flat the path is across sessions", whyWrong: "Flatness is zero trend, which can occur at any level."}
+    - {text: "Where the points sit on the vertical axis", correct: true}
     - {text: "How closely the points cluster together", whyWrong: "That describes variability."}
     - {text: "Which step of the program is in effect", whyWrong: "That is shown by the condition label."}
   rationale: "Level is the height of the data, often summarized by the mean or median."
@@ -148,10 +148,10 @@
   figure: {type: line, alt: "Two panels of six sessions. At home the values are 8, 9, 8, 9, 8 and 9. At work they are 1, 2, 3, 4, 5 and 6.", xLabel: "Sessions", yLabel: "Conversations started", yMax: 10, panels: [{title: "Home", phases: [{label: "", values: [8, 9, 8, 9, 8, 9]}]}, {title: "Work", phases: [{label: "", values: [1, 2, 3, 4, 5, 6]}]}]}
   stem: "Compared with the data from home, what do the data from work show?"
   options:
-    - {text: "A lower level and a steeper trend", correct: true}
     - {text: "A higher level and a steeper trend", whyWrong: "The work path is climbing, but its best point is still under the worst at home."}
     - {text: "A lower level and a flatter trend", whyWrong: "Home is the flat path; work gains one conversation each session."}
     - {text: "A higher level and a flatter trend", whyWrong: "That describes home as compared with work."}
+    - {text: "A lower level and a steeper trend", correct: true}
   rationale: "Level and trend are separate features. The work data sit lower on the axis and rise faster."
 
 - id: rbt-a7-q15
@@ -160,9 +160,9 @@
   figure: {type: line, alt: "Refusals over ten days: 2, 10, 1, 11, 2, 9, 3, 11, 2 and 10.", xLabel: "Days", yLabel: "Refusals per hour", panels: [{phases: [{label: "Intervention", values: [2, 10, 1, 11, 2, 9, 3, 11, 2, 10]}]}]}
   stem: "Which observation should she pass to her supervisor?"
   options:
-    - {text: "Refusals run higher at the day program", correct: true}
     - {text: "Refusals run higher at the clinic", whyWrong: "Clinic days are the odd ones, where the points sit between 1 and 3."}
     - {text: "Refusals are climbing in both places", whyWrong: "The graph ends higher than it starts, but each setting’s own points are flat."}
+    - {text: "Refusals run higher at the day program", correct: true}
     - {text: "Refusals are unrelated to the place", whyWrong: "The highs and lows alternate exactly with the two locations."}
   rationale: "Each peak falls on an even-numbered day. Variability often traces to something that differs between sessions."
 

@@ -2,8 +2,8 @@
   level: apply
   stem: "Watching the same session, a technician counts 16 instances of hand raising and her supervisor counts 20. What is their total count agreement?"
   options:
-    - {text: "80%", correct: true}
     - {text: "20%", whyWrong: "That is the share by which the two counts differ."}
+    - {text: "80%", correct: true}
     - {text: "44%", whyWrong: "That divides her count by the sum of both counts."}
     - {text: "125%", whyWrong: "That divides the larger count by the smaller; agreement cannot exceed 100%."}
   rationale: "Divide the smaller count by the larger: 16 over 20 is 80%."
@@ -13,10 +13,10 @@
   figure: {type: table, alt: "Ten intervals. Both observers scored plus in 1, 4, 6 and 9, and both scored minus in 2, 7 and 10. They differ in 3, 5 and 8.", title: "Partial-interval data", columns: ["Interval", "Observer 1", "Observer 2"], rows: [["1", "+", "+"], ["2", "–", "–"], ["3", "+", "–"], ["4", "+", "+"], ["5", "–", "+"], ["6", "+", "+"], ["7", "–", "–"], ["8", "+", "–"], ["9", "+", "+"], ["10", "–", "–"]]}
   stem: "On what percentage of intervals did the observers agree?"
   options:
-    - {text: "70%", correct: true}
     - {text: "40%", whyWrong: "That counts shared pluses and overlooks the three shared minuses."}
     - {text: "83%", whyWrong: "That compares their totals, 5 and 6, without checking interval by interval."}
     - {text: "30%", whyWrong: "That is the share of intervals on which they differed."}
+    - {text: "70%", correct: true}
   rationale: "They match on four pluses and three minuses, which is 7 of 10 intervals."
 
 - id: rbt-a8-q03
@@ -24,9 +24,9 @@
   vignette: "A supervisor watches a technician run a toileting program. She holds a list of the program’s steps and checks off each one that the technician performs as written."
   stem: "What is the supervisor measuring?"
   options:
-    - {text: "Procedural fidelity", correct: true}
     - {text: "Interobserver agreement", whyWrong: "For that she would record the client’s behavior and compare her data with the technician’s."}
     - {text: "Social validity", whyWrong: "That concerns whether the client and family find the goals and methods acceptable."}
+    - {text: "Procedural fidelity", correct: true}
     - {text: "Response generalization", whyWrong: "That concerns new forms of the client’s behavior, and she is scoring the technician."}
   rationale: "She is scoring how closely the technician’s actions match the written procedure."
 
@@ -46,9 +46,9 @@
   vignette: "A technician often points toward the right picture during trials and then scores the response as independent. Within a week, Liesel’s graph reaches the mastery criterion."
   stem: "What is the most likely result?"
   options:
-    - {text: "Teaching will end before she has the skill", correct: true}
     - {text: "Teaching will go on longer than she needs", whyWrong: "That risk comes from scores that are too low, and these are inflated."}
     - {text: "More intrusive prompts will be put in her plan", whyWrong: "The graph suggests that she needs no help, so nobody would add any."}
+    - {text: "Teaching will end before she has the skill", correct: true}
     - {text: "Her reinforcers will be judged ineffective", whyWrong: "High scores would make the reinforcers look as if they work well."}
   rationale: "Scoring prompted responses as independent produces false mastery, and the team will move on too soon."
 
@@ -57,10 +57,10 @@
   vignette: "After a month of a new plan, Tavish’s aggression has not decreased. Two observers agree on his aggression data 95% of the time. Checks show that staff carry out 40% of the plan’s steps correctly."
   stem: "What can the team conclude?"
   options:
-    - {text: "The plan has not yet had a fair test", correct: true}
     - {text: "The plan does not suit this client", whyWrong: "That could be judged only after the plan had been run as written."}
     - {text: "The aggression data are unreliable", whyWrong: "Agreement of 95% suggests that the measurement is consistent."}
     - {text: "The definition needs rewriting", whyWrong: "A poor definition would show up as low agreement between observers."}
+    - {text: "The plan has not yet had a fair test", correct: true}
   rationale: "With fidelity at 40%, the data describe something other than the written plan. Dropping it now could discard a plan that works."
 
 - id: rbt-a8-q07
@@ -68,8 +68,8 @@
   figure: {type: table, alt: "A checklist of five steps over two trials. Gains attention, gives instruction once and records data are yes on both trials. Waits 3 seconds is no then yes. Reinforces at once is no on both.", title: "Fidelity check", columns: ["Step", "Trial 1", "Trial 2"], rows: [["Gains attention", "Yes", "Yes"], ["Instructs once", "Yes", "Yes"], ["Waits 3 seconds", "No", "Yes"], ["Reinforces at once", "No", "No"], ["Records data", "Yes", "Yes"]]}
   stem: "Across all the scored opportunities, what was the technician’s fidelity?"
   options:
-    - {text: "70%", correct: true}
     - {text: "60%", whyWrong: "That is the first trial alone."}
+    - {text: "70%", correct: true}
     - {text: "80%", whyWrong: "That is the second trial alone."}
     - {text: "30%", whyWrong: "That is the share of opportunities with an error."}
   rationale: "Seven of the ten scored steps were carried out as written."
@@ -90,19 +90,19 @@
   vignette: "Ruslan’s plan says that screaming no longer gets him the tablet. His technician follows this most of the time, but about once a week she hands it over when the screaming is very long."
   stem: "What is the main risk of these lapses?"
   options:
-    - {text: "The screams will get harder to reduce", correct: true}
     - {text: "The tablet will lose its value", whyWrong: "A weekly turn is far too little to cause satiation."}
     - {text: "Screaming will fade too quickly", whyWrong: "Occasional payoffs slow a behavior’s decline."}
     - {text: "Observers will disagree on the count", whyWrong: "The lapses alter what follows screaming, not how easily it is scored."}
+    - {text: "The screams will get harder to reduce", correct: true}
   rationale: "Occasional departures from the plan reinforce long screams intermittently, which makes the behavior harder to reduce."
 
 - id: rbt-a8-q10
   level: apply
   stem: "A plan says to give one token after each correct answer and none after errors. Which is an error of commission?"
   options:
-    - {text: "Giving a token after a wrong answer", correct: true}
     - {text: "Forgetting a token after a right answer", whyWrong: "Leaving out a required step is an error of omission."}
     - {text: "Withholding a token after a wrong answer", whyWrong: "That is just what the plan calls for."}
+    - {text: "Giving a token after a wrong answer", correct: true}
     - {text: "Tallying a right answer as a wrong one", whyWrong: "That is a recording error, which harms accuracy instead of fidelity."}
   rationale: "A commission error adds something that the procedure does not call for."
 
@@ -111,8 +111,8 @@
   vignette: "A training video contains exactly 20 instances of a behavior. A technician scores it on three separate days and counts 14 each time."
   stem: "How is her measurement best described?"
   options:
-    - {text: "Reliable but not accurate", correct: true}
     - {text: "Accurate but not reliable", whyWrong: "Her counts are perfectly consistent, and none matches the true value."}
+    - {text: "Reliable but not accurate", correct: true}
     - {text: "Both accurate and reliable", whyWrong: "Accuracy would require a count of 20."}
     - {text: "Neither accurate nor reliable", whyWrong: "Getting 14 three times shows consistency, even though 14 is wrong."}
   rationale: "Reliability is getting the same value again. Accuracy is getting the true value."
@@ -133,8 +133,8 @@
   figure: {type: line, alt: "Recorded skin picking per hour. With the first technician: 11, 12, 10, 12 and 11. With the new technician: 3, 2, 3, 3 and 2.", xLabel: "Sessions", yLabel: "Skin picking per hour", panels: [{phases: [{label: "First tech", values: [11, 12, 10, 12, 11]}, {label: "New tech", values: [3, 2, 3, 3, 2]}]}]}
   stem: "What most likely accounts for the drop on the graph?"
   options:
-    - {text: "The two technicians score the behavior differently", correct: true}
     - {text: "The new technician runs the plan more faithfully", whyWrong: "That would produce a real decrease, which the videos would show."}
+    - {text: "The two technicians score the behavior differently", correct: true}
     - {text: "The plan has begun to take effect", whyWrong: "An effective plan would reduce picking on the videos as well as on the graph."}
     - {text: "The client is reacting to a new observer", whyWrong: "Reactivity is a true change in behavior, and the videos show none."}
   rationale: "The numbers changed when the observer did, while the behavior stayed the same. That points to a measurement problem."
@@ -144,10 +144,10 @@
   vignette: "A technician is sure that a new visual schedule will help Barnaby. From the day it starts, she scores borderline intervals as “on task,” although she scored the same kind as “off task” the day before."
   stem: "Which threat to the data is this?"
   options:
-    - {text: "Observer bias", correct: true}
     - {text: "Reactivity", whyWrong: "That would be Barnaby working differently because he knows that he is watched."}
     - {text: "Omission error", whyWrong: "That is a skipped step in the intervention, and the schedule is being used as planned."}
     - {text: "Treatment drift", whyWrong: "That is a gradual change in how a procedure is run, not in how it is scored."}
+    - {text: "Observer bias", correct: true}
   rationale: "Her expectation is tilting her scoring, which can make an ineffective intervention look helpful."
 
 - id: rbt-a8-q15
@@ -155,8 +155,8 @@
   vignette: "Rereading a program, a technician finds that it calls for a 5-second wait before prompting. For two weeks she has been prompting after about 1 second. The learner’s independent responses have stayed near zero."
   stem: "What should she do?"
   options:
-    - {text: "Follow the program from now on and disclose the mistake", correct: true}
     - {text: "Start waiting 5 seconds and delete the two weeks of data", whyWrong: "Those data are part of the record; they need an explanation, not removal."}
     - {text: "Keep the 1-second wait so that the data stay comparable", whyWrong: "Consistency with a mistake keeps denying the learner a chance to respond."}
+    - {text: "Follow the program from now on and disclose the mistake", correct: true}
     - {text: "Ask her supervisor to replace the target with an easier one", whyWrong: "The flat data may reflect her early prompts and not the target’s difficulty."}
   rationale: "She should return to the written procedure and disclose the lapse, so that the flat data are not misread as a failure to learn."

@@ -3,10 +3,10 @@
   vignette: "A supervisor hands a technician an ordered list of early math skills taken from the program that Zephyr will be taught from. The technician tests each one. The first skills that he misses will become his targets."
   stem: "What kind of assessment is this?"
   options:
-    - {text: "Curriculum-based assessment", correct: true}
     - {text: "Developmental assessment", whyWrong: "That would compare Zephyr with what is typical for his age."}
     - {text: "Functional behavior assessment", whyWrong: "That looks for the reasons a challenging behavior occurs."}
     - {text: "Preference assessment", whyWrong: "That would identify items and activities that he likes."}
+    - {text: "Curriculum-based assessment", correct: true}
   rationale: "The items come from the teaching sequence itself, and the results show where in it to begin."
 
 - id: rbt-b2-q02
@@ -14,9 +14,9 @@
   vignette: "A technician helps as a clinician checks whether Amara, who is 30 months old, stacks blocks, combines words and walks up stairs. The results will be compared with what most children do at that age."
   stem: "What kind of assessment is this?"
   options:
-    - {text: "Developmental assessment", correct: true}
     - {text: "Curriculum-based assessment", whyWrong: "That would place her within a teaching sequence instead of against her age group."}
     - {text: "Social skills assessment", whyWrong: "That would center on how she interacts with other people."}
+    - {text: "Developmental assessment", correct: true}
     - {text: "Descriptive assessment", whyWrong: "That records what happens before and after a behavior of concern."}
   rationale: "Skills across several areas are being compared with age milestones."
 
@@ -36,8 +36,8 @@
   vignette: "A protocol for baseline probes allows 5 seconds and no prompts. The technician says, “Touch your elbow.” Marguerite looks at her and does nothing for 5 seconds."
   stem: "What should the technician do next?"
   options:
-    - {text: "Record no response and present the next item", correct: true}
     - {text: "Model the action and record it as prompted", whyWrong: "That is a teaching step, which this protocol rules out."}
+    - {text: "Record no response and present the next item", correct: true}
     - {text: "Repeat the instruction and wait again", whyWrong: "A second chance changes the conditions under which the item is scored."}
     - {text: "Leave the item blank and retry it later", whyWrong: "She had a fair opportunity, so the result is data."}
   rationale: "A probe shows what the learner does without help, and not responding is a valid result."
@@ -57,8 +57,8 @@
   vignette: "After watching a technician run assessment probes, Cyprian’s mother asks, “So what age level is he at? Is he far behind?”"
   stem: "What is the best reply?"
   options:
-    - {text: "“The analyst will go over that; I’ll pass on your question.”", correct: true}
     - {text: "“Roughly age three, but the analyst will confirm.”", whyWrong: "Even a hedged estimate is an interpretation that the technician is not qualified to give."}
+    - {text: "“The analyst will go over that; I’ll pass on your question.”", correct: true}
     - {text: "“He did really well today, so I wouldn’t worry about it.”", whyWrong: "Reassurance of this kind is a judgment about results that have not been analyzed."}
     - {text: "“Here is the scoring guide, so you can look up his level.”", whyWrong: "That leaves a parent to interpret raw scores without the person responsible for them."}
   rationale: "Interpreting results is the supervisor’s job. The technician makes sure that the question reaches that person."
@@ -68,10 +68,10 @@
   figure: {type: bar, alt: "Percent of items passed: matching 90, imitation 55, labeling 40 and requesting 10.", xLabel: "Skill area", yLabel: "Percent of items passed", yMax: 100, bars: [{label: "Imitation", value: 55}, {label: "Matching", value: 90}, {label: "Requesting", value: 10}, {label: "Labeling", value: 40}]}
   stem: "Going by these results, which task is this learner most likely to do without help?"
   options:
-    - {text: "Putting a sock with an identical sock", correct: true}
     - {text: "Asking for a sock when his feet are cold", whyWrong: "That is requesting, his weakest area at 10%."}
     - {text: "Saying “sock” when he is shown one", whyWrong: "That is labeling, where he passed fewer than half of the items."}
     - {text: "Waving a sock after an adult waves one", whyWrong: "That is imitation, where he passed just over half."}
+    - {text: "Putting a sock with an identical sock", correct: true}
   rationale: "Pairing identical items is matching, the clear strength in this profile."
 
 - id: rbt-b2-q08
@@ -79,9 +79,9 @@
   figure: {type: table, alt: "Three probes each. Zips coat: plus, plus, plus. Buttons shirt: plus, prompted, plus. Ties shoes: minus, minus, minus. Puts on hat: plus, plus, plus. Buckles belt: minus, plus, plus.", title: "+ independent, P prompted, – error", columns: ["Skill", "1", "2", "3"], rows: [["Zips coat", "+", "+", "+"], ["Buttons shirt", "+", "P", "+"], ["Ties shoes", "–", "–", "–"], ["Puts on hat", "+", "+", "+"], ["Buckles belt", "–", "+", "+"]]}
   stem: "A skill passes if it is independent on all three probes. How many skills pass?"
   options:
-    - {text: "2", correct: true}
     - {text: "3", whyWrong: "That counts buttoning, although one of its probes was prompted."}
     - {text: "4", whyWrong: "That accepts two independent probes out of three."}
+    - {text: "2", correct: true}
     - {text: "1", whyWrong: "That is the number of skills with no correct probes."}
   rationale: "Zipping and putting on a hat are the two rows with three independent responses."
 
@@ -90,8 +90,8 @@
   vignette: "On a direct probe, Leocadia does not name any colors. Her grandfather, who is watching, says that she names them all the time at home."
   stem: "How should the technician record this?"
   options:
-    - {text: "Mark the item as missed, adding what he said", correct: true}
     - {text: "Score the probe as passed and note his report", whyWrong: "The score must reflect what was observed during the probe."}
+    - {text: "Mark the item as missed, adding what he said", correct: true}
     - {text: "Score the probe as failed and omit his remark", whyWrong: "His report may point to a skill that has not generalized, which the supervisor should know."}
     - {text: "Leave the probe unscored until the two agree", whyWrong: "The probe was run properly, so its result stands."}
   rationale: "Direct results and caregiver reports are both useful, and they are recorded as separate things."
@@ -112,9 +112,9 @@
   vignette: "An assessment protocol says to give no feedback on whether answers are right, and to keep the learner motivated in other ways. After ten items, Suniti is starting to fidget."
   stem: "Which action fits the protocol?"
   options:
-    - {text: "Thanking her for her effort", correct: true}
     - {text: "Praising her after each correct answer", whyWrong: "That tells her which answers were right."}
     - {text: "Showing her the answers that she missed", whyWrong: "Correction is feedback, and it teaches the items being tested."}
+    - {text: "Thanking her for her effort", correct: true}
     - {text: "Hinting at the harder answers", whyWrong: "Hints would raise her score above what she can do alone."}
   rationale: "Reinforcing cooperation keeps the session pleasant without teaching the test items."
 
@@ -123,10 +123,10 @@
   vignette: "Wanting Evaristo to do well, a technician guides his hands on several self-care items and scores them as passed."
   stem: "What is the most likely effect on his program?"
   options:
-    - {text: "Needed teaching will be skipped", correct: true}
     - {text: "Skills that he has will be taught again", whyWrong: "That follows from scores that are too low, and these are too high."}
     - {text: "His goals will be set at too easy a level", whyWrong: "Inflated scores lead to goals that are too advanced."}
     - {text: "Extra prompts will be written in", whyWrong: "The record shows no need for help, so none would be planned."}
+    - {text: "Needed teaching will be skipped", correct: true}
   rationale: "Items marked as passed are not chosen for teaching, so help given during assessment hides real deficits."
 
 - id: rbt-b2-q13
@@ -134,9 +134,9 @@
   vignette: "One checklist item reads, “Accepts a toy offered by a peer.” During the whole observation, no child offers Kalinda a toy."
   stem: "How should the technician mark the item?"
   options:
-    - {text: "No opportunity", correct: true}
     - {text: "Skill not present", whyWrong: "That would report a deficit although she had no chance to respond."}
     - {text: "Passed", whyWrong: "Nothing was observed that could earn credit."}
+    - {text: "No opportunity", correct: true}
     - {text: "Emerging skill", whyWrong: "That implies that she did part of it or did it some of the time."}
   rationale: "An item can be scored only when the situation that calls for the skill has occurred."
 
@@ -145,10 +145,10 @@
   vignette: "Minh’s family speaks Vietnamese at home. He fails most of the instruction-following items, which the technician gives in English. At pickup she sees him follow several two-step directions from his mother."
   stem: "What is most important to tell the supervisor?"
   options:
-    - {text: "The test language may have lowered his score", correct: true}
     - {text: "He follows directions when he feels like doing so", whyWrong: "That infers a motive and overlooks the difference in language."}
     - {text: "His score should be changed to a pass", whyWrong: "An informal observation is reported alongside a score and does not replace it."}
     - {text: "He appears to have a language processing disorder", whyWrong: "Technicians do not diagnose, and he understood his mother well."}
+    - {text: "The test language may have lowered his score", correct: true}
   rationale: "The items may have measured his English instead of his ability to follow instructions."
 
 - id: rbt-b2-q15
@@ -165,8 +165,8 @@
   level: recall
   stem: "What does the VB-MAPP mainly assess?"
   options:
-    - {text: "Early language and related learning skills", correct: true}
     - {text: "The functions of a challenging behavior", whyWrong: "Those are identified by a functional behavior assessment."}
+    - {text: "Early language and related learning skills", correct: true}
     - {text: "Whether a child has autism", whyWrong: "It is not a diagnostic instrument."}
     - {text: "Job and community skills for adults", whyWrong: "Those are covered by functional living skills tools."}
   rationale: "It samples milestones such as requesting, labeling, imitation and play, to guide what is taught next."
@@ -175,9 +175,9 @@
   level: apply
   stem: "A team wants to know whether Horatio can make a sandwich. Which method is a direct assessment?"
   options:
-    - {text: "Watching him try it in the kitchen", correct: true}
     - {text: "Having his sister rate his kitchen skills", whyWrong: "A rating depends on someone’s memory and judgment."}
     - {text: "Asking him to say how well he can make one", whyWrong: "Describing a skill is not the same as performing it."}
+    - {text: "Watching him try it in the kitchen", correct: true}
     - {text: "Reading last year’s report on his cooking", whyWrong: "A record gives secondhand information that may be out of date."}
   rationale: "Direct assessment means observing the person perform the skill itself."
 
@@ -186,8 +186,8 @@
   vignette: "In a role-play with his technician, Tiernan asks to join a game on 5 of 5 tries. The supervisor wants to know whether he uses this skill in daily life."
   stem: "Which data would answer that best?"
   options:
-    - {text: "Watching him near classmates at recess", correct: true}
     - {text: "Repeating the role-play with a new script", whyWrong: "That is still a staged situation with an adult."}
+    - {text: "Watching him near classmates at recess", correct: true}
     - {text: "Asking him what he would do at recess", whyWrong: "Knowing what to say does not show that he does it."}
     - {text: "Having him judge videos of other children", whyWrong: "That tests whether he recognizes the skill in others."}
   rationale: "Social skills shown with an adult may not appear with peers, so they are observed where they are needed."
@@ -197,10 +197,10 @@
   vignette: "A supervisor texts a technician, asking her to run one section of an assessment this afternoon. The technician has never seen this tool or been trained on it."
   stem: "What should she do?"
   options:
-    - {text: "Ask to be trained on it first", correct: true}
     - {text: "Read the manual and run it as well as she can", whyWrong: "Reading alone does not establish that she can give and score it correctly."}
     - {text: "Run a similar tool that she already knows well", whyWrong: "Choosing a different assessment is not her decision."}
     - {text: "Have the parent answer the items instead", whyWrong: "That changes a direct test into an interview without approval."}
+    - {text: "Ask to be trained on it first", correct: true}
   rationale: "Technicians carry out procedures after they have been trained, and untrained testing gives doubtful scores."
 
 - id: rbt-b2-q20
@@ -219,10 +219,10 @@
   figure: {type: table, alt: "Percent correct with no reward and with a reward. Sorting mail 20 and 95. Making change 10 and 10. Wiping tables 95 and 100. Telling time 45 and 50.", title: "Percent correct, same day", columns: ["Task", "No reward", "Reward offered"], rows: [["Making change", "10", "10"], ["Sorting mail", "20", "95"], ["Wiping tables", "95", "100"], ["Telling time", "45", "50"]]}
   stem: "A supervisor had a technician probe four tasks in two ways, with no teaching. Which task looks like a problem of motivation instead of a missing skill?"
   options:
-    - {text: "Sorting mail", correct: true}
     - {text: "Making change", whyWrong: "It stays at 10% even with a reward, which suggests that the skill is missing."}
     - {text: "Wiping tables", whyWrong: "It is done well in both conditions, so there is no problem to explain."}
     - {text: "Telling time", whyWrong: "The reward made almost no difference to this partly learned skill."}
+    - {text: "Sorting mail", correct: true}
   rationale: "A jump from 20% to 95% with no teaching shows that the skill was already there."
 
 - id: rbt-b2-q22
@@ -240,9 +240,9 @@
   level: apply
   stem: "A supervisor plans to teach Lemuel by video modeling and first asks the technician to probe a prerequisite. Which probe fits?"
   options:
-    - {text: "Whether he copies actions that he sees", correct: true}
     - {text: "Whether he names people on a screen", whyWrong: "He could learn from a video without being able to name anyone in it."}
     - {text: "Whether he follows written directions", whyWrong: "Video modeling shows the skill, so reading is not needed."}
+    - {text: "Whether he copies actions that he sees", correct: true}
     - {text: "Whether he sorts pictures by color", whyWrong: "Sorting has no part in learning from a demonstration."}
   rationale: "A prerequisite is a skill that the new learning depends on, and learning from a model depends on imitation."
 
@@ -251,8 +251,8 @@
   vignette: "On the day of her six-month reassessment, Isaura has a heavy cold and slept for four hours. She misses many items that she does easily in most sessions."
   stem: "What should the technician turn in?"
   options:
-    - {text: "Today’s scores, with a note about her condition", correct: true}
     - {text: "Her usual scores, with a note about her condition", whyWrong: "Those were not obtained in this assessment."}
+    - {text: "Today’s scores, with a note about her condition", correct: true}
     - {text: "Today’s scores, with a note that she has regressed", whyWrong: "That is an interpretation, and one sick day does not support it."}
     - {text: "Today’s scores, with the missed items removed", whyWrong: "Dropping the errors would misrepresent what happened."}
   rationale: "The technician reports what was observed, plus the facts that may have affected it. The supervisor decides whether to retest."

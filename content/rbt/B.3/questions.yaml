@@ -3,10 +3,10 @@
   vignette: "For a week, a technician sits at the back of Odhran’s classroom during normal lessons. Each time he shouts, she writes down what happened just before and just after. She changes nothing about the routine."
   stem: "Which method is she using?"
   options:
-    - {text: "Descriptive assessment", correct: true}
     - {text: "Functional analysis", whyWrong: "She would have to arrange the antecedents and consequences on purpose."}
     - {text: "Indirect assessment", whyWrong: "She would be asking the teacher about shouting instead of seeing it."}
     - {text: "Curriculum-based assessment", whyWrong: "That would test which academic skills he has."}
+    - {text: "Descriptive assessment", correct: true}
   rationale: "Observing and recording naturally occurring events around a behavior is descriptive assessment."
 
 - id: rbt-b3-q02
@@ -14,9 +14,9 @@
   vignette: "Under an analyst’s direction, a technician runs a series of 10-minute sessions with Paloma. In some, hitting produces a break from work. In others it produces attention, and in others she has toys and company with no tasks."
   stem: "What is the technician helping with?"
   options:
-    - {text: "Functional analysis", correct: true}
     - {text: "Descriptive assessment", whyWrong: "That would leave the events around hitting to occur naturally."}
     - {text: "Preference assessment", whyWrong: "That measures what Paloma chooses, not what maintains hitting."}
+    - {text: "Functional analysis", correct: true}
     - {text: "Task analysis", whyWrong: "That breaks a skill into steps for teaching."}
   rationale: "Antecedents and consequences are deliberately varied across conditions to test what maintains the behavior."
 
@@ -35,8 +35,8 @@
   vignette: "Fenwick skipped breakfast. At 10:00 his teacher says, “Take out your math book.” He sweeps his pencils off the desk, a classmate laughs, and he is sent to the hallway."
   stem: "What belongs in the antecedent column?"
   options:
-    - {text: "The teacher’s instruction", correct: true}
     - {text: "The missed breakfast", whyWrong: "That happened hours earlier and is noted separately as a possible setting event."}
+    - {text: "The teacher’s instruction", correct: true}
     - {text: "The classmate’s laughter", whyWrong: "That came after the behavior, so it is a consequence."}
     - {text: "His dislike of math", whyWrong: "That is an inference, not an event that anyone observed."}
   rationale: "The antecedent is the observable event that comes immediately before the behavior."
@@ -46,10 +46,10 @@
   vignette: "While her father is on the phone, Zainab bangs a pot on the floor. He hangs up and says, “Stop that, please.” Her behavior plan says that banging should get no reaction. That evening she is given no dessert."
   stem: "What should the technician enter as the consequence?"
   options:
-    - {text: "Father ended his call and spoke to her", correct: true}
     - {text: "Father gave the banging no reaction", whyWrong: "That is what the plan calls for, but ABC data record what really happened."}
     - {text: "Father withheld her dessert", whyWrong: "That was meant as a penalty but came hours later."}
     - {text: "Father was talking on the phone", whyWrong: "That was the situation before she banged the pot."}
+    - {text: "Father ended his call and spoke to her", correct: true}
   rationale: "The consequence is whatever immediately follows the behavior, whether or not it was planned."
 
 - id: rbt-b3-q06
@@ -57,8 +57,8 @@
   figure: {type: table, alt: "Four entries. Given worksheet, rips paper, sits alone in hall. Asked to read, throws book, aide shelves book. Told to clean up, kicks bin, peer cleans up. Given quiz, rips paper, quiz is postponed.", title: "ABC record", columns: ["Antecedent", "Behavior", "Consequence"], rows: [["Given worksheet", "Rips paper", "Sits alone in hall"], ["Asked to read", "Throws book", "Aide shelves book"], ["Told to clean up", "Kicks bin", "Peer cleans up"], ["Given quiz", "Rips paper", "Quiz is postponed"]]}
   stem: "Which pattern could the technician point out to her supervisor?"
   options:
-    - {text: "Tasks end after the behavior", correct: true}
     - {text: "Adults talk to him after the behavior", whyWrong: "None of the entries records a comment, reprimand or comfort."}
+    - {text: "Tasks end after the behavior", correct: true}
     - {text: "Items are given after the behavior", whyWrong: "He receives nothing in these entries; materials go away."}
     - {text: "He is idle before the behavior", whyWrong: "Each episode starts with something that he is asked to do."}
   rationale: "Each antecedent is a demand and each consequence removes or delays it, a pattern consistent with escape."
@@ -68,9 +68,9 @@
   figure: {type: table, alt: "Four entries. At 9:10, bell rings, drops to floor, aide waits. At 10:30, feels jealous, pushes peer, peer leaves. At 12:05, cup is empty, throws cup, cup is refilled. At 1:40, sitting alone, hums loudly, no one responds.", title: "ABC record", columns: ["Time", "Antecedent", "Behavior", "Consequence"], rows: [["9:10", "Bell rings", "Drops to floor", "Aide waits"], ["10:30", "Feels jealous", "Pushes peer", "Peer leaves"], ["12:05", "Cup is empty", "Throws cup", "Cup is refilled"], ["1:40", "Sitting alone", "Hums loudly", "No one responds"]]}
   stem: "Which entry needs to be rewritten?"
   options:
-    - {text: "The one at 10:30", correct: true}
     - {text: "The one at 9:10", whyWrong: "A bell, a drop and a waiting aide can all be seen or heard."}
     - {text: "The one at 12:05", whyWrong: "Refilling the cup may be unwise, but it is recorded objectively."}
+    - {text: "The one at 10:30", correct: true}
     - {text: "The one at 1:40", whyWrong: "Being alone and getting no response are useful facts to record."}
   rationale: "“Feels jealous” is a guess about an inner state. The antecedent should be an event, such as the peer being handed a toy."
 
@@ -102,9 +102,9 @@
   vignette: "A trained technician is running the demand condition of a functional analysis while her supervisor watches. The target behavior is pinching. Midway through a task, Alaric pinches her arm."
   stem: "In a standard protocol, what does she do?"
   options:
-    - {text: "Pause the work for a moment", correct: true}
     - {text: "Guide him to complete the task", whyWrong: "That withholds the very consequence that the condition is meant to test."}
     - {text: "Tell him that pinching hurts her", whyWrong: "A reprimand is the consequence in the attention condition."}
+    - {text: "Pause the work for a moment", correct: true}
     - {text: "Prompt him to ask her for a break", whyWrong: "Teaching a replacement belongs to treatment, after the analysis."}
   rationale: "The demand condition tests for escape, so each target response produces a brief break."
 
@@ -112,18 +112,18 @@
   level: apply
   stem: "A supervisor asks a technician to set up the attention condition of a functional analysis. How should the session begin?"
   options:
-    - {text: "She acts busy while staying in the room", correct: true}
     - {text: "She chats and plays with the client", whyWrong: "Freely given attention is part of the control condition."}
     - {text: "She gives the client a series of hard tasks", whyWrong: "That sets up the test for escape."}
     - {text: "She takes away the client’s favorite toy", whyWrong: "That sets up the tangible condition."}
+    - {text: "She acts busy while staying in the room", correct: true}
   rationale: "Attention is withheld at the start so that it is valuable, and is then given when the target behavior occurs."
 
 - id: rbt-b3-q12
   level: recall
   stem: "Why does a functional analysis include a play condition?"
   options:
-    - {text: "To serve as a comparison for the tests", correct: true}
     - {text: "To test whether toys maintain the behavior", whyWrong: "That is the job of the tangible condition."}
+    - {text: "To serve as a comparison for the tests", correct: true}
     - {text: "To teach the client better ways to play", whyWrong: "No skills are taught during the analysis."}
     - {text: "To reward the client for finishing tasks", whyWrong: "Play sessions are scheduled regardless of how other sessions went."}
   rationale: "With attention and toys freely available and no demands, behavior should be low. Test conditions are judged against that."
@@ -144,10 +144,10 @@
   vignette: "After three days of taking ABC data, a technician suspects that Corwin bites to get the tablet. She could check by taking the tablet away a few times and returning it when he bites."
   stem: "What should she do?"
   options:
-    - {text: "Pass along her idea but leave it untested", correct: true}
     - {text: "Run the check briefly and share the result with her supervisor", whyWrong: "That is an unplanned functional analysis, with no consent or safety rules."}
     - {text: "Ask his parent for permission and then run the check", whyWrong: "A parent’s agreement does not qualify her to design a test."}
     - {text: "Start teaching him to ask for the tablet instead", whyWrong: "That begins an intervention before the assessment is done or a plan is written."}
+    - {text: "Pass along her idea but leave it untested", correct: true}
   rationale: "Deliberately setting off a behavior is a functional analysis, which a behavior analyst must design and oversee."
 
 - id: rbt-b3-q15
@@ -155,8 +155,8 @@
   vignette: "ABC records show that staff speak to Mr. Abernathy after 90% of his episodes of banging on the table. A coworker says that this proves that the banging is maintained by attention."
   stem: "Why is that claim too strong?"
   options:
-    - {text: "An event can follow behavior without reinforcing it", correct: true}
     - {text: "Attention has to follow each episode to maintain it", whyWrong: "Intermittent reinforcement maintains behavior very well."}
+    - {text: "An event can follow behavior without reinforcing it", correct: true}
     - {text: "ABC records are based on what staff recall later on", whyWrong: "They are made by direct observation, as the episodes occur."}
     - {text: "Function is shown by antecedents and not by consequences", whyWrong: "Function refers to the maintaining consequence."}
   rationale: "Descriptive data show what goes together. Staff may respond to nearly any banging, whatever maintains it."
@@ -166,9 +166,9 @@
   vignette: "A functional analysis protocol says to end a session if self-injury breaks the skin. Four minutes into a 10-minute session, the technician sees a small bleeding scratch on Nkechi’s hand."
   stem: "What should the technician do?"
   options:
-    - {text: "Stop now and alert the analyst", correct: true}
     - {text: "Finish the session and report the scratch", whyWrong: "The stopping rule has been met, and complete data do not outrank it."}
     - {text: "Switch to the play condition and keep watching", whyWrong: "That improvises a change when the protocol says to stop."}
+    - {text: "Stop now and alert the analyst", correct: true}
     - {text: "Bandage the hand and restart the timer", whyWrong: "Whether to resume is for the supervisor to decide."}
   rationale: "Termination criteria protect the client and are followed as soon as they are met."
 
@@ -177,9 +177,9 @@
   vignette: "In the attention condition of a functional analysis, the target behavior is head hitting. The technician is looking at a magazine. Ulises whines and taps the table, but he does not hit his head."
   stem: "In a standard protocol, how should she respond?"
   options:
-    - {text: "Continue looking at the magazine", correct: true}
     - {text: "Give a brief statement of concern", whyWrong: "That consequence is reserved for head hitting."}
     - {text: "Redirect him to one of the toys", whyWrong: "Redirection is attention, delivered for a behavior that is not being tested."}
+    - {text: "Continue looking at the magazine", correct: true}
     - {text: "Praise him for keeping his hands safe", whyWrong: "Praise supplies the attention that this condition is meant to withhold."}
   rationale: "The programmed consequence follows the target behavior and nothing else, or the results cannot be interpreted."
 
@@ -187,10 +187,10 @@
   level: apply
   stem: "In one assessment session, a technician lets Maribel use a music player for 2 minutes, takes it back, and returns it for 30 seconds whenever she screams. Which condition is this?"
   options:
-    - {text: "Tangible condition", correct: true}
     - {text: "Play condition", whyWrong: "She would keep the music player throughout, whatever she did."}
     - {text: "Escape condition", whyWrong: "Screaming would end a task, and none was presented."}
     - {text: "Attention condition", whyWrong: "Screaming would bring a comment instead of an item."}
+    - {text: "Tangible condition", correct: true}
   rationale: "A preferred item is withheld and then delivered after the target behavior."
 
 - id: rbt-b3-q19
@@ -198,8 +198,8 @@
   vignette: "A technician is collecting ABC data on Dmitri’s new behavior of slapping the side of his head. She notices that he also tugs at one ear, feels warm and has left his lunch uneaten."
   stem: "What should she do?"
   options:
-    - {text: "Tell his caregiver and her supervisor what she has seen", correct: true}
     - {text: "Gather a week of slapping data to confirm a pattern", whyWrong: "Possible pain or infection should not wait for a complete data set."}
+    - {text: "Tell his caregiver and her supervisor what she has seen", correct: true}
     - {text: "Enter “ear infection” as the antecedent for each slap", whyWrong: "That is a diagnosis, which she can neither observe nor make."}
     - {text: "Enter “automatic” as the function of the slapping", whyWrong: "Deciding on function is not her role, and it would leave the signs unreported."}
   rationale: "New behavior along with signs of illness may have a medical cause, which needs prompt attention."
@@ -219,8 +219,8 @@
   vignette: "Hesper’s mother mentions that Hesper was awake from 2 a.m. That afternoon, the technician asks Hesper to put on her shoes, a request that she usually follows. Hesper throws them."
   stem: "How is the poor night’s sleep best classified in the record?"
   options:
-    - {text: "Setting event", correct: true}
     - {text: "Immediate antecedent", whyWrong: "That was the request to put on her shoes."}
+    - {text: "Setting event", correct: true}
     - {text: "Consequence", whyWrong: "That would be something that followed the throw."}
     - {text: "Function", whyWrong: "That is the reinforcer that throwing produces."}
   rationale: "An earlier circumstance that changes how a person responds to a usual trigger is noted as a setting event."
@@ -230,9 +230,9 @@
   vignette: "A technician has been asked to take ABC data on Quillon’s whining during the family’s usual dinner routine. Nobody is at risk. She sees that his parents hand him a phone whenever he whines."
   stem: "What should she do during the observation?"
   options:
-    - {text: "Note each handover as it happens", correct: true}
     - {text: "Advise the parents to hold back the phone", whyWrong: "That is an intervention, and it would alter the pattern that she came to record."}
     - {text: "Move the phone away to see what he does", whyWrong: "Arranging events turns an observation into an experiment."}
+    - {text: "Note each handover as it happens", correct: true}
     - {text: "Record the whining and omit the parents’ part", whyWrong: "What the parents do is the consequence, which the assessment needs."}
   rationale: "Descriptive assessment captures the routine as it normally happens."
 
@@ -251,10 +251,10 @@
   level: apply
   stem: "A supervisor wants to know the best time of day to come and observe a client’s infrequent aggression. Which record should the technician expect to keep?"
   options:
-    - {text: "Scatterplot", correct: true}
     - {text: "Cumulative record", whyWrong: "A running total across sessions would not lay out which hours are worst."}
     - {text: "Latency data", whyWrong: "That times the delay after a cue and ignores the time of day."}
     - {text: "Task analysis", whyWrong: "That lists the steps of a skill."}
+    - {text: "Scatterplot", correct: true}
   rationale: "A grid of times and days reveals the periods in which the behavior is most likely."
 
 - id: rbt-b3-q25
@@ -262,8 +262,8 @@
   vignette: "A technician has five episodes of Ravenna’s aggression to describe. She plans to fill in the ABC sheet at home tonight, when she will have more time to write neatly."
   stem: "What is the main problem for the assessment?"
   options:
-    - {text: "Details and their order may be misremembered", correct: true}
     - {text: "Five episodes are too many to put on one sheet", whyWrong: "More episodes make a pattern easier to see."}
     - {text: "Writing later will make Ravenna more reactive", whyWrong: "Reactivity comes from being observed, not from notes written elsewhere."}
+    - {text: "Details and their order may be misremembered", correct: true}
     - {text: "ABC sheets should be written by the supervisor", whyWrong: "Collecting ABC data is a usual task for a trained technician."}
   rationale: "ABC data are valuable because they are direct. Written hours later, they become recollections."

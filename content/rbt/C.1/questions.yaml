@@ -14,10 +14,10 @@
   vignette: "Each time Lucan makes a burping noise, his teacher says sternly, “That is not okay.” The lesson carries on as before. Over two weeks, burping rises from twice a day to ten times."
   stem: "What is the teacher’s remark an example of?"
   options:
-    - {text: "Positive reinforcement", correct: true}
     - {text: "Positive punishment", whyWrong: "She means it as a penalty, but a punisher would have reduced burping."}
     - {text: "Negative reinforcement", whyWrong: "Nothing is removed, since the lesson continues."}
     - {text: "Negative punishment", whyWrong: "He loses nothing, and the behavior is increasing."}
+    - {text: "Positive reinforcement", correct: true}
   rationale: "A remark is added after the behavior and the behavior goes up. The effect defines the process, whatever the intent."
 
 - id: rbt-c1-q03
@@ -25,8 +25,8 @@
   vignette: "Ximena signs “bubbles” correctly. Her technician spends 20 seconds digging through a bag, and Ximena starts to squeal. The technician then finds the bubbles and blows them. Over the week, squealing increases."
   stem: "Which aspect of reinforcement most needs to improve?"
   options:
-    - {text: "Immediacy", correct: true}
     - {text: "Magnitude", whyWrong: "More bubbles after the same delay would strengthen squealing further."}
+    - {text: "Immediacy", correct: true}
     - {text: "Variety", whyWrong: "She still wants the bubbles, so there is no sign of tiring of them."}
     - {text: "Intensity", whyWrong: "A livelier delivery would still come right after the squeal."}
   rationale: "A reinforcer strengthens what comes just before it. The delay let squealing take the place of the sign."
@@ -36,18 +36,18 @@
   vignette: "Torvald is meant to earn music by finishing his filing. In practice, staff turn the music on at 2:00 each day, whether he has filed or not. He still loves the music, but filing has not increased."
   stem: "What is missing from this arrangement?"
   options:
-    - {text: "Contingency", correct: true}
     - {text: "Variety", whyWrong: "He still enjoys the music, so rotating items would not address the problem."}
     - {text: "Magnitude", whyWrong: "Longer music that comes regardless of filing would do no more for filing."}
     - {text: "Deprivation", whyWrong: "The music has kept its value; it just does not depend on his work."}
+    - {text: "Contingency", correct: true}
   rationale: "A consequence strengthens a behavior when getting it depends on that behavior."
 
 - id: rbt-c1-q05
   level: apply
   stem: "A job coach gives Anneliese a point after every sixth package that she labels. Which schedule is this?"
   options:
-    - {text: "Fixed ratio", correct: true}
     - {text: "Fixed interval", whyWrong: "The point would follow the first package labeled after a set time."}
+    - {text: "Fixed ratio", correct: true}
     - {text: "Variable ratio", whyWrong: "The number of packages required would change from point to point."}
     - {text: "Variable interval", whyWrong: "The point would follow the first package after a changing amount of time."}
   rationale: "Reinforcement depends on a number of responses, and the number stays the same."
@@ -57,9 +57,9 @@
   figure: {type: table, alt: "Four reinforcers. The responses required were 2, 6, 3 and 5.", title: "Delivery guide", columns: ["Reinforcer", "Responses required"], rows: [["First", "2"], ["Second", "6"], ["Third", "3"], ["Fourth", "5"]]}
   stem: "A technician follows this guide. Which schedule is she running?"
   options:
-    - {text: "VR 4", correct: true}
     - {text: "FR 4", whyWrong: "That would require exactly four responses each time."}
     - {text: "VI 4", whyWrong: "That would list waiting times instead of numbers of responses."}
+    - {text: "VR 4", correct: true}
     - {text: "FI 4", whyWrong: "That would reinforce the first response after the same wait each time."}
   rationale: "The response requirement changes, and 2, 6, 3 and 5 average 4."
 
@@ -79,19 +79,19 @@
   vignette: "A technician sets a silent timer for 1 minute, then 5, then 3. Each time it runs out, she praises the next sentence that Ilario writes."
   stem: "Which schedule is in effect?"
   options:
-    - {text: "Variable interval", correct: true}
     - {text: "Variable ratio", whyWrong: "Praise would depend on how many sentences he wrote instead of on time passing."}
     - {text: "Fixed interval", whyWrong: "The timer would be set to the same length each time."}
     - {text: "Continuous reinforcement", whyWrong: "Each sentence that he wrote would be praised."}
+    - {text: "Variable interval", correct: true}
   rationale: "The first response after a changing period of time is reinforced."
 
 - id: rbt-c1-q09
   level: apply
   stem: "Today Sorcha begins learning to tap a picture to ask for water. Which schedule is her plan most likely to specify?"
   options:
-    - {text: "FR 1", correct: true}
     - {text: "VR 5", whyWrong: "Most early attempts would go unreinforced, so the new response might never take hold."}
     - {text: "FR 10", whyWrong: "Ten taps for one drink is far too much work for a response that she has not learned."}
+    - {text: "FR 1", correct: true}
     - {text: "VI 5 minutes", whyWrong: "Correct taps made during the wait would earn nothing."}
   rationale: "New skills are learned fastest when each correct response is reinforced."
 
@@ -100,8 +100,8 @@
   vignette: "Early in each session, Benedikt works eagerly for pretzels. After 20 or so, he slows down and leaves them on the table. His plan lists five approved reinforcers."
   stem: "Which adjustment is most likely to help?"
   options:
-    - {text: "Rotating among the listed items", correct: true}
     - {text: "Giving two pretzels for each response", whyWrong: "Larger portions would make him tire of them even sooner."}
+    - {text: "Rotating among the listed items", correct: true}
     - {text: "Handing over the pretzels faster", whyWrong: "Speed does not help once he has stopped wanting them."}
     - {text: "Giving some pretzels before the session", whyWrong: "Free pretzels would lower their value before work began."}
   rationale: "Leaving earned pretzels uneaten signals satiation, which variety helps to prevent."
@@ -122,8 +122,8 @@
   vignette: "Obadiah worked steadily when every second response earned a token. A substitute begins requiring 15 responses for each token. He now takes long pauses and pushes the work away, although he still eagerly spends the tokens he gets."
   stem: "What best explains the change?"
   options:
-    - {text: "Ratio strain", correct: true}
     - {text: "Satiation", whyWrong: "He is getting fewer tokens than before and still wants what they buy."}
+    - {text: "Ratio strain", correct: true}
     - {text: "Prompt dependence", whyWrong: "He is not waiting for help; he worked alone until the requirement jumped."}
     - {text: "Response cost", whyWrong: "No earned tokens are being taken from him."}
   rationale: "An abrupt jump in the response requirement can make responding break down."
@@ -133,9 +133,9 @@
   vignette: "When Thessaly answers correctly, her technician cheers loudly and claps. Thessaly flinches and covers her ears. With another technician, who smiles and softly says “You got it,” she answers more and more."
   stem: "What should the first technician change?"
   options:
-    - {text: "Make her praise quieter", correct: true}
     - {text: "Praise fewer of the answers", whyWrong: "The cheers that remained would still be unpleasant."}
     - {text: "Cheer after a short delay", whyWrong: "A delay weakens reinforcement and leaves the volume as it is."}
+    - {text: "Make her praise quieter", correct: true}
     - {text: "Cheer for longer each time", whyWrong: "That gives more of something that Thessaly is trying to block out."}
   rationale: "Intensity has to suit the learner. Her reactions show that gentle praise works and loud praise does not."
 
@@ -143,10 +143,10 @@
   level: analyze
   stem: "A technician gives Radomir a high five each time he hangs up his coat. Which observation would show that high fives are a reinforcer for this?"
   options:
-    - {text: "The coat gets hung up on more days than before", correct: true}
     - {text: "He smiles and laughs during each high five", whyWrong: "Enjoyment is a good sign, but it is not a change in the target behavior."}
     - {text: "He names high fives as a favorite thing", whyWrong: "A stated preference predicts an effect without showing one."}
     - {text: "He gets each high five within a second or two", whyWrong: "That describes good delivery, not its result."}
+    - {text: "The coat gets hung up on more days than before", correct: true}
   rationale: "A consequence is a reinforcer when the behavior it follows becomes more frequent."
 
 - id: rbt-c1-q15
@@ -175,18 +175,18 @@
   level: recall
   stem: "Why do plans move a learned skill from continuous to intermittent reinforcement?"
   options:
-    - {text: "It will persist better when some responses go unrewarded", correct: true}
     - {text: "It will come under the control of prompts more easily", whyWrong: "Plans aim to remove prompts, and the schedule does not do that."}
     - {text: "It will stop more quickly once rewards end", whyWrong: "That is true of behavior kept on continuous reinforcement."}
     - {text: "It will take on new forms more quickly", whyWrong: "New forms are built by shaping, not by reinforcing less often."}
+    - {text: "It will persist better when some responses go unrewarded", correct: true}
   rationale: "Everyday life reinforces just some responses, and intermittent schedules prepare a skill for that."
 
 - id: rbt-c1-q18
   level: apply
   stem: "Leopoldine has just put her dishes in the sink. Which remark is behavior-specific praise?"
   options:
-    - {text: "“Thanks for clearing your plate!”", correct: true}
     - {text: "“You are such a wonderful helper!”", whyWrong: "That praises her as a person and names no action."}
     - {text: "“Wow, that was a really great job!”", whyWrong: "It is enthusiastic but could follow any behavior."}
+    - {text: "“Thanks for clearing your plate!”", correct: true}
     - {text: "“Dishes go in the sink, remember?”", whyWrong: "That names the action, but as a reminder with no approval."}
   rationale: "Specific praise combines approval with a description of what the person did."

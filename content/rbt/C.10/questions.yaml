@@ -3,8 +3,8 @@
   vignette: "At first a technician turns on music whenever Oisín says “mm.” Once that is reliable, she waits for “moo,” then for “moo-zik,” and finally for “music.”"
   stem: "Which procedure is this?"
   options:
-    - {text: "Shaping", correct: true}
     - {text: "Forward chaining", whyWrong: "That links separate responses that all stay in the skill, whereas “mm” and “moo” drop out."}
+    - {text: "Shaping", correct: true}
     - {text: "Prompt fading", whyWrong: "Her help would be changing instead of his response."}
     - {text: "Discrimination training", whyWrong: "That teaches when to say a word, not how to say it."}
   rationale: "Closer and closer versions of one response are reinforced in turn."
@@ -25,9 +25,9 @@
   vignette: "Kasimir’s current shaping step is saying “ba” for his ball. Today, for the first time, he clearly says “ball.”"
   stem: "What should the technician do?"
   options:
-    - {text: "Give him the ball right away, with enthusiasm", correct: true}
     - {text: "Ask him to say “ba” before giving the ball", whyWrong: "That would push him back to a poorer version."}
     - {text: "Wait for a second “ball” to be sure of it", whyWrong: "The best response he has made would go unreinforced."}
+    - {text: "Give him the ball right away, with enthusiasm", correct: true}
     - {text: "Note it and hold the ball until the plan is revised", whyWrong: "The word already exceeds the current step, so no revision is needed to reinforce it."}
   rationale: "Any response that meets or exceeds the current approximation is reinforced."
 
@@ -36,8 +36,8 @@
   vignette: "The goal is for Jia to wave to greet people. She does not wave or imitate. When someone comes in, she sometimes lifts one hand a little, often hums, and usually stays in her seat."
   stem: "Which response is the best starting point for shaping?"
   options:
-    - {text: "Lifting her hand slightly", correct: true}
     - {text: "Moving a raised hand from side to side", whyWrong: "That is the terminal behavior, which does not yet occur."}
+    - {text: "Lifting her hand slightly", correct: true}
     - {text: "Humming as the person enters", whyWrong: "It occurs often but has nothing in common with a wave."}
     - {text: "Holding her hand above her head", whyWrong: "She does not do this now, so there would be nothing to reinforce."}
   rationale: "Shaping starts with a response that already occurs and resembles the goal."
@@ -47,10 +47,10 @@
   figure: {type: line, alt: "Minutes wearing glasses. With a goal of 2 minutes: 2, 3 and 2. With a goal of 4: 4, 4 and 5. With a goal of 15: 6, 4, 2 and 1.", xLabel: "Sessions", yLabel: "Minutes wearing glasses", yMax: 16, panels: [{phases: [{label: "2 min", values: [2, 3, 2], criterion: 2}, {label: "4 min", values: [4, 4, 5], criterion: 4}, {label: "15 min", values: [6, 4, 2, 1], criterion: 15}]}]}
   stem: "The horizontal lines show what was required for reinforcement. What most likely explains the last phase?"
   options:
-    - {text: "The requirement rose too far at once", correct: true}
     - {text: "The previous step was kept for too long", whyWrong: "It lasted three sessions, just like the first step."}
     - {text: "The learner received too many reinforcers", whyWrong: "No session in the last phase reached the goal, so none was earned."}
     - {text: "The first step was set too low", whyWrong: "The early steps produced steady success."}
+    - {text: "The requirement rose too far at once", correct: true}
   rationale: "After the jump from 4 to 15 minutes, the behavior stopped meeting reinforcement and declined."
 
 - id: rbt-c10-q06
@@ -58,8 +58,8 @@
   vignette: "After moving to a new shaping step, Hana has earned no reinforcers for two sessions and has almost stopped trying. Her plan has the usual rule for this situation."
   stem: "What should the technician do?"
   options:
-    - {text: "Drop back to the last step she could do", correct: true}
     - {text: "Go back to the very first step of the program", whyWrong: "That gives up progress that she has already made."}
+    - {text: "Drop back to the last step she could do", correct: true}
     - {text: "Hold the new step until she happens to meet it", whyWrong: "With no reinforcement, her attempts may stop altogether."}
     - {text: "Offer a larger reinforcer for meeting the new step", whyWrong: "A bigger reward does nothing if she never reaches it."}
   rationale: "Returning to the previous approximation restores responding, and a smaller step can then be planned."
@@ -69,10 +69,10 @@
   vignette: "A plan says to advance after three sessions at 80%. Arjun met that for “kuh” (for “cookie”) in the first week, but his technician kept reinforcing “kuh” for two more months."
   stem: "What is the likely result?"
   options:
-    - {text: "The approximation will be harder to move past", correct: true}
     - {text: "The approximation will fade from lack of practice", whyWrong: "It has been practiced and reinforced each day."}
     - {text: "The full word will emerge with no further steps", whyWrong: "Nothing in the consequences favors a better version."}
     - {text: "The full word will be quicker to teach later", whyWrong: "A long history with “kuh” works against change."}
+    - {text: "The approximation will be harder to move past", correct: true}
   rationale: "Reinforcing one step for too long makes it firmly established."
 
 - id: rbt-c10-q08
@@ -91,9 +91,9 @@
   vignette: "Zinnia takes about 60 seconds to start her work after being asked. Her supervisor wants to shape a shorter latency, ending at 10 seconds."
   stem: "Which series of requirements fits?"
   options:
-    - {text: "Start within 50 seconds, then 40, then 30", correct: true}
     - {text: "Start within 10 seconds, then 20, then 30", whyWrong: "That opens with the final goal and then loosens it."}
     - {text: "Work for 60 seconds, then 70, then 80", whyWrong: "That shapes how long she works instead of how soon she starts."}
+    - {text: "Start within 50 seconds, then 40, then 30", correct: true}
     - {text: "Finish within 50 seconds, then 40, then 30", whyWrong: "That shapes the time taken to complete the work."}
   rationale: "The steps should begin near her current performance and move gradually toward the goal."
 
@@ -102,8 +102,8 @@
   vignette: "Colt’s parents used to hand over the remote when he whined. They began holding out, but gave in when he shouted. Later they held out against shouting and gave in when he screamed. He now screams for the remote."
   stem: "What has taken place?"
   options:
-    - {text: "More intense forms were shaped by accident", correct: true}
     - {text: "Asking for the remote was put on extinction", whyWrong: "The remote kept coming, each time for a louder response."}
+    - {text: "More intense forms were shaped by accident", correct: true}
     - {text: "Whining generalized to new situations", whyWrong: "The situation is the same, and it is the behavior that changed."}
     - {text: "Three responses were linked into a chain", whyWrong: "The earlier forms were replaced, not performed in sequence."}
   rationale: "Reinforcing each louder version while withholding for milder ones is differential reinforcement of successive approximations."
@@ -112,10 +112,10 @@
   level: recall
   stem: "Which two processes work together in shaping?"
   options:
-    - {text: "Reinforcing closer responses and extinguishing earlier ones", correct: true}
     - {text: "Reinforcing closer responses and punishing earlier ones", whyWrong: "Earlier versions simply stop being reinforced."}
     - {text: "Giving strong prompts and gradually withdrawing them", whyWrong: "That describes prompt fading."}
     - {text: "Listing the steps of a task and teaching them in order", whyWrong: "That describes task analysis and chaining."}
+    - {text: "Reinforcing closer responses and extinguishing earlier ones", correct: true}
   rationale: "Shaping is differential reinforcement applied to a gradually changing standard."
 
 - id: rbt-c10-q12
@@ -133,9 +133,9 @@
   vignette: "Amina’s current step is to sign “eat” with her fingers touching her lips. Her morning technician requires this. Her afternoon technician also accepts the earlier step, a hand raised to chest height. Progress has stalled."
   stem: "What is the most likely cause?"
   options:
-    - {text: "The older form is still being reinforced", correct: true}
     - {text: "The current step is physically too hard", whyWrong: "Nothing suggests that she cannot do it; an easier form simply still works."}
     - {text: "The sign is practiced too often each day", whyWrong: "More opportunities would help if the standard were the same."}
+    - {text: "The older form is still being reinforced", correct: true}
     - {text: "The morning technician moved up too soon", whyWrong: "The morning technician is following the program’s current step."}
   rationale: "Shaping depends on everyone withholding reinforcement for earlier approximations."
 
@@ -144,8 +144,8 @@
   figure: {type: table, alt: "Five trials with 12, 20, 18, 25 and 9 seconds of brushing.", title: "Toothbrushing", columns: ["Trial", "Seconds brushed"], rows: [["1", "12"], ["2", "20"], ["3", "18"], ["4", "25"], ["5", "9"]]}
   stem: "The previous shaping step was 10 seconds, and the current step is at least 20. Which trials should have been reinforced?"
   options:
-    - {text: "Trials 2 and 4", correct: true}
     - {text: "Trial 2 alone", whyWrong: "A response that exceeds the step earns the reinforcer too."}
+    - {text: "Trials 2 and 4", correct: true}
     - {text: "Trials 2, 3 and 4", whyWrong: "Eighteen seconds is close but falls short of the current step."}
     - {text: "Trials 1 through 4", whyWrong: "That applies the old 10-second standard."}
   rationale: "Responses that meet or exceed the current criterion are reinforced, and the rest are not."
@@ -155,10 +155,10 @@
   vignette: "A technician stops reinforcing “ah,” which Leopold has been using to get picked up. Over the next few minutes he says “ah-ah,” “aah,” “uh” and “up.” The goal is “up.”"
   stem: "Why is this burst of different sounds useful?"
   options:
-    - {text: "It supplies closer versions to reinforce", correct: true}
     - {text: "It shows that he is losing interest in being held", whyWrong: "He keeps trying, which shows that he still wants it."}
     - {text: "It shows that the final word is mastered", whyWrong: "One instance among several tries is far from mastery."}
     - {text: "It signals that the step should be lowered", whyWrong: "He has just produced something better than the old step."}
+    - {text: "It supplies closer versions to reinforce", correct: true}
   rationale: "Withholding reinforcement makes behavior vary, and shaping selects the variations that are nearer to the goal."
 
 - id: rbt-c10-q16

@@ -3,9 +3,9 @@
   vignette: "Temi gets a plastic chip and a “Well done” for each page that she reads. She keeps the chips in a jar. After lunch she trades five of them for time on the trampoline."
   stem: "What is the backup reinforcer?"
   options:
-    - {text: "Time on the trampoline", correct: true}
     - {text: "The plastic chips", whyWrong: "These are the tokens, which get their value from what they buy."}
     - {text: "The spoken praise", whyWrong: "Praise accompanies each token and is not bought with them."}
+    - {text: "Time on the trampoline", correct: true}
     - {text: "The pages that she reads", whyWrong: "Reading is the target behavior."}
   rationale: "A backup reinforcer is what tokens are exchanged for."
 
@@ -25,8 +25,8 @@
   vignette: "Nia places the last token on her board and reaches for the puzzle that she chose to work for. She has been doing so well that the technician would like to fit in three more trials."
   stem: "What should the technician do?"
   options:
-    - {text: "Hand over the puzzle now", correct: true}
     - {text: "Run the trials, then give extra puzzle time", whyWrong: "A bonus does not undo changing the deal after she has met it."}
+    - {text: "Hand over the puzzle now", correct: true}
     - {text: "Take off three tokens for her to earn again", whyWrong: "That removes earned tokens following good work."}
     - {text: "Ask her for one more trial as a compromise", whyWrong: "Even one added demand makes a full board an unreliable signal."}
   rationale: "Tokens keep their value when the exchange is honored promptly and as agreed."
@@ -36,10 +36,10 @@
   vignette: "Matteo has earned four tokens when he throws his pencil. His plan gives a token for each finished problem and says to redirect throwing. It does not mention removing tokens."
   stem: "What should the technician do?"
   options:
-    - {text: "Redirect him and leave the four tokens in place", correct: true}
     - {text: "Redirect him and take back one of the tokens", whyWrong: "That is response cost, which is not in his plan."}
     - {text: "Clear the board and have him start it again", whyWrong: "That is a larger, equally unauthorized penalty."}
     - {text: "Offer him a token if he agrees to stop throwing", whyWrong: "Tokens are for finished problems, and this offer could reinforce throwing."}
+    - {text: "Redirect him and leave the four tokens in place", correct: true}
   rationale: "Token removal is a punishment procedure and is used only when the written plan includes it."
 
 - id: rbt-c11-q05
@@ -47,9 +47,9 @@
   vignette: "For months, Ekaterina’s tokens have bought one thing, the same cartoon. She used to fill her board quickly. Now she works slowly, and when the cartoon comes on she wanders away. The price has not changed."
   stem: "What is the most likely problem?"
   options:
-    - {text: "The backup has lost its value", correct: true}
     - {text: "The tokens cost too much effort", whyWrong: "She met the same requirement easily before."}
     - {text: "The tokens were never conditioned", whyWrong: "They kept her working for months."}
+    - {text: "The backup has lost its value", correct: true}
     - {text: "The exchanges are too far apart", whyWrong: "That would not explain her leaving once the cartoon is on."}
   rationale: "Walking away from the earned item shows satiation. A varied menu keeps tokens effective."
 
@@ -58,9 +58,9 @@
   vignette: "At a group home, Cornelius can spend chore points on video game time. The console is also in the lounge, where anyone may use it at any hour. He plays daily and earns almost no points."
   stem: "Why is the system failing?"
   options:
-    - {text: "He can get the backup without tokens", correct: true}
     - {text: "He has lost interest in the backup", whyWrong: "He plays each day."}
     - {text: "He is being fined too many tokens", whyWrong: "No fines are described, and he has hardly any points to lose."}
+    - {text: "He can get the backup without tokens", correct: true}
     - {text: "He has too many backups to choose from", whyWrong: "Just one is mentioned, and variety usually helps."}
   rationale: "Tokens are worth earning when they are the way to get the backup reinforcer."
 
@@ -69,8 +69,8 @@
   vignette: "A technician is busy during a 30-minute group, so she keeps a mental count of Yara’s hand raises. When the group is over, she gives Yara six tokens at once. The plan says to give one for each hand raise."
   stem: "What should she do differently?"
   options:
-    - {text: "Deliver one as soon as the hand goes up", correct: true}
     - {text: "Keep a written count to hand out afterward", whyWrong: "The total would be more exact, but the tokens would be just as late."}
+    - {text: "Deliver one as soon as the hand goes up", correct: true}
     - {text: "Give a few extra tokens to make up for the wait", whyWrong: "More tokens do not connect them to the behavior."}
     - {text: "Give the six tokens before the group begins", whyWrong: "Tokens given in advance do not depend on hand raising."}
   rationale: "Tokens work by following the target behavior immediately."
@@ -79,10 +79,10 @@
   level: analyze
   stem: "A plan gives one token for every 3 towels folded, and a break costs 6 tokens. Lazarus has 2 tokens. How many more towels must he fold to earn a break?"
   options:
-    - {text: "12", correct: true}
     - {text: "4", whyWrong: "That is the number of tokens that he still needs."}
     - {text: "18", whyWrong: "That is the work for a whole board, ignoring the 2 tokens he has."}
     - {text: "16", whyWrong: "That subtracts 2 towels instead of 2 tokens’ worth."}
+    - {text: "12", correct: true}
   rationale: "He needs 4 more tokens at 3 towels each."
 
 - id: rbt-c11-q09
@@ -111,8 +111,8 @@
   vignette: "Rafael, 27, bags groceries at a supermarket. He says that he is embarrassed by the cartoon sticker chart that his technician carries. The supervisor asks for ideas."
   stem: "Which suggestion is best?"
   options:
-    - {text: "Tracking points in an app on his own phone", correct: true}
     - {text: "Using a smaller chart with the same stickers", whyWrong: "The childish look is what embarrasses him."}
+    - {text: "Tracking points in an app on his own phone", correct: true}
     - {text: "Giving him snacks at the register instead", whyWrong: "Being fed treats at work would stand out even more."}
     - {text: "Filling in the chart from memory each Friday", whyWrong: "That is discreet, but it loses immediacy and accuracy."}
   rationale: "Tokens should suit the person’s age, setting and wishes while still being quick to deliver."
@@ -121,10 +121,10 @@
   level: apply
   stem: "Rosalie has met her goals with a token board for two months. Which next step is typical of a plan to fade it?"
   options:
-    - {text: "More work for each token, with praise continuing", correct: true}
     - {text: "More tokens for each task, with praise continuing", whyWrong: "That makes the system richer instead of thinner."}
     - {text: "The same tokens, with praise gradually dropped", whyWrong: "Praise is the everyday reinforcer that should remain."}
     - {text: "No tokens from Monday on, to see how she does", whyWrong: "An abrupt stop risks losing her gains."}
+    - {text: "More work for each token, with praise continuing", correct: true}
   rationale: "Token systems are thinned gradually while natural reinforcers take over."
 
 - id: rbt-c11-q13
@@ -132,9 +132,9 @@
   figure: {type: line, alt: "Tasks completed. When a break cost 5 tokens: 18, 20, 19 and 20. At 6 tokens: 20, 19, 21 and 20. At 25 tokens: 14, 9, 5 and 3.", xLabel: "Sessions", yLabel: "Tasks completed", panels: [{phases: [{label: "5 tokens", values: [18, 20, 19, 20]}, {label: "6 tokens", values: [20, 19, 21, 20]}, {label: "25 tokens", values: [14, 9, 5, 3]}]}]}
   stem: "The labels show the price of a backup reinforcer, and each task earns one token. What does the last phase most likely show?"
   options:
-    - {text: "Ratio strain", correct: true}
     - {text: "Satiation", whyWrong: "The learner is getting the backup far less often than before."}
     - {text: "Response cost", whyWrong: "The price went up, but no earned tokens were removed."}
+    - {text: "Ratio strain", correct: true}
     - {text: "Extinction burst", whyWrong: "That is a brief rise in responding, and this is a steady fall."}
   rationale: "Responding held after a small price increase and broke down after a very large one."
 
@@ -143,9 +143,9 @@
   vignette: "A classroom uses pencil check marks on an index card as tokens. The technician has given Wade four today, but his card shows eleven. He has done little work."
   stem: "Which change should she suggest?"
   options:
-    - {text: "Using a mark that is hard to copy", correct: true}
     - {text: "Raising the price of each backup", whyWrong: "He could simply add more marks."}
     - {text: "Adding more items to the menu", whyWrong: "The backups are already attractive enough to cheat for."}
+    - {text: "Using a mark that is hard to copy", correct: true}
     - {text: "Letting him trade more often", whyWrong: "That would pay off the extra marks sooner."}
   rationale: "Tokens have to be obtainable through the target behavior alone."
 
@@ -164,8 +164,8 @@
   vignette: "When Wolfgang slides under the table and refuses to work, his technician says, “Here’s a token, now please come out.” He comes out. Over two weeks he goes under the table more and more often."
   stem: "What has gone wrong?"
   options:
-    - {text: "Refusing has become a way to get tokens", correct: true}
     - {text: "The tokens have stopped being reinforcers", whyWrong: "They are working well, on the wrong behavior."}
+    - {text: "Refusing has become a way to get tokens", correct: true}
     - {text: "The backup reinforcers are priced too low", whyWrong: "Cheaper backups would not single out hiding for an increase."}
     - {text: "The tokens are arriving after too long a delay", whyWrong: "They arrive promptly, while he is under the table."}
   rationale: "Tokens strengthen whatever they follow. Offering them to end a refusal reinforces refusing."

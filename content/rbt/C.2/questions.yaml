@@ -2,10 +2,10 @@
   level: apply
   stem: "Each of these strengthens one of Aurelia’s behaviors. Which is an unconditioned reinforcer?"
   options:
-    - {text: "Warmth after she has been in the cold", correct: true}
     - {text: "A gold star after she has done a worksheet", whyWrong: "A star matters because of what has accompanied it in the past."}
     - {text: "A dollar after she has raked the yard", whyWrong: "Money gains its value through being exchanged."}
     - {text: "A thumbs-up after she has sung", whyWrong: "The meaning of a gesture has to be learned."}
+    - {text: "Warmth after she has been in the cold", correct: true}
   rationale: "Warmth reinforces the behavior of a cold person with no learning history needed."
 
 - id: rbt-c2-q02
@@ -24,10 +24,10 @@
   vignette: "Praise has no effect on Wilder’s behavior, but tickles are a strong reinforcer. His plan calls for establishing praise as a reinforcer."
   stem: "What should the technician do after a correct response?"
   options:
-    - {text: "Praise him, then tickle him at once", correct: true}
     - {text: "Tickle him, then praise once he settles", whyWrong: "The praise would come after the good part and would predict nothing."}
     - {text: "Praise him, and save tickles for the break", whyWrong: "A gap of minutes is too long to link the two."}
     - {text: "Use praise and tickles on alternate trials", whyWrong: "The two would never occur together."}
+    - {text: "Praise him, then tickle him at once", correct: true}
   rationale: "Pairing works best when the neutral stimulus comes just before the established reinforcer."
 
 - id: rbt-c2-q04
@@ -35,9 +35,9 @@
   vignette: "It is a technician’s first visit with Ayodele, age 4, and the supervisor has asked her to spend it pairing. Ayodele is rolling cars down a ramp."
   stem: "Which action fits that goal best?"
   options:
-    - {text: "Sitting nearby and handing him more cars", correct: true}
     - {text: "Holding the cars until he says “car”", whyWrong: "That makes her arrival the start of losing toys and facing demands."}
     - {text: "Asking him to name the color of each car", whyWrong: "A string of questions is work, however playful the tone."}
+    - {text: "Sitting nearby and handing him more cars", correct: true}
     - {text: "Putting the cars away to show him a new game", whyWrong: "Ending a favorite activity pairs her with its loss."}
   rationale: "Pairing means adding to what the client enjoys while asking for little or nothing."
 
@@ -45,8 +45,8 @@
   level: apply
   stem: "After a week of rapport building, which observation best shows that it is working?"
   options:
-    - {text: "Ines comes to the door when her technician arrives", correct: true}
     - {text: "Ines plays quietly alone for most of the visit", whyWrong: "Playing apart shows no attraction to the technician."}
+    - {text: "Ines comes to the door when her technician arrives", correct: true}
     - {text: "Ines takes her snack and carries it to another room", whyWrong: "That shows that the snack is valued, while she still leaves the person."}
     - {text: "Ines finishes tasks quickly so that the visit will end", whyWrong: "Working to end the visit suggests escape."}
   rationale: "Approaching and staying near someone indicate that the person has become associated with reinforcement."
@@ -56,9 +56,9 @@
   vignette: "Check marks once kept Fyodor working, when each was followed by a moment with his favorite comic. For two months, staff have given the check marks with nothing else. His work has gradually dropped off, although he still asks for the comic."
   stem: "What is the most likely reason?"
   options:
-    - {text: "The marks are no longer being paired", correct: true}
     - {text: "He has become satiated on the comic", whyWrong: "He has not been getting the comic, and he still asks for it."}
     - {text: "He has become dependent on prompts", whyWrong: "No prompts are described, before or after the drop."}
+    - {text: "The marks are no longer being paired", correct: true}
     - {text: "The work is being negatively reinforced", whyWrong: "Reinforcement of either kind would keep the work going."}
   rationale: "A conditioned reinforcer loses its effect when it stops being followed by other reinforcers."
 
@@ -78,10 +78,10 @@
   vignette: "A technician is pairing a thumbs-up with bites of cracker. She gives the sign while Osgood is looking and offers the cracker a second later. Sessions come just after lunch, and Osgood lets most of the crackers lie."
   stem: "Why is the pairing unlikely to work?"
   options:
-    - {text: "The food is not reinforcing at that time", correct: true}
     - {text: "The sign comes before the food does", whyWrong: "That is the right order for pairing."}
     - {text: "The sign is too far ahead of the food", whyWrong: "One second is well within the useful range."}
     - {text: "The sign is seen instead of being heard", whyWrong: "A stimulus in any sense can be conditioned if the learner notices it."}
+    - {text: "The food is not reinforcing at that time", correct: true}
   rationale: "A neutral stimulus gains value from an effective reinforcer, and a full child is not motivated by crackers."
 
 - id: rbt-c2-q09
@@ -90,8 +90,8 @@
   vignette: "A team paired a tone with juice. Before and after the pairing, they measured a learner’s button pressing when it produced the tone and when it produced nothing."
   stem: "What do the results show about the tone?"
   options:
-    - {text: "It took on the power of a reward", correct: true}
     - {text: "It was a reinforcer from the start", whyWrong: "Before pairing, pressing was the same with the tone as with nothing."}
+    - {text: "It took on the power of a reward", correct: true}
     - {text: "It remained a neutral stimulus", whyWrong: "After pairing, it raised pressing from 1 to 8 per minute."}
     - {text: "It became a mild punisher", whyWrong: "A punisher would have pushed pressing below the no-tone rate."}
   rationale: "The tone increased the behavior after pairing and not before, which is the test of a conditioned reinforcer."
@@ -101,8 +101,8 @@
   vignette: "Rukmini used to run to greet her technician. Lately each visit starts with the technician turning off the TV and beginning table work. Rukmini now hides when the doorbell rings. Her plan allows time for rapport building as needed."
   stem: "What should the technician try?"
   options:
-    - {text: "Opening visits with activities that Rukmini enjoys", correct: true}
     - {text: "Getting the table work done faster at the start", whyWrong: "Her arrival would still signal lost TV and immediate demands."}
+    - {text: "Opening visits with activities that Rukmini enjoys", correct: true}
     - {text: "Having a parent bring Rukmini to the table", whyWrong: "That gets her there without making the technician any more welcome."}
     - {text: "Moving the table work to the place where Rukmini hides", whyWrong: "That pairs the technician with demands in yet another spot."}
   rationale: "The technician has become a signal that things will get worse. Pairing again at the start of visits reverses that."
@@ -111,10 +111,10 @@
   level: recall
   stem: "What distinguishes a conditioned reinforcer from an unconditioned one?"
   options:
-    - {text: "Its effect depends on a learning history", correct: true}
     - {text: "It is removed instead of being presented", whyWrong: "That separates negative from positive reinforcement."}
     - {text: "It is delivered by another person", whyWrong: "People deliver food as well as praise, so the source does not decide it."}
     - {text: "It is given on an intermittent schedule", whyWrong: "Either kind can be delivered on any schedule."}
+    - {text: "Its effect depends on a learning history", correct: true}
   rationale: "Conditioned reinforcers acquire their effect through pairing, while unconditioned ones need no learning."
 
 - id: rbt-c2-q12
@@ -133,9 +133,9 @@
   vignette: "A technician is assigned to Mr. Okonkwo, 58, who has a brain injury. He likes jazz and dominoes, and he has refused to work with several new staff members."
   stem: "How should she begin building rapport?"
   options:
-    - {text: "Put on a record he likes and offer a game", correct: true}
     - {text: "Explain why his therapy goals are important", whyWrong: "An explanation does not associate her with anything that he enjoys."}
     - {text: "Let him earn dominoes by finishing exercises", whyWrong: "That opens the relationship with demands."}
+    - {text: "Put on a record he likes and offer a game", correct: true}
     - {text: "Watch from the doorway for the first few visits", whyWrong: "Staying distant leaves her neutral at best."}
   rationale: "Pairing with an adult means sharing his own interests freely, in a way that suits his age."
 
@@ -144,9 +144,9 @@
   vignette: "A technician has a habit of saying “Nice work!” just before she takes back the tablet and presents a hard task. She rarely says it at other times. Now Philomena whimpers when she hears the phrase."
   stem: "What has happened to the phrase?"
   options:
-    - {text: "It has been paired with things getting worse", correct: true}
     - {text: "It has lost its value through satiation", whyWrong: "Satiation would leave her indifferent to the words, not upset by them."}
     - {text: "It has become a generalized reinforcer", whyWrong: "That would take pairing with many good things."}
+    - {text: "It has been paired with things getting worse", correct: true}
     - {text: "It has become a signal that the tablet is coming", whyWrong: "The words come just before the tablet goes away."}
   rationale: "A stimulus takes on the value of what reliably follows it, so even praise can become aversive."
 
@@ -154,8 +154,8 @@
   level: apply
   stem: "During swim lessons, Gulliver’s reinforcer is a video that he cannot watch until he is out of the pool. How does a conditioned reinforcer help?"
   options:
-    - {text: "It can follow a good stroke at once", correct: true}
     - {text: "It removes any further need for the video", whyWrong: "Without some pairing with the video, it would lose its effect."}
+    - {text: "It can follow a good stroke at once", correct: true}
     - {text: "It shows him how to do the next stroke", whyWrong: "Showing how is the job of a prompt."}
     - {text: "It works with no need for prior learning", whyWrong: "That describes an unconditioned reinforcer."}
   rationale: "A word or signal can be given immediately, bridging the delay to a reinforcer that has to wait."
@@ -165,8 +165,8 @@
   vignette: "A technician wants “Yes!” to become a reinforcer for Nadezhda. She says it about 100 times a session, in all sorts of conversation. About five of those times, it is followed right away by a favorite toy."
   stem: "Which change would strengthen the pairing most?"
   options:
-    - {text: "Saving the word for when the toy is coming", correct: true}
     - {text: "Saying the word more often through the day", whyWrong: "More unpaired uses would weaken the link further."}
     - {text: "Saying the word after she has finished playing", whyWrong: "A word that follows the reinforcer does not predict it."}
     - {text: "Saying a different word on each of the trials", whyWrong: "No single word would then be paired often enough."}
+    - {text: "Saving the word for when the toy is coming", correct: true}
   rationale: "A stimulus becomes a conditioned reinforcer when it reliably predicts a reinforcer. Here it is followed by nothing 95% of the time."

@@ -13,10 +13,10 @@
   vignette: "A technician says, “Show me waving,” and lifts Tancredi’s elbow slightly. He waves. She says, “That’s waving!” and gives him a toy."
   stem: "Which part of this trial is the SD?"
   options:
-    - {text: "The words “Show me waving”", correct: true}
     - {text: "The words “That’s waving!”", whyWrong: "That is praise, delivered as part of the consequence."}
     - {text: "The lift of his elbow", whyWrong: "That is a prompt, which will be faded."}
     - {text: "The toy that she hands to him", whyWrong: "That is the reinforcer, which follows the response."}
+    - {text: "The words “Show me waving”", correct: true}
   rationale: "The SD is the cue that should eventually bring about the response by itself."
 
 - id: rbt-c3-q03
@@ -24,8 +24,8 @@
   vignette: "After reinforcing a correct answer, a technician takes about 3 seconds to mark her sheet and shuffle the cards. Then she gives the next instruction."
   stem: "What are those 3 seconds called?"
   options:
-    - {text: "Intertrial interval", correct: true}
     - {text: "Response latency", whyWrong: "That runs from an instruction to the learner’s response."}
+    - {text: "Intertrial interval", correct: true}
     - {text: "Time delay", whyWrong: "That is a wait between the instruction and a prompt."}
     - {text: "Interresponse time", whyWrong: "That runs from one of the learner’s responses to the next, taking in more than this pause."}
   rationale: "The short pause between one trial’s consequence and the next SD is the intertrial interval."
@@ -45,9 +45,9 @@
   vignette: "A technician has her cards laid out and is ready to start a trial. Oluwaseun is turned around in his chair, watching a truck outside."
   stem: "What should she do first?"
   options:
-    - {text: "Get him oriented to the materials", correct: true}
     - {text: "Give the instruction in a louder voice", whyWrong: "He may still miss the cards, and volume is not part of the SD."}
     - {text: "Give the instruction and score an error", whyWrong: "That would measure his distraction instead of his skill."}
+    - {text: "Get him oriented to the materials", correct: true}
     - {text: "Guide his hand to the correct card", whyWrong: "He would touch it without seeing it or hearing the cue."}
   rationale: "A trial begins once the learner is attending, so that the SD can have an effect."
 
@@ -56,9 +56,9 @@
   vignette: "Asked “What is it?” about a picture of a horse, Brigida says “cow.” Her program uses a standard error correction."
   stem: "What should the technician do next?"
   options:
-    - {text: "Ask again and say “horse” right away", correct: true}
     - {text: "Say “no” and wait for another guess", whyWrong: "More guessing lets her practice more errors."}
     - {text: "Say “good try” and give her the reinforcer", whyWrong: "That would reinforce calling a horse a cow."}
+    - {text: "Ask again and say “horse” right away", correct: true}
     - {text: "Move on and drop that card for the day", whyWrong: "She would get no practice of the correct response."}
   rationale: "Error correction presents the SD again with enough help to get the right response in its presence."
 
@@ -67,8 +67,8 @@
   vignette: "A technician asks, “What do you sleep in?” and at once says, “Bed.” Anatole repeats, “Bed.” She immediately asks the same question again and waits, giving no help."
   stem: "What is the second presentation called?"
   options:
-    - {text: "Transfer trial", correct: true}
     - {text: "Distractor trial", whyWrong: "That would be a different, already mastered task."}
+    - {text: "Transfer trial", correct: true}
     - {text: "Cold probe", whyWrong: "That is the first try of a session, before any help has been given."}
     - {text: "Generalization probe", whyWrong: "That would use a new person, place or wording."}
   rationale: "Repeating the SD without the prompt gives a chance for control to pass from the prompt to the question."
@@ -89,10 +89,10 @@
   vignette: "A technician says “Clap,” and Evangelos claps right away. She marks a plus on her sheet, straightens her papers and says “Stand up.” This is a new program, meant to be on continuous reinforcement."
   stem: "Which part of the trial did she leave out?"
   options:
-    - {text: "The consequence", correct: true}
     - {text: "The prompt", whyWrong: "He responded correctly by himself, so none was needed."}
     - {text: "The intertrial interval", whyWrong: "Marking the sheet and straightening up filled that pause."}
     - {text: "The instruction", whyWrong: "“Clap” was the instruction."}
+    - {text: "The consequence", correct: true}
   rationale: "A plus on a data sheet does nothing for the learner. His correct response needed a reinforcer."
 
 - id: rbt-c3-q10
@@ -100,8 +100,8 @@
   figure: {type: table, alt: "Six trials. Trials 1 to 3 ask for red, and the learner touches red. Trial 4 asks for blue and he touches red. Trial 5 asks for red and he touches red. Trial 6 asks for blue and he touches red.", title: "Colors (positions shuffled)", columns: ["Trial", "Asked for", "Touched"], rows: [["1", "Red", "Red"], ["2", "Red", "Red"], ["3", "Red", "Red"], ["4", "Blue", "Red"], ["5", "Red", "Red"], ["6", "Blue", "Red"]]}
   stem: "What do these trials suggest about the learner?"
   options:
-    - {text: "He repeats one choice whatever is asked", correct: true}
     - {text: "He knows the word “red” but not yet “blue”", whyWrong: "He touches red for both words, so nothing shows that “red” controls his choice."}
+    - {text: "He repeats one choice whatever is asked", correct: true}
     - {text: "He picks the card on one side of the table", whyWrong: "The positions were shuffled, and he followed the red card."}
     - {text: "He gets tired as the trials go on", whyWrong: "His response never changed; just the instruction did."}
   rationale: "Correct answers in massed trials can come from repeating. Mixing in a second target shows that he is not yet listening to the color word."
@@ -122,10 +122,10 @@
   vignette: "A program says to score the learner’s first response on each trial. Told to touch the fork, Ambrose touches the plate. The technician repeats the instruction while pointing, and he touches the fork."
   stem: "How is this trial scored?"
   options:
-    - {text: "Incorrect", correct: true}
     - {text: "Prompted", whyWrong: "The pointing came during the correction, after his first response."}
     - {text: "Independent", whyWrong: "He reached the fork with help, and after an error."}
     - {text: "No response", whyWrong: "Touching the plate was a response."}
+    - {text: "Incorrect", correct: true}
   rationale: "The first response was an error. The correction is teaching and does not change the score."
 
 - id: rbt-c3-q13
@@ -133,9 +133,9 @@
   vignette: "Between trials, a technician spends about 40 seconds writing notes and searching for the next cards. Thandiwe answers well when asked, but she has begun leaving her chair during these gaps."
   stem: "Which change is most likely to help?"
   options:
-    - {text: "Organizing materials ahead of time", correct: true}
     - {text: "Adding a prompt to each instruction", whyWrong: "She already answers well, so more help is not needed."}
     - {text: "Filling in the data after the session", whyWrong: "That shortens the gaps at the cost of recording from memory."}
+    - {text: "Organizing materials ahead of time", correct: true}
     - {text: "Switching to easier teaching targets", whyWrong: "She leaves during the waits, not during the tasks."}
   rationale: "Long intertrial intervals invite off-task behavior. Being prepared keeps the pace brisk."
 
@@ -143,10 +143,10 @@
   level: apply
   stem: "Which of these is discrete-trial teaching?"
   options:
-    - {text: "Showing ten signs in turn and giving a token for each one named", correct: true}
     - {text: "Waiting for a reach toward the swing and then modeling “push”", whyWrong: "The learner’s interest starts this episode, as in incidental teaching."}
     - {text: "Guiding a learner through each step of washing a load of clothes", whyWrong: "Linking steps into one routine is chaining."}
     - {text: "Sharing a learner’s favorite toys and asking for nothing", whyWrong: "That is pairing, with no trials at all."}
+    - {text: "Showing ten signs in turn and giving a token for each one named", correct: true}
   rationale: "The teacher starts repeated, separate trials, each with a cue, a response and a consequence."
 
 - id: rbt-c3-q15
@@ -164,8 +164,8 @@
   level: recall
   stem: "Which limitation of discrete-trial teaching do programs most need to plan for?"
   options:
-    - {text: "Skills may not carry over elsewhere", correct: true}
     - {text: "Learners get few chances to practice", whyWrong: "Many practice opportunities are its main strength."}
+    - {text: "Skills may not carry over elsewhere", correct: true}
     - {text: "Responses are hard to define and score", whyWrong: "Separate trials make scoring simple."}
     - {text: "Teaching has to wait for the learner to initiate", whyWrong: "That is a limit of incidental teaching."}
   rationale: "Tightly structured cues and unrelated reinforcers differ from daily life, so generalization has to be programmed."

@@ -3,9 +3,9 @@
   vignette: "During free play, Maelle reaches toward a puppet on a high shelf. Her technician looks at her expectantly, then says, “Puppet.” Maelle says, “Puppet,” and he hands it to her."
   stem: "Which procedure is this?"
   options:
-    - {text: "Incidental teaching", correct: true}
     - {text: "Discrete-trial teaching", whyWrong: "The technician would have started the trial with an instruction of his choosing."}
     - {text: "Backward chaining", whyWrong: "There is no sequence of steps being taught from the end."}
+    - {text: "Incidental teaching", correct: true}
     - {text: "Presession pairing", whyWrong: "He would have given her the puppet freely, with no response required."}
   rationale: "The learner initiated, the technician prompted a fuller response, and the reinforcer was the item she wanted."
 
@@ -13,10 +13,10 @@
   level: apply
   stem: "Sitting on a swing that has stopped, Koa says “push” for the first time. Which consequence fits naturalistic teaching?"
   options:
-    - {text: "Setting the swing going", correct: true}
     - {text: "Giving him a token for talking", whyWrong: "A token is unrelated to what he asked for."}
     - {text: "Giving him a favorite candy", whyWrong: "Candy may be liked, but it would not teach what “push” does."}
     - {text: "Saying “Good talking!”", whyWrong: "Praise alone leaves his request unanswered."}
+    - {text: "Setting the swing going", correct: true}
   rationale: "The natural reinforcer for a request is the thing requested."
 
 - id: rbt-c4-q03
@@ -34,9 +34,9 @@
   vignette: "A technician had planned to teach color words using bubbles. After two turns, Caius drops the wand and goes to the toy garage, where he starts lining up cars."
   stem: "What should she do?"
   options:
-    - {text: "Join him and work on colors with the cars", correct: true}
     - {text: "Bring him back to finish the bubble trials", whyWrong: "The bubbles have stopped being motivating, so they will not reinforce much."}
     - {text: "Prompt him to ask for more of the bubbles", whyWrong: "That teaches him to request something that he does not want."}
+    - {text: "Join him and work on colors with the cars", correct: true}
     - {text: "Hold the cars until he finishes with the bubbles", whyWrong: "That turns play into a demand with an unrelated reward."}
   rationale: "Naturalistic teaching follows the learner’s interest and carries the targets into the new activity."
 
@@ -45,8 +45,8 @@
   vignette: "A technician takes Rosamund to the playground. At a picnic table there, she presents 20 flashcards of household objects and gives a raisin for each correct name. She logs this as natural environment training."
   stem: "Why is that label wrong?"
   options:
-    - {text: "The trials were unrelated to what Rosamund was doing", correct: true}
     - {text: "The session took place outside Rosamund’s own home", whyWrong: "Any everyday setting can be used, including a playground."}
+    - {text: "The trials were unrelated to what Rosamund was doing", correct: true}
     - {text: "The session targeted naming instead of requesting", whyWrong: "Labels can be taught naturalistically too."}
     - {text: "The session included more trials than the method allows", whyWrong: "There is no cap on opportunities."}
   rationale: "Teaching is naturalistic when it grows out of the learner’s activity and uses related reinforcers. Moving drills outdoors does not do that."
@@ -56,8 +56,8 @@
   vignette: "A technician has put Hamish’s favorite dinosaurs in a clear box with a tight lid and set it on the rug. She is using incidental teaching."
   stem: "What is her next step?"
   options:
-    - {text: "Wait for him to show interest", correct: true}
     - {text: "Tell him to say “open, please”", whyWrong: "Prompting before he wants the box skips his initiation."}
+    - {text: "Wait for him to show interest", correct: true}
     - {text: "Open the box and hand him one", whyWrong: "That removes his reason to communicate."}
     - {text: "Ask him to name each dinosaur", whyWrong: "That starts an adult-led labeling drill."}
   rationale: "After the environment is arranged, an incidental teaching episode begins with the learner’s initiation."
@@ -66,9 +66,9 @@
   level: analyze
   stem: "Which is an example of capturing motivation instead of contriving it?"
   options:
-    - {text: "Teaching “towel” when a passing bus splashes the learner", correct: true}
     - {text: "Teaching “straw” after serving a juice box without one", whyWrong: "The technician arranged for the straw to be missing."}
     - {text: "Teaching “play” after pausing the learner’s video", whyWrong: "The technician created the interruption."}
+    - {text: "Teaching “towel” when a passing bus splashes the learner", correct: true}
     - {text: "Teaching “help” after tightening the lid of the learner’s jar", whyWrong: "The technician made the jar hard to open."}
   rationale: "Capturing uses a want that arises by itself. In the other cases the technician set up the need."
 
@@ -77,10 +77,10 @@
   vignette: "Yevgeny reliably asks for things with single words. His current target is two-word requests. At snack he looks at red and green apples and says, “Apple.”"
   stem: "What should the technician do?"
   options:
-    - {text: "Ask which one, and model “green apple” if needed", correct: true}
     - {text: "Hand him an apple and praise him for using a word", whyWrong: "That reinforces the level he has mastered and misses the target."}
     - {text: "Model “May I please have an apple?” and wait", whyWrong: "A six-word sentence is far beyond the current step."}
     - {text: "Have him name three other fruits to earn it", whyWrong: "Unrelated labels do not expand his request."}
+    - {text: "Ask which one, and model “green apple” if needed", correct: true}
   rationale: "Incidental teaching uses an initiation to prompt a slightly fuller response, at the level of the current target."
 
 - id: rbt-c4-q09
@@ -99,8 +99,8 @@
   vignette: "While Emrys plays with a train set, his technician asks, “What color? How many? What’s this? Where’s it going?” with hardly a gap. After a minute, Emrys leaves. This has happened with three activities today."
   stem: "Which adjustment is best?"
   options:
-    - {text: "Join in more, with fewer demands", correct: true}
     - {text: "Ask the same questions at a quicker pace", whyWrong: "A faster quiz is even more demanding."}
+    - {text: "Join in more, with fewer demands", correct: true}
     - {text: "Ask the questions at a table with no toys", whyWrong: "That gives up on teaching in play instead of fixing it."}
     - {text: "Keep him in the area until he has answered them", whyWrong: "Blocking his exit would make play with her more unpleasant."}
   rationale: "Too many demands make a preferred activity aversive. Teaching moments need to be spread through real play."
@@ -110,10 +110,10 @@
   vignette: "Noor, 24, is working on counting out money. She enjoys iced coffee and asks to stop at a café during a community outing."
   stem: "Which plan is natural environment training?"
   options:
-    - {text: "Having her pay the cashier for her own drink", correct: true}
     - {text: "Having her finish a money worksheet to earn the stop", whyWrong: "The worksheet is separate from the activity and uses the café as an unrelated reward."}
     - {text: "Having her sort play coins at a table in the café", whyWrong: "The setting is real, but the task has no part in getting her coffee."}
     - {text: "Having her watch as the technician pays", whyWrong: "She would get the coffee with no practice of the skill."}
+    - {text: "Having her pay the cashier for her own drink", correct: true}
   rationale: "The target is practiced within an activity that she chose, and it produces its ordinary result."
 
 - id: rbt-c4-q12
@@ -131,9 +131,9 @@
   vignette: "Perrin is standing near the art shelf and has not yet reached for anything or spoken. His technician says, “Tell me what you want.” When he does not answer, she says, “Say ’markers.’” He does, and gets them."
   stem: "Which feature makes this mand-model instead of incidental teaching?"
   options:
-    - {text: "The adult opened the exchange", correct: true}
     - {text: "The reinforcer matched the request", whyWrong: "Both procedures deliver the item that was asked for."}
     - {text: "The prompt was a spoken model", whyWrong: "Both procedures can use a model when it is needed."}
+    - {text: "The adult opened the exchange", correct: true}
     - {text: "The setting was an everyday one", whyWrong: "Both procedures take place in ordinary activities."}
   rationale: "Incidental teaching waits for the learner to initiate. In the mand-model procedure the adult starts with a question or instruction."
 
@@ -142,8 +142,8 @@
   vignette: "Anouska’s target is to request by tapping one symbol on her speech device. At lunch she taps “cheese” with no prompt and looks at her technician."
   stem: "What should the technician do?"
   options:
-    - {text: "Pass her some cheese right away", correct: true}
     - {text: "Have her tap it again for practice", whyWrong: "Making her repeat a correct request delays the reinforcer and weakens the first try."}
+    - {text: "Pass her some cheese right away", correct: true}
     - {text: "Have her say the word aloud as well", whyWrong: "Speech is not the target, and her device is a valid way to ask."}
     - {text: "Have her add “please” to it first", whyWrong: "That raises the requirement after she has met it."}
   rationale: "An independent target response should produce its natural reinforcer immediately."
@@ -164,8 +164,8 @@
   vignette: "A technician wants many chances to practice requesting during snack. Tomoko is eager for her usual serving of twelve crackers."
   stem: "How should the technician serve them?"
   options:
-    - {text: "One or two at a time, as she asks", correct: true}
     - {text: "All together, after she asks once", whyWrong: "That yields a single opportunity."}
     - {text: "All together, after she asks twelve times", whyWrong: "Eleven requests would go unreinforced."}
     - {text: "One each minute, on a timer", whyWrong: "Crackers that come by the clock give her no reason to ask."}
+    - {text: "One or two at a time, as she asks", correct: true}
   rationale: "Small portions keep motivation in place and let each request be reinforced."

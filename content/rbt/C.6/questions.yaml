@@ -3,9 +3,9 @@
   vignette: "A technician lays out a quarter and a button and says, “Give me the coin.” Handing over the quarter earns praise. Handing over the button earns nothing."
   stem: "What is the button in this task?"
   options:
-    - {text: "S-delta", correct: true}
     - {text: "Discriminative stimulus", whyWrong: "That is the quarter, since choosing it is reinforced."}
     - {text: "Stimulus prompt", whyWrong: "A prompt would make the right choice easier to spot."}
+    - {text: "S-delta", correct: true}
     - {text: "Punisher", whyWrong: "A punisher follows a response; the button is there beforehand."}
   rationale: "Selecting the button is never reinforced, which makes it an S-delta for that response."
 
@@ -14,9 +14,9 @@
   vignette: "When Ms. Varga wears a green lanyard, she answers Tobias’s requests to chat. When she wears a red one, she does not. Tobias most wants to chat after he has worked alone for a while."
   stem: "What is the SD for asking to chat?"
   options:
-    - {text: "The green lanyard", correct: true}
     - {text: "The red lanyard", whyWrong: "Requests go unanswered then, so it is the S-delta."}
     - {text: "The time spent alone", whyWrong: "That makes attention more valuable, so it is a motivating operation."}
+    - {text: "The green lanyard", correct: true}
     - {text: "The teacher’s reply", whyWrong: "That follows the request and is its reinforcer."}
   rationale: "The SD is the antecedent that signals that the response will be reinforced."
 
@@ -24,8 +24,8 @@
   level: apply
   stem: "Which observation shows that a walk signal has stimulus control over Imelda’s street crossing?"
   options:
-    - {text: "She crosses when it is lit and waits when it is not", correct: true}
     - {text: "She crosses promptly whichever signal is showing", whyWrong: "The signal then makes no difference to what she does."}
+    - {text: "She crosses when it is lit and waits when it is not", correct: true}
     - {text: "She crosses as soon as her companion steps out", whyWrong: "That shows control by the companion’s movement."}
     - {text: "She names the walk signal on a flashcard", whyWrong: "Naming is a different response from crossing."}
   rationale: "Stimulus control means that the behavior occurs in the presence of the stimulus and not in its absence."
@@ -46,10 +46,10 @@
   vignette: "Delia picks the card that says EXIT on each trial. It is the one laminated card in the set. When the technician prints a fresh set on plain paper, Delia’s accuracy falls to chance."
   stem: "What most likely controlled her earlier choices?"
   options:
-    - {text: "The card’s shiny surface", correct: true}
     - {text: "The letters on the card", whyWrong: "The letters are the same in the new set, where she fails."}
     - {text: "The card’s place on the table", whyWrong: "Reprinting the cards would not disturb a position cue."}
     - {text: "The technician’s gaze", whyWrong: "The same technician is presenting the new set."}
+    - {text: "The card’s shiny surface", correct: true}
   rationale: "Accuracy vanished along with an irrelevant feature, which reveals faulty stimulus control."
 
 - id: rbt-c6-q06
@@ -57,8 +57,8 @@
   figure: {type: table, alt: "Six trials. Sock on the left, minus. Hat on the right, minus. Sock in the middle, plus. Shoe on the left, minus. Hat in the middle, plus. Sock on the right, minus.", title: "Field of three", columns: ["Trial", "Asked for", "Its position", "Result"], rows: [["1", "Sock", "Left", "–"], ["2", "Hat", "Right", "–"], ["3", "Sock", "Middle", "+"], ["4", "Shoe", "Left", "–"], ["5", "Hat", "Middle", "+"], ["6", "Sock", "Right", "–"]]}
   stem: "Which explanation fits these data best?"
   options:
-    - {text: "The learner is choosing by location", correct: true}
     - {text: "The learner knows “sock” and “hat”", whyWrong: "Both were missed whenever they were not in the middle."}
+    - {text: "The learner is choosing by location", correct: true}
     - {text: "The learner is improving with practice", whyWrong: "The two successes are scattered, and the last trial is an error."}
     - {text: "The learner favors the sock picture", whyWrong: "He missed the sock on two of its three trials."}
   rationale: "He is correct exactly when the target lies in the middle, whichever item it is."
@@ -67,9 +67,9 @@
   level: apply
   stem: "A technician is teaching Faustino to pick his own name from three name cards. How should she place the cards across trials?"
   options:
-    - {text: "Shuffle where his name goes from trial to trial", correct: true}
     - {text: "Move his name one place to the right each time", whyWrong: "He could learn the pattern instead of the letters."}
     - {text: "Keep his name in the center until it is mastered", whyWrong: "He could reach mastery by choosing the center."}
+    - {text: "Shuffle where his name goes from trial to trial", correct: true}
     - {text: "Move his name just after he has made an error", whyWrong: "During a correct run, position alone would give the answer."}
   rationale: "When position predicts nothing, the printed name is the one dependable cue."
 
@@ -78,10 +78,10 @@
   vignette: "Asked to touch the triangle, Marit touches the circle. Not wanting to discourage her, the technician gives the same praise and toy as for a correct answer. She does this after most errors."
   stem: "What is the likely result?"
   options:
-    - {text: "Marit will keep choosing either shape", correct: true}
     - {text: "Marit will stop responding on these trials", whyWrong: "Responding is being reinforced each time, so it should continue."}
     - {text: "Marit will learn the triangle with fewer errors", whyWrong: "Nothing in the consequences favors the triangle."}
     - {text: "Marit will begin to avoid the circle", whyWrong: "Touching the circle pays as well as touching the triangle."}
+    - {text: "Marit will keep choosing either shape", correct: true}
   rationale: "A discrimination forms when responses to the SD and the S-delta have different consequences."
 
 - id: rbt-c6-q09
@@ -99,9 +99,9 @@
   vignette: "Ezra is just starting to learn to pick out the letter b. His program says to begin with the easiest discrimination and work toward harder ones."
   stem: "Which distractor belongs in the first step?"
   options:
-    - {text: "The letter x", correct: true}
     - {text: "The letter d", whyWrong: "It is a mirror image of b, which makes it one of the hardest."}
     - {text: "The letter p", whyWrong: "It has the same stem and loop, just flipped."}
+    - {text: "The letter x", correct: true}
     - {text: "The letter h", whyWrong: "It differs from b by a single small stroke."}
   rationale: "Discriminations are easiest when the S-delta looks very different from the SD."
 
@@ -110,8 +110,8 @@
   vignette: "Over five sessions, Gwendolyn picks the named picture from a field of two on 50%, 45%, 55%, 50% and 50% of trials."
   stem: "What do these scores suggest?"
   options:
-    - {text: "She may simply be guessing", correct: true}
     - {text: "She has learned half of the pictures", whyWrong: "Knowing half and guessing the rest would give about 75%."}
+    - {text: "She may simply be guessing", correct: true}
     - {text: "She is avoiding the named picture", whyWrong: "That would push her scores well below 50%."}
     - {text: "She is making slow gains", whyWrong: "The scores end where they began."}
   rationale: "With two choices, chance alone gives about 50%, so there is no evidence of stimulus control."
@@ -121,10 +121,10 @@
   vignette: "A technician hands Osvaldo a photo of a wrench. On the bench are a wrench, a hammer and pliers. He earns praise for putting the photo next to the wrench."
   stem: "Which procedure is this?"
   options:
-    - {text: "Matching to sample", correct: true}
     - {text: "Motor imitation", whyWrong: "He would be copying a movement made by the technician."}
     - {text: "Tact training", whyWrong: "He would be saying or signing the name of the tool."}
     - {text: "Preference assessment", whyWrong: "Any choice would be accepted, with no right answer."}
+    - {text: "Matching to sample", correct: true}
   rationale: "He is given one stimulus and selects the comparison that corresponds to it."
 
 - id: rbt-c6-q13
@@ -142,10 +142,10 @@
   level: apply
   stem: "Which arrangement is a successive discrimination?"
   options:
-    - {text: "Showing one traffic sign at a time and reinforcing “stop” for the stop sign", correct: true}
     - {text: "Laying out three traffic signs and reinforcing a point to the stop sign", whyWrong: "The SD and S-deltas are present together, so this is simultaneous."}
     - {text: "Showing a stop sign and reinforcing clearer and clearer tries at “stop”", whyWrong: "Those are successive approximations, which belong to shaping."}
     - {text: "Teaching the learner to stop, look and then cross, in that order", whyWrong: "A series of different responses is a chain."}
+    - {text: "Showing one traffic sign at a time and reinforcing “stop” for the stop sign", correct: true}
   rationale: "In a successive discrimination the SD and the S-delta appear at different times."
 
 - id: rbt-c6-q15
@@ -153,9 +153,9 @@
   vignette: "Corentin is learning to pick “red.” So far the red item has always been a toy car, and the other choices have been a blue block and a yellow block."
   stem: "Which set would best ensure that color controls his choice?"
   options:
-    - {text: "Three identical cups in red, blue and yellow", correct: true}
     - {text: "A red car, a blue cup and a yellow spoon", whyWrong: "He could still succeed by picking the car."}
     - {text: "A large red block and two small blue blocks", whyWrong: "Size would give the answer away."}
+    - {text: "Three identical cups in red, blue and yellow", correct: true}
     - {text: "A red car, a red block and a red cup", whyWrong: "With no other color present, there is nothing to tell apart."}
   rationale: "When the choices differ in color alone, no irrelevant feature can lead to reinforcement."
 
@@ -163,8 +163,8 @@
   level: recall
   stem: "What does an S-delta signal about a response?"
   options:
-    - {text: "It will go unreinforced", correct: true}
     - {text: "It will be punished", whyWrong: "An S-delta means that no reinforcer follows, not that a penalty does."}
+    - {text: "It will go unreinforced", correct: true}
     - {text: "It will be prompted", whyWrong: "Prompts are added help and are unrelated to this signal."}
     - {text: "Its reinforcer has lost value", whyWrong: "A loss of value is the effect of an abolishing operation."}
   rationale: "An S-delta is a stimulus in whose presence the response has not produced reinforcement."

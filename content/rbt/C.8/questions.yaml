@@ -14,9 +14,9 @@
   vignette: "Shanice was taught to turn down food by saying “No, thanks.” At the same table, with the same staff, she begins to say “I’ll pass” and “Not for me,” which nobody taught her."
   stem: "What does this show?"
   options:
-    - {text: "Response generalization", correct: true}
     - {text: "Stimulus generalization", whyWrong: "The setting and people are unchanged; what is new is her wording."}
     - {text: "Maintenance", whyWrong: "That would be still saying “No, thanks” after teaching had ended."}
+    - {text: "Response generalization", correct: true}
     - {text: "Transfer of stimulus control", whyWrong: "That is a shift from a prompt to the natural cue."}
   rationale: "Untaught responses that serve the same purpose have appeared."
 
@@ -25,10 +25,10 @@
   vignette: "To teach Iolanthe to turn on a faucet, her technician has her practice with a lever, a pair of knobs, a push button and a motion sensor."
   stem: "Which strategy is this?"
   options:
-    - {text: "Multiple-exemplar training", correct: true}
     - {text: "Total-task chaining", whyWrong: "That concerns teaching the steps of one routine together."}
     - {text: "Stimulus fading", whyWrong: "The faucets are different examples, not one cue being gradually removed."}
     - {text: "Task interspersal", whyWrong: "That mixes mastered tasks in with new ones."}
+    - {text: "Multiple-exemplar training", correct: true}
   rationale: "Teaching with a range of examples prepares the learner for ones that she has not met."
 
 - id: rbt-c8-q04
@@ -36,8 +36,8 @@
   vignette: "Dov will soon eat in the school cafeteria. His technician borrows one of its trays and its PIN pad, and she uses them when they practice at the clinic."
   stem: "Which strategy is this?"
   options:
-    - {text: "Programming common stimuli", correct: true}
     - {text: "Teaching loosely", whyWrong: "That varies unimportant features instead of matching the target setting."}
+    - {text: "Programming common stimuli", correct: true}
     - {text: "Multiple-exemplar training", whyWrong: "That would use several different trays and keypads."}
     - {text: "Naturalistic teaching", whyWrong: "That would build on his interest during an ordinary activity."}
   rationale: "Items from the setting where the skill is needed are brought into teaching."
@@ -47,9 +47,9 @@
   vignette: "Anneke answers correctly when asked, “What’s your name?” She says nothing when asked, “Who are you?” or “Can you tell me your name?” Her program has reached its generalization step."
   stem: "What should the technician vary?"
   options:
-    - {text: "The wording of the question", correct: true}
     - {text: "The room where she is asked", whyWrong: "She fails when the words change, so a new room would not address that."}
     - {text: "The reinforcer for answering", whyWrong: "Different rewards would not teach her to respond to new phrasings."}
+    - {text: "The wording of the question", correct: true}
     - {text: "The person who asks her", whyWrong: "Another person using the one familiar sentence would leave the gap in place."}
   rationale: "The response is tied to one exact phrase, so teaching needs to include the other ways that people ask."
 
@@ -58,18 +58,18 @@
   figure: {type: bar, alt: "Percent of instructions followed: technician at the clinic 90, technician at home 85, mother at the clinic 20, mother at home 25.", xLabel: "Person and place", yLabel: "Percent followed", yMax: 100, bars: [{label: "Tech, clinic", value: 90}, {label: "Tech, home", value: 85}, {label: "Mom, clinic", value: 20}, {label: "Mom, home", value: 25}]}
   stem: "A technician taught instruction following at the clinic. According to these probes, what does the learner need next?"
   options:
-    - {text: "Practice with different people", correct: true}
     - {text: "Practice in different rooms", whyWrong: "The skill held up at home as long as the technician gave the instruction."}
     - {text: "More trials with the technician", whyWrong: "Scores with her are already high in both places."}
     - {text: "Easier instructions to follow", whyWrong: "The same instructions are followed well when the technician gives them."}
+    - {text: "Practice with different people", correct: true}
   rationale: "Scores drop when the person changes and not when the place does."
 
 - id: rbt-c8-q07
   level: apply
   stem: "Cosimo has learned to name three photos of birds. Which is a generalization probe?"
   options:
-    - {text: "Showing a new bird photo and giving no help", correct: true}
     - {text: "Showing a new bird photo and saying “bird”", whyWrong: "A prompted answer would not show whether the skill had spread."}
+    - {text: "Showing a new bird photo and giving no help", correct: true}
     - {text: "Showing the three photos again in a month", whyWrong: "That checks maintenance."}
     - {text: "Showing the three photos in a different order", whyWrong: "The stimuli are still the ones that were taught."}
   rationale: "A generalization probe presents an untaught example without prompts."
@@ -89,8 +89,8 @@
   level: analyze
   stem: "A technician is choosing teaching examples for the word “chair.” Which set is most likely to produce generalization?"
   options:
-    - {text: "A rocker, a desk chair and a folding lawn chair", correct: true}
     - {text: "Three wooden chairs from the same dining set", whyWrong: "Nearly identical examples leave color and material free to control the word."}
+    - {text: "A rocker, a desk chair and a folding lawn chair", correct: true}
     - {text: "One photo of a chair, printed in three sizes", whyWrong: "Size varies, but it is still a single chair."}
     - {text: "A kitchen chair, a coffee table and a floor lamp", whyWrong: "That gives one example of a chair and two non-examples."}
   rationale: "Examples should sample the range of things that the word applies to."
@@ -111,9 +111,9 @@
   vignette: "As her plan allows, a technician runs Keziah’s counting program sometimes on the floor and sometimes at the counter. She sits or stands, speaks softly or brightly, and leaves the radio on or off."
   stem: "Which strategy is this?"
   options:
-    - {text: "Teaching loosely", correct: true}
     - {text: "Programming common stimuli", whyWrong: "She would be copying specific features of one target setting."}
     - {text: "Incidental teaching", whyWrong: "Keziah’s own initiations would start each episode."}
+    - {text: "Teaching loosely", correct: true}
     - {text: "Random rotation", whyWrong: "That mixes the order of targets instead of the surroundings."}
   rationale: "Varying features that do not matter keeps any one of them from gaining control over the skill."
 
@@ -121,10 +121,10 @@
   level: analyze
   stem: "Four learners were taught at the clinic to zip a red practice vest. Which one shows generalization?"
   options:
-    - {text: "Asha zips her own raincoat the first time that she wears it", correct: true}
     - {text: "Bruno zips his backpack after a week of lessons on it", whyWrong: "The new item was directly taught."}
     - {text: "Chiara zips the red vest a month after lessons end", whyWrong: "That is maintenance of the taught skill."}
     - {text: "Dmitri zips his jacket while his father guides his hand", whyWrong: "A guided response shows nothing about what has carried over."}
+    - {text: "Asha zips her own raincoat the first time that she wears it", correct: true}
   rationale: "Generalization is performance in new conditions without added teaching or prompts."
 
 - id: rbt-c8-q13
@@ -132,9 +132,9 @@
   vignette: "Lysander has learned to ask peers to play, earning a candy from his technician each time. The team wants him to keep asking at recess, where no technician will be present."
   stem: "Which step is most likely to help?"
   options:
-    - {text: "Fading the candy as the games become the payoff", correct: true}
     - {text: "Switching to a candy that he likes even more", whyWrong: "That ties the skill more tightly to a reward that recess will not supply."}
     - {text: "Practicing more often with the technician as the peer", whyWrong: "That keeps the skill attached to an adult who will not be there."}
+    - {text: "Fading the candy as the games become the payoff", correct: true}
     - {text: "Reminding him to ask at each opportunity", whyWrong: "He would come to rely on reminders that will be absent."}
   rationale: "A skill carries into daily settings when it meets the reinforcers that are naturally available there."
 
@@ -143,8 +143,8 @@
   vignette: "A supervisor sets aside five photos of community signs for generalization probes. After Oriane misses two of them, her technician drills those two each day. On the next probe, Oriane gets all five right."
   stem: "What is the problem with this result?"
   options:
-    - {text: "Two of the photos have now been taught", correct: true}
     - {text: "Five photos are too few to give a percentage", whyWrong: "A small probe set is common and can still be informative."}
+    - {text: "Two of the photos have now been taught", correct: true}
     - {text: "The same technician ran both of the probes", whyWrong: "The probe was about new pictures, so the tester could stay the same."}
     - {text: "The first probe was run with no prompts", whyWrong: "That is how probes are meant to be run."}
   rationale: "Once probe items are trained, correct answers to them no longer show generalization."
@@ -164,8 +164,8 @@
   vignette: "Ngozi has mastered ordering a sandwich in role-plays with her technician in the clinic kitchen. The next step in her plan is generalization across settings, with everything else kept the same."
   stem: "Which activity fits that step?"
   options:
-    - {text: "Ordering from her technician at a picnic shelter", correct: true}
     - {text: "Ordering from a new staff member in the clinic kitchen", whyWrong: "That changes the person and keeps the place."}
     - {text: "Ordering from a new menu in the clinic kitchen", whyWrong: "That changes the materials and keeps the place."}
     - {text: "Ordering from a cashier at a busy deli", whyWrong: "That changes the person and the materials as well as the place."}
+    - {text: "Ordering from her technician at a picnic shelter", correct: true}
   rationale: "Generalization across settings changes where the skill is performed."

@@ -3,8 +3,8 @@
   vignette: "Whenever his mother starts feeding the baby, Tobiah bangs the cupboard doors. She turns around and tells him at length to stop. He has his toys and has been asked to do nothing. The banging has increased for a month."
   stem: "Which function is most likely?"
   options:
-    - {text: "Attention", correct: true}
     - {text: "Escape", whyWrong: "Tobiah has no task or unpleasant event that the banging brings to an end."}
+    - {text: "Attention", correct: true}
     - {text: "Access to tangibles", whyWrong: "He already has his toys, and banging produces no new item."}
     - {text: "Automatic reinforcement", whyWrong: "If the sound were the payoff, he would bang at other times too, not just when his mother is occupied."}
   rationale: "Banging starts when his mother is busy and reliably gets her to talk to him. A reprimand can be reinforcing attention."
@@ -13,19 +13,19 @@
   vignette: "At her warehouse job, Marisol lies down on a bench when she is handed boxes to label. Her job coach quietly gives the boxes to someone else. She does not lie down during other parts of her shift."
   stem: "What most likely maintains lying down?"
   options:
-    - {text: "Escape", correct: true}
     - {text: "Attention", whyWrong: "The coach reassigns the boxes quietly, and nothing suggests that Marisol lies down when she is being overlooked."}
     - {text: "Access to tangibles", whyWrong: "Nothing is handed to Marisol afterward; the boxes are taken away."}
     - {text: "Automatic reinforcement", whyWrong: "If resting itself were the payoff, it would not be tied to one assignment."}
+    - {text: "Escape", correct: true}
   rationale: "A particular task comes first, and the behavior gets that task removed."
 - id: rbt-d1-q03
   level: apply
   vignette: "Kenji’s grandfather sits chatting with him all through the afternoon. When the grandfather puts the tablet on a shelf, Kenji screams. The screaming stops the moment the tablet is handed back."
   stem: "Which function does this pattern suggest?"
   options:
-    - {text: "Access to tangibles", correct: true}
     - {text: "Adult attention", whyWrong: "Kenji has his grandfather’s company before the screaming starts, so screaming gains him none."}
     - {text: "Escape from tasks", whyWrong: "The tablet is shelved, but Kenji is given no work that screaming could end."}
+    - {text: "Access to tangibles", correct: true}
     - {text: "Sensory input", whyWrong: "Screaming for the sensation would not switch off just as the tablet returns."}
   rationale: "Losing an item sets off the behavior, and getting the item back ends it."
 - id: rbt-d1-q04
@@ -53,17 +53,17 @@
   figure: {type: bar, alt: "Bar graph of shouts per minute in four situations: adult busy 3.2, hard task 0.3, toy removed 0.2, alone 0.1.", xLabel: "Situation", yLabel: "Shouts per minute", bars: [{label: "Adult busy", value: 3.2}, {label: "Hard task", value: 0.3}, {label: "Toy removed", value: 0.2}, {label: "Alone", value: 0.1}]}
   stem: "A supervisor shares these assessment results. Which consequence most likely keeps the shouting going?"
   options:
-    - {text: "Being spoken to by someone", correct: true}
     - {text: "Being let off difficult work", whyWrong: "That would show as a tall bar for the hard task, where the rate is just 0.3."}
     - {text: "Getting a plaything back", whyWrong: "Shouting stays near zero when the toy is removed."}
+    - {text: "Being spoken to by someone", correct: true}
     - {text: "Hearing the sound it makes itself", whyWrong: "Shouting for its sound would persist alone, yet that bar is the lowest."}
   rationale: "Shouting is high only when an adult is present but occupied, the usual setup for attention-maintained behavior."
 - id: rbt-d1-q07
   level: recall
   stem: "What does the function of a behavior refer to?"
   options:
-    - {text: "The consequence that maintains it", correct: true}
     - {text: "The movements that make it up", whyWrong: "The movements are its topography, which can be the same across functions."}
+    - {text: "The consequence that maintains it", correct: true}
     - {text: "The event that comes right before it", whyWrong: "That is the antecedent, a clue to function but not the payoff."}
     - {text: "The diagnosis that goes with it", whyWrong: "People with one diagnosis do the same thing for many different payoffs."}
   rationale: "Function is what the behavior gets or removes for the person."
@@ -72,19 +72,19 @@
   vignette: "Two students both tear up paper. Anselm does it when given long division, and the work is dropped. Priti does it when the teacher helps others, and the teacher comes to her desk."
   stem: "How do the two behaviors compare?"
   options:
-    - {text: "Same topography, different functions", correct: true}
     - {text: "Different topographies, same function", whyWrong: "That would be two unlike actions with one payoff; here the action is the shared part."}
     - {text: "Same topography, same function", whyWrong: "Anselm gets out of work while Priti gains the teacher, so the payoffs differ."}
     - {text: "Different topographies, different functions", whyWrong: "Both students tear paper, so the form does not differ."}
+    - {text: "Same topography, different functions", correct: true}
   rationale: "The action looks alike, but it produces escape for one student and attention for the other."
 - id: rbt-d1-q09
   level: analyze
   vignette: "Mr. Halloran has eczema. He rubs his forearm against the edge of a table, which eases the itch for a while. He does it whether or not staff are in the room."
   stem: "Which type of reinforcement is at work?"
   options:
-    - {text: "Automatic negative reinforcement", correct: true}
     - {text: "Automatic positive reinforcement", whyWrong: "That adds a sensation; his rubbing takes the itch away."}
     - {text: "Social negative reinforcement", whyWrong: "That would need someone else to remove the discomfort, for instance by applying cream."}
+    - {text: "Automatic negative reinforcement", correct: true}
     - {text: "Social positive reinforcement", whyWrong: "Staff give him nothing, and he rubs when they are absent."}
   rationale: "The rubbing directly removes an unpleasant sensation, with no other person involved."
 - id: rbt-d1-q10
@@ -101,17 +101,17 @@
   vignette: "When coworkers sit down and start talking to Devraj in the lunchroom, he curses. They pick up their trays and move. He then finishes his meal calmly, and the cursing has become more frequent."
   stem: "What is the likely payoff for cursing?"
   options:
-    - {text: "Getting away from a conversation", correct: true}
     - {text: "Attention from his coworkers", whyWrong: "He has their attention first and loses it by cursing."}
     - {text: "Escape from job duties", whyWrong: "It happens over lunch, and no work is canceled or delayed."}
     - {text: "Access to preferred food", whyWrong: "He has the same meal whether he curses or not."}
+    - {text: "Getting away from a conversation", correct: true}
   rationale: "Escape is not limited to tasks. Cursing ends a conversation, and Devraj settles once it is over."
 - id: rbt-d1-q12
   level: apply
   stem: "Four team members explain why a teenager slams doors. Which explanation names a function?"
   options:
-    - {text: "“It gets him out of the dishes.”", correct: true}
     - {text: "“It comes with having ADHD.”", whyWrong: "A diagnosis does not say what slamming a door produces."}
+    - {text: "“It gets him out of the dishes.”", correct: true}
     - {text: "“It shows how frustrated he is feeling.”", whyWrong: "A feeling may go along with slamming, but it is not a consequence of it."}
     - {text: "“It happens mostly in the evening.”", whyWrong: "That tells when to watch, and leaves the payoff unnamed."}
   rationale: "A function is an observable consequence that the behavior produces, here the removal of a chore."
@@ -120,19 +120,19 @@
   vignette: "At school, Noor bites her sleeve during writing, and the aide ends the lesson. At home, she bites her sleeve when her brother has the game controller, and he hands it over."
   stem: "Which functions does sleeve biting appear to serve?"
   options:
-    - {text: "Escape at school, tangible at home", correct: true}
     - {text: "Escape at school, attention at home", whyWrong: "What changes at home is who holds the controller, not how much her brother talks to her."}
     - {text: "Attention at school, tangible at home", whyWrong: "The aide is already working with Noor; biting makes the lesson stop."}
+    - {text: "Escape at school, tangible at home", correct: true}
     - {text: "Sensory at school, sensory at home", whyWrong: "Sleeve biting may look sensory, but in each place it follows a specific event and changes what someone does."}
   rationale: "One behavior can have different functions in different settings. It ends writing in one and produces the controller in the other."
 - id: rbt-d1-q14
   level: apply
   stem: "A plan says that a client’s whining has a tangible function. When should the technician most expect it?"
   options:
-    - {text: "When a peer takes a turn on his scooter", correct: true}
     - {text: "When a worksheet is put on his desk", whyWrong: "New work is the usual setup for escape-maintained whining."}
     - {text: "When the adults talk among themselves", whyWrong: "Being left out of a conversation sets up attention-maintained whining."}
     - {text: "When the cafeteria becomes very crowded and loud", whyWrong: "Noise makes getting away valuable; it does not withhold an item."}
+    - {text: "When a peer takes a turn on his scooter", correct: true}
   rationale: "Behavior with a tangible function is most likely when a preferred item has been removed or is unavailable."
 - id: rbt-d1-q15
   level: apply
@@ -148,8 +148,8 @@
   level: recall
   stem: "What do attention, tangible and escape-from-demand functions have in common?"
   options:
-    - {text: "Another person provides the reinforcer", correct: true}
     - {text: "A stimulus is added after the response", whyWrong: "That holds for attention and tangibles, while escape removes something."}
+    - {text: "Another person provides the reinforcer", correct: true}
     - {text: "An instruction sets off the response", whyWrong: "Instructions typically precede escape behavior, not the other two."}
     - {text: "The response creates its own reinforcer", whyWrong: "That describes the remaining function, automatic reinforcement."}
   rationale: "All three are socially mediated: someone reacts, hands something over or withdraws a demand."
@@ -167,8 +167,8 @@
   level: apply
   stem: "A client’s kicking is maintained by escape from tasks. Which response to a kick is most likely to strengthen it?"
   options:
-    - {text: "Sending him to sit in a quiet corner", correct: true}
     - {text: "Scolding him as the work continues", whyWrong: "Scolding adds attention but leaves the task in place, so his reinforcer is not delivered."}
+    - {text: "Sending him to sit in a quiet corner", correct: true}
     - {text: "Repeating the instruction calmly", whyWrong: "That keeps the demand going, which is the opposite of escape."}
     - {text: "Taking a token off his board", whyWrong: "Losing a token gives him no break from the task."}
   rationale: "Any consequence that interrupts the task delivers escape, even one that is meant as a penalty."
@@ -177,8 +177,8 @@
   vignette: "A new client flaps her hands once during a first session, just as the technician opens a puzzle. Her aunt asks what the flapping is for. No assessment has been done."
   stem: "Which answer is accurate?"
   options:
-    - {text: "“One instance can’t show us that.”", correct: true}
     - {text: "“Movements like that are sensory.”", whyWrong: "That guesses the function from the form; flapping can have social functions too."}
     - {text: "“She was trying to avoid the puzzle.”", whyWrong: "The puzzle came first a single time, and nothing shows that flapping removes it."}
     - {text: "“She was asking for the puzzle.”", whyWrong: "There is no record of flapping getting her items."}
+    - {text: "“One instance can’t show us that.”", correct: true}
   rationale: "Function is identified from a repeated pattern of antecedents and consequences, not from a behavior’s look or a single episode."

@@ -3,8 +3,8 @@
   vignette: "A technician sets a timer for three minutes. If Zephyr has not pinched anyone by the time it rings, he gets a sticker, no matter what else he was doing."
   stem: "Which procedure is in use?"
   options:
-    - {text: "DRO", correct: true}
     - {text: "DRA", whyWrong: "Zephyr does not have to perform any particular behavior for the sticker."}
+    - {text: "DRO", correct: true}
     - {text: "DRL", whyWrong: "That would allow a few pinches; here a single one loses the sticker."}
     - {text: "NCR", whyWrong: "The sticker would then come at three minutes even if he had pinched."}
   rationale: "The reinforcer depends only on the absence of pinching for an interval, which is differential reinforcement of other behavior."
@@ -23,10 +23,10 @@
   vignette: "Leopold asks his manager “Am I doing this right?” about 20 times a shift. The team wants him to keep checking in now and then. He earns a coffee voucher for any shift with five or fewer check-ins."
   stem: "What is this arrangement?"
   options:
-    - {text: "DRL", correct: true}
     - {text: "DRO", whyWrong: "The voucher would then require a period with no check-ins whatever."}
     - {text: "DRI", whyWrong: "No act that makes asking impossible is being reinforced."}
     - {text: "DRA", whyWrong: "Leopold is not earning the voucher for some different behavior."}
+    - {text: "DRL", correct: true}
   rationale: "Reinforcement for staying at or under a limit lowers a behavior without removing it: differential reinforcement of low rates."
 - id: rbt-d3-q04
   level: apply
@@ -42,9 +42,9 @@
   level: analyze
   stem: "A resetting 5-minute DRO begins at 2:00. The client bites at 2:02 and at 2:06, and not again. When is the first reinforcer due?"
   options:
-    - {text: "2:11", correct: true}
     - {text: "2:07", whyWrong: "That counts from the first bite and overlooks the reset at 2:06."}
     - {text: "2:05", whyWrong: "That ignores the bite at 2:02, as a fixed-time schedule would."}
+    - {text: "2:11", correct: true}
     - {text: "2:15", whyWrong: "That is the answer for a nonresetting DRO, with intervals fixed at 2:05, 2:10 and 2:15."}
   rationale: "Each bite restarts the timer. Five minutes after the last bite, at 2:06, is 2:11."
 - id: rbt-d3-q06
@@ -52,8 +52,8 @@
   figure: {type: table, title: "Nail biting", alt: "Five intervals. Biting earlier in the interval and at the timer: 1 yes and no; 2 no and no; 3 yes and yes; 4 yes and no; 5 no and yes.", columns: ["Interval", "Bit earlier", "Biting at timer"], rows: [["1", "Yes", "No"], ["2", "No", "No"], ["3", "Yes", "Yes"], ["4", "Yes", "No"], ["5", "No", "Yes"]]}
   stem: "The plan uses momentary DRO. How many reinforcers should have been delivered?"
   options:
-    - {text: "3", correct: true}
     - {text: "1", whyWrong: "Only interval 2 was entirely free of biting, but that is the rule for interval DRO."}
+    - {text: "3", correct: true}
     - {text: "2", whyWrong: "That counts the intervals with no earlier biting, which is the wrong column."}
     - {text: "5", whyWrong: "Delivering at each timer regardless of biting would be noncontingent."}
   rationale: "Momentary DRO looks only at the instant the timer ends. There was no biting then in intervals 1, 2 and 4."
@@ -62,8 +62,8 @@
   vignette: "It is the first day of functional communication training for Idris. Ten seconds after returning from a break, he calmly signs “break” again. The plan has not yet introduced waiting."
   stem: "What should the technician do?"
   options:
-    - {text: "Give him another break immediately", correct: true}
     - {text: "Have him finish one more task first", whyWrong: "A work requirement belongs to later thinning steps, once the sign is strong."}
+    - {text: "Give him another break immediately", correct: true}
     - {text: "Praise the sign and keep working", whyWrong: "Praise is not the reinforcer that he asked for, so the sign would fail."}
     - {text: "Offer him a snack at the table", whyWrong: "Food does not match a request to get away from work."}
   rationale: "At the start of FCT, each request is honored right away so that it works better than the problem behavior."
@@ -81,27 +81,27 @@
   level: apply
   stem: "For which behavior would a technician most expect to see a DRL procedure?"
   options:
-    - {text: "Taking bites of lunch too quickly", correct: true}
     - {text: "Running into the parking lot", whyWrong: "Even one dash is dangerous, and DRL permits some responses."}
     - {text: "Greeting coworkers too rarely", whyWrong: "Greetings need to increase, and DRL slows behavior down."}
+    - {text: "Taking bites of lunch too quickly", correct: true}
     - {text: "Biting classmates at recess", whyWrong: "There is no acceptable low rate of hurting other people."}
   rationale: "DRL fits behavior that should continue at a slower pace, such as eating."
 - id: rbt-d3-q10
   level: apply
   stem: "A DRI plan targets wandering around the classroom. Which behavior would it reinforce?"
   options:
-    - {text: "Sitting in a chair", correct: true}
     - {text: "Raising a hand to speak", whyWrong: "A student can have a hand up while walking about."}
     - {text: "Looking at the teacher", whyWrong: "Watching the teacher is possible from anywhere in the room."}
     - {text: "Squeezing a stress ball", whyWrong: "The ball can be carried along while wandering."}
+    - {text: "Sitting in a chair", correct: true}
   rationale: "Sitting and wandering cannot physically occur at the same time."
 - id: rbt-d3-q11
   level: recall
   stem: "What is a known drawback of DRO when it is used by itself?"
   options:
-    - {text: "It builds no specific new skill", correct: true}
     - {text: "It requires spoken language", whyWrong: "DRO asks for no response of any kind, spoken or otherwise."}
     - {text: "It cannot bring a behavior to zero", whyWrong: "Zero responding is exactly what DRO reinforces; DRL is the one that keeps some."}
+    - {text: "It builds no specific new skill", correct: true}
     - {text: "It takes away earned tokens", whyWrong: "Removing what was already earned is response cost."}
   rationale: "DRO reinforces not doing something, so it leaves open what the person should do instead."
 - id: rbt-d3-q12
@@ -119,8 +119,8 @@
   vignette: "Saoirse blurts out answers, and her teacher used to respond. Now the teacher passes over blurted answers and calls on her whenever she holds up a green card. It is possible to hold up the card and blurt at the same time."
   stem: "Which procedure is the teacher using?"
   options:
-    - {text: "Differential reinforcement of alternative behavior", correct: true}
     - {text: "Differential reinforcement of incompatible behavior", whyWrong: "Holding up a card does not physically prevent blurting."}
+    - {text: "Differential reinforcement of alternative behavior", correct: true}
     - {text: "Differential reinforcement of other behavior", whyWrong: "Staying quiet for a stretch does not get Saoirse called on; the card does."}
     - {text: "Differential reinforcement of low rates", whyWrong: "She earns nothing for keeping her blurts under a limit."}
   rationale: "A specific acceptable response is reinforced while the problem behavior is not, and the two could occur together."
@@ -129,18 +129,18 @@
   figure: {type: bar, alt: "Bar graph of trips to the pencil sharpener: Monday 6, Tuesday 3, Wednesday 4, Thursday 2, Friday 1.", xLabel: "Day", yLabel: "Trips to the sharpener", bars: [{label: "Mon", value: 6}, {label: "Tue", value: 3}, {label: "Wed", value: 4}, {label: "Thu", value: 2}, {label: "Fri", value: 1}]}
   stem: "A DRL plan gives free time on days with no more than three trips. On how many days was it earned?"
   options:
-    - {text: "3", correct: true}
     - {text: "2", whyWrong: "That leaves out Tuesday, when the count was exactly at the limit."}
     - {text: "4", whyWrong: "That includes Wednesday, which beat Monday but exceeded the limit."}
     - {text: "0", whyWrong: "No day had zero trips, but zero is the requirement in DRO."}
+    - {text: "3", correct: true}
   rationale: "Tuesday (3), Thursday (2) and Friday (1) are at or below the limit of three."
 - id: rbt-d3-q15
   level: recall
   stem: "Differential reinforcement typically combines which two processes?"
   options:
-    - {text: "Reinforcement and extinction", correct: true}
     - {text: "Reinforcement and punishment", whyWrong: "The unwanted response simply stops paying off; no penalty is added."}
     - {text: "Extinction and punishment", whyWrong: "Both reduce behavior, so nothing would strengthen the desired response."}
+    - {text: "Reinforcement and extinction", correct: true}
     - {text: "Prompting and fading", whyWrong: "These help a response occur, but they are antecedent tactics."}
   rationale: "One response is reinforced while reinforcement is withheld for another."
 - id: rbt-d3-q16
@@ -148,8 +148,8 @@
   vignette: "Takoda’s plan uses a resetting 4-minute interval DRO for scratching others. He scratches a peer with ten seconds left on the timer, then apologizes."
   stem: "What should the technician do about the DRO?"
   options:
-    - {text: "Start a new four-minute interval now", correct: true}
     - {text: "Deliver the reinforcer for apologizing", whyWrong: "That would teach that scratching followed by an apology still pays."}
+    - {text: "Start a new four-minute interval now", correct: true}
     - {text: "Add ten more seconds to the timer", whyWrong: "A reset means the full interval, not a short extension."}
     - {text: "Give a smaller reinforcer when it rings", whyWrong: "DRO has no partial credit, and this would come seconds after a scratch."}
   rationale: "In a resetting DRO, any occurrence restarts the whole interval, however late it comes."
@@ -167,18 +167,18 @@
   level: apply
   stem: "A plan reinforces a request for a hug only if at least ten minutes have passed since the previous request. What is it designed to do?"
   options:
-    - {text: "Spread the requests further apart in time", correct: true}
     - {text: "Eliminate the requests altogether", whyWrong: "Well-spaced requests still get hugs, so asking will continue."}
     - {text: "Replace the requests with a gesture", whyWrong: "No new form of asking is being reinforced."}
     - {text: "Make hugs less valuable to the client", whyWrong: "That would call for frequent free hugs, not a waiting requirement."}
+    - {text: "Spread the requests further apart in time", correct: true}
   rationale: "This is a spaced-responding DRL. It keeps the behavior but lengthens the time between responses."
 - id: rbt-d3-q19
   level: analyze
   vignette: "Obinna earns a token for every two minutes without hitting. Hitting has dropped. However, he is often spitting when the timer rings and the token arrives, and spitting is on the rise."
   stem: "What should the technician point out to the supervisor?"
   options:
-    - {text: "The tokens may be strengthening spitting", correct: true}
     - {text: "The tokens may have lost their value", whyWrong: "Hitting has fallen, which suggests that the tokens are effective."}
     - {text: "The interval may be too long for him", whyWrong: "He is meeting the two-minute requirement and earning tokens."}
     - {text: "The hitting may be in an extinction burst", whyWrong: "A burst would be a rise in hitting, and hitting is down."}
+    - {text: "The tokens may be strengthening spitting", correct: true}
   rationale: "DRO delivers the reinforcer whatever else is happening, so another unwanted behavior can be reinforced by accident."

@@ -13,8 +13,8 @@
   vignette: "Itzel earns points at her after-school program. Under her plan, she gives up two points each time she insults a peer, and the activity carries on with her in it."
   stem: "Which procedure is this?"
   options:
-    - {text: "Response cost", correct: true}
     - {text: "Nonexclusionary time-out", whyWrong: "That would suspend her chance to earn or take part for a period."}
+    - {text: "Response cost", correct: true}
     - {text: "Overcorrection", whyWrong: "She is not required to do anything effortful to make amends."}
     - {text: "Planned ignoring", whyWrong: "Staff do respond to the insult, by collecting points."}
   rationale: "She loses a fixed amount of a reinforcer that she had already earned."
@@ -23,36 +23,36 @@
   vignette: "When Kwabena shoves a teammate during his favorite ball game, his plan has him sit on the sideline for two minutes. He can see the others playing, and then he rejoins them."
   stem: "What is this procedure called?"
   options:
-    - {text: "Contingent observation", correct: true}
     - {text: "Exclusionary time-out", whyWrong: "He would then be taken out of the area, where he could not watch."}
     - {text: "Response cost", whyWrong: "No tokens or other holdings are deducted from Kwabena."}
     - {text: "Escape extinction", whyWrong: "That keeps a person in a disliked task, and this is a game he loves."}
+    - {text: "Contingent observation", correct: true}
   rationale: "He stays in the setting and watches but cannot take part, a nonexclusionary form of time-out."
 - id: rbt-d5-q04
   level: analyze
   figure: {type: line, alt: "Pencil throws per lesson are 3, 4, 3 and 3 in baseline. With hallway time-out they are 4, 5, 6, 8, 8, 10, 11 and 12.", xLabel: "Writing lessons", yLabel: "Pencil throws", panels: [{phases: [{label: "Baseline", values: [3, 4, 3, 3]}, {label: "Time-out", values: [4, 5, 6, 8, 8, 10, 11, 12]}]}]}
   stem: "A student who dislikes writing now sits in an empty hallway after each throw. How does the time-out appear to be functioning?"
   options:
-    - {text: "Negative reinforcement", correct: true}
     - {text: "Negative punishment", whyWrong: "That was the intent, but throwing has roughly tripled."}
     - {text: "Positive punishment", whyWrong: "No kind of punishment produces a steady climb in the behavior."}
+    - {text: "Negative reinforcement", correct: true}
     - {text: "Automatic reinforcement", whyWrong: "The rise began when adults changed the consequence, so the payoff is socially arranged."}
   rationale: "Throwing removes a disliked task and is increasing. A consequence is classified by its effect, not by its name."
 - id: rbt-d5-q05
   level: recall
   stem: "What shows that a consequence has worked as punishment?"
   options:
-    - {text: "The behavior becomes rarer", correct: true}
     - {text: "The client is visibly upset by it", whyWrong: "A person can protest a consequence and go on doing the behavior just as much."}
     - {text: "The behavior stops for the moment", whyWrong: "Reinforcers interrupt behavior too, as when a child gets the candy and quits crying."}
     - {text: "The plan lists it as a penalty", whyWrong: "A label states an intention, and the data may disagree."}
+    - {text: "The behavior becomes rarer", correct: true}
   rationale: "Punishment is defined by a decrease in the future frequency of the behavior that it follows."
 - id: rbt-d5-q06
   level: apply
   stem: "After scribbling on her desk, a student is required by her plan to clean that desk and three others. Which procedure is this?"
   options:
-    - {text: "Restitutional overcorrection", correct: true}
     - {text: "Positive practice overcorrection", whyWrong: "That would have her repeatedly practice drawing on paper."}
+    - {text: "Restitutional overcorrection", correct: true}
     - {text: "Response cost", whyWrong: "She is given extra work and forfeits no reinforcer."}
     - {text: "Contingent observation", whyWrong: "That would have her sit aside and watch the class."}
   rationale: "She repairs the damage and then leaves the setting better than it was."
@@ -60,9 +60,9 @@
   level: apply
   stem: "A client slams a door. Which consequence is an example of positive practice?"
   options:
-    - {text: "Closing the door gently five times in a row", correct: true}
     - {text: "Polishing each door handle in the house", whyWrong: "Improving the surroundings is the restitutional form of overcorrection."}
     - {text: "Getting praise for the next quiet closing", whyWrong: "That is reinforcement of an alternative behavior."}
+    - {text: "Closing the door gently five times in a row", correct: true}
     - {text: "Doing ten jumping jacks beside the door", whyWrong: "Effort unrelated to the behavior is contingent exercise."}
   rationale: "Positive practice requires repeating the correct form of the behavior after the problem occurs."
 - id: rbt-d5-q08
@@ -80,10 +80,10 @@
   vignette: "Nalani enjoys talking with adults. During each of her time-outs, the technician sits next to her and gently discusses better choices. The behavior that leads to time-out has not decreased."
   stem: "What is the most likely reason?"
   options:
-    - {text: "She gets a reinforcer in the time-out", correct: true}
     - {text: "The time-out is too short to have an effect", whyWrong: "A longer one would just give Nalani more conversation."}
     - {text: "The discussion is too gentle to be a deterrent", whyWrong: "A sterner talk would still be one-to-one adult attention."}
     - {text: "The activity that she leaves is too reinforcing", whyWrong: "A rich activity makes time-out more effective, not less."}
+    - {text: "She gets a reinforcer in the time-out", correct: true}
   rationale: "Time-out means time away from reinforcement. A private chat gives her one of her reinforcers."
 - id: rbt-d5-q10
   level: apply
@@ -99,8 +99,8 @@
   level: analyze
   stem: "A time-out ends once 2 minutes have passed and the client has been quiet for the last 15 seconds. It starts at 3:00:00. He yells from 3:01:40 until 3:02:20, then stays quiet. When does it end?"
   options:
-    - {text: "3:02:35", correct: true}
     - {text: "3:02:00", whyWrong: "He is yelling at that moment, so release could reinforce it."}
+    - {text: "3:02:35", correct: true}
     - {text: "3:02:20", whyWrong: "The yelling has just stopped, and no quiet seconds have built up."}
     - {text: "3:04:20", whyWrong: "The rule asks for 15 quiet seconds, not a fresh 2 minutes."}
   rationale: "Both conditions are first met 15 seconds after the yelling stops."
@@ -108,9 +108,9 @@
   level: apply
   stem: "In which situation is a planned time-out most likely to reduce a client’s pushing?"
   options:
-    - {text: "He pushes during a game that he loves", correct: true}
     - {text: "He pushes during a chore that he avoids", whyWrong: "Leaving the chore would reward the pushing."}
     - {text: "He pushes when the gym gets too noisy", whyWrong: "A quiet spot would be a relief from the noise."}
+    - {text: "He pushes during a game that he loves", correct: true}
     - {text: "He pushes while waiting with nothing to do", whyWrong: "With no reinforcement going on, there is nothing to lose."}
   rationale: "Time-out depends on a contrast: the setting that the person leaves must be reinforcing."
 - id: rbt-d5-q13
@@ -118,17 +118,17 @@
   figure: {type: table, title: "Tokens and swearing", alt: "By hour: at 9, 4 tokens left and 2 swears; at 10, 1 token left and 3 swears; at 11, 0 left and 9 swears; at 12, 0 left and 12 swears.", columns: ["Hour", "Swears", "Tokens left"], rows: [["9:00", "2", "4"], ["10:00", "3", "1"], ["11:00", "9", "0"], ["12:00", "12", "0"]]}
   stem: "A client starts each day with six tokens and loses one per swear. Most days look like this one. What should the technician point out to the supervisor?"
   options:
-    - {text: "He runs out of anything to lose", correct: true}
     - {text: "He becomes satiated with tokens", whyWrong: "Satiation comes from having many, and his board is empty."}
     - {text: "The fine is too small to be noticed", whyWrong: "Swearing is low while tokens remain, and a bigger fine would empty the board sooner."}
     - {text: "The fines are reinforcing swearing", whyWrong: "Swearing is highest in the hours when fines can no longer be collected."}
+    - {text: "He runs out of anything to lose", correct: true}
   rationale: "Swearing jumps once the balance reaches zero, when the response cost can no longer be applied."
 - id: rbt-d5-q14
   level: recall
   stem: "What should run alongside a punishment procedure in a behavior plan?"
   options:
-    - {text: "Reinforcement of an alternative behavior", correct: true}
     - {text: "A stronger penalty to keep in reserve", whyWrong: "Escalating penalties are no requirement, and they teach nothing new."}
+    - {text: "Reinforcement of an alternative behavior", correct: true}
     - {text: "A pause in the client’s skill programs", whyWrong: "Teaching matters even more when a behavior is being suppressed."}
     - {text: "A thinner schedule of praise and rewards", whyWrong: "Less reinforcement makes side effects likelier and time-out weaker."}
   rationale: "Punishment does not teach what to do, so the plan must also strengthen an appropriate response."
@@ -136,9 +136,9 @@
   level: apply
   stem: "A teenager loses the use of the car for a weekend each time she misses curfew. She now misses curfew less often. Which process is this?"
   options:
-    - {text: "Negative punishment", correct: true}
     - {text: "Negative reinforcement", whyWrong: "Something is removed, but the behavior that it follows went down."}
     - {text: "Positive punishment", whyWrong: "That would add something, such as extra chores."}
+    - {text: "Negative punishment", correct: true}
     - {text: "Positive reinforcement", whyWrong: "She is not given anything new for arriving on time."}
   rationale: "A reinforcer is removed after the behavior, and the behavior decreases."
 - id: rbt-d5-q16
@@ -155,9 +155,9 @@
   level: analyze
   stem: "Which consequence for rough play is a time-out, as opposed to response cost?"
   options:
-    - {text: "The video is paused for thirty seconds", correct: true}
     - {text: "One sticker is peeled off the chart", whyWrong: "A sticker is a countable reinforcer that is forfeited, so this is a fine."}
     - {text: "A dollar is taken out of the allowance jar", whyWrong: "The money is gone for good, not unavailable for a period."}
+    - {text: "The video is paused for thirty seconds", correct: true}
     - {text: "Five banked minutes of gaming are deducted", whyWrong: "It mentions time, but it subtracts a set amount from what was earned."}
   rationale: "Time-out suspends access to ongoing reinforcement for a period. Response cost subtracts a quantity."
 - id: rbt-d5-q18
@@ -165,8 +165,8 @@
   vignette: "Amadou has just finished a one-minute time-out for knocking over a peer’s blocks. He walks back to the rug and begins building beside the peer."
   stem: "What should the technician do now?"
   options:
-    - {text: "Praise the way he is playing", correct: true}
     - {text: "Review what he did wrong earlier", whyWrong: "Going back over it gives the problem behavior attention and sours his return."}
+    - {text: "Praise the way he is playing", correct: true}
     - {text: "Hold off on attention for a while", whyWrong: "That stretches the time-out beyond its planned minute."}
     - {text: "Give him a treat for sitting out", whyWrong: "A treat tied to time-out could make getting sent there worthwhile."}
   rationale: "Once time-out ends, reinforcing appropriate behavior keeps time-in rich and shows him what to do."
@@ -174,8 +174,8 @@
   level: recall
   stem: "What must be true before an RBT uses a punishment procedure with a client?"
   options:
-    - {text: "It is in the approved plan, and the RBT is trained on it", correct: true}
     - {text: "A parent has asked for it, and the RBT agrees with it", whyWrong: "A parent’s request goes to the supervisor; it does not amend the plan."}
     - {text: "Reinforcement has failed for three sessions in a row", whyWrong: "Poor progress prompts a review by the supervisor, not a technician’s switch."}
     - {text: "The RBT has used it with success for a similar client", whyWrong: "Approval and consent apply to one person’s plan and do not transfer."}
+    - {text: "It is in the approved plan, and the RBT is trained on it", correct: true}
   rationale: "Technicians implement punishment only as written for that client and after training."

@@ -13,10 +13,10 @@
   figure: {type: line, alt: "Baseline is 10, 11 and 10. With extinction, days 4 to 10 are 10, 7, 5, 2, 1, 0 and 0. Days 11 and 12 have no data. Day 13 is 4, followed by 2, 0 and 0.", xLabel: "Days", yLabel: "Whines", panels: [{phases: [{label: "Baseline", values: [10, 11, 10]}, {label: "Extinction", values: [10, 7, 5, 2, 1, 0, 0, null, null, 4, 2, 0, 0]}]}]}
   stem: "The setting and procedure stayed the same, and whining was never reinforced after day 3. What does day 13 show?"
   options:
-    - {text: "Spontaneous recovery", correct: true}
     - {text: "Extinction burst", whyWrong: "A burst comes at the start of extinction, not after days at zero."}
     - {text: "Renewal", whyWrong: "Renewal follows a change of setting, and there was none."}
     - {text: "Behavioral contrast", whyWrong: "That requires a change in consequences somewhere else."}
+    - {text: "Spontaneous recovery", correct: true}
   rationale: "An extinguished behavior reappeared briefly, at a lower level, after time had passed."
 - id: rbt-d6-q03
   level: apply
@@ -33,9 +33,9 @@
   vignette: "Grunting used to get Maelle her cup, but her family has stopped responding to it. That afternoon she calmly points, taps the counter and says “cuh.” She has never done any of these before."
   stem: "Which effect is this?"
   options:
-    - {text: "Extinction-induced variability", correct: true}
     - {text: "Extinction-induced aggression", whyWrong: "Tapping a counter calmly harms nobody and nothing."}
     - {text: "Resurgence", whyWrong: "That brings back responses that once worked, and these are brand new."}
+    - {text: "Extinction-induced variability", correct: true}
     - {text: "Spontaneous recovery", whyWrong: "That would be the grunting itself returning after it had faded."}
   rationale: "When a familiar response stops working, new forms of behavior tend to appear."
 - id: rbt-d6-q05
@@ -43,8 +43,8 @@
   vignette: "On the second day of extinction, Jericho’s shouting for the remote is louder and longer than ever. Nobody is in danger. The supervisor has said to expect this and will review the data on Friday."
   stem: "What should the technician do?"
   options:
-    - {text: "Hold on to the remote as planned", correct: true}
     - {text: "Pause the plan until the supervisor visits", whyWrong: "Pausing would let the louder shouting pay off, over a reaction that was predicted."}
+    - {text: "Hold on to the remote as planned", correct: true}
     - {text: "Offer the remote for just a minute", whyWrong: "Even brief access reinforces shouting at its new intensity."}
     - {text: "Add a token fine for the loudest shouts", whyWrong: "A technician cannot add a punishment procedure."}
   rationale: "A safe, expected burst calls for consistent implementation while data are taken as usual."
@@ -53,18 +53,18 @@
   vignette: "A father stops giving in to his daughter’s fussing for candy. At the store she fusses, then wails, then throws herself on the floor. At that point he buys the candy."
   stem: "What is most likely on the next trip?"
   options:
-    - {text: "She will drop to the floor sooner", correct: true}
     - {text: "She will fuss mildly and then give up", whyWrong: "She has just learned that persisting and escalating works."}
     - {text: "She will ask for the candy politely", whyWrong: "A polite request was neither prompted nor reinforced."}
     - {text: "She will try to avoid the store", whyWrong: "The trip ended in candy, not in a punisher."}
+    - {text: "She will drop to the floor sooner", correct: true}
   rationale: "Giving in at the peak of a burst reinforces the most intense form of the behavior."
 - id: rbt-d6-q07
   level: apply
   vignette: "One technician delivers nearly all of the reprimands in Oksana’s plan. Oksana has begun to slip quietly into the bathroom when that technician’s car pulls up. She greets her other technicians at the door."
   stem: "Which side effect does this show?"
   options:
-    - {text: "Avoidance", correct: true}
     - {text: "Resurgence", whyWrong: "Hiding is new for Oksana, and no replacement behavior has stopped paying off."}
+    - {text: "Avoidance", correct: true}
     - {text: "Behavioral contrast", whyWrong: "That would be the reprimanded behavior increasing with the other technicians."}
     - {text: "Extinction burst", whyWrong: "No reinforcer has been discontinued, and the target behavior has not spiked."}
   rationale: "A person who is paired with punishment can become someone to stay away from."
@@ -73,9 +73,9 @@
   figure: {type: line, alt: "Two panels. At school, swearing is about 8 per day and falls to 1 when fines begin on day 5. At home, where nothing changes, it is about 5 and rises to about 11 from day 5.", xLabel: "Days", yLabel: "Swears", yMax: 14, panels: [{title: "School", phases: [{label: "Baseline", values: [8, 9, 8, 8]}, {label: "Fines", values: [5, 3, 2, 1, 1, 1]}]}, {title: "Home", phases: [{label: "No plan", values: [5, 5, 4, 5, 8, 9, 11, 10, 11, 11]}]}]}
   stem: "Nothing was changed at home. What do the home data suggest?"
   options:
-    - {text: "Behavioral contrast", correct: true}
     - {text: "Stimulus generalization", whyWrong: "If the effect of the fines had spread, swearing would have fallen at home too."}
     - {text: "Extinction burst", whyWrong: "No reinforcer was withheld at home, and the rise does not subside."}
+    - {text: "Behavioral contrast", correct: true}
     - {text: "Spontaneous recovery", whyWrong: "Swearing at home had never been reduced, so it had nothing to recover from."}
   rationale: "The behavior fell where it was punished and rose above its earlier level where it was not."
 - id: rbt-d6-q09
@@ -102,8 +102,8 @@
   vignette: "When an aide snaps “Quiet!”, the noise in her classroom stops for about a minute. The class is as noisy overall as it was in September, but she now snaps far more often."
   stem: "What best explains the aide’s behavior?"
   options:
-    - {text: "Negative reinforcement", correct: true}
     - {text: "Positive punishment", whyWrong: "Her snapping is increasing, so it is not being punished."}
+    - {text: "Negative reinforcement", correct: true}
     - {text: "Negative punishment", whyWrong: "Something does go away when she snaps, but her behavior gets stronger."}
     - {text: "Spontaneous recovery", whyWrong: "Her snapping never faded and then returned."}
   rationale: "Snapping briefly removes the noise. That immediate relief is why reprimands tend to be overused."
@@ -111,9 +111,9 @@
   level: recall
   stem: "Which addition to an extinction plan makes bursts and aggression less likely?"
   options:
-    - {text: "Reinforcing an alternative response", correct: true}
     - {text: "Giving in when the behavior peaks", whyWrong: "That ends one episode but makes the next burst bigger."}
     - {text: "Running the plan on alternate days", whyWrong: "On-and-off extinction is intermittent reinforcement."}
+    - {text: "Reinforcing an alternative response", correct: true}
     - {text: "Restricting the reinforcer beforehand", whyWrong: "Deprivation raises motivation and can intensify the reaction."}
   rationale: "When the person has another way to get the reinforcer, the side effects of extinction are milder."
 - id: rbt-d6-q13
@@ -121,18 +121,18 @@
   vignette: "Henrietta’s plan says to honor every request for help. Her technician notices that he missed several requests today while setting up materials. Her desk kicking, absent for weeks, has reappeared."
   stem: "Besides noting this for the supervisor, what should he do?"
   options:
-    - {text: "Help her each time that she asks", correct: true}
     - {text: "Give help as soon as she kicks", whyWrong: "That would restore kicking as the response that works."}
     - {text: "Teach her a different way to request", whyWrong: "Her request is fine; the listener was the part that failed."}
     - {text: "Withhold help for the rest of the task", whyWrong: "That keeps the replacement on extinction, which caused the problem."}
+    - {text: "Help her each time that she asks", correct: true}
   rationale: "The kicking resurged because requests went unreinforced, so the fix is to run the plan as written."
 - id: rbt-d6-q14
   level: analyze
   stem: "Before extinction, a client had four tantrums a day of about 3 minutes each. On the first two days of extinction, he has four a day of about 15 minutes each. Could this be a burst?"
   options:
-    - {text: "Yes, a burst can show in duration", correct: true}
     - {text: "No, a burst must raise the count", whyWrong: "Frequency is just one of the dimensions that can increase."}
     - {text: "Yes, any responding in extinction is a burst", whyWrong: "Responding at or below the earlier level would not be one."}
+    - {text: "Yes, a burst can show in duration", correct: true}
     - {text: "No, a burst takes weeks to appear", whyWrong: "Bursts come at the very beginning of extinction."}
   rationale: "A burst is an early, temporary increase in frequency, duration or intensity."
 - id: rbt-d6-q15
@@ -140,10 +140,10 @@
   vignette: "Quentin’s whining was learned at home and was extinguished at the clinic. On Tuesday morning it is at zero in the clinic. That afternoon, his first home session begins, with the same technician and procedure, and he whines right away."
   stem: "Which effect is most likely?"
   options:
-    - {text: "Renewal", correct: true}
     - {text: "Resurgence", whyWrong: "The procedure is unchanged, so no alternative response has lost its reinforcement."}
     - {text: "Spontaneous recovery", whyWrong: "Just a few hours have passed; the notable change is the place."}
     - {text: "Extinction-induced variability", whyWrong: "Whining is his old response, not a new form."}
+    - {text: "Renewal", correct: true}
   rationale: "An extinguished behavior returned when the context changed."
 - id: rbt-d6-q16
   level: apply
@@ -159,8 +159,8 @@
   level: apply
   stem: "A trainee in a kitchen is docked points for each broken dish. Which later behavior is avoidance produced by this procedure?"
   options:
-    - {text: "Hiding the pieces at the bottom of the trash", correct: true}
     - {text: "Shouting at the coach who takes the points", whyWrong: "That is an emotional or aggressive reaction after the loss has occurred."}
+    - {text: "Hiding the pieces at the bottom of the trash", correct: true}
     - {text: "Telling a coworker that he has lost a point", whyWrong: "Handing out fines to others is imitation."}
     - {text: "Handling dishes more roughly when at home", whyWrong: "An increase in an unpunished setting is contrast."}
   rationale: "Concealing the evidence prevents the penalty. Punishment can teach people to avoid being caught."
@@ -169,18 +169,18 @@
   vignette: "Bedtime calling out had been at zero for two weeks under an extinction plan. Last night Emeric called out twice, and his parents did not go in. His mother asks the technician what the supervisor’s handout means by saying that this can happen."
   stem: "Which explanation is accurate?"
   options:
-    - {text: "“Brief returns are common, and fade if they don’t pay off.”", correct: true}
     - {text: "“A return usually means that someone has been giving in.”", whyWrong: "Extinguished behavior can reappear with no reinforcement at all."}
     - {text: "“A return shows that the behavior has a new function.”", whyWrong: "Two call-outs are no evidence of a different reinforcer."}
     - {text: "“After a return, the whole process starts from scratch.”", whyWrong: "Recovered behavior is typically weaker and goes away faster than at first."}
+    - {text: "“Brief returns are common, and fade if they don’t pay off.”", correct: true}
   rationale: "Spontaneous recovery is expected, and it is short-lived when extinction stays in place."
 - id: rbt-d6-q19
   level: analyze
   vignette: "A plan uses a brief reprimand for calling out. Calling out has dropped to zero. The technician notices that Sabeen has also stopped raising her hand and no longer talks during group work."
   stem: "How should the technician describe this to the supervisor?"
   options:
-    - {text: "Appropriate talking fell along with the target behavior", correct: true}
     - {text: "The target behavior fell with no unwanted effects", whyWrong: "Losing hand raising and group talk is an unwanted effect."}
     - {text: "The target behavior has shifted to another setting", whyWrong: "Nothing shows Sabeen calling out more anywhere else."}
+    - {text: "Appropriate talking fell along with the target behavior", correct: true}
     - {text: "Appropriate talking has replaced the target behavior", whyWrong: "A replacement would increase, and her participation has vanished."}
   rationale: "Punishment can suppress desirable behavior that resembles the target. The supervisor needs to hear that, not just the success."

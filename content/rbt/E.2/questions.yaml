@@ -2,10 +2,10 @@
   level: apply
   stem: "An RBT has four matters to raise with her supervisor. Which should come first?"
   options:
-    - {text: "A client has begun pressing a thumb forcefully into his eye", correct: true}
     - {text: "A client’s matching scores have been flat for weeks", whyWrong: "A stalled program needs review, but a day’s delay does no harm."}
     - {text: "A client has mastered all of his listed targets", whyWrong: "He can practice mastered skills until new ones are written."}
     - {text: "A client’s data sheet has too few rows", whyWrong: "An awkward form is an inconvenience with no risk attached."}
+    - {text: "A client has begun pressing a thumb forcefully into his eye", correct: true}
   rationale: "New behavior that could cause injury outranks problems of progress or paperwork."
 - id: rbt-e2-q02
   level: apply
@@ -22,27 +22,27 @@
   figure: {type: table, title: "Tantrums counted in the same sessions", alt: "Two technicians watched the same four sessions. Technician 1 counted 3, 2, 4 and 3. Technician 2 counted 11, 9, 13 and 12.", columns: ["Session", "Technician 1", "Technician 2"], rows: [["1", "3", "11"], ["2", "2", "9"], ["3", "4", "13"], ["4", "3", "12"]]}
   stem: "Two technicians watched the same sessions side by side. What should they ask their supervisor to do?"
   options:
-    - {text: "Go over what counts as one tantrum", correct: true}
     - {text: "Graph the average of the two counts", whyWrong: "An average hides the disagreement and may match neither observer."}
     - {text: "Reassess the function of the tantrums", whyWrong: "The puzzle is in how the behavior is counted, not in why it occurs."}
     - {text: "Assign the client to Technician 1", whyWrong: "Both saw the same behavior, so lower counts do not mean better sessions."}
+    - {text: "Go over what counts as one tantrum", correct: true}
   rationale: "A large, steady gap between observers of the same events suggests that they are applying the definition differently."
 - id: rbt-e2-q04
   level: apply
   vignette: "A client’s aggression has become much more intense this morning, though nobody is hurt and he is now calm. The RBT needs guidance before an afternoon outing. Her supervisor’s voicemail says that he is away until next week."
   stem: "Whom should she contact?"
   options:
-    - {text: "The on-call supervisor", correct: true}
     - {text: "Her supervisor, by email", whyWrong: "He is away, and the answer is needed within hours."}
     - {text: "The most senior RBT on the case", whyWrong: "Experience does not authorize a technician to give clinical direction."}
+    - {text: "The on-call supervisor", correct: true}
     - {text: "The local emergency number", whyWrong: "The client is calm and nobody is in danger now."}
   rationale: "When a question cannot wait and the supervisor is unavailable, the chain of command leads to the designated backup."
 - id: rbt-e2-q05
   level: apply
   stem: "Which message is most likely to get an RBT useful direction?"
   options:
-    - {text: "“He has missed step 4 of handwashing for six days. Should the prompt change?”", correct: true}
     - {text: "“Handwashing has been going really badly lately. Do you have any general advice?”", whyWrong: "The supervisor cannot tell which step is failing or for how long."}
+    - {text: "“He has missed step 4 of handwashing for six days. Should the prompt change?”", correct: true}
     - {text: "“He just isn’t motivated to wash his hands. Could we discuss his attitude?”", whyWrong: "This offers a guess about him in place of an observation."}
     - {text: "“I switched handwashing to full physical prompts last week. Is that okay?”", whyWrong: "Direction is sought before a change, not a week after it."}
   rationale: "A good request names the program, gives the observation with numbers and asks a clear question."
@@ -60,8 +60,8 @@
   level: apply
   stem: "An RBT’s paycheck is missing her mileage for last month. Her agency has separate clinical and business staff. Where should she start?"
   options:
-    - {text: "The payroll office", correct: true}
     - {text: "The supervising BCBA", whyWrong: "The BCBA directs client programs and does not handle pay at this agency."}
+    - {text: "The payroll office", correct: true}
     - {text: "The clinical director", whyWrong: "That is the next level for unresolved clinical matters."}
     - {text: "The certification board", whyWrong: "The board does not settle pay questions between staff and employers."}
   rationale: "Following the chain of command includes sending administrative problems to administrative staff."
@@ -70,19 +70,19 @@
   vignette: "Over three weeks, an RBT has sent his supervisor two messages and spoken to her once about a dressing program that makes a client cry daily. She has said each time that she will look at it, but has not. He has kept a record of each attempt."
   stem: "What is his best next step?"
   options:
-    - {text: "Take the matter to the clinical director", correct: true}
     - {text: "Send his supervisor a fourth reminder", whyWrong: "Three tries have failed while the client is distressed each day."}
     - {text: "Urge the family to make a complaint", whyWrong: "This draws the family into a problem that the agency has not had a full chance to fix."}
     - {text: "Rewrite the program’s hardest steps", whyWrong: "A slow supervisor does not transfer program design to the technician."}
+    - {text: "Take the matter to the clinical director", correct: true}
   rationale: "When documented attempts at one level bring no action, the RBT moves up one level."
 - id: rbt-e2-q09
   level: apply
   vignette: "Page 1 of Ngozi’s new plan says to give a break when she drops her pencil. Page 3 says to keep the task in place when she drops it. Her first session under the plan is tomorrow."
   stem: "How should the RBT settle which to follow?"
   options:
-    - {text: "Ask the supervising BCBA today", correct: true}
     - {text: "Go by the behavior’s likely function", whyWrong: "Choosing a procedure from a guess about function is a clinical decision."}
     - {text: "Try each one and compare the data", whyWrong: "Alternating would reinforce pencil dropping intermittently."}
+    - {text: "Ask the supervising BCBA today", correct: true}
     - {text: "Match what the other RBT does", whyWrong: "The other RBT has the same contradictory document."}
   rationale: "A plan that contradicts itself cannot be run as written, so direction is needed before the session."
 - id: rbt-e2-q10
@@ -99,9 +99,9 @@
   level: apply
   stem: "An RBT was trained on backward chaining a year ago, has not used it since and is unsure of the steps. It appears in a program that starts next week. Which request to her supervisor fits best?"
   options:
-    - {text: "“Could you watch me practice it first?”", correct: true}
     - {text: "“Could you review my data after the first month?”", whyWrong: "The client would get a month of possibly incorrect teaching."}
     - {text: "“Could you switch the program to forward chaining?”", whyWrong: "The method is chosen for the client’s needs, not the technician’s comfort."}
+    - {text: "“Could you watch me practice it first?”", correct: true}
     - {text: "“Could you give this client to someone else?”", whyWrong: "A rusty skill can be refreshed in a week with no disruption to the client."}
   rationale: "A training need is raised ahead of time, with a request for practice and feedback."
 - id: rbt-e2-q12
@@ -109,8 +109,8 @@
   vignette: "While graphing, an RBT finds that a coworker entered 190 minutes of crying for a session that lasted 120 minutes. The coworker is on vacation. Most sessions show about 19 minutes."
   stem: "What should the RBT do with the entry?"
   options:
-    - {text: "Leave it as it is and flag it for review", correct: true}
     - {text: "Change it to 19 and tell the supervisor", whyWrong: "Nineteen is a plausible guess, but the RBT did not see the session and cannot know."}
+    - {text: "Leave it as it is and flag it for review", correct: true}
     - {text: "Cap it at 120, the length of the session", whyWrong: "That invents a session of nonstop crying."}
     - {text: "Delete it and graph the other sessions", whyWrong: "Deleting destroys the record that is needed to trace the error."}
   rationale: "An impossible value is reported so that it can be checked at the source. Nobody should overwrite another person’s data with a guess."
@@ -118,10 +118,10 @@
   level: recall
   stem: "What is a chain of command?"
   options:
-    - {text: "The route by which a problem moves up an organization", correct: true}
     - {text: "The list of people who may see a client’s file", whyWrong: "That is a matter of authorization and confidentiality."}
     - {text: "The order in which a client’s programs are run", whyWrong: "That is a session schedule."}
     - {text: "The ranking of technicians by their years of service", whyWrong: "Seniority among peers does not set who gives direction."}
+    - {text: "The route by which a problem moves up an organization", correct: true}
   rationale: "It tells staff where to start with a concern and where to go next if it is not resolved."
 - id: rbt-e2-q14
   level: analyze
@@ -138,17 +138,17 @@
   vignette: "A BCBA who has no role on Joaquim’s case passes by his session. She tells the RBT to stop using the token board, since Joaquim “clearly doesn’t need it.” The board is part of his plan."
   stem: "Whose direction governs the use of the board?"
   options:
-    - {text: "The BCBA who oversees his program", correct: true}
     - {text: "The analyst who observed him most recently", whyWrong: "A glimpse of one session gives her neither his history nor responsibility for his case."}
     - {text: "The analyst with more years of practice", whyWrong: "Seniority does not decide who is in charge of a client’s plan."}
     - {text: "The technician who knows him best", whyWrong: "Technicians inform such decisions but do not make them."}
+    - {text: "The BCBA who oversees his program", correct: true}
   rationale: "Clinical direction comes from the supervisor responsible for the client. The visitor’s comment can be passed on as a suggestion."
 - id: rbt-e2-q16
   level: apply
   stem: "In which situation should an RBT act first and contact the supervisor afterward?"
   options:
-    - {text: "A client is choking on a grape", correct: true}
     - {text: "A client is bored by each listed reinforcer", whyWrong: "Adding reinforcers that are outside the plan can wait for approval."}
+    - {text: "A client is choking on a grape", correct: true}
     - {text: "A parent wants toilet training begun today", whyWrong: "A new program has to be designed before it is begun."}
     - {text: "A prompt is plainly not working", whyWrong: "Changing the prompting procedure is the supervisor’s call, and delay is harmless."}
   rationale: "Emergencies never wait on the chain of command."
@@ -157,9 +157,9 @@
   vignette: "Midway through a session, an RBT finds that the instructions for a new sorting program stop in the middle of a sentence. She messages her supervisor, who is in a meeting for two hours. The client has six other programs."
   stem: "What should she do in the meantime?"
   options:
-    - {text: "Work on the rest of his programs", correct: true}
     - {text: "Have the supervisor called out", whyWrong: "An incomplete sorting program poses no risk that justifies the interruption."}
     - {text: "Borrow another client’s sorting steps", whyWrong: "Those were written for a different learner."}
+    - {text: "Work on the rest of his programs", correct: true}
     - {text: "End the session and reschedule it", whyWrong: "One blocked program is no reason to lose the other six."}
   rationale: "A non-urgent question puts only the affected program on hold."
 - id: rbt-e2-q18
@@ -167,8 +167,8 @@
   vignette: "Halvard’s plan defines aggression as hitting or kicking. This week he has started lightly tugging at staff members’ lanyards. The RBT has asked the supervisor how to handle it."
   stem: "How should the tugging be recorded until she answers?"
   options:
-    - {text: "In a note, apart from the aggression count", correct: true}
     - {text: "As aggression, since it involves contact", whyWrong: "Tugging is outside the definition and would inflate the count."}
+    - {text: "In a note, apart from the aggression count", correct: true}
     - {text: "As aggression, when it looks deliberate", whyWrong: "Judging intent makes the count subjective as well as off-definition."}
     - {text: "Nowhere, since it is not a target behavior", whyWrong: "The supervisor needs a description of a new behavior to give direction on it."}
   rationale: "Existing definitions stay as written, and the new behavior is described separately."
@@ -176,19 +176,19 @@
   level: apply
   stem: "By phone, a supervisor quickly describes a three-part change to a prompting procedure. What should the RBT do before hanging up?"
   options:
-    - {text: "Say the steps back to her", correct: true}
     - {text: "Ask for the research behind it", whyWrong: "Articles may be interesting, but they will not show whether he heard the steps correctly."}
     - {text: "Agree to work out the details later", whyWrong: "Filling gaps afterward means guessing at the procedure."}
+    - {text: "Say the steps back to her", correct: true}
     - {text: "Offer to train the other staff", whyWrong: "He has not yet confirmed his own understanding, and training is her job."}
   rationale: "Repeating direction back catches misunderstandings while the supervisor is still there to correct them."
 - id: rbt-e2-q20
   level: apply
   stem: "Which finding is a data irregularity that an RBT should raise?"
   options:
-    - {text: "Scores are entered for a day when the client was absent", correct: true}
     - {text: "Scores are lower on a new target than on a mastered one", whyWrong: "New targets are expected to start low."}
     - {text: "Scores are missing for a day when the clinic was closed", whyWrong: "With no session, there should be no data."}
     - {text: "Scores are ten points apart on two days in a row", whyWrong: "A small difference between days is normal variation."}
+    - {text: "Scores are entered for a day when the client was absent", correct: true}
   rationale: "Data for a session that did not happen must be an error or a fabrication, and either needs attention."
 - id: rbt-e2-q21
   level: apply
@@ -204,17 +204,17 @@
   level: apply
   stem: "Which question can reasonably wait for an RBT’s regular supervision meeting next week?"
   options:
-    - {text: "“How did you choose between DRA and DRO for him?”", correct: true}
     - {text: "“Which prompt do I use in tomorrow’s new program?”", whyWrong: "She cannot run tomorrow’s program correctly without the answer."}
     - {text: "“What do I do when he unbuckles in the moving van?”", whyWrong: "This is a safety gap that could matter on the next ride."}
     - {text: "“Should I time these with the app that keeps freezing?”", whyWrong: "Each day of waiting would add more unreliable data."}
+    - {text: "“How did you choose between DRA and DRO for him?”", correct: true}
   rationale: "A question asked for one’s own learning affects neither safety nor current implementation."
 - id: rbt-e2-q23
   level: recall
   stem: "An RBT forgets how many trials a familiar program requires. Where should she look first?"
   options:
-    - {text: "The written program", correct: true}
     - {text: "Her supervisor’s on-call line", whyWrong: "On-call help is for urgent questions that the documents do not answer."}
+    - {text: "The written program", correct: true}
     - {text: "A coworker’s last data sheet", whyWrong: "That shows what the coworker did, which may not be what is required."}
     - {text: "Her course notes", whyWrong: "General training does not give the numbers for one client."}
   rationale: "The written program is the supervisor’s standing direction and the first place to check."

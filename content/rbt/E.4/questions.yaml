@@ -12,9 +12,9 @@
   vignette: "An RBT drafts this note: “Ines arrived at 3:00. She matched 9 of 10 pictures. She threw a card to get a reaction. She said, ‘I’m tired.’”"
   stem: "Which part needs rewriting?"
   options:
-    - {text: "The sentence about the thrown card", correct: true}
     - {text: "The sentence about being tired", whyWrong: "It quotes what Ines said, which anyone present could hear."}
     - {text: "The sentence about matching pictures", whyWrong: "Nine of ten is a direct count of her responses."}
+    - {text: "The sentence about the thrown card", correct: true}
     - {text: "The sentence about her arrival", whyWrong: "An arrival time is a verifiable fact."}
   rationale: "“To get a reaction” assigns a motive. The note should give what happened before and after the throw."
 - id: rbt-e4-q03
@@ -22,8 +22,8 @@
   vignette: "A home session is scheduled from 3:00 to 5:00. The RBT arrives on time, but the family gets home at 3:25, and services run from then until 5:00. The father offers to sign for the full two hours."
   stem: "Which service times belong in the note?"
   options:
-    - {text: "3:25 to 5:00, as delivered", correct: true}
     - {text: "3:00 to 5:00, as scheduled", whyWrong: "No service was given in the first 25 minutes, whoever signs."}
+    - {text: "3:25 to 5:00, as delivered", correct: true}
     - {text: "3:15 to 5:00, as a fair split", whyWrong: "Ten of those minutes would still be invented."}
     - {text: "3:25 to 5:25, as authorized", whyWrong: "An authorization caps the hours; it does not move the real end time."}
   rationale: "A note records actual service times. Pay for waiting is a separate matter for the employer."
@@ -41,8 +41,8 @@
   vignette: "On Thursday, an RBT realizes that she never wrote Monday’s note. She still has Monday’s completed data sheet."
   stem: "What should she do?"
   options:
-    - {text: "Write it now and mark it as a late entry", correct: true}
     - {text: "Write it now and date her signature Monday", whyWrong: "Backdating misstates when the record was made."}
+    - {text: "Write it now and mark it as a late entry", correct: true}
     - {text: "Fold Monday’s results into Thursday’s note", whyWrong: "Each session needs its own record."}
     - {text: "Ask her supervisor to write it for her", whyWrong: "The note has to come from the person who gave the service."}
   rationale: "A missed note is completed from the available data and labeled honestly with the date of writing."
@@ -50,28 +50,28 @@
   level: apply
   stem: "During a group activity, a client takes turns with another client, Wilhelmina Ortega. How should his session note refer to her?"
   options:
-    - {text: "As “a peer”", correct: true}
     - {text: "As “Wilhelmina”", whyWrong: "A first name identifies her to anyone who reads his record."}
     - {text: "As “client W.O.”", whyWrong: "Initials can be matched to a person and mark her as a client."}
     - {text: "As “the girl with Down syndrome”", whyWrong: "This both identifies her and discloses a diagnosis."}
+    - {text: "As “a peer”", correct: true}
   rationale: "One client’s record should contain nothing that identifies another."
 - id: rbt-e4-q07
   level: apply
   vignette: "Radomir’s sessions are much alike from day to day. To save time, his RBT pastes in the previous day’s note and changes the date. The sessions really take place, at the times shown."
   stem: "What is the main problem?"
   options:
-    - {text: "The notes don’t show what occurred each day", correct: true}
     - {text: "The notes disclose more than is necessary", whyWrong: "Repeating text reveals no additional private information."}
     - {text: "The supervisor has not approved the shortcut", whyWrong: "Approval could not make a copied account accurate."}
+    - {text: "The notes don’t show what occurred each day", correct: true}
     - {text: "The notes rely on subjective language", whyWrong: "The wording may be perfectly objective and still describe the wrong day."}
   rationale: "Each note must be a true account of its own session. Cloned notes mislead the team and fail audits."
 - id: rbt-e4-q08
   level: apply
   stem: "Which is the best rewrite of “Zuri was anxious at the store”?"
   options:
-    - {text: "“Zuri covered her ears and asked twice to go home.”", correct: true}
     - {text: "“Zuri appeared to be somewhat anxious at the store.”", whyWrong: "“Appeared” softens the inference without saying what she did."}
     - {text: "“Zuri showed sensory overload for ten minutes.”", whyWrong: "This trades one unobservable state for another."}
+    - {text: "“Zuri covered her ears and asked twice to go home.”", correct: true}
     - {text: "“Zuri engaged in maladaptive behaviors while shopping.”", whyWrong: "The jargon is a judgment and names no action."}
   rationale: "An objective rewrite replaces the feeling with the behavior that suggested it."
 - id: rbt-e4-q09
@@ -79,10 +79,10 @@
   figure: {type: table, title: "Naming coins", alt: "Eight trials: independent, prompted, independent, independent, error, prompted, independent, independent.", columns: ["Trial", "Result"], rows: [["1", "Independent"], ["2", "Prompted"], ["3", "Independent"], ["4", "Independent"], ["5", "Error"], ["6", "Prompted"], ["7", "Independent"], ["8", "Independent"]]}
   stem: "Which sentence for the session note matches this data sheet?"
   options:
-    - {text: "“Named the coins independently on 5 of 8 trials.”", correct: true}
     - {text: "“Named coins unprompted on 7 of 8 trials.”", whyWrong: "That counts the two prompted trials as unprompted."}
     - {text: "“Responded on his own on 5 of 6 attempts.”", whyWrong: "That drops the prompted trials from the total."}
     - {text: "“Needed prompts on half of the trials.”", whyWrong: "Two of eight trials were prompted, which is a quarter."}
+    - {text: "“Named the coins independently on 5 of 8 trials.”", correct: true}
   rationale: "Trials 1, 3, 4, 7 and 8 were independent. The narrative has to agree with the raw data."
 - id: rbt-e4-q10
   level: analyze
@@ -98,8 +98,8 @@
   vignette: "A note gives the client’s name, the date, place, times and people present, and is signed with a credential. Its narrative reads in full: “Kofi requested items 12 times. He dropped to the floor twice, for 3 minutes in total.”"
   stem: "What is missing?"
   options:
-    - {text: "The procedures that were implemented", correct: true}
     - {text: "The function of the dropping", whyWrong: "Function comes from an assessment, not from a technician’s note."}
+    - {text: "The procedures that were implemented", correct: true}
     - {text: "An overall rating of Kofi’s mood", whyWrong: "A mood rating would add opinion to a factual account."}
     - {text: "Recommended changes to his goals", whyWrong: "Recommendations are the supervisor’s to write."}
   rationale: "A note must show the service that was delivered as well as the client’s response."
@@ -108,17 +108,17 @@
   vignette: "A session was canceled because the client was ill. The RBT’s supervisor tells her to write a normal note for it anyway, so that the authorized hours are not lost. He says that they can make up the time next month."
   stem: "What should the RBT enter?"
   options:
-    - {text: "A record of the cancellation", correct: true}
     - {text: "A normal note, marked “per supervisor”", whyWrong: "Naming who asked does not make a false record true."}
     - {text: "A note of the programs that she had planned to run", whyWrong: "Filed as a session note, this would still imply that a service was given."}
+    - {text: "A record of the cancellation", correct: true}
     - {text: "A normal note, left unsigned for now", whyWrong: "The false account would be in the record with or without her signature."}
   rationale: "Documenting a service that was not delivered is falsification, whoever directs it. The request should also go up the chain of command."
 - id: rbt-e4-q13
   level: apply
   stem: "An adult client says, “I hate this job and I feel sad all the time.” How should this appear in the note?"
   options:
-    - {text: "As a quotation of his words", correct: true}
     - {text: "As a sign of depression", whyWrong: "That is a diagnostic impression, which an RBT does not give."}
+    - {text: "As a quotation of his words", correct: true}
     - {text: "As a negative attitude to work", whyWrong: "That judges him and loses the part about feeling sad."}
     - {text: "As an attempt to escape the task", whyWrong: "That guesses at a function and dismisses what may be an important report."}
   rationale: "What a client says is observable. Quoting it is objective and gives the supervisor what is needed to follow up."
@@ -127,10 +127,10 @@
   vignette: "An hour after signing and locking an electronic note, an RBT sees that he typed 2 instances of biting. His data sheet correctly shows 12."
   stem: "How should he fix it?"
   options:
-    - {text: "Attach a dated addendum", correct: true}
     - {text: "Have the note deleted and start over", whyWrong: "Deleting a signed note erases the history of the record."}
     - {text: "Tell the supervisor the true count by phone", whyWrong: "A call leaves the wrong number in the record for later readers."}
     - {text: "Add the other 10 to tomorrow’s note", whyWrong: "Two notes would then be wrong."}
+    - {text: "Attach a dated addendum", correct: true}
   rationale: "A signed note is corrected by an addition that shows what changed, when and by whom."
 - id: rbt-e4-q15
   level: recall
@@ -146,9 +146,9 @@
   vignette: "Yevgenia’s plan lists five programs for each session. Today the RBT ran four. The toothbrushing program was not run, as no toothbrush could be found."
   stem: "How should toothbrushing be documented?"
   options:
-    - {text: "As not run, with the reason", correct: true}
     - {text: "As 0% correct for the day", whyWrong: "A zero says that she tried and failed each step."}
     - {text: "As unchanged from last session", whyWrong: "Carrying a score forward invents a measurement."}
+    - {text: "As not run, with the reason", correct: true}
     - {text: "As refused by the family", whyWrong: "A missing toothbrush is not a refusal."}
   rationale: "Departures from the plan are stated plainly, so that a gap is not mistaken for performance."
 - id: rbt-e4-q17
@@ -165,17 +165,17 @@
   vignette: "An RBT covers a session for her coworker, Thibault, who is sick. The scheduling system still lists him as the provider. He texts her his password so that she can finish the note."
   stem: "How should the note be completed?"
   options:
-    - {text: "Under her own name, once the listing is fixed", correct: true}
     - {text: "Under his login, with her initials at the bottom", whyWrong: "The record would still carry his electronic signature for work that he did not do."}
     - {text: "By him, from the data that she collected", whyWrong: "He cannot attest to a session that he missed."}
     - {text: "By the supervisor, on behalf of them both", whyWrong: "The supervisor did not deliver the service either."}
+    - {text: "Under her own name, once the listing is fixed", correct: true}
   rationale: "The person who provided the service writes and signs the note, using her own credentials."
 - id: rbt-e4-q19
   level: recall
   stem: "Why does an insurer review session notes in an audit?"
   options:
-    - {text: "To confirm that billed services were delivered", correct: true}
     - {text: "To check that two observers’ counts agree", whyWrong: "That is interobserver agreement, which the clinical team checks."}
+    - {text: "To confirm that billed services were delivered", correct: true}
     - {text: "To choose the client’s next teaching targets", whyWrong: "Targets are selected by the supervisor with the client and family."}
     - {text: "To renew the technician’s certification", whyWrong: "Certification is handled by the board, not by funders."}
   rationale: "The note is the evidence that supports each claim for payment."
@@ -193,17 +193,17 @@
   vignette: "Amias hit his RBT seven times today and also tied his shoes alone for the first time. His parents read each note and have been discouraged lately."
   stem: "What should the note report?"
   options:
-    - {text: "The shoe tying and all seven of the hits", correct: true}
     - {text: "The shoe tying and “a few rough moments”", whyWrong: "A euphemism hides both the behavior and its count."}
     - {text: "The shoe tying, with hits told to the BCBA", whyWrong: "A spoken report leaves the written record incomplete."}
+    - {text: "The shoe tying and all seven of the hits", correct: true}
     - {text: "The hits, with the shoes left until mastery", whyWrong: "A first independent success is a fact of this session too."}
   rationale: "Notes are complete and accurate regardless of how a reader may feel."
 - id: rbt-e4-q22
   level: analyze
   stem: "Which entry reports an episode without interpreting it?"
   options:
-    - {text: "“When told to pack up, she screamed for two minutes.”", correct: true}
     - {text: "“To avoid packing up, she screamed for two minutes.”", whyWrong: "“To avoid” states a purpose that was not observed."}
+    - {text: "“When told to pack up, she screamed for two minutes.”", correct: true}
     - {text: "“For no reason at all, she screamed for two minutes.”", whyWrong: "Saying that there was no reason is itself a conclusion."}
     - {text: "“Being overtired, she screamed for two minutes.”", whyWrong: "This explains the screaming with an assumed inner state."}
   rationale: "Stating what came before a behavior is description. Stating why it happened is interpretation."
@@ -212,8 +212,8 @@
   vignette: "An RBT writes: “Ct. did 3 TWs w/ GP, then BB x2.” The abbreviations are his own invention. The counts are correct, and the note is on time."
   stem: "What is wrong with the note?"
   options:
-    - {text: "Other readers can’t tell what it means", correct: true}
     - {text: "It gives opinions in place of facts", whyWrong: "It holds counts of events, however cryptic, and no opinions."}
     - {text: "It uses counts in place of percentages", whyWrong: "Counts are a perfectly acceptable measure."}
     - {text: "It reveals too much about the client", whyWrong: "Session details belong in the client’s own record."}
+    - {text: "Other readers can’t tell what it means", correct: true}
   rationale: "A note has to be understood by supervisors, families and auditors, so it uses plain words and approved abbreviations."

@@ -12,9 +12,9 @@
   level: apply
   stem: "A 12-year-old wets his pants during a group activity. Which response best protects his dignity?"
   options:
-    - {text: "Quietly asking him to come to the restroom", correct: true}
     - {text: "Reassuring the whole group that accidents happen", whyWrong: "It is kindly meant, but it announces the accident to his peers."}
     - {text: "Calling across to the BCBA for guidance", whyWrong: "The whole room would hear about a routine care need."}
+    - {text: "Quietly asking him to come to the restroom", correct: true}
     - {text: "Letting him finish the activity first", whyWrong: "He would sit in wet clothes where others could notice."}
   rationale: "Dignity calls for handling personal care promptly and out of others’ sight and hearing."
 - id: rbt-f1-q03
@@ -22,18 +22,18 @@
   vignette: "Augustin, 45, is dressing for a walk in mild weather. He picks a striped shirt and plaid shorts. His goal is to dress independently, and his RBT thinks that the clothes clash."
   stem: "Which response best supports self-determination?"
   options:
-    - {text: "Going for the walk in what he picked", correct: true}
     - {text: "Offering him two outfits that match", whyWrong: "This looks like a choice but overrides the one that he just made."}
     - {text: "Asking his sister what she prefers", whyWrong: "His clothes are his own decision."}
     - {text: "Suggesting a matching goal to the BCBA", whyWrong: "This turns the RBT’s taste into a treatment target."}
+    - {text: "Going for the walk in what he picked", correct: true}
   rationale: "People are entitled to make harmless choices that others would not make."
 - id: rbt-f1-q04
   level: analyze
   vignette: "Delphine cried through much of today’s session and completed two of her six programs. Her exhausted father asks, “Please tell me it went well.”"
   stem: "Which reply honors both compassion and integrity?"
   options:
-    - {text: "“It was a hard day and she cried a lot. She did two programs.”", correct: true}
     - {text: "“She finished two programs, and you can be very proud of her.”", whyWrong: "Each word is true, but leaving out the crying gives a false picture."}
+    - {text: "“It was a hard day and she cried a lot. She did two programs.”", correct: true}
     - {text: "“It was hard, but I promise you that next week will be better.”", whyWrong: "The RBT cannot honestly guarantee an outcome."}
     - {text: "“It would be best if my supervisor went over today with you.”", whyWrong: "This dodges a simple question and leaves him more worried."}
   rationale: "The RBT can give an accurate account in a considerate way, with nothing hidden and nothing promised."
@@ -41,9 +41,9 @@
   level: recall
   stem: "Which of these is one of the four core principles behind the ethics codes?"
   options:
-    - {text: "Benefit others", correct: true}
     - {text: "Defer to supervisors", whyWrong: "RBTs follow clinical direction, but obedience is not a core principle and has limits."}
     - {text: "Collect objective data", whyWrong: "That is a job skill that serves the principles."}
+    - {text: "Benefit others", correct: true}
     - {text: "Promote the profession", whyWrong: "The principles center on the people served, not on publicity for the field."}
   rationale: "The four are benefiting others; treating others with compassion, dignity and respect; behaving with integrity; and ensuring competence."
 - id: rbt-f1-q06
@@ -51,8 +51,8 @@
   vignette: "An RBT has taken a new medicine that leaves him dizzy and slow to react. In two hours he is due to take a client who runs into streets on a community walk."
   stem: "Which action best reflects the duty to do no harm?"
   options:
-    - {text: "Calling in now to arrange coverage", correct: true}
     - {text: "Taking the walk along a quieter route", whyWrong: "He could not catch a running client on any street."}
+    - {text: "Calling in now to arrange coverage", correct: true}
     - {text: "Going ahead if the parent consents", whyWrong: "A parent’s agreement does not restore his reaction time."}
     - {text: "Telling his supervisor after the walk", whyWrong: "The client would already have been put at risk."}
   rationale: "When a personal condition could endanger a client, the RBT deals with it before providing the service."
@@ -60,10 +60,10 @@
   level: apply
   stem: "An RBT is charged with a crime that she is required to self-report. She tells her employer the next day. What else must she do?"
   options:
-    - {text: "Notify the certification board within 30 days", correct: true}
     - {text: "Self-report if she is later convicted", whyWrong: "The charge itself is the reportable event."}
     - {text: "Disclose it on her next renewal form", whyWrong: "Renewal could be many months past the deadline."}
     - {text: "Have her supervisor file a report for her", whyWrong: "The duty to self-report is her own."}
+    - {text: "Notify the certification board within 30 days", correct: true}
   rationale: "Reportable events go to the board within 30 days, separately from any notice to an employer."
 - id: rbt-f1-q08
   level: apply
@@ -79,17 +79,17 @@
   vignette: "Mehwish’s mother has consented to a handwashing program that uses hand-over-hand guidance. Today Mehwish, who does not speak, pulls her hands back and turns away each time that the RBT reaches for them."
   stem: "How should the RBT understand this?"
   options:
-    - {text: "As a possible sign that she is withholding assent", correct: true}
     - {text: "As a withdrawal of informed consent", whyWrong: "Consent is the guardian’s legal permission, and her mother has not changed it."}
     - {text: "As a cue that firmer guidance is needed", whyWrong: "Using more force against resistance disregards her and risks injury."}
     - {text: "As a matter that her mother has settled", whyWrong: "A guardian’s permission does not make the client’s own response irrelevant."}
+    - {text: "As a possible sign that she is withholding assent", correct: true}
   rationale: "Clients can communicate unwillingness without words. Respect means noticing it, easing off and reporting it."
 - id: rbt-f1-q10
   level: apply
   stem: "An RBT promised to have a client’s picture cards ready for Friday. On Wednesday he sees that he cannot finish them. What does integrity call for?"
   options:
-    - {text: "Saying so that day, and offering a new date", correct: true}
     - {text: "Apologizing sincerely when Friday comes", whyWrong: "The team would lose two days in which to make other plans."}
+    - {text: "Saying so that day, and offering a new date", correct: true}
     - {text: "Bringing in the part that he has finished", whyWrong: "Unannounced partial work still leaves others counting on the full set."}
     - {text: "Explaining the delay if the supervisor inquires", whyWrong: "Accountability means speaking up before being asked."}
   rationale: "When a commitment cannot be met, the honest course is to say so early and agree on what happens next."

@@ -12,8 +12,8 @@
   vignette: "An RBT is covering for a coworker. The client’s binder includes a feeding protocol with steps for gagging, which the RBT has never been taught. She is trained on his other programs. She has left her supervisor a message, and his mother can give him lunch as usual."
   stem: "What should the RBT do today?"
   options:
-    - {text: "Skip feeding and run the rest of his programs", correct: true}
     - {text: "Follow the feeding steps exactly as written", whyWrong: "Written steps do not prepare her for a procedure with a choking risk."}
+    - {text: "Skip feeding and run the rest of his programs", correct: true}
     - {text: "Ask his mother to coach her through feeding", whyWrong: "A parent cannot train her or confirm her competence."}
     - {text: "Hold all programs until the supervisor replies", whyWrong: "She is qualified to run the rest, and he would lose that teaching."}
   rationale: "An RBT provides only the services for which she has shown competence, and she can still provide those."
@@ -21,19 +21,19 @@
   level: apply
   stem: "Which task stays outside an RBT’s role no matter how much experience she has?"
   options:
-    - {text: "Picking a treatment from assessment results", correct: true}
     - {text: "Running a paired-stimulus preference assessment", whyWrong: "Trained technicians routinely conduct these."}
     - {text: "Recording data during a functional analysis", whyWrong: "Assisting with an assessment is part of the role."}
     - {text: "Carrying out a planned response cost", whyWrong: "She may do this once it is in the plan and she has been checked on it."}
+    - {text: "Picking a treatment from assessment results", correct: true}
   rationale: "Interpreting assessments and designing treatment belong to the supervisor’s scope of practice."
 - id: rbt-f2-q04
   level: analyze
   vignette: "Torvald has spent three years as an RBT teaching play skills to toddlers. His agency wants him to start on Monday with a 30-year-old who has severe self-injury. A BCBA has written the plan."
   stem: "How does this assignment stand?"
   options:
-    - {text: "It fits his role, but he needs training first", correct: true}
     - {text: "It is covered by his three years of experience", whyWrong: "Those years involved a different population and different procedures."}
     - {text: "It requires a higher credential than he holds", whyWrong: "RBTs may implement plans for adults and for self-injury."}
+    - {text: "It fits his role, but he needs training first", correct: true}
     - {text: "It is fine if the BCBA can be reached by phone", whyWrong: "Being able to call someone does not give him the skills to keep the client safe."}
   rationale: "The work is within an RBT’s scope of practice but not yet within Torvald’s scope of competence."
 - id: rbt-f2-q05
@@ -50,18 +50,18 @@
   level: apply
   stem: "At a weekend workshop, an RBT earns a certificate in a teaching method that is not in her client’s plan. What does this allow her to do on Monday?"
   options:
-    - {text: "Describe the method to her supervisor", correct: true}
     - {text: "Introduce the method on one or two targets", whyWrong: "A small trial is still an unapproved change to the plan."}
     - {text: "Teach the method to the parents", whyWrong: "She would be recommending a treatment on her own authority."}
     - {text: "Use the method during free play", whyWrong: "Each part of a session falls under the plan."}
+    - {text: "Describe the method to her supervisor", correct: true}
   rationale: "Outside training can inform a suggestion. It neither changes a plan nor replaces the supervisor’s check of her skill."
 - id: rbt-f2-q07
   level: recall
   stem: "Which term means the procedures and populations that one particular person has been trained to handle well?"
   options:
-    - {text: "Scope of competence", correct: true}
     - {text: "Scope of practice", whyWrong: "That is the same for everyone who holds a credential."}
     - {text: "Procedural integrity", whyWrong: "That measures how closely a plan was followed."}
+    - {text: "Scope of competence", correct: true}
     - {text: "Clinical direction", whyWrong: "That is a supervisor’s guidance on a case."}
   rationale: "Competence is individual and grows through training and supervised practice."
 - id: rbt-f2-q08
@@ -69,8 +69,8 @@
   vignette: "Last month, an RBT was observed and approved on Imogen’s picture-matching program. Today the written program moves from animal pictures to vehicle pictures. The teaching steps are the same."
   stem: "What does the RBT need before running it?"
   options:
-    - {text: "Only the new materials", correct: true}
     - {text: "Another competency check", whyWrong: "She has already demonstrated these very steps."}
+    - {text: "Only the new materials", correct: true}
     - {text: "A model from her supervisor", whyWrong: "There is no new technique to be shown."}
     - {text: "Fresh consent from the parents", whyWrong: "Moving to the next set within an agreed program is not a new treatment."}
   rationale: "Demonstrated competence covers a procedure, so new targets within it need no retraining."
@@ -79,8 +79,8 @@
   vignette: "An RBT has a bachelor’s degree in psychology. A client’s mother describes having panic attacks and asks him to teach her some coping techniques after sessions."
   stem: "What should he do?"
   options:
-    - {text: "Suggest that she see a doctor or counselor", correct: true}
     - {text: "Share the basics that he learned in college", whyWrong: "Coursework does not qualify him to treat panic."}
+    - {text: "Suggest that she see a doctor or counselor", correct: true}
     - {text: "Offer the help informally, free of charge", whyWrong: "Unpaid counseling is still outside his role."}
     - {text: "Ask his supervisor to train him in counseling", whyWrong: "Training cannot bring psychotherapy into a technician’s scope of practice."}
   rationale: "Treating a parent’s mental health is beyond the RBT role. He can respond kindly and point her toward qualified help."
@@ -89,8 +89,8 @@
   figure: {type: table, title: "Skill checks (pass: 90% twice in a row)", alt: "Three checks per skill. Shaping: 90, 80, 95. Chaining: 70, 90, 95. Time-out: 75, 85, 100. Token system: 85, 85, 85.", columns: ["Skill", "Check 1", "Check 2", "Check 3"], rows: [["Shaping", "90%", "80%", "95%"], ["Chaining", "70%", "90%", "95%"], ["Time-out", "75%", "85%", "100%"], ["Token system", "85%", "85%", "85%"]]}
   stem: "A supervisor approves a technician for a procedure after two checks in a row at 90% or higher. Which procedure meets that standard?"
   options:
-    - {text: "Chaining", correct: true}
     - {text: "Shaping", whyWrong: "Its two passing scores are separated by an 80%."}
     - {text: "Time-out", whyWrong: "It has the highest single score, but just one passing check."}
     - {text: "Token system", whyWrong: "Its scores are steady and all below the standard."}
+    - {text: "Chaining", correct: true}
   rationale: "Checks 2 and 3 for chaining, at 90% and 95%, are the only consecutive passes."

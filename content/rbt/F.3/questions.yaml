@@ -12,17 +12,17 @@
   figure: {type: table, title: "October: 60 service hours", alt: "October 6: individual meeting in the office, 1.5 hours, reviewing graphs. October 20: group of 5 RBTs in person, 2 hours, role-play.", columns: ["Date", "Format", "Activity", "Hours"], rows: [["Oct 6", "Individual", "Graph review", "1.5"], ["Oct 20", "Group of 5", "Role-play", "2"]]}
   stem: "Both contacts were in person with a qualified supervisor. What does this month lack?"
   options:
-    - {text: "Observation of client services", correct: true}
     - {text: "Enough supervision time", whyWrong: "The 3.5 hours exceed the 3 that 60 service hours require."}
     - {text: "A second individual meeting", whyWrong: "One individual contact a month is enough."}
+    - {text: "Observation of client services", correct: true}
     - {text: "A group of an allowable size", whyWrong: "Five is within the range of 2 to 10."}
   rationale: "At least one contact each month must include watching the RBT provide services. Graph review and role-play do not."
 - id: rbt-f3-q03
   level: apply
   stem: "Which of these counts as one of an RBT’s two required monthly contacts?"
   options:
-    - {text: "A meeting held over live video", correct: true}
     - {text: "An hour-long phone call", whyWrong: "A call is in real time but is not face-to-face."}
+    - {text: "A meeting held over live video", correct: true}
     - {text: "Written comments on a session video", whyWrong: "The supervisor sees the work, though not in real time."}
     - {text: "A live text chat during a session", whyWrong: "Neither person can see the other."}
   rationale: "Required contacts are both face-to-face and in real time, which live video satisfies."
@@ -31,9 +31,9 @@
   vignette: "In one month, Kalinda provides 80 service hours at a clinic and gets 6 hours of supervision there. She also provides 40 hours for a separate home agency and gets 1 hour there."
   stem: "Has she met the minimum for supervision hours?"
   options:
-    - {text: "No, she is an hour short at the home job", correct: true}
     - {text: "Yes, her combined total is more than 5%", whyWrong: "Hours at separate organizations cannot be pooled."}
     - {text: "Yes, her primary employer meets the minimum", whyWrong: "The rule applies to a second job as well."}
+    - {text: "No, she is an hour short at the home job", correct: true}
     - {text: "No, the clinic is two hours short of it", whyWrong: "The clinic owes 4 hours and gave 6."}
   rationale: "The 5% applies at each organization. Forty hours require 2 hours of supervision, and she had 1."
 - id: rbt-f3-q05
@@ -50,20 +50,20 @@
   level: recall
   stem: "Each of these people has completed the 8-hour supervision training. Who can serve as an RBT’s supervisor?"
   options:
-    - {text: "A BCaBA who is on the client’s team", correct: true}
     - {text: "A lead RBT with ten years on the job", whyWrong: "Seniority does not qualify one technician to supervise another."}
     - {text: "A student who is finishing fieldwork", whyWrong: "A trainee is not yet certified."}
     - {text: "The clinic’s business manager", whyWrong: "Managing the business is not a clinical qualification."}
+    - {text: "A BCaBA who is on the client’s team", correct: true}
   rationale: "A BCBA or a BCaBA with the supervision training can supervise RBTs."
 - id: rbt-f3-q07
   level: apply
   vignette: "On the 20th of the month, Esteban sees that extra shifts will bring him to 140 service hours. He has had 4 hours of supervision, and 1 more is scheduled."
   stem: "What should he request?"
   options:
-    - {text: "Two additional hours before this month is over", correct: true}
     - {text: "Making up the hours after the 1st", whyWrong: "Supervision cannot be carried back to an earlier month."}
     - {text: "One extra hour alongside the scheduled one", whyWrong: "That totals 6 hours, which covers just 120 service hours."}
     - {text: "No change, as 5 hours is the minimum", whyWrong: "The rule is 5 percent, not 5 hours."}
+    - {text: "Two additional hours before this month is over", correct: true}
   rationale: "Five percent of 140 is 7 hours. With 5 done or planned, he needs 2 more in the same calendar month."
 - id: rbt-f3-q08
   level: analyze
@@ -80,8 +80,8 @@
   vignette: "The only behavior analyst at a small agency resigns, effective today. A replacement starts in five weeks. The owner, who is not certified, asks the RBTs to go on running their clients’ plans."
   stem: "When may the RBTs provide these services?"
   options:
-    - {text: "Only once a qualified supervisor has taken over", correct: true}
     - {text: "Through this month, if their 5% is already met", whyWrong: "Past hours do not replace having someone responsible for the work now."}
+    - {text: "Only once a qualified supervisor has taken over", correct: true}
     - {text: "Right away, if the plans are left unchanged", whyWrong: "An unchanged plan still needs oversight."}
     - {text: "Right away, if the owner observes them weekly", whyWrong: "The owner is not qualified to supervise."}
   rationale: "RBTs cannot practice without a qualified supervisor. The agency needs to arrange interim supervision to keep services going."
@@ -89,8 +89,8 @@
   level: recall
   stem: "How long should an RBT’s supervision records be kept?"
   options:
-    - {text: "For seven years", correct: true}
     - {text: "Until the next renewal", whyWrong: "Records may be requested long after a renewal."}
     - {text: "For three calendar years", whyWrong: "That is less than half of the required period."}
+    - {text: "For seven years", correct: true}
     - {text: "Until leaving the employer", whyWrong: "The duty continues after a job ends."}
   rationale: "Supervision documentation is retained for at least seven years, in case of an audit."

@@ -3,8 +3,8 @@
   vignette: "A supervisor explains a new error correction and hands out a summary. She has the RBT try it in role-play, and tells him what he did well and what to change."
   stem: "Which part of behavioral skills training was left out?"
   options:
-    - {text: "Modeling", correct: true}
     - {text: "Rehearsal", whyWrong: "He practiced the procedure in role-play."}
+    - {text: "Modeling", correct: true}
     - {text: "Instructions", whyWrong: "She explained it and gave him a written summary."}
     - {text: "Performance feedback", whyWrong: "She commented on both his strengths and his errors."}
   rationale: "Nobody demonstrated the procedure before he tried it."
@@ -12,9 +12,9 @@
   level: apply
   stem: "Which comment from a supervisor is the most effective feedback?"
   options:
-    - {text: "“Your tokens came late. Give them in two seconds.”", correct: true}
     - {text: "“That was a great session. You’re a natural at this.”", whyWrong: "It is pleasant, but the RBT cannot tell what to repeat."}
     - {text: "“Your timing could be better. Keep working on it.”", whyWrong: "It does not say the timing of what, or how it should change."}
+    - {text: "“Your tokens came late. Give them in two seconds.”", correct: true}
     - {text: "“You seem a bit unsure. Try to be more confident.”", whyWrong: "It addresses a trait and names no action."}
   rationale: "Effective feedback identifies a specific behavior and says what to do next time."
 - id: rbt-f4-q03
@@ -22,10 +22,10 @@
   vignette: "During training, a BCBA says, “You be the client, and I’ll be you.” The RBT pretends to push materials away, and the BCBA responds exactly as the plan directs."
   stem: "Which training step is this?"
   options:
-    - {text: "Modeling", correct: true}
     - {text: "Rehearsal", whyWrong: "The RBT is acting, but in the client’s part; she is not practicing her own skill."}
     - {text: "Performance feedback", whyWrong: "The RBT has not yet run the procedure, so there is nothing to comment on."}
     - {text: "Direct observation", whyWrong: "That would be the BCBA watching the RBT work with a real client."}
+    - {text: "Modeling", correct: true}
   rationale: "The trainer is the one performing the target skill, so this role-play is a demonstration."
 - id: rbt-f4-q04
   level: apply
@@ -41,19 +41,19 @@
   level: apply
   stem: "An experienced RBT’s data sheets are always complete. What can her supervisor learn only by watching a session?"
   options:
-    - {text: "Whether she runs each step as it’s written", correct: true}
     - {text: "Whether the client’s scores are improving", whyWrong: "A trend can be read from the graph."}
     - {text: "Whether enough trials are being recorded", whyWrong: "The number of recorded trials is on the data sheet."}
     - {text: "Whether a target has reached its mastery criterion", whyWrong: "That comes from comparing scores with the written standard."}
+    - {text: "Whether she runs each step as it’s written", correct: true}
   rationale: "Client data do not show the technician’s own behavior. Observation reveals drift from the procedure."
 - id: rbt-f4-q06
   level: analyze
   figure: {type: line, alt: "Percent of steps correct is 60, 80, 100 and 100 in role-play, then 60, 55, 60 and 55 with the client.", xLabel: "Checks", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Role-play", values: [60, 80, 100, 100]}, {label: "With client", values: [60, 55, 60, 55]}]}]}
   stem: "The graph shows a technician’s accuracy on one procedure. Which support fits best?"
   options:
-    - {text: "Coaching as she runs a real session", correct: true}
     - {text: "More of the same office role-play", whyWrong: "She is already at 100% under those conditions."}
     - {text: "A considerably more detailed protocol", whyWrong: "Her role-play scores show that she knows the steps."}
+    - {text: "Coaching as she runs a real session", correct: true}
     - {text: "More time to adjust by herself", whyWrong: "Four checks with the client show no improvement."}
   rationale: "The skill was mastered in practice but has not carried over, so feedback is needed where the errors occur."
 - id: rbt-f4-q07
@@ -70,8 +70,8 @@
   level: recall
   stem: "In behavioral skills training, when is training on a skill complete?"
   options:
-    - {text: "When performance reaches a predetermined standard", correct: true}
     - {text: "When all four steps have been delivered once", whyWrong: "One pass may leave errors, so practice and feedback are repeated."}
+    - {text: "When performance reaches a predetermined standard", correct: true}
     - {text: "When the required hours have been logged", whyWrong: "Time spent does not show what was learned."}
     - {text: "When the trainee can explain each of the steps", whyWrong: "Explaining is a different skill from doing."}
   rationale: "BST is competency-based: it ends at a mastery criterion."
@@ -80,17 +80,17 @@
   vignette: "A supervisor watches a session on March 3 and takes careful notes. On April 14 she meets privately with the RBT, names two things that he did well and shows him exactly how to fix one prompting error."
   stem: "What would most improve this feedback?"
   options:
-    - {text: "Delivering it much sooner", correct: true}
     - {text: "Making it more specific", whyWrong: "She already named particular behaviors and demonstrated the fix."}
     - {text: "Adding more praise to it", whyWrong: "She gave two positives for one correction."}
+    - {text: "Delivering it much sooner", correct: true}
     - {text: "Sharing it at a team meeting", whyWrong: "Corrections are better given in private, as she did."}
   rationale: "The RBT practiced the error for six more weeks. Feedback works best soon after the performance."
 - id: rbt-f4-q10
   level: apply
   stem: "An RBT must learn what to do if a client bolts in a parking lot, which happens about twice a year. Which method will prepare him best?"
   options:
-    - {text: "Acting it out with a trainer as the client", correct: true}
     - {text: "Being coached the next time that it happens", whyWrong: "That could be months away, and a first attempt would come amid real danger."}
+    - {text: "Acting it out with a trainer as the client", correct: true}
     - {text: "Discussing past incidents with the supervisor", whyWrong: "Discussion gives him information but no practice."}
     - {text: "Watching a video of the correct response", whyWrong: "A model helps, but nobody would know whether he can do it."}
   rationale: "Role-play allows safe, repeated rehearsal with feedback for events that are rare or risky."

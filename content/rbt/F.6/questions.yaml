@@ -3,8 +3,8 @@
   vignette: "Thessaly has finished her 40-hour training and passed her competency assessment. Her exam is next month. She is updating her résumé."
   stem: "Which line is accurate?"
   options:
-    - {text: "“Completed the 40-hour training course in ABA”", correct: true}
     - {text: "“Registered Behavior Technician (pending)”", whyWrong: "There is no pending form of the credential, and readers may take her as certified."}
+    - {text: "“Completed the 40-hour training course in ABA”", correct: true}
     - {text: "“Board-eligible RBT, exam scheduled”", whyWrong: "This still attaches the title to someone who does not hold it."}
     - {text: "“Certified in applied behavior analysis”", whyWrong: "A course certificate is not a professional certification."}
   rationale: "Until she is certified, she can state the training that she has done but cannot use the title."
@@ -13,9 +13,9 @@
   vignette: "A client rides a bike for the first time, and his mother films it. She sends the clip to the RBT and says, “Put it on your page! You earned it.” The RBT’s account is private."
   stem: "What should the RBT do?"
   options:
-    - {text: "Thank her and keep it offline", correct: true}
     - {text: "Post it with his face covered", whyWrong: "His voice, street and bike could still identify him."}
     - {text: "Post it once she agrees by text", whyWrong: "A parent’s message does not lift the rule against RBTs posting clients."}
+    - {text: "Thank her and keep it offline", correct: true}
     - {text: "Share it as a story that expires", whyWrong: "A temporary post can be seen and saved."}
   rationale: "RBTs do not share identifying client information on social media, even when invited to."
 - id: rbt-f6-q03
@@ -23,10 +23,10 @@
   vignette: "At a school’s parent night, the principal introduces an RBT to the audience as “our behavior analyst.” The RBT is about to speak for five minutes."
   stem: "What should the RBT do?"
   options:
-    - {text: "Say that she is an RBT as she begins her talk", correct: true}
     - {text: "Mention it to the principal privately afterward", whyWrong: "The parents would go home with the wrong idea."}
     - {text: "Avoid using any title for herself in the talk", whyWrong: "Silence lets the false title stand."}
     - {text: "Ask her supervisor the next day how to respond", whyWrong: "She needs no guidance to give her own title, and the audience will be gone."}
+    - {text: "Say that she is an RBT as she begins her talk", correct: true}
   rationale: "A misstatement of one’s credentials should be corrected promptly, for the people who heard it."
 - id: rbt-f6-q04
   level: apply
@@ -42,10 +42,10 @@
   vignette: "In an online parenting forum, a stranger describes her son’s head banging and asks what to do. An RBT whose profile shows his credential has a client with similar behavior."
   stem: "Which reply is appropriate?"
   options:
-    - {text: "“His own doctor would be a good person to ask.”", correct: true}
     - {text: "“Not professional advice, but try ignoring it.”", whyWrong: "The disclaimer does not stop this from being risky, unassessed advice."}
     - {text: "“Here is what my supervisor has us do for that.”", whyWrong: "Another person’s plan may not fit, and it is not his to share."}
     - {text: "“Take ABC data for a week and I’ll look it over.”", whyWrong: "He would be conducting an assessment with no supervision."}
+    - {text: "“His own doctor would be a good person to ask.”", correct: true}
   rationale: "An RBT does not give individual treatment advice in public. Directing the parent to a qualified provider is safe and useful."
 - id: rbt-f6-q06
   level: analyze
@@ -61,8 +61,8 @@
   level: analyze
   stem: "In a members-only group for RBTs, a technician asks for ideas about “a 9-year-old with a rare syndrome” and names the syndrome and her small town. What is the main problem?"
   options:
-    - {text: "Readers could work out who the child is", correct: true}
     - {text: "She has overstated her own qualifications", whyWrong: "She made no claim about her credentials."}
+    - {text: "Readers could work out who the child is", correct: true}
     - {text: "Some members may not be certified", whyWrong: "The post would be improper even if each reader were an RBT."}
     - {text: "She has left out a disclaimer", whyWrong: "No disclaimer makes client details shareable."}
   rationale: "An age, a rare condition and a place together identify a person. A closed group is still social media."
@@ -70,18 +70,18 @@
   level: apply
   stem: "Staffing her agency’s booth at a fair, an RBT is asked, “Will ABA get my daughter talking?” Which answer is appropriate?"
   options:
-    - {text: "“It varies. An analyst would have to assess her.”", correct: true}
     - {text: "“It will, as long as you follow the plan.”", whyWrong: "This guarantees a result and sets the parent up for blame."}
     - {text: "“Children her age usually talk within six months.”", whyWrong: "This invents a timeline for a child whom nobody has assessed."}
+    - {text: "“It varies. An analyst would have to assess her.”", correct: true}
     - {text: "“It did for that boy over there, who is my client.”", whyWrong: "This exposes a client and implies the same outcome."}
   rationale: "Public statements about services must not exaggerate or promise results."
 - id: rbt-f6-q09
   level: apply
   stem: "A technician’s RBT certification expired two months ago, and he plans to reapply. His online profile still lists “RBT” after his name. What should he do?"
   options:
-    - {text: "List it as one that he used to hold, with dates", correct: true}
     - {text: "Leave it while his application is prepared", whyWrong: "Intending to reapply does not make him certified now."}
     - {text: "Change it to “licensed behavior technician”", whyWrong: "That claims a government license in place of a lapsed certification."}
+    - {text: "List it as one that he used to hold, with dates", correct: true}
     - {text: "Keep it as long as a BCBA still supervises his work", whyWrong: "Supervision does not extend an expired credential."}
   rationale: "Listing a credential implies that it is current, so an expired one must be removed or clearly dated."
 - id: rbt-f6-q10

@@ -3,8 +3,8 @@
   vignette: "At the end of the school year, a client’s father hands the RBT a thank-you card and a $7 candle. It is the family’s first gift. Her employer’s policy is the same as the ethics code."
   stem: "What should she do?"
   options:
-    - {text: "Thank him and keep both of them", correct: true}
     - {text: "Take the card but not the candle", whyWrong: "The candle is within the limit, so refusing it is needless."}
+    - {text: "Thank him and keep both of them", correct: true}
     - {text: "Ask her supervisor for an exception", whyWrong: "A gift that is allowed needs no exception."}
     - {text: "Offer to pay for the candle", whyWrong: "Paying turns a permitted thank-you into an awkward sale."}
   rationale: "An occasional gift worth $10 or less is acceptable when the employer allows it."
@@ -13,10 +13,10 @@
   vignette: "A client’s mother has started to buy the RBT a $4 tea before each of their three weekly sessions. She says that it is nothing, as she is at the café anyway."
   stem: "How does this stand under the ethics code?"
   options:
-    - {text: "Unacceptable, because it has become a routine", correct: true}
     - {text: "Acceptable, because each one is under $10", whyWrong: "Value is one test; a gift must also be occasional."}
     - {text: "Acceptable, because drinks are not gifts", whyWrong: "Anything of value that is bought for the RBT counts."}
     - {text: "Unacceptable, because all gifts are banned", whyWrong: "The code does allow small, occasional ones."}
+    - {text: "Unacceptable, because it has become a routine", correct: true}
   rationale: "Small gifts that recur become an ongoing benefit and an expectation."
 - id: rbt-f8-q03
   level: apply
@@ -31,9 +31,9 @@
   level: analyze
   stem: "A clinic lets its employees accept gifts worth up to $25. Which is the most valuable one-time gift that an RBT there may accept?"
   options:
-    - {text: "A $10 notebook", correct: true}
     - {text: "A $25 scarf", whyWrong: "It meets the clinic’s rule and breaks the code’s."}
     - {text: "A $15 plant", whyWrong: "It is under the clinic’s cap but $5 over the code’s."}
+    - {text: "A $10 notebook", correct: true}
     - {text: "A $5 keychain", whyWrong: "It is allowed, but so is a gift of exactly $10."}
   rationale: "An employer cannot loosen the code, which bars gifts worth more than $10."
 - id: rbt-f8-q05
@@ -41,8 +41,8 @@
   vignette: "An RBT wants to mark her client’s sixth birthday. She has found a $30 train set that he would love. Her agency follows the ethics code on gifts."
   stem: "Which plan is acceptable?"
   options:
-    - {text: "Making a birthday card with a locomotive drawn on it", correct: true}
     - {text: "Giving him the set with his parents’ consent", whyWrong: "Parents cannot waive the limit."}
+    - {text: "Making a birthday card with a locomotive drawn on it", correct: true}
     - {text: "Wrapping it up and calling it a reinforcer for him", whyWrong: "A birthday present is not earned under his plan."}
     - {text: "Giving him a third of the set each week", whyWrong: "Installments add up to the same $30 gift."}
   rationale: "The $10 limit applies to gifts that an RBT gives as well as those she receives."
@@ -51,10 +51,10 @@
   vignette: "At home, an RBT opens a holiday card from a client’s family and finds a $75 gift card inside. She lets her supervisor know."
   stem: "What should happen to the gift card?"
   options:
-    - {text: "It is sent back to the family with a note", correct: true}
     - {text: "It is spent on toys for the client’s sessions", whyWrong: "Choosing how to spend it means that she has accepted it."}
     - {text: "It is donated to a charity in their name", whyWrong: "The family would still believe that she took their gift."}
     - {text: "It is handed over for her supervisor to use", whyWrong: "That moves the same problem to another person."}
+    - {text: "It is sent back to the family with a note", correct: true}
   rationale: "A gift over the limit is returned kindly, even when it is discovered later."
 - id: rbt-f8-q07
   level: analyze
@@ -70,18 +70,18 @@
   level: apply
   stem: "An RBT wants to thank her supervising BCBA with a $40 bottle of wine. How does the ethics code treat this?"
   options:
-    - {text: "It falls under the same limit as other gifts", correct: true}
     - {text: "Gifts between professionals are not covered", whyWrong: "The rule names supervisors along with clients and stakeholders."}
     - {text: "It is allowed once her evaluation is finished", whyWrong: "The supervisory relationship continues after an evaluation."}
+    - {text: "It falls under the same limit as other gifts", correct: true}
     - {text: "It is allowed as a one-time thank-you", whyWrong: "Being occasional does not excuse being over the limit."}
   rationale: "RBTs do not exchange gifts worth more than $10 with supervisors."
 - id: rbt-f8-q09
   level: recall
   stem: "What is the main reason that the ethics code limits gifts?"
   options:
-    - {text: "They create obligations that can cloud judgment", correct: true}
     - {text: "They have to be reported to insurers as income", whyWrong: "The rule protects the working relationship and is not about billing."}
     - {text: "They weaken the reinforcers used in sessions", whyWrong: "Most gifts have no bearing on a client’s reinforcers."}
+    - {text: "They create obligations that can cloud judgment", correct: true}
     - {text: "They reveal to others who is getting services", whyWrong: "A gift given in complete privacy is limited too."}
   rationale: "Gifts can lead to conflicts of interest and multiple relationships."
 - id: rbt-f8-q10
