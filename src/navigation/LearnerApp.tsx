@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { OfflineStrip } from '../components/OfflineStrip';
+import { MockWatcher } from '../screens/mocks/MockWatcher';
 import { useOnline } from '../store/connection';
 import { useLaunch } from '../store/launch';
 import { LearnerSession } from '../store/LearnerSession';
@@ -31,6 +32,7 @@ export default function LearnerApp({ userId }: { userId: string }) {
   return (
     <OfflineStrip visible={!online}>
       <LearnerNavigator />
+      <MockWatcher />
     </OfflineStrip>
   );
 }
