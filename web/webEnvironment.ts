@@ -2,6 +2,7 @@ import { createHttpBackend } from '../src/services/backend/httpBackend';
 import { tokensInMemory } from '../src/services/backend/TokenStore';
 import { deviceBasics } from '../src/services/deviceBasics';
 import type { Environment } from '../src/services/environment';
+import { appleWebSignIn } from './appleWebSignIn';
 
 async function download(name: string, json: string): Promise<void> {
   const link = document.createElement('a');
@@ -13,5 +14,10 @@ async function download(name: string, json: string): Promise<void> {
 export function webEnvironment(): Environment {
   const baseUrl = location.origin;
   const backend = createHttpBackend({ baseUrl, tokens: tokensInMemory(), cookie: true });
-  return { ...deviceBasics(baseUrl), backend, saveFile: download };
+  return {
+    ...deviceBasics(baseUrl),
+    backend,
+    saveFile: download,
+    appleSignIn: appleWebSignIn(backend),
+  };
 }

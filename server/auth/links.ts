@@ -2,14 +2,13 @@ import { randomInt } from 'node:crypto';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { Refusal } from '../../core/refusal';
-import { DAY, MINUTE } from '../../core/time/dates';
-import { CODE_ALPHABET, CODE_LENGTH } from '../../core/wire/auth';
+import { DAY } from '../../core/time/dates';
+import { CODE_ALPHABET, CODE_LENGTH, LINK_LIFE } from '../../core/wire/auth';
 import { transact, type Queryable, type Transaction } from '../database/database';
 import { signInLinks as links } from '../database/schema';
 import type { World } from '../services';
 import { hashOf, newSecret } from './secrets';
 
-export const LINK_LIFE = 15 * MINUTE;
 /** Rows outlive their links by this long, since the daily limits count them. */
 export const LINK_MEMORY = DAY;
 

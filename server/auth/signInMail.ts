@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 import { MINUTE } from '../../core/time/dates';
-import { LINK_LIFE } from './links';
+import { LINK_LIFE } from '../../core/wire/auth';
 import type { Mail } from './mailer';
 
 export function signInMail(to: string, link: string, code: string | null): Mail {

@@ -7,7 +7,7 @@ import { useThemeChoice, type ThemeChoice } from '../theme';
 import { onReconnect, useConnection } from './connection';
 import { documents, setEnvironment } from './environment';
 import { onForeground } from './foreground';
-import { deliverSignOut, restoreSession, useSession } from './session';
+import { deliverSignOut, restoreMailedLink, restoreSession, useSession } from './session';
 
 export const useLaunch = create<{ ready: boolean; failure?: unknown }>(() => ({ ready: false }));
 
@@ -26,6 +26,7 @@ export function launch(environment: Environment): () => void {
   setEnvironment(environment);
   Promise.all([
     restoreSession(),
+    restoreMailedLink(),
     restoreTheme(),
     Linking.getInitialURL().then(noticeSignInLink),
   ]).then(

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { create } from 'zustand';
-import type { Account } from '../../core/wire/auth';
+import { codeSchema, emailSchema, LINK_LIFE, type Account } from '../../core/wire/auth';
 import type { SignInProof } from '../services/backend/Backend';
 import { ALL_CACHES, COURSES, KEYS } from '../services/storage/keys';
 import { documents, environment } from './environment';
@@ -8,16 +8,24 @@ import { documents, environment } from './environment';
 /** `expired` keeps the outbox for the learner's return. The others erase it. */
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
+export interface MailedLink {
+  email: string;
+  at: number;
+}
+
 interface SessionState {
   account: Account | null;
   /** From a sign-in link that was opened. Only the learner's tap spends it, never a mail scanner. */
   linkToken: string | null;
+  /** The last link asked for, whose code can be entered here. */
+  mailed: MailedLink | null;
   lastEnd: SessionEnd | null;
 }
 
 export const useSession = create<SessionState>(() => ({
   account: null,
   linkToken: null,
+  mailed: null,
   lastEnd: null,
 }));
 
@@ -44,14 +52,40 @@ export async function deliverSignOut(): Promise<void> {
   await documents().remove([KEYS.signOutOwed]);
 }
 
-export const requestLink = (email: string) => environment().backend.requestLink(email);
+/** A phone may close the app, or a browser the page, while the learner reads their mail. */
+export async function restoreMailedLink(): Promise<void> {
+  const mailed = await documents().read<MailedLink>(KEYS.mailedLink);
+  if (!mailed) return;
+  if (environment().clock.now() - mailed.at < LINK_LIFE) useSession.setState({ mailed });
+  else documents().remove([KEYS.mailedLink]).catch(noop);
+}
+
+export async function requestLink(typed: string): Promise<void> {
+  const email = emailSchema.parse(typed);
+  await environment().backend.requestLink(email);
+  const mailed = { email, at: environment().clock.now() };
+  await documents().write(KEYS.mailedLink, mailed);
+  useSession.setState({ mailed });
+}
 
 export async function signIn(proof: SignInProof): Promise<void> {
   await deliverSignOut();
   const account = await environment().backend.signIn(proof);
   await dropStaleCaches(account);
   await documents().write(KEYS.account, account);
-  useSession.setState({ account, linkToken: null, lastEnd: null });
+  await documents().remove([KEYS.mailedLink]);
+  useSession.setState({ account, linkToken: null, mailed: null, lastEnd: null });
+}
+
+export async function signInWithCode(email: string, typed: string): Promise<void> {
+  await signIn({ by: 'code', email, code: codeSchema.parse(typed) });
+}
+
+export const offersApple = async () => (await environment().appleSignIn?.isAvailable()) ?? false;
+
+export async function signInWithApple(): Promise<void> {
+  const credential = await environment().appleSignIn?.signIn();
+  if (credential) await signIn({ by: 'apple', ...credential });
 }
 
 /** The learner's replica must be closed first. */
@@ -66,5 +100,5 @@ export async function endSession(userId: string, end: SessionEnd): Promise<void>
     if (!successor) await documents().write(KEYS.signOutOwed, true);
     deliverSignOut().catch(noop);
   }
-  useSession.setState({ account: successor, lastEnd: end });
+  useSession.setState({ account: successor, mailed: null, lastEnd: end });
 }

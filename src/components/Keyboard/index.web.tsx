@@ -1,3 +1,3 @@
 // A browser makes room for its own keyboard.
 export { Fragment as KeyboardProvider } from 'react';
-export { View as KeyboardAvoider } from 'react-native';
+export { ScrollView as KeyboardScroll, View as KeyboardAvoider } from 'react-native';

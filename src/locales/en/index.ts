@@ -8,3 +8,5 @@ export { default as explanation } from './explanation.json';
 export { default as report } from './report.json';
 export { default as lessons } from './lessons.json';
 export { default as mocks } from './mocks.json';
+export { default as auth } from './auth.json';
+export { default as settings } from './settings.json';

@@ -13,10 +13,13 @@ export const COURSES = `${CACHE}course/`;
 export const KEYS = {
   account: 'account',
   signOutOwed: 'sign-out-owed',
+  mailedLink: 'mailed-link',
   theme: 'theme',
   course: (track: Track) => `${COURSES}${track}/`,
   log: (userId: string) => `${CACHE}log/${userId}/`,
   learner: (userId: string) => `learner/${userId}/`,
   outbox: (userId: string) => `learner/${userId}/outbox/v${OUTBOX_VERSION}/`,
+  purchaseBegun: (userId: string) => `learner/${userId}/purchase-begun`,
+  reminderDeclined: (userId: string) => `learner/${userId}/reminder-declined`,
   syncNotes: (userId: string) => `learner/${userId}/sync`,
 };

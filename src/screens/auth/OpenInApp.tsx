@@ -1,0 +1,2 @@
+/** This is the app already. */
+export const OpenInApp = (_props: { token: string }) => null;
