@@ -1,0 +1,48 @@
+/** A normal belief about the coefficients of a logistic model, updated one answer at a time. */
+export interface Belief {
+  means: number[];
+  covariance: number[][];
+}
+
+const dot = (a: readonly number[], b: readonly number[]) =>
+  a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
+
+const plusTimes = (a: readonly number[], factor: number, b: readonly number[]) =>
+  a.map((value, index) => value + factor * (b[index] ?? 0));
+
+export const logistic = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
+
+export const priorBelief = (terms: readonly { mean: number; deviation: number }[]): Belief => ({
+  means: terms.map(term => term.mean),
+  covariance: terms.map(({ deviation }, row) =>
+    terms.map((_, column) => (row === column ? deviation ** 2 : 0)),
+  ),
+});
+
+export const logOddsOf = ({ means }: Belief, features: readonly number[]) => dot(means, features);
+
+const covarianceWith = ({ covariance }: Belief, features: readonly number[]) =>
+  covariance.map(row => dot(row, features));
+
+export const varianceOf = (belief: Belief, features: readonly number[]) =>
+  dot(covarianceWith(belief, features), features);
+
+/** Lets the first coefficient wander, so that older answers say less about it. */
+export function drifted({ means, covariance }: Belief, variance: number): Belief {
+  const [first = [], ...rest] = covariance;
+  return { means, covariance: [plusTimes(first, variance, [1]), ...rest] };
+}
+
+/** One step of an extended Kalman filter. */
+export function observed(belief: Belief, features: readonly number[], correct: boolean): Belief {
+  const chance = logistic(logOddsOf(belief, features));
+  const information = chance * (1 - chance);
+  const reach = covarianceWith(belief, features);
+  const damping = 1 + information * dot(reach, features);
+  return {
+    means: plusTimes(belief.means, (Number(correct) - chance) / damping, reach),
+    covariance: belief.covariance.map((row, index) =>
+      plusTimes(row, (-information * (reach[index] ?? 0)) / damping, reach),
+    ),
+  };
+}

@@ -1,0 +1,82 @@
+import { countBy, sumBy } from 'es-toolkit';
+import type { Task } from '../content/schema';
+import type { StudyDay } from '../study/studyDay';
+import { daysBetween, type LocalDate } from '../time/dates';
+import { drifted, logistic, logOddsOf, observed, priorBelief, varianceOf } from './belief';
+import { MIN_ATTEMPTS } from './mastery';
+
+/** The weighted score to expect on questions never seen, with its 90% range, from 0 to 100. */
+export interface NewQuestionEstimate {
+  score: number;
+  low: number;
+  high: number;
+  firstAttempts: number;
+}
+
+// What is believed before any answer, in log-odds.
+/** Nine learners in ten start between 34% and 84%. */
+const LEVEL = { mean: 0.5, deviation: 0.7 };
+/** Each new question teaches its topic about a point, but for some learners three or none. */
+const GAIN = { mean: 0.04, deviation: 0.05 };
+/** A domain usually lies within eight points of the learner's level. */
+const DOMAIN = { mean: 0, deviation: 0.35 };
+
+/** Study elsewhere and forgetting move the level unseen. These are variances. */
+const DRIFT = { anAnswer: 0.012 ** 2, aDay: 0.015 ** 2 };
+/** No set of questions is exactly as hard as the ones answered. */
+const QUESTION_SET_VARIANCE = 0.1 ** 2;
+const DEVIATIONS_FOR_90 = 1.645;
+/** Drift has all but erased older ones, and the cap keeps a long history cheap. */
+const LATEST_WEIGHED = 500;
+
+function firstAttemptsOf({ ledger, catalog }: StudyDay) {
+  return [...ledger.answers]
+    .flatMap(([questionId, [answer]]) => {
+      const task = catalog.task(catalog.question(questionId)?.taskId ?? '');
+      return task && answer ? { task, answer } : [];
+    })
+    .sort((a, b) => a.answer.at - b.answer.at);
+}
+
+/** Follows the learner's level, rate of learning and domains through their first attempts. */
+export function onNewQuestions(day: StudyDay): NewQuestionEstimate | null {
+  const { catalog, today } = day;
+  const attempts = firstAttemptsOf(day);
+  if (attempts.length < MIN_ATTEMPTS) return null;
+
+  const practiced = countBy(attempts.slice(0, -LATEST_WEIGHED), ({ task }) => task.id);
+  const featuresOf = ({ id, domainId }: Task) => [
+    1,
+    practiced[id] ?? 0,
+    ...catalog.domains.map(domain => Number(domain.id === domainId)),
+  ];
+  let belief = priorBelief([LEVEL, GAIN, ...catalog.domains.map(() => DOMAIN)]);
+  let lastDate: LocalDate | undefined;
+  const driftUntil = (date: LocalDate) =>
+    DRIFT.anAnswer + DRIFT.aDay * Math.max(0, daysBetween(lastDate ?? date, date));
+  for (const { task, answer } of attempts.slice(-LATEST_WEIGHED)) {
+    belief = observed(drifted(belief, driftUntil(answer.date)), featuresOf(task), answer.correct);
+    practiced[task.id] = (practiced[task.id] ?? 0) + 1;
+    lastDate = answer.date;
+  }
+
+  const topicCounts = countBy(catalog.tasks, task => task.domainId);
+  const weightOf = ({ domainId }: Task) =>
+    (catalog.domain(domainId)?.weight ?? 0) / (topicCounts[domainId] ?? 1);
+  const exam = catalog.tasks.map(task => ({ weight: weightOf(task), features: featuresOf(task) }));
+  const overExam = (valueOf: (features: number[]) => number) =>
+    sumBy(exam, topic => topic.weight * valueOf(topic.features)) /
+    sumBy(exam, topic => topic.weight);
+  const scoreAt = (shift: number) =>
+    100 * overExam(features => logistic(logOddsOf(belief, features) + shift));
+
+  const typicalQuestion = belief.means.map((_, term) => overExam(features => features[term] ?? 0));
+  const variance = varianceOf(belief, typicalQuestion) + driftUntil(today) + QUESTION_SET_VARIANCE;
+  const margin = DEVIATIONS_FOR_90 * Math.sqrt(variance);
+  return {
+    score: scoreAt(0),
+    low: scoreAt(-margin),
+    high: scoreAt(margin),
+    firstAttempts: attempts.length,
+  };
+}

@@ -1,0 +1,84 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/Progress';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useLayout } from '../../theme';
+import type { Readiness } from './useReadiness';
+
+const RING = 80;
+
+/** The Ready Score, never without what it rests on and the estimate that repeats cannot raise. */
+export function ReadyBanner({
+  readiness,
+  onPress,
+}: {
+  readiness: Readiness;
+  onPress?: () => void;
+}) {
+  const { t } = useTranslation();
+  const { fontScale } = useLayout();
+  const { ready, estimate } = readiness;
+  const score = ready.score === null ? null : Math.round(ready.score);
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md">
+        <ProgressRing
+          label={t(score === null ? 'readiness.score.spokenNone' : 'readiness.score.spoken', {
+            score,
+          })}
+          value={score ?? 0}
+          max={100}
+          size={RING * Math.sqrt(fontScale)}
+        >
+          <Text variant="title">{score ?? t('readiness.none')}</Text>
+        </ProgressRing>
+        <Stack gap="xs" grow>
+          <Text variant="section">{t('readiness.score.title')}</Text>
+          <Text variant="small" color="secondary">
+            {t('readiness.score.basis', { count: ready.basis })}
+          </Text>
+          {score !== null && (
+            <Row gap="xs" wrap>
+              <Badge label={t(`readiness.score.reliability.${ready.reliability}`)} />
+              {ready.domainsCovered < ready.domainCount && (
+                <Badge label={t('readiness.score.covers', { ...ready })} />
+              )}
+            </Row>
+          )}
+        </Stack>
+        {onPress && <Icon icon={ChevronRight} color="secondary" />}
+      </Row>
+      {score === null && <Unlock {...readiness} />}
+      <Divider />
+      <Text variant="label" weight="semiBold">
+        {estimate ? t('readiness.fresh.line', estimate) : t('readiness.fresh.lineNone')}
+      </Text>
+    </Card>
+  );
+}
+
+function Unlock({ ready, baseline, unlock }: Readiness) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      {baseline !== undefined && (
+        <Text variant="label" weight="semiBold">
+          {t('readiness.score.baseline', { value: Math.round(baseline) })}
+        </Text>
+      )}
+      {unlock && (
+        <Text variant="small" color="secondary">
+          {t(ready.basis ? 'readiness.score.unlock' : 'readiness.score.unlockAny', {
+            count: unlock.answersNeeded,
+            domain: unlock.domain.name,
+          })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
