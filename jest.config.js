@@ -9,6 +9,8 @@ const UNCOMPILED = [
   'd3-',
   'internmap',
   'marked',
+  'stringify-entities',
+  'character-entities',
   'uuid',
 ];
 
