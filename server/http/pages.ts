@@ -31,6 +31,8 @@ export function servePages(app: FastifyInstance, folder: string): void {
       prefix,
       decorateReply: root === roots.web,
       preCompressed: true,
+      // Phones verify the sign-in link against .well-known/.
+      dotfiles: 'allow',
       cacheControl: false,
       setHeaders(reply, file) {
         reply.header(
