@@ -1,38 +1,46 @@
 import { useEffect, useState } from 'react';
-import { OfflineStrip } from '../components/OfflineStrip';
 import { MockWatcher } from '../screens/mocks/MockWatcher';
-import { useOnline } from '../store/connection';
+import { watchPurchases } from '../store/billing';
 import { useLaunch } from '../store/launch';
 import { LearnerSession } from '../store/LearnerSession';
+import { closePaywall } from '../store/paywall';
+import { watchReminders } from '../store/reminders';
+import { DeviceStatus } from './DeviceStatus';
 import { LearnerNavigator } from './LearnerNavigator';
 import { Opening } from './Opening';
+import { Prompts } from './Prompts';
+import { followReminderTaps } from './reminderTaps';
+import { watchSyncNews } from './syncNotices';
 
 export default function LearnerApp({ userId }: { userId: string }) {
   const [started, setStarted] = useState(false);
-  const online = useOnline();
 
   useEffect(() => {
     let wanted = true;
     let running: LearnerSession | undefined;
+    const stops = [closePaywall];
     LearnerSession.load(userId)
       .then(session => {
         if (!wanted) return;
         running = session;
         LearnerSession.start(session);
+        stops.push(watchSyncNews(), watchPurchases(), watchReminders(), followReminderTaps());
         setStarted(true);
       })
       .catch(failure => useLaunch.setState({ failure }));
     return () => {
       wanted = false;
+      for (const stop of stops) stop();
       running?.close();
     };
   }, [userId]);
 
   if (!started) return <Opening />;
   return (
-    <OfflineStrip visible={!online}>
+    <DeviceStatus>
       <LearnerNavigator />
       <MockWatcher />
-    </OfflineStrip>
+      <Prompts />
+    </DeviceStatus>
   );
 }

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useSyncExternalStore, type ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTrack } from '../store/learner';
 import { useLayout } from '../theme';
 import { Container } from './Container';
 import { CourseGate } from './CourseGate';
-import { learnerNavigation, useMenu, useTabItems } from './menu';
+import { learnerNavigation, useMenu, useRouteName, useTabItems } from './menu';
 import { Opening } from './Opening';
 import { LEARNER_PATHS, type LearnerParams, type TabParams } from './routes';
 import { DETAIL_SCREENS, TAB_SCREENS } from './screens';
@@ -77,12 +77,8 @@ function Bar({ activeName }: { activeName?: string }) {
   return track && !wide && <TabBar items={items} />;
 }
 
-const watchRoute = (listener: () => void) => learnerNavigation.addListener('state', listener);
-const routeName = () =>
-  learnerNavigation.isReady() ? learnerNavigation.getCurrentRoute()?.name : undefined;
-
 function Rail() {
-  const activeName = useSyncExternalStore(watchRoute, routeName);
+  const activeName = useRouteName();
   const tabs = useTabItems(activeName);
   const menu = useMenu(activeName);
   const track = useTrack();

@@ -9,6 +9,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLearner, useTrack } from '../store/learner';
 import { useSession } from '../store/session';
@@ -18,6 +19,12 @@ import type { LearnerParams } from './routes';
 
 /** For code that is outside any screen, such as the rail and a notification's tap. */
 export const learnerNavigation = createNavigationContainerRef<LearnerParams>();
+
+const watchRoute = (listener: () => void) => learnerNavigation.addListener('state', listener);
+const routeName = () =>
+  learnerNavigation.isReady() ? learnerNavigation.getCurrentRoute()?.name : undefined;
+
+export const useRouteName = () => useSyncExternalStore(watchRoute, routeName);
 
 const TABS = [
   ['Home', House],

@@ -1,0 +1,35 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusStrip } from '../components/StatusStrip';
+import { useUnsentLabel } from '../hooks/useUnsentLabel';
+import { useOnline } from '../store/connection';
+import { useLearner } from '../store/learner';
+
+/** The strips above the app, for as long as it is offline or its storage fails. */
+export function DeviceStatus({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const unsent = useUnsentLabel();
+  const workUnsaved = useLearner(state => state.saveFailed);
+  const courseUnsaved = useLearner(state => state.course.saveFailed);
+  return (
+    <StatusStrip
+      visible={!online}
+      tone="warning"
+      icon={WifiOff}
+      message={t('common.offline.strip')}
+      detail={unsent}
+    >
+      <StatusStrip
+        visible={workUnsaved || courseUnsaved}
+        tone="danger"
+        icon={TriangleAlert}
+        message={t(workUnsaved ? 'sync.saveFailed' : 'sync.courseSaveFailed')}
+      >
+        {children}
+      </StatusStrip>
+    </StatusStrip>
+  );
+}
