@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import type { Flashcard } from '../../../core/content/schema';
+import {
+  bestSprint,
+  sprintDeck,
+  type SprintChoice,
+  type SprintCount,
+} from '../../../core/study/sprint';
+import { useCourse } from '../../hooks/useStudyDay';
+import { now, recordSprint } from '../../store/study';
+import { useLatestDay } from './run/useLatestDay';
+import { SprintRace } from './sprint/SprintRace';
+import { SprintResult } from './sprint/SprintResult';
+import { SprintSetup, type Unrecorded } from './sprint/SprintSetup';
+
+type Phase =
+  | { name: 'setup'; unrecorded?: Unrecorded }
+  | { name: 'race'; deck: Flashcard[]; startedAt: number }
+  | { name: 'result'; count: SprintCount; bestBefore: number };
+
+export default function SprintScreen() {
+  const { catalog, track } = useCourse();
+  const latestDay = useLatestDay();
+  const [choice, setChoice] = useState<SprintChoice>({ firstSide: 'front' });
+  const [phase, setPhase] = useState<Phase>({ name: 'setup' });
+
+  function start() {
+    const startedAt = now();
+    setPhase({ name: 'race', deck: sprintDeck(catalog, choice, String(startedAt)), startedAt });
+  }
+
+  function finish(count: SprintCount, startedAt: number) {
+    if (count.cards === 0) return setPhase({ name: 'setup', unrecorded: 'unmarked' });
+    setPhase({ name: 'result', count, bestBefore: bestSprint(latestDay()) });
+    recordSprint({ ...count, track }, startedAt);
+  }
+
+  switch (phase.name) {
+    case 'setup':
+      return (
+        <SprintSetup
+          choice={choice}
+          unrecorded={phase.unrecorded}
+          onChange={setChoice}
+          onStart={start}
+        />
+      );
+    case 'race':
+      return (
+        <SprintRace
+          deck={phase.deck}
+          onTimeUp={count => finish(count, phase.startedAt)}
+          onInterrupted={() => setPhase({ name: 'setup', unrecorded: 'interrupted' })}
+        />
+      );
+    case 'result':
+      return (
+        <SprintResult
+          count={phase.count}
+          bestBefore={phase.bestBefore}
+          onAgain={start}
+          onChangeDeck={() => setPhase({ name: 'setup' })}
+        />
+      );
+  }
+}

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { Drawing, type DrawingName } from '../../../components/Drawing';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { announce } from '../../../hooks/announce';
+
+export interface CheerProps {
+  drawing: DrawingName;
+  title: string;
+  message: string;
+}
+
+/** The head of a result, read out as it appears. */
+export function Cheer({ drawing, title, message }: CheerProps) {
+  useEffect(() => {
+    announce(`${title}. ${message}`);
+  }, [title, message]);
+  return (
+    <Stack gap="sm" align="center">
+      <Drawing name={drawing} />
+      <Text variant="title" heading={2} center>
+        {title}
+      </Text>
+      <Text color="secondary" center>
+        {message}
+      </Text>
+    </Stack>
+  );
+}

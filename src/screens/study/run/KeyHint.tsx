@@ -1,0 +1,2 @@
+/** Phones have no shortcuts. */
+export const KeyHint: (props: { hint: string }) => React.ReactNode = () => null;

@@ -1,0 +1,1 @@
+export const moveFocus = (view: HTMLElement) => view.focus({ preventScroll: true });
