@@ -5,6 +5,7 @@ import { Refusal } from '../core/refusal';
 import { MINUTE } from '../core/time/dates';
 import { LIMITS } from '../core/wire/limits';
 import { accountRoutes } from './account/routes';
+import { adminRoutes } from './admin/routes';
 import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { contentRoutes } from './content/routes';
@@ -39,6 +40,7 @@ const CAPABILITIES = [
   mockRoutes,
   billingRoutes,
   accountRoutes,
+  adminRoutes,
 ];
 
 export const api: FastifyPluginAsyncZod<{ services: Services }> = async (app, { services }) => {

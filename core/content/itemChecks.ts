@@ -8,13 +8,15 @@ export interface ItemProblem {
   message: string;
 }
 
-const LESSON_WORDS = { min: 400, max: 800 };
+export const LESSON_WORDS = { min: 400, max: 800 };
 const MAX_CARD_BACK_WORDS = 12;
 const NAMES_A_POSITION =
   /\b([Aa]ll|[Nn]one|[Bb]oth|[Nn]either) of the (above|below|other options)\b|\b([Oo]ption|[Aa]nswer|[Cc]hoice) [A-D]\b|\b[Tt]he (first|second|third|fourth|last) answer choice\b/;
 
 export const wordCount = (text: string) =>
   text.split(/\s+/).filter(word => /[\p{L}\d]/u.test(word)).length;
+
+export const lessonLength = (body: string) => wordCount(body.replace(/::[^[\]]+\]\]/g, ''));
 
 export const problemIf = (failed: boolean, field: string, message: string): ItemProblem[] =>
   failed ? [{ field, message }] : [];
@@ -92,7 +94,7 @@ export function lessonProblems({
   body,
   figures = {},
 }: Pick<Lesson, 'body' | 'figures'>): ItemProblem[] {
-  const words = wordCount(body.replace(/::[^[\]]+\]\]/g, ''));
+  const words = lessonLength(body);
   const placed = [...body.matchAll(/\]\(figure:([^)]+)\)/g)].map(([, name = '']) => name);
   return [
     ...problemIf(

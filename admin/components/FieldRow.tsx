@@ -1,0 +1,8 @@
+import { Stack } from '@mui/material';
+import type { PropsWithChildren } from 'react';
+
+export const FieldRow = ({ children }: PropsWithChildren) => (
+  <Stack direction={{ sm: 'row' }} sx={{ columnGap: 1.5, alignItems: { sm: 'start' } }}>
+    {children}
+  </Stack>
+);

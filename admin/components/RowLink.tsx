@@ -1,0 +1,38 @@
+import { Link, Typography } from '@mui/material';
+import { useTranslate } from 'react-admin';
+import { Link as RouterLink } from 'react-router-dom';
+
+const TWO_LINES = {
+  display: '-webkit-box',
+  WebkitBoxOrient: 'vertical',
+  WebkitLineClamp: 2,
+  overflow: 'hidden',
+};
+
+/** A row's title, which is also how a keyboard opens the row. */
+export function RowLink({ to, title, detail }: { to: string; title: string; detail?: string }) {
+  const t = useTranslate();
+  return (
+    <>
+      <Link
+        component={RouterLink}
+        to={to}
+        variant="subtitle2"
+        underline="hover"
+        onClick={event => event.stopPropagation()}
+        sx={{ display: 'block', minWidth: 180, overflowWrap: 'anywhere' }}
+      >
+        {title || t('common.untitled')}
+      </Link>
+      {detail && (
+        <Typography
+          variant="body2"
+          color="textSecondary"
+          sx={{ ...TWO_LINES, overflowWrap: 'anywhere' }}
+        >
+          {detail}
+        </Typography>
+      )}
+    </>
+  );
+}

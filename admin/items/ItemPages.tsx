@@ -1,0 +1,100 @@
+import { Alert, Button } from '@mui/material';
+import { omit } from 'es-toolkit/compat';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useTranslate } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
+import { Navigate, useLocation, useParams } from 'react-router-dom';
+import { BOOKKEEPING } from '../../core/editing/differences';
+import type { EditableKind, ItemRecord } from '../../core/wire/admin';
+import { Awaited } from '../components/Loaded';
+import { Page } from '../components/Page';
+import { StatusChip } from '../components/StatusChip';
+import { EditorPage } from '../editor/EditorPage';
+import { useOpenRecord } from '../editor/useOpenRecord';
+import { QuestionPicks } from '../insights/OptionPicks';
+import { OpenReports } from '../reports/OpenReports';
+import { KINDS } from './kinds';
+import { RetireButton } from './RetireButton';
+
+export function CreateItem({ kind }: { kind: EditableKind }) {
+  const t = useTranslate();
+  const { Fields, Preview, blank = {} } = KINDS[kind];
+  const { copy = blank }: { copy?: object } = useLocation().state ?? {};
+  const [created, setCreated] = useState<ItemRecord>();
+  if (created) return <Navigate to={`/${kind}/${created.id}`} replace />;
+  return (
+    <EditorPage<ItemRecord>
+      heading={{ title: t(`resources.${kind}.new`), lead: t('editor.newLead'), backTo: kind }}
+      draftable
+      path={kind}
+      record={copy}
+      onSaved={setCreated}
+      asides={Preview && { preview: <Preview /> }}
+    >
+      <Fields />
+    </EditorPage>
+  );
+}
+
+function DuplicateButton({ onCopy }: { onCopy(copy: object): void }) {
+  const t = useTranslate();
+  const { getValues } = useFormContext();
+  return (
+    <Button startIcon={<Copy size={18} />} onClick={() => onCopy(omit(getValues(), BOOKKEEPING))}>
+      {t('editor.duplicate')}
+    </Button>
+  );
+}
+
+export function EditItem({ kind }: { kind: EditableKind }) {
+  const t = useTranslate();
+  const { id = '' } = useParams();
+  const path = `${kind}/${encodeURIComponent(id)}`;
+  const { query, replace } = useOpenRecord<ItemRecord>(path);
+  const [copy, setCopy] = useState<object>();
+  const { Fields, Preview } = KINDS[kind];
+  const heading = { title: t(`resources.${kind}.edit`), backTo: kind };
+  const record = query.data;
+
+  // Unsaved typing moves to the copy, so leaving this form needs no warning.
+  if (copy) return <Navigate to={`/${kind}/create`} state={{ copy }} />;
+  if (!record) {
+    return (
+      <Page {...heading}>
+        <Awaited query={query} />
+      </Page>
+    );
+  }
+
+  const retired = record.status === 'retired';
+  const lead = (
+    <>
+      <StatusChip status={record.status} /> {t('editor.about', { id, version: record.version })}
+    </>
+  );
+  const actions = (
+    <>
+      <DuplicateButton onCopy={setCopy} />
+      {!retired && <RetireButton path={path} version={record.version} onRetired={replace} />}
+    </>
+  );
+  return (
+    <EditorPage
+      heading={{ ...heading, lead, actions }}
+      draftable
+      path={path}
+      // Whether a question is a scenario follows from its vignette.
+      record={omit(record, ['kind'])}
+      onSaved={replace}
+      asides={{
+        ...(Preview && { preview: <Preview /> }),
+        ...(kind === 'questions' && { answers: <QuestionPicks questionId={id} /> }),
+      }}
+    >
+      {retired && <Alert severity="warning">{t('editor.retiredNote')}</Alert>}
+      <OpenReports itemId={id} />
+      <Fields />
+    </EditorPage>
+  );
+}

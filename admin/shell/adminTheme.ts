@@ -1,0 +1,110 @@
+import type { RaThemeOptions } from 'react-admin';
+import { fonts, palettes, radius, size, space, typeScale } from '../../src/theme';
+
+const type = ({ lineHeight, ...face }: (typeof typeScale)['body']) => ({
+  ...face,
+  lineHeight: lineHeight / face.fontSize,
+  fontWeight: 400,
+});
+
+/** Material's parts in Celerate's colors, type and shapes. */
+export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
+  const colors = palettes[mode];
+  const hairline = `1px solid ${colors.hairline}`;
+  const root = (styles: object) => ({ styleOverrides: { root: styles } });
+  const tones = { success: 'success', error: 'danger', warning: 'warning', info: 'info' } as const;
+  const tinted = (prop: 'color' | 'severity') =>
+    Object.entries(tones).map(([name, tone]) => ({
+      props: { [prop]: name },
+      style: {
+        backgroundColor: colors[`${tone}Tint`],
+        color: colors[prop === 'color' ? tone : 'text'],
+      },
+    }));
+  const field = { variant: 'outlined', margin: 'dense', fullWidth: true } as const;
+
+  return {
+    palette: {
+      mode,
+      primary: { main: colors.main, contrastText: colors.onMain },
+      secondary: { main: colors.gold, dark: colors.orange, contrastText: colors.onGold },
+      success: { main: colors.success },
+      error: { main: colors.danger, contrastText: colors.onMain },
+      warning: { main: colors.warning },
+      info: { main: colors.info },
+      text: { primary: colors.text, secondary: colors.secondary },
+      background: { default: colors.page, paper: colors.card },
+      divider: colors.hairline,
+    },
+    spacing: space.sm,
+    shape: { borderRadius: radius.control },
+    typography: {
+      fontFamily: fonts.regular,
+      // Each weight is a family of its own.
+      fontWeightMedium: 400,
+      fontWeightBold: 400,
+      h1: type(typeScale.title),
+      h2: type(typeScale.section),
+      h3: type(typeScale.strong),
+      h6: type(typeScale.subtitle),
+      body1: type(typeScale.body),
+      body2: type(typeScale.small),
+      subtitle2: type(typeScale.label),
+      caption: type(typeScale.caption),
+      button: { ...type(typeScale.label), fontFamily: fonts.semiBold, textTransform: 'none' },
+    },
+    components: {
+      MuiButtonBase: {
+        defaultProps: { disableRipple: true },
+        ...root({ '&:active': { opacity: 0.7 } }),
+      },
+      MuiButton: {
+        defaultProps: { disableElevation: true },
+        ...root({
+          minHeight: size.target,
+          paddingInline: space.md,
+          fontSize: typeScale.label.fontSize,
+        }),
+      },
+      MuiIconButton: root({ minWidth: size.target, minHeight: size.target }),
+      MuiPaper: root({ backgroundImage: 'none' }),
+      MuiCard: {
+        defaultProps: { elevation: 0 },
+        ...root({ border: hairline, borderRadius: radius.card }),
+      },
+      MuiDialog: { styleOverrides: { paper: { borderRadius: radius.card } } },
+      MuiDialogActions: root({ padding: space.md }),
+      MuiChip: root({
+        ...type(typeScale.caption),
+        borderRadius: radius.badge,
+        variants: tinted('color'),
+      }),
+      MuiAlert: root({ borderRadius: radius.row, variants: tinted('severity') }),
+      MuiTextField: { defaultProps: field },
+      MuiFormControl: { defaultProps: field },
+      MuiAutocomplete: {
+        defaultProps: { fullWidth: true },
+        ...root({ '& .MuiIconButton-root': { minWidth: 0 } }),
+      },
+      MuiOutlinedInput: {
+        styleOverrides: {
+          root: { minHeight: size.target, backgroundColor: colors.card },
+          notchedOutline: { borderColor: colors.edge },
+        },
+      },
+      MuiInputLabel: root({ '&[data-shrink=false]': { top: 2 } }),
+      MuiFormHelperText: root({ marginInline: space.xs }),
+      MuiTableCell: {
+        styleOverrides: {
+          root: { borderBottom: hairline, padding: `${space.row}px ${space.md}px` },
+          head: { fontFamily: fonts.semiBold, whiteSpace: 'nowrap' },
+        },
+      },
+      RaFilterForm: root({ minHeight: 0, marginBottom: space.row }),
+      RaFilterFormInput: root({ '& .MuiFormControl-root': { minWidth: 150 } }),
+      RaNotification: root({
+        '& .MuiSnackbarContent-root': { backgroundColor: colors.main, color: colors.onMain },
+      }),
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import type { Catalog } from '../content/catalog';
+import type { ItemProblem } from '../content/itemChecks';
+import type { ContentItem } from '../content/schema';
+import type { ImportReport, SaveAction, SheetKind } from '../wire/admin';
+import { gatekeeperOf } from './gatekeeper';
+import { columnOf, identityOf, typedFrom, type Cells } from './sheetFormats';
+import { placeOf, saysTheSame, workingCopy, type StoredItem } from './storedItem';
+import { readTypedItem } from './typedItem';
+
+export interface SheetRow {
+  row: number;
+  cells: Cells;
+}
+
+interface RowChange<Stored> {
+  item: ContentItem;
+  action: SaveAction;
+  before: Stored | undefined;
+}
+
+export interface ImportPlan<Stored> extends Pick<ImportReport, 'unchanged' | 'refused'> {
+  changes: (RowChange<Stored> & { row: number })[];
+}
+
+interface Course<Stored> {
+  /** Every item of the sheet's kind, and any other whose id the sheet uses. */
+  stored: Stored[];
+  catalog: Catalog;
+  outline: Catalog;
+  /** The same identity always gets the same id, so a row is known again even after its item was edited. */
+  idFor(identity: string): string;
+}
+
+const ACTIONS = new Map<string, SaveAction>([
+  ['', 'publish'],
+  ['published', 'publish'],
+  ['draft', 'draft'],
+]);
+
+const refuse = (field: string, message: string) => [{ field, message }];
+const squeeze = (text: string) => text.toLowerCase().replace(/[\s.\p{Pd}]/gu, '');
+
+function overwriteProblems(before: StoredItem, version: string | undefined): ItemProblem[] {
+  if (before.retired)
+    return refuse('id', `${before.id} is retired. Publish it in the editor first`);
+  if (!version)
+    return refuse(
+      'version',
+      `${before.id} already exists and differs from this row. To change it, edit its row in an export`,
+    );
+  return Number(version) === before.version
+    ? []
+    : refuse(
+        'version',
+        `${before.id} is now at version ${before.version}, so this row may undo an edit. Export it again`,
+      );
+}
+
+/** Decides what each row of a sheet would do to the course. */
+export function planImport<Stored extends StoredItem>(
+  kind: SheetKind,
+  rows: SheetRow[],
+  { stored, catalog, outline, idFor }: Course<Stored>,
+): ImportPlan<Stored> {
+  const problemsWith = gatekeeperOf(catalog, outline);
+  const byId = new Map(stored.map(each => [each.id, each]));
+  const idsByIdentity = new Map(
+    stored.filter(each => !each.retired).map(each => [identityOf(workingCopy(each)), each.id]),
+  );
+  const taskIds = new Map(catalog.tasks.map(task => [squeeze(placeOf(task, catalog)), task.id]));
+  const firstRows = new Map<string, number>();
+
+  function withTaskId(cells: Cells): Cells {
+    const { task } = cells;
+    return !task || outline.task(task) ? cells : { ...cells, task: taskIds.get(squeeze(task)) };
+  }
+
+  function idOf(cells: Cells): string {
+    if (cells.id) return cells.id.toLowerCase();
+    const { item } = readTypedItem(kind, typedFrom(kind, cells));
+    const identity = item ? identityOf(item) : '';
+    return idsByIdentity.get(identity) ?? idFor(identity);
+  }
+
+  function judgeRow({
+    row,
+    cells: given,
+  }: SheetRow): RowChange<Stored> | ItemProblem[] | 'unchanged' {
+    const cells = withTaskId(given);
+    if (given.task && !cells.task)
+      return refuse('task', 'There is no such task. Name one as in RBT A.1');
+    const action = ACTIONS.get(cells.status?.toLowerCase() ?? '');
+    if (!action) return refuse('status', 'Use published or draft');
+    const id = idOf(cells);
+    const before = byId.get(id);
+    if (before && before.kind !== kind) return refuse('id', `${id} is another kind of item`);
+
+    const typed = readTypedItem(kind, {
+      ...typedFrom(kind, cells, before && workingCopy(before)),
+      id,
+    });
+    const { item } = typed;
+    if (!item) return typed.faults;
+    if (cells.key && 'correctId' in item && !item.correctId)
+      return refuse('key', 'Use A, B, C or D');
+    if (firstRows.has(id)) return refuse('id', `The same item as row ${firstRows.get(id)}`);
+    if (before) {
+      const known = action === 'draft' ? [before.live, before.draft] : [before.live];
+      if (known.some(each => saysTheSame(item, each))) return 'unchanged';
+      const overwrites = overwriteProblems(before, cells.version);
+      if (overwrites.length > 0) return overwrites;
+    }
+    const problems = problemsWith(typed, action, before?.live);
+    if (problems.length > 0) return problems;
+    firstRows.set(id, row);
+    return { item, action, before };
+  }
+
+  /** An item that this sheet adds has no id that the editor knows yet. */
+  const nameRows = (message: string) =>
+    message.replace(/[a-z0-9]+(-[a-z0-9]+)+/g, id =>
+      firstRows.has(id) ? `row ${firstRows.get(id)}` : id,
+    );
+
+  const plan: ImportPlan<Stored> = { changes: [], unchanged: 0, refused: [] };
+  for (const sheetRow of rows) {
+    const { row } = sheetRow;
+    const verdict = judgeRow(sheetRow);
+    if (verdict === 'unchanged') plan.unchanged += 1;
+    else if ('item' in verdict) plan.changes.push({ row, ...verdict });
+    else {
+      const problems = verdict.map(({ field, message }) => ({
+        field: columnOf(field),
+        message: nameRows(message),
+      }));
+      plan.refused.push({ row, problems });
+    }
+  }
+  return plan;
+}

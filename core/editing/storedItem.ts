@@ -1,0 +1,53 @@
+import type { Catalog } from '../content/catalog';
+import type { ContentItem, ContentKind } from '../content/schema';
+import type { ItemStatus, SaveAction } from '../wire/admin';
+import { changedFields } from './differences';
+
+export interface StoredItem {
+  id: string;
+  kind: ContentKind;
+  live: ContentItem | null;
+  draft: ContentItem | null;
+  retired: boolean;
+  version: number;
+}
+
+export function workingCopy({ id, draft, live }: StoredItem): ContentItem {
+  const item = draft ?? live;
+  if (!item) throw new Error(`${id} has neither a draft nor a published version`);
+  return item;
+}
+
+export function statusOf({ live, draft, retired }: StoredItem): ItemStatus {
+  if (retired) return 'retired';
+  if (!live) return 'draft';
+  return draft ? 'revised' : 'published';
+}
+
+export const saysTheSame = (item: ContentItem, other: ContentItem | null) =>
+  other !== null && changedFields(item, other).length === 0;
+
+export const changesNothing = (stored: StoredItem, item: ContentItem, action: SaveAction) =>
+  (action === 'draft' || statusOf(stored) === 'published') &&
+  saysTheSame(item, workingCopy(stored));
+
+export function titleOf(item: ContentItem): string {
+  if ('stem' in item) return item.stem;
+  if ('front' in item) return item.front;
+  if ('term' in item) return item.term;
+  if ('title' in item) return item.title;
+  return 'text' in item ? item.text : item.name;
+}
+
+/** A glossary term belongs to the tasks of its lessons. */
+export function taskIdsOf(item: ContentItem, catalog: Catalog): string[] {
+  if ('taskId' in item) return [item.taskId];
+  if ('taskIds' in item) return item.taskIds;
+  return 'lessonIds' in item ? item.lessonIds.flatMap(id => catalog.lesson(id)?.taskIds ?? []) : [];
+}
+
+/** As in "RBT A.1"; empty for a draft that has no task yet. */
+export function placeOf(item: ContentItem, catalog: Catalog): string {
+  const task = 'domainId' in item ? item : catalog.task(taskIdsOf(item, catalog)[0] ?? '');
+  return task ? [catalog.domain(task.domainId)?.track, task.code].join(' ').trim() : '';
+}

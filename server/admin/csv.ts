@@ -1,0 +1,114 @@
+import { parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import { attempt, maxBy } from 'es-toolkit';
+import type { SheetRow } from '../../core/editing/importPlan';
+import { OPTIONAL_COLUMNS, RENAMED_FIELDS, type Cells } from '../../core/editing/sheetFormats';
+import { Refusal } from '../../core/refusal';
+import { SHEET_LIMITS } from '../../core/wire/admin';
+
+const DELIMITERS = [',', ';', '\t'];
+const HEADER_WITHIN = { rows: 30, characters: 30_000 };
+/** Leaves room for a blank row after every full one, and more. */
+const MAX_ROWS_WITH_BLANKS = 4 * SHEET_LIMITS.rows;
+const LENIENT = { relax_column_count: true, relax_quotes: true, ltrim: true };
+
+/** A leading apostrophe keeps a spreadsheet from running a cell. Text that has its own gets one more. */
+const FORMULA = /^'*[=+\-@＝＋－＠]/;
+const defuse = (cell = '') => (FORMULA.test(cell) ? `'${cell}` : cell);
+const restore = (cell = '') => (FORMULA.test(cell) ? cell.replace(/^'/, '') : cell);
+
+export function writeCsv(columns: string[], rows: Cells[]): string {
+  const table = [columns, ...rows.map(cells => columns.map(column => defuse(cells[column])))];
+  // Without the byte-order mark, Excel does not read the file as UTF-8.
+  return stringify(table, { bom: true, quoted: true, record_delimiter: 'windows' });
+}
+
+const unreadable = (message: string) => new Refusal(400, 'unreadable_sheet', message);
+const headingKey = (heading: string) => heading.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+
+/** The header is the row, under whichever delimiter, that names the most columns. */
+function findHeader(text: string, columns: string[]) {
+  const byHeading = new Map(columns.map(column => [headingKey(column), column]));
+  for (const [field, column = ''] of Object.entries(RENAMED_FIELDS))
+    if (columns.includes(column)) byHeading.set(headingKey(field), column);
+
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    parse(text.slice(0, HEADER_WITHIN.characters), {
+      ...LENIENT,
+      delimiter,
+      to: HEADER_WITHIN.rows,
+      skip_records_with_error: true,
+    }).map((headings, index) => ({
+      delimiter,
+      index,
+      headings,
+      names: headings.map(heading => byHeading.get(headingKey(heading))),
+    })),
+  );
+  const header = maxBy(candidates, ({ names }) => names.filter(Boolean).length);
+  const missing = columns.filter(
+    column => !OPTIONAL_COLUMNS.includes(column) && !header?.names.includes(column),
+  );
+  if (!header || missing.length > 0)
+    throw unreadable(
+      `The header row lacks these columns: ${missing.join(', ')}. The template has them all.`,
+    );
+  const repeated = header.names.find((name, place) => name && header.names.indexOf(name) < place);
+  if (repeated) throw unreadable(`The column “${repeated}” appears twice. Remove one.`);
+  return header;
+}
+
+export interface Sheet {
+  rows: SheetRow[];
+  /** Rows with text under no heading, whose cells may have slipped sideways. */
+  misalignedRows: number[];
+  ignoredColumns: string[];
+}
+
+export function readCsv(bytes: Uint8Array, columns: string[]): Sheet {
+  const [, decoded] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  if (decoded === null || decoded.includes('\0'))
+    throw unreadable('This file is not UTF-8 text. Save it as “CSV UTF-8” and try again.');
+  const text = decoded.replace(/\r+\n|\r/g, '\n');
+  const { delimiter, index, headings, names } = findHeader(text, columns);
+
+  let rowsRead = 0;
+  const [, table] = attempt(() =>
+    parse(text, {
+      ...LENIENT,
+      delimiter,
+      to: MAX_ROWS_WITH_BLANKS + 1,
+      on_record(cells) {
+        rowsRead += 1;
+        return cells.map(cell => cell.trim());
+      },
+    }),
+  );
+  if (!table) throw unreadable(`Row ${rowsRead + 1} opens a quotation mark that is never closed.`);
+
+  const repeatsHeader = (cells: string[]) =>
+    headings.every((heading, place) => heading.trim() === cells[place]);
+  const filled = table
+    .map((cells, place) => ({ row: place + 1, cells }))
+    .slice(index + 1)
+    .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells));
+  if (filled.length > SHEET_LIMITS.rows || table.length > MAX_ROWS_WITH_BLANKS)
+    throw new Refusal(
+      413,
+      'too_large',
+      `A sheet may hold at most ${SHEET_LIMITS.rows} rows. Split it up.`,
+    );
+
+  const sheet: Sheet = {
+    rows: [],
+    misalignedRows: [],
+    ignoredColumns: headings.filter((heading, place) => heading && !names[place]),
+  };
+  for (const { row, cells } of filled) {
+    const named = names.flatMap((name, place) => (name ? [[name, restore(cells[place])]] : []));
+    if (cells.some((cell, place) => cell && place > 0 && !headings[place]))
+      sheet.misalignedRows.push(row);
+    else sheet.rows.push({ row, cells: Object.fromEntries(named) });
+  }
+  return sheet;
+}

@@ -1,0 +1,99 @@
+import { eq, inArray, or } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { changedFields } from '../../core/editing/differences';
+import { planImport } from '../../core/editing/importPlan';
+import { pageOf } from '../../core/editing/listing';
+import { cellsOf, columnOf, SHEET_COLUMNS } from '../../core/editing/sheetFormats';
+import { workingCopy } from '../../core/editing/storedItem';
+import { Refusal } from '../../core/refusal';
+import type { ImportReport, ItemQuery, SheetKind } from '../../core/wire/admin';
+import type { Queryable } from '../database/database';
+import { contentItems } from '../database/schema';
+import type { Services } from '../services';
+import { readCsv, writeCsv, type Sheet } from './csv';
+import { digestOf, editCourse, itemIdFrom, viewCourse, type CourseViews } from './editCourse';
+import { findItems } from './items';
+
+const MISALIGNED = {
+  field: '',
+  message: 'Has text in a column with no heading. Is a comma or semicolon outside quotation marks?',
+};
+
+/** Retired items are left out. */
+export async function exportSheet(
+  services: Services,
+  kind: SheetKind,
+  query: ItemQuery,
+): Promise<string> {
+  const found = (await findItems(services, kind, query)).filter(
+    ({ status }) => status !== 'retired',
+  );
+  const { data } = pageOf(found, { ...query, sort: 'place', page: 1, perPage: found.length });
+  const rows = data.map(record => ({
+    id: record.id,
+    version: String(record.version),
+    status: record.status === 'published' ? 'published' : 'draft',
+    ...cellsOf(record),
+  }));
+  return writeCsv(SHEET_COLUMNS[kind], rows);
+}
+
+async function plan(database: Queryable, views: CourseViews, kind: SheetKind, sheet: Sheet) {
+  const givenIds = sheet.rows.flatMap(({ cells }) => cells.id?.toLowerCase() || []);
+  const stored = await database
+    .select()
+    .from(contentItems)
+    .where(or(eq(contentItems.kind, kind), inArray(contentItems.id, givenIds)));
+  const idFor = (identity: string) => itemIdFrom(kind, identity);
+  const { changes, unchanged, refused } = planImport(kind, sheet.rows, { ...views, stored, idFor });
+
+  const updated = changes.flatMap(({ row, item, before }) => {
+    if (!before) return [];
+    const changed = changedFields(before.live ?? workingCopy(before), item);
+    const fields = changed.length > 0 ? changed.map(({ field }) => columnOf(field)) : ['status'];
+    return { row, id: item.id, fields };
+  });
+  const misaligned = sheet.misalignedRows.map(row => ({ row, problems: [MISALIGNED] }));
+  const report: ImportReport = {
+    added: changes.length - updated.length,
+    unchanged,
+    updated,
+    refused: sortBy([...refused, ...misaligned], ['row']),
+    ignoredColumns: sheet.ignoredColumns,
+    fingerprint: digestOf(
+      JSON.stringify(changes.map(({ item, action, before }) => [item, action, before?.version])),
+    ),
+  };
+  return { changes, report };
+}
+
+export async function previewSheet(
+  services: Services,
+  kind: SheetKind,
+  file: Uint8Array,
+): Promise<ImportReport> {
+  const sheet = readCsv(file, SHEET_COLUMNS[kind]);
+  return (await plan(services.database, await viewCourse(services), kind, sheet)).report;
+}
+
+/** Saves the good rows in one transaction, provided that they still do what the preview showed. */
+export function importSheet(
+  services: Services,
+  editorId: string,
+  kind: SheetKind,
+  file: Uint8Array,
+  previewed: string,
+): Promise<ImportReport> {
+  const sheet = readCsv(file, SHEET_COLUMNS[kind]);
+  return editCourse(services, editorId, async ({ transaction, save, ...views }) => {
+    const { changes, report } = await plan(transaction, views, kind, sheet);
+    if (changes.length > 0 && report.fingerprint !== previewed)
+      throw new Refusal(
+        409,
+        'stale_preview',
+        'The course has changed since the preview, so nothing was imported. Check the new preview.',
+      );
+    await save(changes.map(change => ({ kind, ...change })));
+    return report;
+  });
+}
