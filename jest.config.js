@@ -11,6 +11,8 @@ const UNCOMPILED = [
   'marked',
   'stringify-entities',
   'character-entities',
+  'stringify-entities',
+  'character-entities',
   'uuid',
 ];
 
