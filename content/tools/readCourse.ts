@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sumBy, uniq } from 'es-toolkit';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import * as z from 'zod';
 import {
   flashcardSchema,
@@ -75,7 +75,7 @@ function toQuestion(
 
 function parseFrontMatter(source: string): unknown {
   const [, header = '', body = ''] = /^---\r?\n(.*?)\r?\n---\r?\n(.*)$/s.exec(source) ?? [];
-  return { ...parse(header), body };
+  return Object.assign({ body }, load(header));
 }
 
 /** A term belongs to the lesson beside it, and to every lesson that marks it. */
@@ -100,7 +100,7 @@ export function readCourse(
   function read<Value>(
     file: string,
     schema: z.ZodType<Value>,
-    decode: (source: string) => unknown = parse,
+    decode: (source: string) => unknown = load,
   ): Value | undefined {
     const location = path.join(root, file);
     if (!existsSync(location)) return undefined;

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { Refusal } from '../../core/refusal';
 import { DAY } from '../../core/time/dates';
@@ -42,7 +42,8 @@ async function todaysLinks(transaction: Transaction, email: string, now: number)
   return transaction
     .select()
     .from(links)
-    .where(and(eq(links.email, email), gt(links.createdAt, new Date(now - LINK_MEMORY))));
+    .where(and(eq(links.email, email), gt(links.createdAt, new Date(now - LINK_MEMORY))))
+    .orderBy(links.createdAt);
 }
 
 export function issueLink(
@@ -107,15 +108,13 @@ async function spend(
   return link?.email;
 }
 
+export const invalidLink = () =>
+  new Refusal(401, 'invalid_link', 'This link has expired or was already used. Ask for a new one.');
+
 /** Resolves to the address that the link proves. */
 export async function spendLink({ database, now }: World, token: string): Promise<string> {
   const email = await spend(database, hashOf(token), now());
-  if (!email)
-    throw new Refusal(
-      401,
-      'invalid_link',
-      'This link has expired or was already used. Ask for a new one.',
-    );
+  if (!email) throw invalidLink();
   return email;
 }
 
@@ -135,20 +134,20 @@ export async function spendCode(
         'Too many wrong codes today. Open the link in the email instead.',
       );
     }
+    // A wrong try is noted on the newest link, and counts against every code sent up to then.
+    const triesSince = (index: number) => sumBy(today.slice(index), link => link.wrongTries);
     const live = today.filter(
-      link => isFresh(link, now) && !link.spent && link.wrongTries < TRIES_PER_CODE,
+      (link, index) => isFresh(link, now) && !link.spent && triesSince(index) < TRIES_PER_CODE,
     );
     const match = live.find(link => link.codeHash === codeHashOf(email, code));
     if (match) return spend(transaction, match.tokenHash, now);
-    await transaction
-      .update(links)
-      .set({ wrongTries: sql`wrong_tries + 1` })
-      .where(
-        inArray(
-          links.tokenHash,
-          live.map(link => link.tokenHash),
-        ),
-      );
+    const newest = today.at(-1);
+    if (newest && live.length > 0) {
+      await transaction
+        .update(links)
+        .set({ wrongTries: newest.wrongTries + 1 })
+        .where(eq(links.tokenHash, newest.tokenHash));
+    }
     return undefined;
   });
   if (!proved)

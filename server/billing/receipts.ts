@@ -15,18 +15,24 @@ export interface ReceiptVerifier {
   verify(receipt: string): Promise<VerifiedPurchase | null>;
 }
 
+export async function verifyReceipt(
+  verifier: ReceiptVerifier | undefined,
+  receipt: string,
+): Promise<VerifiedPurchase> {
+  if (!verifier)
+    throw new Refusal(403, 'billing_unavailable', 'Purchases are not available on this server.');
+  const purchase = await verifier.verify(receipt);
+  if (!purchase)
+    throw new Refusal(400, 'invalid_receipt', 'The store did not confirm that purchase.');
+  return purchase;
+}
+
 export async function redeemReceipt(
   services: Services,
   learnerId: string,
   receipt: string,
 ): Promise<Entitlement> {
-  if (!services.receipts)
-    throw new Refusal(403, 'billing_unavailable', 'Purchases are not available on this server.');
-  const purchase = await services.receipts.verify(receipt);
-  if (!purchase)
-    throw new Refusal(400, 'invalid_receipt', 'The store did not confirm that purchase.');
-
-  const { id, ...terms } = purchase;
+  const { id, ...terms } = await verifyReceipt(services.receipts, receipt);
   return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { transaction }) => {
     const [owner] = await transaction
       .insert(purchases)

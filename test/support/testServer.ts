@@ -21,7 +21,7 @@ export async function createTestDatabase() {
 }
 
 /** Runs like a real clock from wherever it is set. */
-function testClock() {
+export function testClock() {
   let offset = 0;
   return {
     now: () => Date.now() + offset,

@@ -1,4 +1,4 @@
-import { clamp, groupBy, mapValues, noop } from 'es-toolkit';
+import { groupBy, mapValues, noop } from 'es-toolkit';
 import { v4 as newId } from 'uuid';
 import { createCatalog, type Catalog } from '../../../core/content/catalog';
 import { noChanges } from '../../../core/content/changes';
@@ -16,7 +16,7 @@ import { documentsIn, type Documents } from '../storage/documents';
 import { KEYS } from '../storage/keys';
 import { LogCache } from './LogCache';
 import { Outbox, type Queued } from './Outbox';
-import { newSyncNotes, type SyncNotes } from './syncNotes';
+import { newSyncNotes, withServerTime, type SyncNotes } from './syncNotes';
 
 export interface ReplicaOptions extends Pick<Environment, 'storage' | 'clock'> {
   userId: string;
@@ -157,12 +157,7 @@ export class Replica {
       ...parts,
     });
 
-    // The server read its clock somewhere in the round trip, so a slow reply alone moves nothing.
-    const serverTime = Date.parse(reply.serverTime);
-    this.notes = {
-      ...this.notes,
-      clockOffset: clamp(this.notes.clockOffset, serverTime - clock.now(), serverTime - sentAt),
-    };
+    this.notes = withServerTime(this.notes, Date.parse(reply.serverTime), sentAt, clock.now());
     if (reply.offset !== this.log.end.count) this.log.startOver();
     this.log.append(reply.records);
     return reply;

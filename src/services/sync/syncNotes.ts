@@ -25,3 +25,18 @@ export const newSyncNotes = (): SyncNotes => ({
   zone: null,
   refused: [],
 });
+
+/**
+ * The server read its clock somewhere in the round trip, so a slow reply alone moves nothing.
+ * A correction errs toward the past, since the server believes no time in the future.
+ */
+export function withServerTime(
+  notes: SyncNotes,
+  serverTime: number,
+  sentAt: number,
+  receivedAt: number,
+): SyncNotes {
+  const onDeviceClock = serverTime - notes.clockOffset;
+  const agrees = sentAt <= onDeviceClock && onDeviceClock <= receivedAt;
+  return agrees ? notes : { ...notes, clockOffset: serverTime - receivedAt };
+}

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const REQUIRED = {
+  DATABASE_URL: 'postgresql:///celerate?host=/run/postgresql',
+  PUBLIC_URL: 'https://celerate.example/',
+  SMTP_URL: 'smtps://mail.example',
+  MAIL_FROM: 'Celerate <hello@celerate.example>',
+};
+
+test('settings are read as people type them', () => {
+  expect(
+    readSettings({
+      ...REQUIRED,
+      EDITOR_EMAILS: ' Ann@Example.com, bo@example.com,',
+      TRUST_PROXY: 'TRUE',
+      COACH_MODEL_URL: '',
+    }),
+  ).toMatchObject({
+    PORT: 3000,
+    PUBLIC_URL: 'https://celerate.example',
+    EDITOR_EMAILS: ['ann@example.com', 'bo@example.com'],
+    TRUST_PROXY: true,
+  });
+});
+
+test('one message names every setting at fault, and quotes no value', () => {
+  const read = () =>
+    readSettings({
+      ...REQUIRED,
+      DATABASE_URL: 'mysql://root:secret@db',
+      SMTP_URL: undefined,
+      PORT: 'eighty',
+    });
+  expect(read).toThrow(/DATABASE_URL: .*\n.*PORT: .*\n.*SMTP_URL: /);
+  expect(read).not.toThrow(/secret/);
+});

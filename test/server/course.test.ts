@@ -1,0 +1,100 @@
+import { eq } from 'drizzle-orm';
+import { afterAll, expect, test } from 'vitest';
+import { createCatalog } from '../../core/content/catalog';
+import { mergeChanges } from '../../core/content/changes';
+import { loadCourse } from '../../server/content/loadCourse';
+import { saveChanges } from '../../server/content/saveChanges';
+import { transact } from '../../server/database/database';
+import { contentItems } from '../../server/database/schema';
+import { tidy } from '../../server/housekeeping';
+import { course } from '../support/course';
+import { attemptAt, wrongOptionOf } from '../support/entries';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { services } = server;
+const learner = await server.learner();
+const fetchSince = async (cursor = '') => (await learner.call(`GET /content?since=${cursor}`)).body;
+
+function editCard(card, beforeCommit = async () => undefined) {
+  return transact(services.database, 'editingCourse', async transaction => {
+    const [before] = await transaction
+      .select()
+      .from(contentItems)
+      .where(eq(contentItems.id, card.id));
+    await saveChanges(
+      transaction,
+      [{ kind: 'flashcards', action: 'publish', item: { ...card, back: 'Edited' }, before }],
+      learner.userId,
+      services.now(),
+    );
+    await beforeCommit();
+  });
+}
+
+test('F16: an edit that commits while a device is fetching is in its next fetch', async () => {
+  const [slow, quick] = course.flashcards;
+  const { cursor } = await fetchSince();
+  let during, overtaking;
+  await editCard(slow, async () => {
+    overtaking = editCard(quick);
+    await expect
+      .poll(
+        async () =>
+          (
+            await services.database.$client.query(
+              "select 1 from pg_stat_activity where datname = current_database() and wait_event = 'advisory'",
+            )
+          ).rowCount,
+        { timeout: 20_000 },
+      )
+      .toBe(1);
+    during = await fetchSince(cursor);
+  });
+  await overtaking;
+  expect(during.flashcards).toEqual([]);
+  expect((await fetchSince(during.cursor)).flashcards.map(card => card.id)).toEqual([
+    slow.id,
+    quick.id,
+  ]);
+});
+
+test('loading the same files again changes nothing', async () => {
+  const { cursor } = await fetchSince();
+  await loadCourse(services, {
+    ...course,
+    lessons: course.lessons.map(lesson => ({ ...lesson, updatedAt: '2030-01-01T00:00:00.000Z' })),
+  });
+  expect((await fetchSince(cursor)).cursor).toBe(cursor);
+});
+
+test('changed files reach devices as changes and removals, and a corrected key regrades', async () => {
+  const [dropped, miskeyed, ...rest] = course.questions;
+  await learner.call('POST /sync', {
+    attempts: [attemptAt(services.now(), miskeyed, { right: false })],
+  });
+  const before = await fetchSince();
+  const corrected = { ...miskeyed, correctId: wrongOptionOf(miskeyed).id };
+  await loadCourse(services, { ...course, questions: [corrected, ...rest] });
+  await tidy(services);
+
+  const changes = await fetchSince(before.cursor);
+  expect(changes).toMatchObject({
+    questions: [corrected],
+    removed: [dropped.id],
+    lessons: [],
+    flashcards: [],
+  });
+  for (const pieces of [[before, changes], [await fetchSince()]]) {
+    const onDevice = createCatalog(mergeChanges(pieces));
+    expect([onDevice.questions.length, onDevice.question(dropped.id)]).toEqual([
+      course.questions.length - 1,
+      dropped,
+    ]);
+  }
+  expect((await learner.call('GET /account/export')).body).toMatchObject({
+    profile: { xp: 2 },
+    attempts: [{ chosenId: corrected.correctId, correct: true }],
+  });
+});

@@ -1,0 +1,111 @@
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { readLog } from '../../server/learners/readLog';
+import { course } from '../support/course';
+import { attemptAt } from '../support/entries';
+import { freePort, startServerProcess } from '../support/serverProcess';
+import { createTestDatabase, startTestServer } from '../support/testServer';
+
+const database = await createTestDatabase();
+const instances = await Promise.all(
+  [1, 2].map(() => startTestServer({ settings: { DATABASE_URL: database.url } })),
+);
+afterAll(async () => {
+  await Promise.all(instances.map(instance => instance.close()));
+  await database.drop();
+});
+const [server] = instances;
+const sql = (text: string) => server.services.database.$client.query(text);
+
+test('two instances that start at once migrate and load the course once', async () => {
+  expect((await sql('select 1 from content_versions')).rowCount).toBe(
+    Object.values(course).flat().length,
+  );
+});
+
+test('50 concurrent answers from one free learner, over two instances, count exactly 20', async () => {
+  for (const { clock } of instances) {
+    clock.set('2027-06-10T12:00:00Z');
+    onTestFinished(() => clock.set(Date.now()));
+  }
+  const { email } = await server.learner();
+  const callers = await Promise.all(instances.map(instance => instance.account(email)));
+  const replies = await Promise.all(
+    course.questions.slice(0, 50).map((question, index) =>
+      callers[index % 2].call('POST /sync', {
+        attempts: [attemptAt(server.clock.now(), question)],
+      }),
+    ),
+  );
+  expect(
+    ['accepted', 'notCounted'].map(verdict => replies.flatMap(({ body }) => body[verdict]).length),
+  ).toEqual([20, 30]);
+
+  const mocks = await Promise.all(
+    [0, 1, 0, 1].map(index => callers[index].call('POST /mocks', { kind: 'full' })),
+  );
+  expect(new Set(mocks.map(({ body }) => body.id)).size).toBe(1);
+  expect((await callers[1].call('POST /sync', {})).body).toMatchObject({
+    profile: { xp: 200 },
+    counters: { questionsUsed: 20, fullMocksUsed: 1 },
+  });
+});
+
+test(
+  'killing the server mid-sync, or cutting its database connections, loses no acknowledged answer',
+  { timeout: 180_000 },
+  async () => {
+    const settings = {
+      DATABASE_URL: database.url,
+      PGAPPNAME: 'victim',
+      PORT: String(await freePort()),
+    };
+    const start = () => startServerProcess(['--import', 'tsx', 'server/main.ts'], settings);
+    let victim = await start();
+    onTestFinished(() => victim.stop('SIGKILL'));
+
+    const learner = await server.learner({ paid: true });
+    const headers = {
+      authorization: `Bearer ${(await learner.session()).sessionToken}`,
+      'content-type': 'application/json',
+    };
+    const send = attempts =>
+      fetch(`${victim.url}/sync`, { method: 'POST', headers, body: JSON.stringify({ attempts }) })
+        .then(response => response.json())
+        .then(
+          reply => reply.accepted ?? [],
+          () => [],
+        );
+    const storedIds = async () =>
+      (await readLog(server.services.database, learner.userId, { types: ['attempt'] })).map(
+        record => record.id,
+      );
+
+    const faults = [
+      () =>
+        sql(
+          "select pg_terminate_backend(pid) from pg_stat_activity where application_name = 'victim' and datname = current_database()",
+        ),
+      async () => {
+        await victim.stop('SIGKILL');
+        victim = await start();
+      },
+    ];
+    for (const strike of faults) {
+      const batches = Array.from({ length: 60 }, () =>
+        course.questions.slice(0, 10).map(question => attemptAt(Date.now(), question)),
+      );
+      const underWay = batches.map(send);
+      await Promise.race(underWay);
+      await strike();
+      const acknowledged = (await Promise.all(underWay)).flat();
+      expect([acknowledged.length > 0, acknowledged.length < 600]).toEqual([true, true]);
+      expect(await storedIds()).toEqual(expect.arrayContaining(acknowledged));
+      expect((await storedIds()).length % 10).toBe(0);
+      expect((await Promise.all(batches.map(send))).flat()).toHaveLength(600);
+    }
+
+    expect(await storedIds()).toHaveLength(1200);
+    expect((await learner.call('POST /sync', {})).body.profile.xp).toBe(12_000);
+    expect(await victim.stop('SIGTERM')).toBe(0);
+  },
+);
