@@ -1,3 +1,5 @@
+import type { GestureResponderEvent } from 'react-native';
+
 /** Long enough for a bounced finger, and shorter than anyone needs to read what came next. */
 export const DOUBLE_TAP_MS = 250;
 const FINGER_SLIP = 24;
@@ -13,12 +15,17 @@ const isSameSpot = (a: Spot, b: Spot) =>
     : Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) <= FINGER_SLIP;
 
 /**
- * Notes a tap and says whether it only echoes the one before. It goes by place and not by control,
- * because the first tap often puts another control under the finger.
+ * Notes a tap or key and says whether it only echoes the one before. It goes by place and not by
+ * control, because the first tap often puts another control under the finger.
  */
-export function noteTap(spot: Spot): 'fresh' | 'echo' {
-  const at = performance.now();
+export function noteStroke(spot: Spot, at: number): 'fresh' | 'echo' {
   if (last && at - last.at < DOUBLE_TAP_MS && isSameSpot(last.spot, spot)) return 'echo';
   last = { spot, at };
   return 'fresh';
 }
+
+/** Uses the time of the touch itself, since a slow render delays the second tap's handler. */
+export const noteTap = ({
+  nativeEvent: { pageX, pageY, timestamp },
+  timeStamp,
+}: GestureResponderEvent) => noteStroke({ pageX, pageY }, timestamp ?? timeStamp);

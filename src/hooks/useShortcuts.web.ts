@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { noteTap } from './tapGuard';
+import { noteStroke } from './tapGuard';
 import type { UseShortcuts } from './useShortcuts';
 
 const FIELDS = 'input, textarea, select, [contenteditable]';
@@ -30,7 +30,7 @@ export const useShortcuts: UseShortcuts = (shortcuts, { guarded } = {}) => {
     const action = shortcuts[key];
     if (!action || screen?.isFocused() === false || belongsElsewhere(event)) return;
     event.preventDefault();
-    if (event.repeat || (noteTap(key) === 'echo' && guarded)) return;
+    if (event.repeat || (noteStroke(key, event.timeStamp) === 'echo' && guarded)) return;
     action();
   });
 

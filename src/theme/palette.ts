@@ -1,4 +1,4 @@
-/** The same in both themes. */
+/** The colors of drawings, and of whatever stays bright in the dark theme. */
 export const brand = {
   gold: '#FFD700',
   orange: '#FF9800',
@@ -44,6 +44,7 @@ export type ColorName = keyof Colors;
 
 const dark: Colors = {
   ...brand,
+  ink: '#32324E',
   page: '#121212',
   wash: '#121212',
   band: '#1E1E1E',

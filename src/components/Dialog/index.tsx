@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { radius, space, type Fill } from '../../theme';
 import { Button } from '../Button';
+import { Headline } from '../Headline';
 import { IconDisc } from '../Icon';
 import { InlineError } from '../InlineError';
 import { Overlay, type Dismissible } from '../Overlay';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
 
 interface DialogProps extends Dismissible {
   title: string;
@@ -26,14 +26,7 @@ export function Dialog({ title, message, icon, tone, children, ...overlay }: Dia
       >
         <Stack align="center">
           {icon && <IconDisc icon={icon} tone={tone} size={56} />}
-          <Text variant="subtitle" weight="bold" heading={2} center>
-            {title}
-          </Text>
-          {!!message && (
-            <Text color="secondary" center>
-              {message}
-            </Text>
-          )}
+          <Headline title={title} message={message} />
         </Stack>
         {children}
       </ScrollView>

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Drawing, type DrawingName } from '../Drawing';
+import { Headline } from '../Headline';
 import { IconDisc } from '../Icon';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
 
 interface EmptyStateProps extends PropsWithChildren {
   drawing: DrawingName | ReactElement;
@@ -20,16 +20,7 @@ export function EmptyState({ drawing, title, message, action, children }: EmptyS
   return (
     <Stack gap="md" align="center" justify="center" style={styles.state}>
       {typeof drawing === 'string' ? <Drawing name={drawing} /> : drawing}
-      <Stack gap="sm" style={styles.words}>
-        <Text variant="subtitle" heading={2} center>
-          {title}
-        </Text>
-        {!!message && (
-          <Text color="secondary" center>
-            {message}
-          </Text>
-        )}
-      </Stack>
+      <Headline title={title} message={message} />
       {action && <Button style={styles.action} {...action} />}
       {children}
     </Stack>
@@ -80,6 +71,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.lg,
     paddingHorizontal: space.md,
   },
-  words: { alignSelf: 'stretch' },
   action: { minWidth: 200, maxWidth: '100%', marginTop: space.sm },
 });

@@ -31,7 +31,7 @@ export function wrap(text: string, width: number): string[] {
   return lines.map(line => line.trim());
 }
 
-export interface Span {
+interface Span {
   label: string;
   left: number;
   right: number;
@@ -51,7 +51,9 @@ export function stackLabels(spans: readonly Span[], figureWidth: number): Placed
   for (const { label, left, right } of spans.filter(span => span.label)) {
     const lines = wrap(label, right - left - LABEL_GAP);
     const width = widest(lines);
-    const x = clamp((left + right) / 2, width / 2, figureWidth - width / 2);
+    // The first label can hang over the y axis instead of its neighbor.
+    const overhang = left === spans[0]?.left ? Math.max(0, width + LABEL_GAP - (right - left)) : 0;
+    const x = clamp((left + right - overhang) / 2, width / 2, figureWidth - width / 2);
     const neighbors = placed.filter(
       other => Math.abs(other.x - x) < (other.width + width) / 2 + LABEL_GAP,
     );

@@ -16,7 +16,7 @@ type Panel = FigureOf<'line'>['panels'][number];
 type Phase = Panel['phases'][number];
 
 const STACKED_PLOT_HEIGHT = 104;
-const PANEL_GAP = 20;
+const PANEL_GAP = 24;
 const TITLE_ROW = 20;
 const HEADROOM = 8;
 const NUMBER_ROOM = 19;
@@ -105,7 +105,7 @@ export function lineLayout(figure: FigureOf<'line'>, width: number) {
       LINE_HEIGHT * Math.max(0, ...labels.map(({ raised, lines }) => raised + lines.length));
     const top = labelsFoot + (panel.title ? TITLE_ROW + 4 : HEADROOM);
     const box = { left, right, top, bottom: top + plotHeight };
-    cursor = box.bottom + (numbered ? TICK_ROW + HEADROOM : PANEL_GAP / 2);
+    cursor = box.bottom + (numbered ? TICK_ROW + PANEL_GAP : PANEL_GAP / 2);
 
     const { place: y, ticks: yTicks } = yAxis.between(box.bottom - ZERO_LIFT, top);
     const changes = phases.slice(1).map(phase => phase.left);

@@ -58,9 +58,9 @@ export function Swipeable({ swipes, children }: SwipeableProps) {
 
   // The root view is here, not around the app, so that the library loads with the cards.
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.stage}>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.fill, { transform: [{ translateX: drag }, { rotate }] }]}>
+        <Animated.View style={[styles.card, { transform: [{ translateX: drag }, { rotate }] }]}>
           {children(() => performance.now() - releasedAt.current < CLICK_LAG_MS)}
           {swipes && (
             <>
@@ -85,6 +85,7 @@ export function Swipeable({ swipes, children }: SwipeableProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
+  stage: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 0.6 },
   stamp: { position: 'absolute', top: space.md, pointerEvents: 'none' },
 });

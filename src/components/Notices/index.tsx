@@ -39,7 +39,7 @@ function Notice({
 }
 
 const useStyles = themedStyles(colors => ({
-  place: { alignSelf: 'center', maxWidth: 480, marginHorizontal: space.md },
+  place: { alignSelf: 'center', width: '100%', maxWidth: 560, paddingHorizontal: space.md },
   notice: {
     padding: space.sm,
     paddingRight: space.md,

@@ -53,7 +53,7 @@ function Panel({ place, onClose, style, children }: Omit<OverlayProps, 'visible'
   const tapOutside = (event: GestureResponderEvent) => {
     // Or a browser would click whatever the scrim had covered.
     event.preventDefault();
-    if (noteTap(event.nativeEvent) === 'fresh') onClose();
+    if (noteTap(event) === 'fresh') onClose();
   };
 
   return (

@@ -2,8 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { size, space, themedStyles, useTheme } from '../../theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { size, space, useTheme } from '../../theme';
 import { useInputStyle } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -18,7 +18,6 @@ export interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const styles = useStyles();
   const input = useRef<TextInput>(null);
   const clear = () => {
     onChangeText('');
@@ -39,7 +38,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={[useInputStyle(), styles.input]}
+        style={[useInputStyle(), { paddingHorizontal: size.target, backgroundColor: colors.card }]}
       />
       <View style={styles.lens}>
         <Icon icon={Search} color="secondary" />
@@ -57,9 +56,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingLeft: size.target, paddingRight: size.target, backgroundColor: colors.card },
   lens: { position: 'absolute', left: space.row, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-}));
+});

@@ -34,8 +34,8 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
         disabled={disabled}
         trackColor={{ false: colors.edge, true: colors.gold }}
         ios_backgroundColor={colors.edge}
-        thumbColor={value ? colors.ink : colors.paper}
-        {...Platform.select({ web: { activeThumbColor: colors.ink, style: styles.webSwitch } })}
+        thumbColor={value ? colors.main : colors.paper}
+        {...Platform.select({ web: { activeThumbColor: colors.main, style: styles.webSwitch } })}
       />
     </Row>
   );

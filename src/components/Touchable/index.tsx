@@ -20,7 +20,7 @@ export interface TouchableProps
 
 export function Touchable({ onPress, guarded, role = 'button', style, ...rest }: TouchableProps) {
   const press = (event?: GestureResponderEvent) => {
-    const echo = event && noteTap(event.nativeEvent) === 'echo';
+    const echo = event && noteTap(event) === 'echo';
     if (!(echo && guarded)) onPress();
   };
   return (
