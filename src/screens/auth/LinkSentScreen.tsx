@@ -25,7 +25,8 @@ export default function LinkSentScreen({ navigation }: ScreenProps<'LinkSent'>) 
 
   const subtitle = (
     <>
-      {t('auth.sent.lead')} <Text weight="semiBold">{mailed.email}</Text>.{' '}
+      {t('auth.sent.lead')}
+      <Text weight="semiBold">{`\n${mailed.email}\n`}</Text>
       {t('auth.sent.life', { minutes: LINK_LIFE / MINUTE })}
     </>
   );

@@ -32,8 +32,8 @@ export function AccountGroup() {
       <ListRow
         plain
         icon={User}
-        title={email ?? t('navigation.appleAccount')}
-        hint={t('settings.account.signedIn')}
+        title={t('settings.account.signedIn')}
+        hint={email ?? t('navigation.appleAccount')}
       />
       <Divider />
       <ListRow
