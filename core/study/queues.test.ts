@@ -11,7 +11,7 @@ import { optionOrder } from './practice';
 import { mockMisses, mocksToReview, questionsOn } from './reviewLists';
 import { daySeed, roundOf } from './rounds';
 import { dailyTenResult } from './runResult';
-import { bestSprint, sprintAccuracy, sprintCount, sprintDeck } from './sprint';
+import { bestSprint, sprintAccuracy, sprintCount, sprintDeck, sprintMisses } from './sprint';
 
 const idsOf = items => items.map(item => item.id);
 
@@ -86,7 +86,9 @@ test('the review lists follow the latest answer and the latest mark', () => {
 test('a mock’s questions are held back while it is open; then its blanks count as misses', () => {
   const learner = ledgerLearner();
   const { catalog } = learner.day;
-  const { id: mockId, questionIds } = learner.journal(journal => startMock(journal, 'quick'));
+  const { id: mockId, questionIds } = learner.journal(journal =>
+    startMock(journal, 'quick', () => undefined),
+  );
   const [right, wrong] = questionIds.map(catalog.question);
   const misses = () => idsOf(mockMisses(learner.day, learner.ledger.mocks.get(mockId))).sort();
   learner.answer(right, { source: 'mock' });
@@ -142,6 +144,7 @@ test('a sprint’s deck keeps to its domain, turns over, and is counted with its
   );
   expect(deck[0].front).toBe(catalog.flashcard(deck[0].id).back);
 
+  expect(sprintMisses(deck.slice(0, 2), ['right', 'skip', 'right', 'wrong'])).toEqual([deck[1]]);
   const count = sprintCount(['right', 'skip', 'right', 'wrong']);
   expect([count, sprintAccuracy(count)]).toEqual([{ cards: 4, correct: 2, skipped: 1 }, 50]);
   const startedAt = isoTime(learner.now);

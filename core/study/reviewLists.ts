@@ -11,6 +11,9 @@ import type { StudyDay } from './studyDay';
 export const REVIEW_LISTS = ['missed', 'bookmarked', 'guessed', 'unseen'] as const;
 export type ReviewList = (typeof REVIEW_LISTS)[number];
 
+/** An older mock's misses are reached from its result. */
+const LATEST_MOCKS = 5;
+
 const BELONGS: Record<ReviewList, (history: History, questionId: string) => boolean> = {
   missed: (history, id) => lastAnswerTo(history, id)?.correct === false,
   bookmarked: (history, id) => isMarked(history, 'bookmark', id),
@@ -36,9 +39,11 @@ export function mockMisses(day: StudyDay, { questionIds, result, startedAt }: Mo
   return practiceQuestions(day).filter(({ id }) => missed.has(id));
 }
 
-/** This track's mocks that still have misses, newest first. */
+/** Those of this track's latest mocks that still have misses, newest first. */
 export const mocksToReview = (day: StudyDay) =>
   [...day.ledger.mocks.values()]
+    .filter(({ track, result }) => result && track === day.track)
+    .sort((a, b) => b.startedAt - a.startedAt)
+    .slice(0, LATEST_MOCKS)
     .map(mock => ({ mock, misses: mockMisses(day, mock).length }))
-    .filter(({ misses }) => misses > 0)
-    .sort((a, b) => b.mock.startedAt - a.mock.startedAt);
+    .filter(({ misses }) => misses > 0);

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import { inScope, type Catalog, type Scope } from '../content/catalog';
 import type { Flashcard } from '../content/schema';
 import { shuffled } from '../random';
@@ -27,6 +28,14 @@ export const sprintCount = (marks: readonly SprintMark[]): SprintCount => ({
   correct: marks.filter(mark => mark === 'right').length,
   skipped: marks.filter(mark => mark === 'skip').length,
 });
+
+/** A deck that runs out begins again. */
+export const sprintCardAt = (deck: readonly Flashcard[], place: number) =>
+  deck[place % deck.length];
+
+/** The cards that were marked wrong or skipped, once each. */
+export const sprintMisses = (deck: readonly Flashcard[], marks: readonly SprintMark[]) =>
+  uniq(compact(marks.map((mark, place) => mark !== 'right' && sprintCardAt(deck, place))));
 
 /** From 0 to 100. A skipped card counts against it. */
 export const sprintAccuracy = ({ cards, correct }: SprintCount) =>

@@ -78,7 +78,7 @@ export default function ReviewHubScreen({ navigation }: ScreenProps<'ReviewHub'>
             key={id}
             icon={Timer}
             tone="ink"
-            title={t(`reviewHub.mock.${kind}`)}
+            title={t(`mocks.kind.${kind}`)}
             hint={t('reviewHub.mockHint', {
               date: moment(startedAt).format('MMM D'),
               correct: result?.correct,

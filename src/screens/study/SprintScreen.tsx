@@ -2,9 +2,12 @@ import { useState } from 'react';
 import type { Flashcard } from '../../../core/content/schema';
 import {
   bestSprint,
+  sprintCount,
   sprintDeck,
+  sprintMisses,
   type SprintChoice,
   type SprintCount,
+  type SprintMark,
 } from '../../../core/study/sprint';
 import { useCourse } from '../../hooks/useStudyDay';
 import { now, recordSprint } from '../../store/study';
@@ -13,10 +16,16 @@ import { SprintRace } from './sprint/SprintRace';
 import { SprintResult } from './sprint/SprintResult';
 import { SprintSetup, type Unrecorded } from './sprint/SprintSetup';
 
+interface Race {
+  name: 'race';
+  deck: Flashcard[];
+  startedAt: number;
+}
+
 type Phase =
   | { name: 'setup'; unrecorded?: Unrecorded }
-  | { name: 'race'; deck: Flashcard[]; startedAt: number }
-  | { name: 'result'; count: SprintCount; bestBefore: number };
+  | Race
+  | { name: 'result'; count: SprintCount; misses: Flashcard[]; bestBefore: number };
 
 export default function SprintScreen() {
   const { catalog, track } = useCourse();
@@ -29,9 +38,15 @@ export default function SprintScreen() {
     setPhase({ name: 'race', deck: sprintDeck(catalog, choice, String(startedAt)), startedAt });
   }
 
-  function finish(count: SprintCount, startedAt: number) {
+  function finish({ deck, startedAt }: Race, marks: SprintMark[]) {
+    const count = sprintCount(marks);
     if (count.cards === 0) return setPhase({ name: 'setup', unrecorded: 'unmarked' });
-    setPhase({ name: 'result', count, bestBefore: bestSprint(latestDay()) });
+    setPhase({
+      name: 'result',
+      count,
+      misses: sprintMisses(deck, marks),
+      bestBefore: bestSprint(latestDay()),
+    });
     recordSprint({ ...count, track }, startedAt);
   }
 
@@ -49,7 +64,7 @@ export default function SprintScreen() {
       return (
         <SprintRace
           deck={phase.deck}
-          onTimeUp={count => finish(count, phase.startedAt)}
+          onTimeUp={marks => finish(phase, marks)}
           onInterrupted={() => setPhase({ name: 'setup', unrecorded: 'interrupted' })}
         />
       );
@@ -57,6 +72,7 @@ export default function SprintScreen() {
       return (
         <SprintResult
           count={phase.count}
+          misses={phase.misses}
           bestBefore={phase.bestBefore}
           onAgain={start}
           onChangeDeck={() => setPhase({ name: 'setup' })}

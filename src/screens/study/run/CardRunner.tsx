@@ -24,7 +24,8 @@ interface CardRunnerProps {
 export function CardRunner({ header, step, run: { flip, rate } }: CardRunnerProps) {
   const { t } = useTranslation();
   const { item: card, schedule, flipped } = step;
-  const topic = useCourse().catalog.task(card.taskId);
+  // Not the topic, whose name can give the answer away.
+  const domain = useCourse().catalog.domainOfTask(card.taskId);
   const swipe = (name: keyof typeof GRADES) => ({
     label: t(`flashcard.rating.${name}`),
     onSwipe: () => rate(GRADES[name]),
@@ -56,11 +57,9 @@ export function CardRunner({ header, step, run: { flip, rate } }: CardRunnerProp
       <ItemFrame itemId={card.id}>
         <Row gap="sm" justify="center">
           {!schedule && <Badge tone="main" label={t('run.newCard')} />}
-          {topic && (
-            <Text variant="label" color="secondary">
-              {t('run.topic', { code: topic.code, text: topic.text })}
-            </Text>
-          )}
+          <Text variant="label" color="secondary">
+            {domain?.name}
+          </Text>
         </Row>
         <FlipCard
           front={card.front}

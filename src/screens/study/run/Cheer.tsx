@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Drawing, type DrawingName } from '../../../components/Drawing';
+import { Headline } from '../../../components/Headline';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { announce } from '../../../hooks/announce';
 
 export interface CheerProps {
@@ -18,12 +18,7 @@ export function Cheer({ drawing, title, message }: CheerProps) {
   return (
     <Stack gap="sm" align="center">
       <Drawing name={drawing} />
-      <Text variant="title" heading={2} center>
-        {title}
-      </Text>
-      <Text color="secondary" center>
-        {message}
-      </Text>
+      <Headline title={title} message={message} />
     </Stack>
   );
 }

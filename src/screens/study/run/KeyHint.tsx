@@ -1,2 +1,4 @@
+import type { ReactNode } from 'react';
+
 /** Phones have no shortcuts. */
-export const KeyHint: (props: { hint: string }) => React.ReactNode = () => null;
+export const KeyHint: (props: { hint: string }) => ReactNode = () => null;

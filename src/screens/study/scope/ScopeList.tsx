@@ -44,7 +44,7 @@ function DomainCard({
     <Card style={styles.card}>
       <ListRow
         plain
-        title={t('study.scope.domain', { code, name })}
+        title={t('study.scope.coded', { code, name })}
         hint={hint}
         onPress={() => onChoose({ domainId })}
       />
@@ -70,7 +70,7 @@ function DomainCard({
               <Divider />
               <ListRow
                 plain
-                title={t('run.topic', { code, text })}
+                title={t('study.scope.coded', { code, name: text })}
                 hint={describe({ taskId }).hint}
                 onPress={() => onChoose({ taskId })}
               />

@@ -6,8 +6,8 @@ import { AppState } from 'react-native';
 import type { Flashcard } from '../../../../core/content/schema';
 import {
   SPRINT_TIME,
+  sprintCardAt,
   sprintCount,
-  type SprintCount,
   type SprintMark,
 } from '../../../../core/study/sprint';
 import { FlipCard } from '../../../components/FlipCard';
@@ -23,7 +23,7 @@ import { tally } from './tally';
 
 interface SprintRaceProps {
   deck: Flashcard[];
-  onTimeUp: (count: SprintCount) => void;
+  onTimeUp: (marks: SprintMark[]) => void;
   /** The learner stopped or left, so the count is not a full minute's. */
   onInterrupted: () => void;
 }
@@ -34,8 +34,7 @@ export function SprintRace({ deck, onTimeUp, onInterrupted }: SprintRaceProps) {
   const [deadline] = useState(() => performance.now() + SPRINT_TIME);
   const [marks, setMarks] = useState<SprintMark[]>([]);
   const [flipped, setFlipped] = useState(false);
-  const count = sprintCount(marks);
-  const card = deck[marks.length % deck.length];
+  const card = sprintCardAt(deck, marks.length);
 
   const leave = useEffectEvent(onInterrupted);
   useEffect(() => navigation.addListener('blur', () => leave()), [navigation]);
@@ -62,10 +61,10 @@ export function SprintRace({ deck, onTimeUp, onInterrupted }: SprintRaceProps) {
       header={
         <Header
           title={t('navigation.Sprint')}
-          subtitle={tally(count, t)}
+          subtitle={tally(sprintCount(marks), t)}
           left={<IconButton icon={X} label={t('sprint.stop')} onPress={onInterrupted} />}
         >
-          <SprintClock deadline={deadline} onTimeUp={() => onTimeUp(count)} />
+          <SprintClock deadline={deadline} onTimeUp={() => onTimeUp(marks)} />
         </Header>
       }
       actions={

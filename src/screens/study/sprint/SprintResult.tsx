@@ -1,13 +1,18 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Flashcard } from '../../../../core/content/schema';
 import { sprintAccuracy, type SprintCount } from '../../../../core/study/sprint';
 import { SECOND } from '../../../../core/time/dates';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
+import { SectionTitle } from '../../../components/SectionTitle';
 import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { Cheer } from '../run/Cheer';
 import { Figures } from '../run/Figures';
@@ -18,12 +23,19 @@ const BRAKING_TIME = SECOND;
 
 interface SprintResultProps {
   count: SprintCount;
+  misses: Flashcard[];
   bestBefore: number;
   onAgain: () => void;
   onChangeDeck: () => void;
 }
 
-export function SprintResult({ count, bestBefore, onAgain, onChangeDeck }: SprintResultProps) {
+export function SprintResult({
+  count,
+  misses,
+  bestBefore,
+  onAgain,
+  onChangeDeck,
+}: SprintResultProps) {
   const { t } = useTranslation();
   const [braking, setBraking] = useState(true);
   const isBest = count.correct > bestBefore;
@@ -73,6 +85,21 @@ export function SprintResult({ count, bestBefore, onAgain, onChangeDeck }: Sprin
           },
         ]}
       />
+      {misses.length > 0 && (
+        <>
+          <SectionTitle title={t('sprint.result.missed')} />
+          <Card role="list">
+            {misses.map(({ id, front, back }) => (
+              <View key={id} accessible role="listitem">
+                <Text variant="strong">{back}</Text>
+                <Text variant="small" color="secondary">
+                  {front}
+                </Text>
+              </View>
+            ))}
+          </Card>
+        </>
+      )}
     </Page>
   );
 }

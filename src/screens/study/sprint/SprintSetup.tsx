@@ -5,14 +5,13 @@ import { inScope } from '../../../../core/content/catalog';
 import { bestSprint, type SprintChoice } from '../../../../core/study/sprint';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Header } from '../../../components/Header';
 import { OptionCard } from '../../../components/OptionCard';
 import { Page } from '../../../components/Page';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Segments } from '../../../components/Segments';
 import { Stack } from '../../../components/Stack';
-import { Announced } from '../../../components/Announced';
-import { Text } from '../../../components/Text';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useStudyDay } from '../../../hooks/useStudyDay';
 import { IntroCard } from '../IntroCard';
@@ -49,13 +48,7 @@ export function SprintSetup({ choice, unrecorded, onChange, onStart }: SprintSet
       header={<Header title={t('navigation.Sprint')} parent="/study" />}
       actions={
         <>
-          {unrecorded && (
-            <Announced message={t(`sprint.${unrecorded}`)}>
-              <Text variant="label" color="warning" center>
-                {t(`sprint.${unrecorded}`)}
-              </Text>
-            </Announced>
-          )}
+          {unrecorded && <Callout tone="warning" message={t(`sprint.${unrecorded}`)} />}
           <Button label={t('sprint.start')} onPress={onStart} />
           <KeyHint hint={t('sprint.keys')} />
         </>
