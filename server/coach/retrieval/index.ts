@@ -1,29 +1,29 @@
-import MiniSearch from 'minisearch';
-import { stemmer } from 'stemmer';
-import { eng } from 'stopword';
+import { uniq } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
-import { TERM_LINK } from '../../../core/content/terms';
 import type { Track } from '../../../core/content/tracks';
+import { groundIn, type Grounding } from './answer';
+import { isCovered } from './coverage';
+import { lastTopic, onlyAsksForMore, pointsBack, type Turn } from './followUp';
+import { isOutOfScope } from './outOfScope';
+import { readQuery, type Query } from './query';
+import { rankLessons } from './ranking';
+import { indexOf } from './trackIndex';
 
-export interface Turn {
-  role: 'user' | 'assistant';
-  text: string;
-  lessonRefs: string[];
-}
+export type { Grounding, Turn };
+export type { Passage } from './courseText';
 
-export interface Passage {
-  lessonId: string;
-  heading: string;
-  text: string;
-}
+const MOST_LESSONS = 3;
+/** A further lesson is linked if it scores at least this much of the best one's score. */
+const WORTH_LINKING = 0.3;
 
-export interface Grounding {
-  /** Best first, three at most. */
-  lessonRefs: string[];
-  /** What a model may answer from. */
-  passages: Passage[];
-  /** The reply when there is no model, in Markdown. */
-  answer: string;
+function lessonsCovering(query: Query, course: Catalog): string[] {
+  const index = indexOf(course);
+  const matches = rankLessons(query, index).slice(0, MOST_LESSONS);
+  const [best] = matches;
+  if (!best || !isCovered(query, best, index)) return [];
+  return matches
+    .filter(({ score }) => score >= best.score * WORTH_LINKING)
+    .map(({ lessonId }) => lessonId);
 }
 
 /** Null when no lesson of the track covers the message. `recent` is oldest first. */
@@ -31,20 +31,24 @@ export function findGrounding(
   catalog: Catalog,
   track: Track,
   text: string,
-  _recent: Turn[],
+  recent: Turn[],
 ): Grounding | null {
-  const search = new MiniSearch({
-    fields: ['title', 'body'],
-    processTerm: word => (eng.includes(word.toLowerCase()) ? null : stemmer(word)),
-  });
-  search.addAll(catalog.forTrack(track).lessons);
-  const lesson = catalog.lesson(search.search(text, { combineWith: 'AND' })[0]?.id);
-  if (!lesson) return null;
-  const [opening = ''] = lesson.body.split('\n\n');
-  const answer = opening.replace(new RegExp(TERM_LINK, 'g'), (_, shown, name) => shown ?? name);
-  return {
-    lessonRefs: [lesson.id],
-    passages: [{ lessonId: lesson.id, heading: lesson.title, text: answer }],
-    answer,
-  };
+  const course = catalog.forTrack(track);
+  const query = readQuery(text, catalog);
+  if (isOutOfScope(query.words)) return null;
+
+  const topic = lastTopic(recent);
+  // The learner may have changed track since, or an editor retired the lesson.
+  const topicRefs = topic?.lessonRefs.filter(course.lesson) ?? [];
+  const asksForMore = onlyAsksForMore(query.words);
+  if (topic && topicRefs.length > 0 && (asksForMore || pointsBack(query))) {
+    const inContext = readQuery(`${topic.question} ${text}`, catalog);
+    const ownRefs =
+      asksForMore || query.mentions.length === 0 ? [] : lessonsCovering(query, course);
+    const lessonRefs = uniq([...ownRefs.slice(0, 1), ...topicRefs]).slice(0, MOST_LESSONS);
+    return groundIn(course, lessonRefs, inContext, recent.map(turn => turn.text).join('\n'));
+  }
+
+  const lessonRefs = lessonsCovering(query, course);
+  return lessonRefs.length > 0 ? groundIn(course, lessonRefs, query) : null;
 }

@@ -1,0 +1,49 @@
+import { partition, sum, windowed } from 'es-toolkit';
+import { pattern } from './patterns';
+import type { Query } from './query';
+import { shareOf, type Match } from './ranking';
+import type { TrackIndex } from './trackIndex';
+import { isCredential, isTopical, stemsOf } from './words';
+
+const ABOUT_BEHAVIOR = pattern(`
+  someone, they, them, their, child, kid, learners?, clients?, students?, parents?, caregivers?, staff,
+  rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, called`);
+
+const ENOUGH_EVIDENCE = 13;
+const PAIRS_CHECKED = 12;
+
+const fraction = <Item>(items: Item[], test: (item: Item) => boolean) =>
+  items.filter(test).length / (items.length || 1);
+
+/** The weights come from a logistic fit to the tuning part of the benchmark's cases. */
+function evidence(query: Query, best: Match, namedShare: number, index: TrackIndex): number {
+  const keywords = query.keywords.filter(({ stem }) => !isCredential(stem));
+  const pairs = windowed(query.words, 2).filter(pair => pair.every(isTopical));
+  return sum([
+    4 * Math.log1p(best.closeness),
+    0.9 * keywords.filter(({ stem }) => best.stems.includes(stem)).length,
+    2.5 * namedShare,
+    2.5 * Number(ABOUT_BEHAVIOR.test(query.words.join(' '))),
+    -3 * fraction(keywords, ({ isEveryday }) => isEveryday),
+    // Our words in company that they never keep here, as in "bike chain".
+    -1.8 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
+  ]);
+}
+
+/** Whether the best match is about the message, or only shares some words with it. */
+export function isCovered(query: Query, best: Match, index: TrackIndex): boolean {
+  const [taught, untaught] = partition(
+    query.mentions,
+    ({ entry, stems }) => index.lessonsTeaching(entry).size > 0 || index.hasPhrase(stems),
+  );
+  const share = (terms: Query['mentions']) =>
+    shareOf(
+      terms.flatMap(({ stems }) => stems),
+      query,
+      index,
+    );
+
+  if (share(untaught) > Math.max(0.5, 2 * share(taught))) return false;
+  if (taught.some(({ isJargon }) => isJargon)) return true;
+  return evidence(query, best, share(taught), index) >= ENOUGH_EVIDENCE;
+}

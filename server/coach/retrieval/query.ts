@@ -1,0 +1,91 @@
+import { sumBy, uniqBy } from 'es-toolkit';
+import { stemmer } from 'stemmer';
+import type { Catalog } from '../../../core/content/catalog';
+import type { GlossaryTerm } from '../../../core/content/schema';
+import { mentionFinder } from './concepts';
+import { isEnglish } from './english';
+import { vocabularyOf } from './vocabulary';
+import { isCredential, isTopical, stemsOf, wordsOf } from './words';
+
+interface Keyword {
+  stem: string;
+  /** The course hardly uses it more than anyone else does. */
+  isEveryday: boolean;
+}
+
+interface NamedTerm {
+  entry: GlossaryTerm;
+  stems: string[];
+  /** The name has no meaning outside the field, as "DRO" has none and "extinction" has. */
+  isJargon: boolean;
+}
+
+/** A message as the search reads it. */
+export interface Query {
+  /** Every word, with typos corrected. */
+  words: string[];
+  /** The searched words in order, stemmed. */
+  stems: string[];
+  keywords: Keyword[];
+  /** The course's words for the message's everyday ones and abbreviations, stemmed. */
+  synonyms: string[];
+  mentions: NamedTerm[];
+}
+
+/** The course's word, then what people say for it. */
+const EVERYDAY_WORDS = {
+  reinforce: 'reward prize',
+  child: 'kid kiddo toddler baby',
+  parent: 'mom dad mother father',
+  technician: 'rbt tech therapist',
+  analyst: 'bcba',
+  staff: 'employee worker',
+  intervention: 'treatment therapy',
+  item: 'toy object',
+  select: 'pick choose',
+  decrease: 'lower reduce less',
+  remove: 'away',
+  observe: 'watch',
+  measure: 'track',
+  instruction: 'direction command',
+  error: 'mistake wrong',
+  demand: 'chore homework',
+  calculate: 'compute formula',
+  romantic: 'date',
+};
+const COURSE_WORD = new Map(
+  Object.entries(EVERYDAY_WORDS).flatMap(([word, others]) =>
+    others.split(' ').map(other => [stemmer(other), stemmer(word)]),
+  ),
+);
+
+export function readQuery(text: string, catalog: Catalog): Query {
+  const { respell, isEveryday } = vocabularyOf(catalog);
+  const words = respell(wordsOf(text));
+  const stems = stemsOf(words);
+  const keywords = uniqBy(words.filter(isTopical), stemmer).map(word => ({
+    stem: stemmer(word),
+    isEveryday: isEveryday(word),
+  }));
+  const mentions = uniqBy(mentionFinder(catalog)(words), ({ entry }) => entry)
+    // Among other words, a lone "idea" or "mean" is not the glossary's.
+    .filter(
+      ({ words }) =>
+        words.length > 1 ||
+        !words.some(isEveryday) ||
+        keywords.length <= words.filter(isTopical).length,
+    )
+    .map(({ entry, words }) => ({
+      entry,
+      stems: stemsOf(words),
+      isJargon: !words.every(isEnglish),
+    }))
+    .filter(
+      ({ stems }) => !stems.some(isCredential) || keywords.every(({ stem }) => isCredential(stem)),
+    );
+  const synonyms = [
+    ...stems.flatMap(stem => COURSE_WORD.get(stem) ?? []),
+    ...mentions.flatMap(({ entry }) => stemsOf(wordsOf(entry.term))),
+  ];
+  return { words, stems, keywords, synonyms, mentions };
+}
