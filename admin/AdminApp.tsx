@@ -17,6 +17,7 @@ import { dataProvider } from './services/dataProvider';
 import { ImportPage } from './sheets/ImportPage';
 import { adminTheme } from './shell/adminTheme';
 import { LearnerTheme } from './shell/LearnerTheme';
+import { NotFound } from './shell/NotFound';
 import { Shell } from './shell/Shell';
 import { EditorsOnly } from './signIn/EditorsOnly';
 import { WeightsPage } from './weights/WeightsPage';
@@ -33,7 +34,7 @@ export function AdminApp() {
     <AdminContext {...{ dataProvider, i18nProvider, queryClient }} {...themes} defaultTheme="light">
       <LearnerTheme>
         <EditorsOnly>
-          <AdminUI disableTelemetry layout={Shell}>
+          <AdminUI disableTelemetry layout={Shell} catchAll={NotFound}>
             {EDITABLE_KINDS.map(kind => (
               <Resource
                 key={kind}

@@ -41,7 +41,9 @@ export function Page({ title, lead, backTo, actions, children }: PageProps) {
             {lead}
           </Typography>
         </Box>
-        {actions}
+        <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1 }}>
+          {actions}
+        </Stack>
       </Stack>
       {children}
     </Box>

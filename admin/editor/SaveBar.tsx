@@ -59,7 +59,7 @@ export function SaveBar<Saved extends Versioned>({
         sx={{ alignItems: 'center', justifyContent: 'flex-end', flexWrap: 'wrap', gap: 1 }}
       >
         <Typography variant="body2" color="textSecondary" sx={{ flex: 1, pl: 1 }}>
-          {unsaved && t('editor.unsaved')}
+          {t(unsaved ? 'editor.unsaved' : 'editor.unchanged')}
         </Typography>
         {draftable && (
           <Button variant="outlined" disabled={isSubmitting} onClick={() => save('draft')}>

@@ -8,6 +8,7 @@ import type { SaveAction } from '../../core/wire/admin';
 import { call, saveRecord } from '../services/api';
 
 export interface Versioned {
+  id?: string;
   /** Absent until the first save. */
   version?: number;
 }

@@ -12,7 +12,7 @@ export function OptionPicks({
 }) {
   const t = useTranslate();
   return (
-    <Stack sx={{ gap: 2, maxWidth: 640 }}>
+    <Stack sx={{ gap: 2, py: 2, maxWidth: 640 }}>
       {flagged && <Alert severity="warning">{t('statistics.flagged')}</Alert>}
       {options.map(({ id, text, right, picks, strongPicks }, position) => (
         <Stack key={id} sx={{ gap: 0.5 }}>

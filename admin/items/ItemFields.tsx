@@ -43,6 +43,7 @@ export function TaskFields() {
     <Panel>
       <SelectInput
         source="domainId"
+        size="small"
         label="fields.domainId"
         choices={domains}
         translateChoice={false}

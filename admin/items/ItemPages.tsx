@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useTranslate } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 import { Navigate, useLocation, useParams } from 'react-router-dom';
+import { v4 as uuid } from 'uuid';
 import { BOOKKEEPING } from '../../core/editing/differences';
+import { itemIdFrom } from '../../core/editing/storedItem';
 import type { EditableKind, ItemRecord } from '../../core/wire/admin';
 import { Awaited } from '../components/Loaded';
 import { Page } from '../components/Page';
@@ -21,6 +23,8 @@ export function CreateItem({ kind }: { kind: EditableKind }) {
   const t = useTranslate();
   const { Fields, Preview, blank = {} } = KINDS[kind];
   const { copy = blank }: { copy?: object } = useLocation().state ?? {};
+  // Made here, so that a save that is sent twice adds one item.
+  const [id] = useState(() => itemIdFrom(kind, uuid()));
   const [created, setCreated] = useState<ItemRecord>();
   if (created) return <Navigate to={`/${kind}/${created.id}`} replace />;
   return (
@@ -28,7 +32,7 @@ export function CreateItem({ kind }: { kind: EditableKind }) {
       heading={{ title: t(`resources.${kind}.new`), lead: t('editor.newLead'), backTo: kind }}
       draftable
       path={kind}
-      record={copy}
+      record={{ ...copy, id }}
       onSaved={setCreated}
       asides={Preview && { preview: <Preview /> }}
     >

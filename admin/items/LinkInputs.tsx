@@ -19,7 +19,15 @@ const nameOf = (record: ItemRecord) => `${record.place} ${titleOf(record)}`;
 
 function useChoices(kind: EditableKind) {
   const { data = [], isPending } = useEvery(kind);
-  return { choices: data, isPending, optionText: nameOf, translateChoice: false };
+  return {
+    choices: data,
+    isPending,
+    optionText: nameOf,
+    translateChoice: false,
+    size: 'small',
+    // A failed save moves the focus here, and an open list would hide the error.
+    openOnFocus: false,
+  } as const;
 }
 
 export function TaskInput(props: Pick<AutocompleteInputProps, 'source' | 'alwaysOn' | 'sx'>) {

@@ -29,6 +29,7 @@ export function QuestionFields() {
           <TaskInput source="taskId" />
           <SelectInput
             source="level"
+            size="small"
             label="fields.level"
             choices={LEVELS}
             isRequired

@@ -67,7 +67,10 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
         }),
       },
       MuiIconButton: root({ minWidth: size.target, minHeight: size.target }),
-      MuiPaper: root({ backgroundImage: 'none' }),
+      MuiPaper: root({
+        backgroundImage: 'none',
+        '&:is(.MuiAutocomplete-paper, .MuiMenu-paper)': { border: `1px solid ${colors.edge}` },
+      }),
       MuiCard: {
         defaultProps: { elevation: 0 },
         ...root({ border: hairline, borderRadius: radius.card }),
@@ -79,7 +82,11 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
         borderRadius: radius.badge,
         variants: tinted('color'),
       }),
-      MuiAlert: root({ borderRadius: radius.row, variants: tinted('severity') }),
+      MuiAlert: root({
+        borderRadius: radius.row,
+        '& .MuiAlert-action': { flexShrink: 0, paddingTop: 0 },
+        variants: tinted('severity'),
+      }),
       MuiTextField: { defaultProps: field },
       MuiFormControl: { defaultProps: field },
       MuiAutocomplete: {
@@ -92,7 +99,10 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
           notchedOutline: { borderColor: colors.edge },
         },
       },
-      MuiInputLabel: root({ '&[data-shrink=false]': { top: 2 } }),
+      MuiInputLabel: root({
+        '&[data-shrink=false]': { top: 2 },
+        '& span[aria-hidden]': { display: 'none' },
+      }),
       MuiFormHelperText: root({ marginInline: space.xs }),
       MuiTableCell: {
         styleOverrides: {

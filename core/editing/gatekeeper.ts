@@ -16,11 +16,15 @@ import { changeProblems, renameProblems } from './publishedRules';
 import { placeOf } from './storedItem';
 import type { TypedItem } from './typedItem';
 
-export type Gatekeeper = (
+type Gatekeeper = (
   typed: TypedItem,
   action: SaveAction,
   published?: ContentItem | null,
 ) => ItemProblem[];
+
+/** One problem a field is enough. Until there is a key, no option is known to be wrong. */
+const explains = (cause: string, field: string) =>
+  cause === field || (cause === 'correctId' && field.endsWith('.whyWrong'));
 
 /**
  * Lists what stands in the way of a save. An item that it lets through counts as part of the
@@ -78,7 +82,7 @@ export function gatekeeperOf(catalog: Catalog, outline: Catalog): Gatekeeper {
     const problems = [
       ...unreadable,
       ...[...forbidden, ...renamed, ...linkProblems(item), ...ownProblems(item)].filter(
-        ({ field }) => !unreadable.some(problem => problem.field === field),
+        ({ field }) => !unreadable.some(problem => explains(problem.field, field)),
       ),
     ];
     if (problems.length > 0) return problems;

@@ -3,7 +3,7 @@ import type { ItemProblem } from '../content/itemChecks';
 import type { ContentItem } from '../content/schema';
 import type { ImportReport, SaveAction, SheetKind } from '../wire/admin';
 import { gatekeeperOf } from './gatekeeper';
-import { columnOf, identityOf, typedFrom, type Cells } from './sheetFormats';
+import { columnOf, identityOf, keywordOf, typedFrom, type Cells } from './sheetFormats';
 import { placeOf, saysTheSame, workingCopy, type StoredItem } from './storedItem';
 import { readTypedItem } from './typedItem';
 
@@ -32,13 +32,11 @@ interface Course<Stored> {
 }
 
 const ACTIONS = new Map<string, SaveAction>([
-  ['', 'publish'],
   ['published', 'publish'],
   ['draft', 'draft'],
 ]);
 
 const refuse = (field: string, message: string) => [{ field, message }];
-const squeeze = (text: string) => text.toLowerCase().replace(/[\s.\p{Pd}]/gu, '');
 
 function overwriteProblems(before: StoredItem, version: string | undefined): ItemProblem[] {
   if (before.retired)
@@ -67,12 +65,12 @@ export function planImport<Stored extends StoredItem>(
   const idsByIdentity = new Map(
     stored.filter(each => !each.retired).map(each => [identityOf(workingCopy(each)), each.id]),
   );
-  const taskIds = new Map(catalog.tasks.map(task => [squeeze(placeOf(task, catalog)), task.id]));
+  const taskIds = new Map(catalog.tasks.map(task => [keywordOf(placeOf(task, catalog)), task.id]));
   const firstRows = new Map<string, number>();
 
   function withTaskId(cells: Cells): Cells {
     const { task } = cells;
-    return !task || outline.task(task) ? cells : { ...cells, task: taskIds.get(squeeze(task)) };
+    return !task || outline.task(task) ? cells : { ...cells, task: taskIds.get(keywordOf(task)) };
   }
 
   function idOf(cells: Cells): string {
@@ -89,11 +87,11 @@ export function planImport<Stored extends StoredItem>(
     const cells = withTaskId(given);
     if (given.task && !cells.task)
       return refuse('task', 'There is no such task. Name one as in RBT A.1');
-    const action = ACTIONS.get(cells.status?.toLowerCase() ?? '');
-    if (!action) return refuse('status', 'Use published or draft');
     const id = idOf(cells);
     const before = byId.get(id);
     if (before && before.kind !== kind) return refuse('id', `${id} is another kind of item`);
+    const action = ACTIONS.get(keywordOf(cells.status || (before?.draft ? 'draft' : 'published')));
+    if (!action) return refuse('status', 'Use published or draft');
 
     const typed = readTypedItem(kind, {
       ...typedFrom(kind, cells, before && workingCopy(before)),

@@ -24,6 +24,13 @@ export const SHEET_COLUMNS: Record<SheetKind, string[]> = {
 
 export const RENAMED_FIELDS: Cells = { taskId: 'task', correctId: 'key', lessonIds: 'lessons' };
 
+/** A cell that holds one word of a fixed few, without its case, spacing or punctuation. */
+export const keywordOf = (cell = '') =>
+  cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+
 /** The column that holds an item's field. */
 export function columnOf(field: string): string {
   const [name, position, part] = field.split('.');
@@ -66,10 +73,12 @@ export function cellsOf(item: ContentItem): Cells {
 }
 
 function typedQuestion(cells: Cells, optionIds: string[]) {
-  const { level, vignette, figure, stem, key = '', rationale } = cells;
-  const [, letter = ''] = /^(?:OPTION\s*)?\(?([A-D])[.)]?$/.exec(key.toUpperCase()) ?? [];
+  const { level, vignette, figure, stem, key, rationale } = cells;
+  const letter = keywordOf(key)
+    .replace(/^option/, '')
+    .toUpperCase();
   return {
-    level: level?.toLowerCase() || null,
+    level: keywordOf(level) || null,
     vignette,
     // What is not JSON stays text, and is then refused as no figure.
     figure: figure ? (attempt((): unknown => JSON.parse(figure))[1] ?? figure) : null,

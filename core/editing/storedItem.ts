@@ -1,6 +1,6 @@
 import type { Catalog } from '../content/catalog';
 import type { ContentItem, ContentKind } from '../content/schema';
-import type { ItemStatus, SaveAction } from '../wire/admin';
+import type { EditableKind, ItemStatus, SaveAction } from '../wire/admin';
 import { changedFields } from './differences';
 
 export interface StoredItem {
@@ -11,6 +11,18 @@ export interface StoredItem {
   retired: boolean;
   version: number;
 }
+
+const ID_PREFIXES = {
+  questions: 'question',
+  lessons: 'lesson',
+  flashcards: 'card',
+  glossary: 'term',
+  tasks: 'task',
+};
+
+/** The id of an item that an editor adds, from a UUID or a hash. */
+export const itemIdFrom = (kind: EditableKind, hex: string) =>
+  `${ID_PREFIXES[kind]}-${hex.slice(-12)}`;
 
 export function workingCopy({ id, draft, live }: StoredItem): ContentItem {
   const item = draft ?? live;

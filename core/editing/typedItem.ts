@@ -7,15 +7,34 @@ import type { EditableKind } from '../wire/admin';
 
 export const OPTION_IDS = ['a', 'b', 'c', 'd'];
 
+const tidy = (typed: string) =>
+  typed
+    .replace(/\r\n?|\v/g, '\n')
+    .replace(/\p{Zs}/gu, ' ')
+    .normalize()
+    .trim();
+
+/** Control codes, and the mark that a bad conversion leaves in place of a letter. */
+const GARBLED = /[^\P{Cc}\n\t]|\uFFFD/u;
+
+const NOT_TEXT = 'Contains a character that is not text';
+
 const text = z
   .string()
   .nullish()
-  .transform(typed => (typed ?? '').replace(/\r\n?/g, '\n').normalize().trim());
+  .transform(typed => tidy(typed ?? ''))
+  .refine(typed => !GARBLED.test(typed), NOT_TEXT);
 
 const list = z
   .array(text)
   .nullish()
   .transform(typed => uniq(typed ?? []).filter(Boolean));
+
+/** JSON writes control codes and broken characters, and nothing else, as \u escapes. */
+const typedFigure = z
+  .looseObject({}, 'Not a figure. Leave it as it was exported, or draw it in the editor')
+  .refine(figure => !/(?<!\\)\\u[\da-f]{4}/.test(JSON.stringify(figure)), NOT_TEXT)
+  .pipe(figureSchema);
 
 const typedQuestion = z
   .object({
@@ -24,7 +43,7 @@ const typedQuestion = z
     kind: questionSchema.shape.kind.nullish(),
     level: z.enum(questionSchema.shape.level.options, 'Use recall, apply or analyze').nullish(),
     vignette: text,
-    figure: figureSchema.nullish(),
+    figure: typedFigure.nullish(),
     stem: text,
     options: z
       .array(z.object({ id: text, text, whyWrong: text }))
@@ -53,7 +72,7 @@ const TYPED_ITEMS: Record<EditableKind, z.ZodType<ContentItem>> = {
       taskIds: list,
       title: text,
       body: text,
-      figures: z.record(z.string(), figureSchema).nullish(),
+      figures: z.record(z.string(), typedFigure).nullish(),
       updatedAt: text,
     })
     .transform(({ figures, ...lesson }) =>

@@ -2,7 +2,12 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { attempt, maxBy } from 'es-toolkit';
 import type { SheetRow } from '../../core/editing/importPlan';
-import { OPTIONAL_COLUMNS, RENAMED_FIELDS, type Cells } from '../../core/editing/sheetFormats';
+import {
+  keywordOf,
+  OPTIONAL_COLUMNS,
+  RENAMED_FIELDS,
+  type Cells,
+} from '../../core/editing/sheetFormats';
 import { Refusal } from '../../core/refusal';
 import { SHEET_LIMITS } from '../../core/wire/admin';
 
@@ -24,13 +29,12 @@ export function writeCsv(columns: string[], rows: Cells[]): string {
 }
 
 const unreadable = (message: string) => new Refusal(400, 'unreadable_sheet', message);
-const headingKey = (heading: string) => heading.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 
 /** The header is the row, under whichever delimiter, that names the most columns. */
 function findHeader(text: string, columns: string[]) {
-  const byHeading = new Map(columns.map(column => [headingKey(column), column]));
+  const byHeading = new Map(columns.map(column => [keywordOf(column), column]));
   for (const [field, column = ''] of Object.entries(RENAMED_FIELDS))
-    if (columns.includes(column)) byHeading.set(headingKey(field), column);
+    if (columns.includes(column)) byHeading.set(keywordOf(field), column);
 
   const candidates = DELIMITERS.flatMap(delimiter =>
     parse(text.slice(0, HEADER_WITHIN.characters), {
@@ -42,7 +46,7 @@ function findHeader(text: string, columns: string[]) {
       delimiter,
       index,
       headings,
-      names: headings.map(heading => byHeading.get(headingKey(heading))),
+      names: headings.map(heading => byHeading.get(keywordOf(heading))),
     })),
   );
   const header = maxBy(candidates, ({ names }) => names.filter(Boolean).length);

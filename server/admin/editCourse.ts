@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { createCatalog, type Catalog } from '../../core/content/catalog';
 import { changesOf } from '../../core/content/feed';
 import type { ItemProblem } from '../../core/content/itemChecks';
 import { Refusal } from '../../core/refusal';
-import type { EditableKind, FailedChecks } from '../../core/wire/admin';
+import type { FailedChecks } from '../../core/wire/admin';
 import { describeIssues } from '../../core/wire/issues';
 import { regradePending } from '../content/regrade';
 import { saveChanges, type ContentChange } from '../content/saveChanges';
@@ -48,18 +47,6 @@ export async function editCourse<Result>(
   await regradePending(services);
   return result;
 }
-
-const ID_PREFIXES = {
-  questions: 'question',
-  lessons: 'lesson',
-  flashcards: 'card',
-  glossary: 'term',
-  tasks: 'task',
-};
-
-export const digestOf = (text: string) => createHash('sha256').update(text).digest('hex');
-export const itemIdFrom = (kind: EditableKind, seed: string) =>
-  `${ID_PREFIXES[kind]}-${digestOf(seed).slice(0, 12)}`;
 
 export const editConflict = () =>
   new Refusal(409, 'edit_conflict', 'Someone else has changed this since you opened it.');

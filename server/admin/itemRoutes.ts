@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { textSchema } from '../../core/content/schema';
 import { pageOf } from '../../core/editing/listing';
+import { itemIdFrom } from '../../core/editing/storedItem';
 import * as wire from '../../core/wire/admin';
 import type { Routes } from '../http/routes';
-import { itemIdFrom, statusFor } from './editCourse';
+import { statusFor } from './editCourse';
 import { versionsOf } from './history';
 import { findItems, readItem, retireItem, saveItem } from './items';
 

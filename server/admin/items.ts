@@ -77,11 +77,11 @@ export function saveItem(
   const typed = readTypedItem(kind, { ...fields, id, updatedAt: isoTime(services.now()) });
   const { item } = typed;
   return editCourse(services, editorId, async ({ transaction, catalog, outline, save }) => {
-    const before = version ? await rowOf(transaction, target) : undefined;
-    if (!before && (await transaction.$count(contentItems, eq(contentItems.id, id))))
-      throw new Refusal(409, 'id_taken', `The id ${id} is already in use.`);
+    const [before] = await transaction.select().from(contentItems).where(eq(contentItems.id, id));
+    if (version && before?.kind !== kind) throw notFound();
     // Also covers a save that is sent again because its reply was lost.
     if (before && item && changesNothing(before, item, action)) return recordOf(before, outline);
+    if (before && !version) throw new Refusal(409, 'id_taken', `There is already an item ${id}.`);
     if (before?.version !== version) throw editConflict();
 
     const problems = gatekeeperOf(catalog, outline)(typed, action, before?.live);

@@ -1,23 +1,26 @@
+import { createHash } from 'node:crypto';
 import { eq, inArray, or } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { changedFields } from '../../core/editing/differences';
 import { planImport } from '../../core/editing/importPlan';
 import { pageOf } from '../../core/editing/listing';
 import { cellsOf, columnOf, SHEET_COLUMNS } from '../../core/editing/sheetFormats';
-import { workingCopy } from '../../core/editing/storedItem';
+import { itemIdFrom, workingCopy } from '../../core/editing/storedItem';
 import { Refusal } from '../../core/refusal';
 import type { ImportReport, ItemQuery, SheetKind } from '../../core/wire/admin';
 import type { Queryable } from '../database/database';
 import { contentItems } from '../database/schema';
 import type { Services } from '../services';
 import { readCsv, writeCsv, type Sheet } from './csv';
-import { digestOf, editCourse, itemIdFrom, viewCourse, type CourseViews } from './editCourse';
+import { editCourse, viewCourse, type CourseViews } from './editCourse';
 import { findItems } from './items';
 
 const MISALIGNED = {
   field: '',
   message: 'Has text in a column with no heading. Is a comma or semicolon outside quotation marks?',
 };
+
+const digestOf = (text: string) => createHash('sha256').update(text).digest('hex');
 
 /** Retired items are left out. */
 export async function exportSheet(
@@ -44,7 +47,7 @@ async function plan(database: Queryable, views: CourseViews, kind: SheetKind, sh
     .select()
     .from(contentItems)
     .where(or(eq(contentItems.kind, kind), inArray(contentItems.id, givenIds)));
-  const idFor = (identity: string) => itemIdFrom(kind, identity);
+  const idFor = (identity: string) => itemIdFrom(kind, digestOf(identity));
   const { changes, unchanged, refused } = planImport(kind, sheet.rows, { ...views, stored, idFor });
 
   const updated = changes.flatMap(({ row, item, before }) => {

@@ -84,7 +84,7 @@ test('an item goes from an unfinished draft to published, revised, retired and b
   const path = `questions/${body.id}`;
   expect([status, body.status]).toEqual([201, 'draft']);
   expect((await changes()).questions).toEqual([]);
-  expect(fieldsOf(await edit(path, {}))).toEqual(['correctId', 'rationale', 'options.1.whyWrong']);
+  expect(fieldsOf(await edit(path, {}))).toEqual(['correctId', 'rationale']);
 
   await edit(path, question);
   expect((await edit(path, { stem: 'Reworded?', action: 'draft' }, ben)).body.status).toBe(
@@ -199,6 +199,7 @@ test('a retired item keeps to its track, even once its task is retired', async (
   const task = (await create('tasks', { domainId: 'rbt-a', code: 'A.99', text: 'New' })).body;
   const card = (await create('flashcards', { taskId: task.id, front: 'Front', back: 'Back' })).body;
   expect((await create('flashcards', { ...card, id: task.id })).body.code).toBe('id_taken');
+  expect((await create('flashcards', card)).body).toEqual(card);
   await retire(`flashcards/${card.id}`);
   expect((await retire(`tasks/${task.id}`)).body.status).toBe('retired');
   expect(fieldsOf(await edit(`flashcards/${card.id}`, { taskId: 'bcba-a1' }))).toEqual(['taskId']);

@@ -87,6 +87,8 @@ describe('a file', () => {
   const clean = csvOf(rows);
 
   test.each([
+    ['no-break spaces and decomposed accents', clean.replaceAll(' ', '\u00a0').normalize('NFD')],
+    ['a status as people type it', csvOf(rows.map(row => ({ ...row, status: 'Published.' })))],
     ['semicolons', csvOf(rows, { delimiter: ';' })],
     ['tabs', csvOf(rows, { delimiter: '\t' })],
     [
@@ -154,8 +156,17 @@ test('each bad row is named with its column', async () => {
   ]);
 
   const [row] = questionRows(1, 'twins');
-  const { refused } = await questions.preview(csvOf([row, { ...row, stem: `Now: ${row.stem}` }]));
-  expect(refused[0].problems[0].message).toContain('wording with row 2');
+  const figures = ['A line graph', JSON.stringify({ type: 'table', alt: '\0' })];
+  const { refused } = await questions.preview(
+    csvOf([
+      { ...row, figure: '' },
+      { ...row, stem: `Now: ${row.stem}` },
+      ...figures.map(figure => ({ ...row, figure })),
+    ]),
+  );
+  expect(refused.map(({ problems }) => problems[0].message)).toEqual(
+    ['wording with row 2', 'Not a figure', 'not text'].map(cause => expect.stringContaining(cause)),
+  );
 });
 
 test('a sheet without a column leaves that field alone', async () => {
