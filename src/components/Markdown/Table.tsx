@@ -2,11 +2,12 @@ import type { TNode } from '@native-html/render';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { radius, size, space, themedStyles, useLayout } from '../../theme';
-import { Stack } from '../Stack';
+import { Row } from '../Stack';
 import { Contents } from './Contents';
 
 /** Room for a word such as "discriminative". */
-const NARROWEST_COLUMN = 136;
+const LONG_WORD = 120;
+const NARROWEST_COLUMN = LONG_WORD + 2 * space.sm;
 
 interface Cells {
   head: readonly TNode[];
@@ -49,17 +50,25 @@ function Grid({ head, rows }: Cells) {
 
 function Blocks({ head, rows }: Cells) {
   const styles = useStyles();
+  const flexBasis = LONG_WORD * useLayout().fontScale;
   return (
     <View role="list">
       {rows.map((cells, row) => (
-        <Stack key={row} role="listitem" gap="sm" style={[styles.block, row > 0 && styles.ruled]}>
+        <Row
+          key={row}
+          role="listitem"
+          wrap
+          gap="sm"
+          align="flex-start"
+          style={[styles.block, row > 0 && styles.ruled]}
+        >
           {cells.map((cell, column) => (
-            <View key={column}>
+            <View key={column} style={column ? [styles.detail, { flexBasis }] : styles.lead}>
               {head[column] && <Contents of={head[column]} variant="caption" color="secondary" />}
               <Contents of={cell} variant={column ? 'small' : 'strong'} />
             </View>
           ))}
-        </Stack>
+        </Row>
       ))}
     </View>
   );
@@ -78,4 +87,6 @@ const useStyles = themedStyles(colors => ({
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   cell: { flex: 1, padding: space.sm },
   block: { padding: space.row },
+  lead: { width: '100%' },
+  detail: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,8 +1,8 @@
 import { TNodeChildrenRenderer, type TNode } from '@native-html/render';
 import { noop } from 'es-toolkit';
 import { useContext } from 'react';
-import { Linking, Text, type TextProps } from 'react-native';
-import { fonts, themedStyles } from '../../theme';
+import { Linking, Platform, Text, type TextProps } from 'react-native';
+import { fonts, space, themedStyles } from '../../theme';
 import { MarkdownContext } from './context';
 import { pressOnEnter } from './pressOnEnter';
 
@@ -57,5 +57,6 @@ const useStyles = themedStyles(colors => ({
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
     textDecorationColor: colors.accentEdge,
+    ...Platform.select({ web: { textUnderlineOffset: space.xs } }),
   },
 }));

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Page } from '../../components/Page';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { announce } from '../../hooks/announce';
 import { useCourse } from '../../hooks/useStudyDay';
@@ -25,7 +26,7 @@ function alphabetical(glossary: GlossaryTerm[]): GlossaryTerm[] {
 export default function GlossaryScreen() {
   const { t } = useTranslation();
   const { glossary } = useCourse().catalog;
-  const { field, query, matches } = useSearch(glossarySearch);
+  const { field, query, matches, indexing } = useSearch(glossarySearch);
   const [opened, setOpened] = useState<GlossaryTerm>();
   const everything = useMemo(() => alphabetical(glossary), [glossary]);
   const terms = matches ?? everything;
@@ -36,7 +37,7 @@ export default function GlossaryScreen() {
 
   return (
     <Page
-      body="list"
+      body={indexing ? 'fixed' : 'list'}
       header={
         <Header
           title={t('navigation.Glossary')}
@@ -46,7 +47,7 @@ export default function GlossaryScreen() {
         />
       }
     >
-      <Terms key={query} terms={terms} onOpen={setOpened} />
+      {indexing ? <Skeleton /> : <Terms key={query} terms={terms} onOpen={setOpened} />}
       {opened && <TermSheet term={opened} onClose={() => setOpened(undefined)} />}
     </Page>
   );

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
+import { Skeleton } from '../../components/Skeleton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { announce } from '../../hooks/announce';
@@ -21,7 +22,7 @@ import { useSearch } from './useSearch';
 
 export default function LessonsScreen({ navigation }: ScreenProps<'Lessons'>) {
   const { t } = useTranslation();
-  const { field, query, matches } = useSearch(lessonSearch);
+  const { field, query, matches, indexing } = useSearch(lessonSearch);
 
   useEffect(() => {
     if (matches) announce(t('lessons.found', { count: matches.length }));
@@ -29,7 +30,7 @@ export default function LessonsScreen({ navigation }: ScreenProps<'Lessons'>) {
 
   return (
     <Page
-      body="list"
+      body={indexing ? 'fixed' : 'list'}
       header={
         <Header
           title={t('navigation.Lessons')}
@@ -38,7 +39,7 @@ export default function LessonsScreen({ navigation }: ScreenProps<'Lessons'>) {
         />
       }
     >
-      <Lessons key={query} matches={matches} navigation={navigation} />
+      {indexing ? <Skeleton /> : <Lessons key={query} matches={matches} navigation={navigation} />}
     </Page>
   );
 }

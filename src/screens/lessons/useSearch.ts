@@ -19,5 +19,6 @@ export function useSearch<Item>(build: (catalog: Catalog) => Promise<Search<Item
   }, [build, catalog]);
 
   const matches = useMemo(() => (query && search ? search(query) : null), [query, search]);
-  return { field: { value: typed, onChangeText: setTyped }, query, matches };
+  const indexing = !!query && !search;
+  return { field: { value: typed, onChangeText: setTyped }, query, matches, indexing };
 }

@@ -22,6 +22,7 @@ import { Text } from '../../components/Text';
 import { useCourse } from '../../hooks/useStudyDay';
 import { useLearner } from '../../store/learner';
 import { space } from '../../theme';
+import { durationInWords } from './durationInWords';
 
 const OUTCOMES = {
   right: { tone: 'success', icon: Check },

@@ -45,16 +45,20 @@ export function NewMockCard({ kind }: { kind: 'quick' | 'full' }) {
   };
 
   return (
-    <MockCard kind={kind}>
-      <Text variant="small">{t(left > 0 ? `mocks.hub.about.${kind}` : 'mocks.hub.used')}</Text>
-      <Badge
-        tone="gold"
-        label={left === Infinity ? t('mocks.hub.unlimited') : t('mocks.hub.left', { count: left })}
-      />
-      {start.error && !isRefusal(start.error, 'quota_exceeded') && (
-        <InlineError message={start.error.message} />
-      )}
-      <Button guarded label={t(`mocks.hub.start.${kind}`)} busy={start.isPending} onPress={ask} />
+    <>
+      <MockCard kind={kind}>
+        <Text variant="small">{t(left > 0 ? `mocks.hub.about.${kind}` : 'mocks.hub.used')}</Text>
+        <Badge
+          tone="gold"
+          label={
+            left === Infinity ? t('mocks.hub.unlimited') : t('mocks.hub.left', { count: left })
+          }
+        />
+        {start.error && !isRefusal(start.error, 'quota_exceeded') && (
+          <InlineError message={start.error.message} />
+        )}
+        <Button guarded label={t(`mocks.hub.start.${kind}`)} busy={start.isPending} onPress={ask} />
+      </MockCard>
       <Confirmation
         visible={confirming}
         icon={Timer}
@@ -71,6 +75,6 @@ export function NewMockCard({ kind }: { kind: 'quick' | 'full' }) {
           </Text>
         )}
       </Confirmation>
-    </MockCard>
+    </>
   );
 }
