@@ -8,6 +8,7 @@ import { accountRoutes } from './account/routes';
 import { adminRoutes } from './admin/routes';
 import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
+import { coachRoutes } from './coach/routes';
 import { contentRoutes } from './content/routes';
 import { guardRoutes, PUBLIC } from './http/access';
 import type { Routes } from './http/routes';
@@ -38,6 +39,7 @@ const CAPABILITIES = [
   contentRoutes,
   syncRoutes,
   mockRoutes,
+  coachRoutes,
   billingRoutes,
   accountRoutes,
   adminRoutes,

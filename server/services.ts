@@ -1,6 +1,7 @@
 import type { JWTVerifyGetKey } from 'jose';
 import type { Mailer } from './auth/mailer';
 import type { ReceiptVerifier } from './billing/receipts';
+import type { CoachModel } from './coach/model';
 import type { CourseCache } from './content/courseCache';
 import type { Database } from './database/database';
 import type { Settings } from './settings';
@@ -13,6 +14,7 @@ export interface World {
   now(): number;
   appleKeys: JWTVerifyGetKey;
   receipts?: ReceiptVerifier;
+  coachModel?: CoachModel;
 }
 
 export interface Services extends World {

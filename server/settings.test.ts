@@ -35,3 +35,12 @@ test('one message names every setting at fault, and quotes no value', () => {
   expect(read).toThrow(/DATABASE_URL: .*\n.*PORT: .*\n.*SMTP_URL: /);
   expect(read).not.toThrow(/secret/);
 });
+
+test('a coach model needs both its address and its name', () => {
+  expect(() => readSettings({ ...REQUIRED, COACH_MODEL_URL: 'http://localhost:8080/v1' })).toThrow(
+    /COACH_MODEL_NAME: Required/,
+  );
+  expect(() => readSettings({ ...REQUIRED, COACH_MODEL_KEY: 'key' })).toThrow(
+    /COACH_MODEL_URL: Required/,
+  );
+});

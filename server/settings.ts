@@ -34,9 +34,18 @@ const settingsSchema = z.object({
   EDITOR_EMAILS: list(emailSchema),
   APPLE_CLIENT_IDS: list(z.string()),
   COACH_MODEL_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
-  COACH_MODEL_NAME: z.string().optional(),
-  COACH_MODEL_KEY: z.string().optional(),
+  COACH_MODEL_NAME: z.string().trim().optional(),
+  COACH_MODEL_KEY: z.string().trim().optional(),
   TRUST_PROXY: trustProxy.default(false),
+});
+
+/** Half a model's settings would leave the coach without its model, and say nothing. */
+const checkedSettings = settingsSchema.superRefine((settings, context) => {
+  if (!(settings.COACH_MODEL_URL ?? settings.COACH_MODEL_NAME ?? settings.COACH_MODEL_KEY)) return;
+  for (const name of ['COACH_MODEL_URL', 'COACH_MODEL_NAME'] as const) {
+    if (!settings[name])
+      context.addIssue({ code: 'custom', path: [name], message: 'Required to use a coach model' });
+  }
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -46,7 +55,7 @@ export class StartupError extends Error {}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
-  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  const { data, error } = checkedSettings.safeParse(Object.fromEntries(given));
   if (!error) return data;
   throw new StartupError(
     [

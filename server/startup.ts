@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { readCourse } from '../content/tools/readCourse';
 import { applePublicKeys } from './auth/apple';
 import { smtpMailer } from './auth/mailer';
+import { chatCompletionsModel } from './coach/chatCompletions';
 import { createCourseCache } from './content/courseCache';
 import { loadCourse } from './content/loadCourse';
 import { connect, migrateDatabase } from './database/database';
@@ -15,6 +16,7 @@ export function realWorld(settings: Settings): World {
     database: connect(settings.DATABASE_URL),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     appleKeys: applePublicKeys(),
+    coachModel: chatCompletionsModel(settings),
     now: Date.now,
   };
 }

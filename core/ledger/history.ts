@@ -28,8 +28,10 @@ export interface History {
 const markKey = (kind: MarkKind, itemId: string) => `${kind}/${itemId}`;
 const dailySetKey = (date: LocalDate, track: Track) => `${date}/${track}`;
 
+export const markOf = (history: History, kind: MarkKind, itemId: string) =>
+  history.marks.get(markKey(kind, itemId));
 export const isMarked = (history: History, kind: MarkKind, itemId: string) =>
-  history.marks.get(markKey(kind, itemId))?.on ?? false;
+  markOf(history, kind, itemId)?.on ?? false;
 export const dailySetOn = (history: History, date: LocalDate, track: Track) =>
   history.dailySets.get(dailySetKey(date, track));
 export const lastAnswerTo = (history: History, questionId: string) =>

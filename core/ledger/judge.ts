@@ -40,6 +40,12 @@ function questionWithOption(catalog: Catalog, questionId: string, optionId: stri
   return question;
 }
 
+export function isReminderFresh(reminderDate: LocalDate, today: LocalDate): boolean {
+  // After a flight east, the phone's morning can be a date ahead of the learner's day.
+  const age = daysBetween(reminderDate, today);
+  return age >= -1 && age <= REMINDER_SHELF_DAYS;
+}
+
 function isOpenReminder(
   question: Question,
   reminderDate: LocalDate,
@@ -47,12 +53,9 @@ function isOpenReminder(
   { books: { standing }, catalog }: Context,
 ): boolean {
   const track = catalog.domainOfTask(question.taskId)?.track;
-  // After a flight east, the phone's morning can be a date ahead of the learner's day.
-  const age = daysBetween(reminderDate, date);
   if (
     !track ||
-    age < -1 ||
-    age > REMINDER_SHELF_DAYS ||
+    !isReminderFresh(reminderDate, date) ||
     standing.answeredReminderDates.includes(reminderDate)
   )
     return false;

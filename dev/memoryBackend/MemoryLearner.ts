@@ -9,11 +9,13 @@ import type { Account } from '../../core/wire/auth';
 import type { LogRecord } from '../../core/wire/records';
 import type { SyncReply } from '../../core/wire/syncReply';
 import type { SyncRequest } from '../../core/wire/syncRequest';
+import { memoryCoachStore } from './memoryCoachStore';
 
 /** One learner's log in memory, changed by the same rules as on the server. */
 export class MemoryLearner {
   readonly log: LogRecord[] = [];
   readonly account: Account;
+  readonly coach = memoryCoachStore(this);
   deleted = false;
   private readonly createdAt: number;
   private deviceFloors: DeviceFloors = {};

@@ -17,6 +17,7 @@ import {
 import type { ContentItem, ContentKind } from '../../core/content/schema';
 import type { DayTally, Standing } from '../../core/ledger/books';
 import type { DeviceFloors } from '../../core/ledger/settle';
+import type { CoachMessage } from '../../core/wire/coach';
 import type { LogRecord, RecordOf } from '../../core/wire/records';
 
 const time = () => timestamp({ withTimezone: true });
@@ -185,4 +186,21 @@ export const planChanges = pgTable(
     createdAt: time().notNull(),
   },
   table => [index('plan_changes_by_learner').on(table.learnerId)],
+);
+
+/** Kept out of the append-only log, so that a learner can erase any of them. */
+export const coachMessages = pgTable(
+  'coach_messages',
+  {
+    id: uuid().primaryKey(),
+    learnerId: learnerId(),
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** The device's id for the request, on both of its messages. */
+    requestId: uuid(),
+    message: json().$type<CoachMessage>().notNull(),
+  },
+  table => [
+    index('coach_messages_in_order').on(table.learnerId, table.position),
+    index('coach_messages_by_request').on(table.learnerId, table.requestId),
+  ],
 );

@@ -1,5 +1,6 @@
 import type { Entitlement } from '../../../core/account/entitlement';
 import type { Account, SignInOptions } from '../../../core/wire/auth';
+import type { CoachPage, CoachReply, CoachRequest } from '../../../core/wire/coach';
 import type { ContentQuery, ContentReply } from '../../../core/wire/content';
 import type { MockKind } from '../../../core/wire/fields';
 import type { StartedMock } from '../../../core/wire/mocks';
@@ -26,6 +27,9 @@ export interface LearnerBackend {
   sync(request: SyncRequest): Promise<SyncReply>;
   startMock(kind: MockKind): Promise<StartedMock>;
   redeemReceipt(receipt: string): Promise<Entitlement>;
+  askCoach(request: CoachRequest): Promise<CoachReply>;
+  coachMessages(before?: number): Promise<CoachPage>;
+  deleteCoachMessage(id: string): Promise<void>;
   exportData(): Promise<object>;
   deleteAccount(): Promise<void>;
 }

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { MINUTE } from '../../../core/time/dates';
+import { MINUTE, SECOND } from '../../../core/time/dates';
 import { entitlementSchema } from '../../../core/wire/account';
 import { signInOptionsSchema } from '../../../core/wire/auth';
+import { COACH_LIMITS, coachPageSchema, coachReplySchema } from '../../../core/wire/coach';
 import { contentReplySchema } from '../../../core/wire/content';
 import { startedMockSchema } from '../../../core/wire/mocks';
 import { syncReplySchema } from '../../../core/wire/syncReply';
@@ -11,6 +12,8 @@ import { createHttpSession, noContent, type HttpOptions } from './httpSession';
 
 /** A piece of the course or of the log can take this long on one bar of signal. */
 const BULK = { timeout: MINUTE };
+/** Outlasts the server's wait for its model. */
+const COACH = { timeout: COACH_LIMITS.modelTime + 15 * SECOND };
 
 const learnerBackend = (send: Send): LearnerBackend => ({
   content: params => send({ url: '/content', params, ...BULK }, contentReplySchema),
@@ -18,6 +21,11 @@ const learnerBackend = (send: Send): LearnerBackend => ({
   startMock: kind => send({ method: 'post', url: '/mocks', data: { kind } }, startedMockSchema),
   redeemReceipt: receipt =>
     send({ method: 'post', url: '/billing/receipt', data: { receipt } }, entitlementSchema),
+  askCoach: data => send({ method: 'post', url: '/coach', data, ...COACH }, coachReplySchema),
+  coachMessages: before => send({ url: '/coach/messages', params: { before } }, coachPageSchema),
+  async deleteCoachMessage(id) {
+    await send({ method: 'delete', url: `/coach/messages/${id}` }, noContent);
+  },
   exportData: () =>
     send({ url: '/account/export', ...BULK }, z.looseObject({ exportedAt: z.string() })),
   async deleteAccount() {
