@@ -15,7 +15,7 @@
     - {text: "Hand contacts another person with intent to cause harm", whyWrong: "Intent cannot be seen, so each observer would have to guess."}
     - {text: "Hand contacts another person’s body from 6 or more inches away", correct: true}
     - {text: "Hand contacts another person harder than is appropriate", whyWrong: "Observers will differ over how hard is appropriate."}
-    - {text: "Hand contacts another person during an angry outburst", whyWrong: "That makes scoring depend on a judgment about his emotion."}
+    - {text: "Hand contacts another person during an angry outburst", whyWrong: "That makes scoring depend on a judgment about emotion."}
   rationale: "Contact and distance are physical features that both observers can see."
 
 - id: rbt-a5-q03
@@ -84,7 +84,7 @@
 - id: rbt-a5-q09
   level: apply
   vignette: "A technician drafts this note: “When the tablet was removed, Marisol lay on the floor for 3 minutes. She kicked the door twice. She was hoping to get the tablet back. Her aunt then left the room.”"
-  stem: "Which part should be removed or rewritten as an inference?"
+  stem: "Which part of the note is an inference?"
   options:
     - {text: "“was hoping to get the tablet back”", correct: true}
     - {text: "“lay on the floor for 3 minutes”", whyWrong: "Her position and the time can both be observed."}

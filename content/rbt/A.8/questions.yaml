@@ -79,10 +79,10 @@
   vignette: "A session was so busy that a technician took no data on Perpetua’s requests during the last hour. She thinks that there were “around ten.” The data sheet is due today."
   stem: "What should she do?"
   options:
-    - {text: "Mark that hour as not recorded and explain why", correct: true}
-    - {text: "Enter ten, since that is her best estimate", whyWrong: "A guess entered as a count looks like a measurement and may mislead the team."}
-    - {text: "Enter zero, since none were tallied", whyWrong: "Zero would say that Perpetua made no requests."}
-    - {text: "Copy the count from the hour before", whyWrong: "Another hour’s data say nothing certain about this one."}
+    - {text: "Leave that hour empty and add a note", correct: true}
+    - {text: "Enter ten and initial the entry", whyWrong: "Initials do not turn a guess into a count, and the graph would show it as measured."}
+    - {text: "Enter zero for that hour and add a note", whyWrong: "Zero would be graphed as an hour in which she was watched and made no requests."}
+    - {text: "Enter the mean of the earlier hours", whyWrong: "Other hours’ data say nothing certain about this one."}
   rationale: "A gap that is honestly labeled does less harm than a number that was never measured."
 
 - id: rbt-a8-q09
@@ -90,10 +90,10 @@
   vignette: "Ruslan’s plan says that screaming no longer gets him the tablet. His technician follows this most of the time, but about once a week she hands it over when the screaming is very long."
   stem: "What is the main risk of these lapses?"
   options:
-    - {text: "The tablet will lose its value", whyWrong: "A weekly turn is far too little to cause satiation."}
-    - {text: "Screaming will fade too quickly", whyWrong: "Occasional payoffs slow a behavior’s decline."}
-    - {text: "Observers will disagree on the count", whyWrong: "The lapses alter what follows screaming, not how easily it is scored."}
-    - {text: "The screams will get harder to reduce", correct: true}
+    - {text: "Screaming will decline at its usual pace, with weekly bursts", whyWrong: "Extinction runs its usual course when the reinforcer stops completely, and here screaming still pays."}
+    - {text: "Screaming will become more frequent but briefer", whyWrong: "It is the longest screams that get the tablet, so episodes are likely to lengthen."}
+    - {text: "Screaming will come to be negatively reinforced", whyWrong: "The lapses add the tablet, which is positive reinforcement. It is the technician who escapes something."}
+    - {text: "Screaming will become more resistant to extinction", correct: true}
   rationale: "Occasional departures from the plan reinforce long screams intermittently, which makes the behavior harder to reduce."
 
 - id: rbt-a8-q10
@@ -155,8 +155,8 @@
   vignette: "Rereading a program, a technician finds that it calls for a 5-second wait before prompting. For two weeks she has been prompting after about 1 second. The learner’s independent responses have stayed near zero."
   stem: "What should she do?"
   options:
-    - {text: "Start waiting 5 seconds and delete the two weeks of data", whyWrong: "Those data are part of the record; they need an explanation, not removal."}
-    - {text: "Keep the 1-second wait so that the data stay comparable", whyWrong: "Consistency with a mistake keeps denying the learner a chance to respond."}
-    - {text: "Follow the program from now on and disclose the mistake", correct: true}
-    - {text: "Ask her supervisor to replace the target with an easier one", whyWrong: "The flat data may reflect her early prompts and not the target’s difficulty."}
+    - {text: "Switch to 5 seconds now and report it if the scores stay low", whyWrong: "The supervisor is already reading two weeks of misleading data, whatever happens next."}
+    - {text: "Keep to 1 second until her supervisor approves a change", whyWrong: "The 5-second wait is already the approved procedure, so returning to it needs no permission."}
+    - {text: "Run it as written from now on and tell her supervisor of the slip", correct: true}
+    - {text: "Add a second each day and report on reaching 5 seconds", whyWrong: "That is a fading schedule of her own making, and it prolongs the departure from the program."}
   rationale: "She should return to the written procedure and disclose the lapse, so that the flat data are not misread as a failure to learn."

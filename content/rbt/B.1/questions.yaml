@@ -48,8 +48,8 @@
   stem: "Which format is her supervisor most likely to assign?"
   options:
     - {text: "Paired stimulus", whyWrong: "She would need to compare two items, which she does not yet do."}
-    - {text: "MSWO", whyWrong: "She would need to scan a whole row of items before picking."}
-    - {text: "Written survey", whyWrong: "She would need to read or answer questions about what she likes."}
+    - {text: "Multiple stimulus without replacement", whyWrong: "She would need to scan a whole row of items before picking."}
+    - {text: "Multiple stimulus with replacement", whyWrong: "Putting her pick back does not help, since each trial still asks her to choose from an array."}
     - {text: "Single stimulus", correct: true}
   rationale: "Offering one item at a time and recording approach or rejection requires no choosing skill."
 
@@ -132,10 +132,10 @@
   vignette: "Stickers ranked first in Nasrin’s preference assessment. For two weeks she has received one right after each finished worksheet. The number of worksheets she finishes has not changed."
   stem: "What can be said about the stickers?"
   options:
-    - {text: "They were liked but did not strengthen the behavior", correct: true}
+    - {text: "They are preferred but are not reinforcing her work", correct: true}
     - {text: "They are reinforcers, as they follow her work", whyWrong: "Following a behavior is not enough; she would have to finish more worksheets."}
     - {text: "They are reinforcers, as she ranked them first", whyWrong: "A rank predicts an effect on behavior but does not establish one."}
-    - {text: "They are punishers, as her work has not grown", whyWrong: "Punishment would have made her finish fewer worksheets."}
+    - {text: "They are reinforcing but are on too thin a schedule", whyWrong: "Each finished worksheet earns one, and no reinforcing effect has been shown."}
   rationale: "A preference assessment finds candidates. An item is a reinforcer only if the behavior it follows increases."
 
 - id: rbt-b1-q14

@@ -57,10 +57,10 @@
   vignette: "After watching a technician run assessment probes, Cyprian’s mother asks, “So what age level is he at? Is he far behind?”"
   stem: "What is the best reply?"
   options:
-    - {text: "“Roughly age three, but the analyst will confirm.”", whyWrong: "Even a hedged estimate is an interpretation that the technician is not qualified to give."}
-    - {text: "“The analyst will go over that; I’ll pass on your question.”", correct: true}
-    - {text: "“He did really well today, so I wouldn’t worry about it.”", whyWrong: "Reassurance of this kind is a judgment about results that have not been analyzed."}
-    - {text: "“Here is the scoring guide, so you can look up his level.”", whyWrong: "That leaves a parent to interpret raw scores without the person responsible for them."}
+    - {text: "“It looks like about age three, but the analyst will confirm.”", whyWrong: "Even a hedged estimate is an interpretation that the technician is not qualified to give."}
+    - {text: "“I record the responses, and the analyst will explain them.”", correct: true}
+    - {text: "“He isn’t far behind, and the analyst will give you the details.”", whyWrong: "Reassurance of this kind is a judgment about results that have not been analyzed."}
+    - {text: "“I’ll total the scores first, then go over his level with you.”", whyWrong: "Having the totals would not make explaining them part of the technician’s role."}
   rationale: "Interpreting results is the supervisor’s job. The technician makes sure that the question reaches that person."
 
 - id: rbt-b2-q07
@@ -101,10 +101,10 @@
   vignette: "While probing picture identification, a technician tends to look at the correct card as she names it. Bartholomew scores 95%. When the supervisor repeats the probes while looking at his face, he scores 35%."
   stem: "What most likely explains the first score?"
   options:
-    - {text: "He was using her gaze as a hidden cue", correct: true}
-    - {text: "He knew them and later forgot", whyWrong: "The drop coincided with the loss of the glance, not with the passing of time."}
-    - {text: "He was guessing among the cards", whyWrong: "Guessing would not produce 95% correct."}
-    - {text: "He was bored by the repeated items", whyWrong: "Boredom could lower a later score but could not have raised the first."}
+    - {text: "Inadvertent prompt", correct: true}
+    - {text: "Positional prompt", whyWrong: "That would mean placing the correct card nearer to him, and the layout did not differ."}
+    - {text: "Observer drift", whyWrong: "That is a shift in how responses are scored, whereas he really did pick the right cards."}
+    - {text: "Position bias", whyWrong: "Favoring one location would give scores near chance with both adults."}
   rationale: "Her gaze was an inadvertent prompt, so the first score overstated what he could do alone."
 
 - id: rbt-b2-q11
@@ -145,11 +145,11 @@
   vignette: "Minh’s family speaks Vietnamese at home. He fails most of the instruction-following items, which the technician gives in English. At pickup she sees him follow several two-step directions from his mother."
   stem: "What is most important to tell the supervisor?"
   options:
-    - {text: "He follows directions when he feels like doing so", whyWrong: "That infers a motive and overlooks the difference in language."}
-    - {text: "His score should be changed to a pass", whyWrong: "An informal observation is reported alongside a score and does not replace it."}
-    - {text: "He appears to have a language processing disorder", whyWrong: "Technicians do not diagnose, and he understood his mother well."}
-    - {text: "The test language may have lowered his score", correct: true}
-  rationale: "The items may have measured his English instead of his ability to follow instructions."
+    - {text: "The items should be rescored using what she saw", whyWrong: "An informal observation is reported alongside a score and does not replace it."}
+    - {text: "The results point to a problem with his motivation", whyWrong: "Nothing about the payoff was compared, and that reading overlooks the difference in language."}
+    - {text: "The results point to a delay in his receptive language", whyWrong: "That interprets a score earned in English, and he understood his mother well."}
+    - {text: "The score may reflect how the items were presented", correct: true}
+  rationale: "The items were given in English, so they may have measured his English instead of his ability to follow instructions."
 
 - id: rbt-b2-q15
   level: apply
@@ -197,10 +197,10 @@
   vignette: "A supervisor texts a technician, asking her to run one section of an assessment this afternoon. The technician has never seen this tool or been trained on it."
   stem: "What should she do?"
   options:
-    - {text: "Read the manual and run it as well as she can", whyWrong: "Reading alone does not establish that she can give and score it correctly."}
-    - {text: "Run a similar tool that she already knows well", whyWrong: "Choosing a different assessment is not her decision."}
-    - {text: "Have the parent answer the items instead", whyWrong: "That changes a direct test into an interview without approval."}
-    - {text: "Ask to be trained on it first", correct: true}
+    - {text: "Study the manual, run it, and ask for feedback after", whyWrong: "Reading alone does not establish that she can give and score it correctly."}
+    - {text: "Run it, and note on the form that the tool is new to her", whyWrong: "A note flags the doubtful scores but does not prevent them."}
+    - {text: "Run the simplest items, and leave the rest for the supervisor", whyWrong: "Items that look simple still have rules for wording, timing and scoring that she has not learned."}
+    - {text: "Tell the supervisor, and hold off until she is trained", correct: true}
   rationale: "Technicians carry out procedures after they have been trained, and untrained testing gives doubtful scores."
 
 - id: rbt-b2-q20

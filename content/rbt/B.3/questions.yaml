@@ -166,10 +166,10 @@
   vignette: "A functional analysis protocol says to end a session if self-injury breaks the skin. Four minutes into a 10-minute session, the technician sees a small bleeding scratch on Nkechi’s hand."
   stem: "What should the technician do?"
   options:
-    - {text: "Finish the session and report the scratch", whyWrong: "The stopping rule has been met, and complete data do not outrank it."}
-    - {text: "Switch to the play condition and keep watching", whyWrong: "That improvises a change when the protocol says to stop."}
-    - {text: "Stop now and alert the analyst", correct: true}
-    - {text: "Bandage the hand and restart the timer", whyWrong: "Whether to resume is for the supervisor to decide."}
+    - {text: "Move to the play condition and call the analyst over", whyWrong: "That improvises a change of condition when the protocol says to stop."}
+    - {text: "Pause the timer, give first aid and then resume", whyWrong: "The rule ends the session, and whether to run another is for the analyst to decide."}
+    - {text: "End the session and get her supervisor", correct: true}
+    - {text: "Block further scratching for the time that is left", whyWrong: "The stopping rule has been met, and finishing the session does not outrank it."}
   rationale: "Termination criteria protect the client and are followed as soon as they are met."
 
 - id: rbt-b3-q17
@@ -198,10 +198,10 @@
   vignette: "A technician is collecting ABC data on Dmitri’s new behavior of slapping the side of his head. She notices that he also tugs at one ear, feels warm and has left his lunch uneaten."
   stem: "What should she do?"
   options:
-    - {text: "Gather a week of slapping data to confirm a pattern", whyWrong: "Possible pain or infection should not wait for a complete data set."}
-    - {text: "Tell his caregiver and her supervisor what she has seen", correct: true}
-    - {text: "Enter “ear infection” as the antecedent for each slap", whyWrong: "That is a diagnosis, which she can neither observe nor make."}
-    - {text: "Enter “automatic” as the function of the slapping", whyWrong: "Deciding on function is not her role, and it would leave the signs unreported."}
+    - {text: "Log the signs as setting events for the weekly team review", whyWrong: "They are worth logging, but possible pain or infection should not wait for a routine meeting."}
+    - {text: "Report what she has seen to his family and the analyst now", correct: true}
+    - {text: "Tell his caregiver and her supervisor that he has an ear infection", whyWrong: "That is a diagnosis, which she can neither observe nor make."}
+    - {text: "Tell her supervisor that the slapping seems to be sensory", whyWrong: "That guesses at a function and leaves the signs of illness unreported."}
   rationale: "New behavior along with signs of illness may have a medical cause, which needs prompt attention."
 
 - id: rbt-b3-q20
@@ -262,8 +262,8 @@
   vignette: "A technician has five episodes of Ravenna’s aggression to describe. She plans to fill in the ABC sheet at home tonight, when she will have more time to write neatly."
   stem: "What is the main problem for the assessment?"
   options:
-    - {text: "Five episodes are too many to put on one sheet", whyWrong: "More episodes make a pattern easier to see."}
-    - {text: "Writing later will make Ravenna more reactive", whyWrong: "Reactivity comes from being observed, not from notes written elsewhere."}
-    - {text: "Details and their order may be misremembered", correct: true}
-    - {text: "ABC sheets should be written by the supervisor", whyWrong: "Collecting ABC data is a usual task for a trained technician."}
+    - {text: "The record will show correlation instead of cause", whyWrong: "That is true of ABC data whenever they are written, so the delay is not to blame."}
+    - {text: "The record will be distorted by the client’s reactivity", whyWrong: "Reactivity comes from being observed, not from notes written elsewhere."}
+    - {text: "The record will rest on recall, like an indirect method", correct: true}
+    - {text: "The record will become a permanent product measure", whyWrong: "That would measure something that the aggression left behind, not the observer’s own notes."}
   rationale: "ABC data are valuable because they are direct. Written hours later, they become recollections."

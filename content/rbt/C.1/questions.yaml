@@ -100,10 +100,10 @@
   vignette: "Early in each session, Benedikt works eagerly for pretzels. After 20 or so, he slows down and leaves them on the table. His plan lists five approved reinforcers."
   stem: "Which adjustment is most likely to help?"
   options:
-    - {text: "Giving two pretzels for each response", whyWrong: "Larger portions would make him tire of them even sooner."}
-    - {text: "Rotating among the listed items", correct: true}
-    - {text: "Handing over the pretzels faster", whyWrong: "Speed does not help once he has stopped wanting them."}
-    - {text: "Giving some pretzels before the session", whyWrong: "Free pretzels would lower their value before work began."}
+    - {text: "Increasing the magnitude of the reinforcer", whyWrong: "Larger portions would make him tire of pretzels even sooner."}
+    - {text: "Rotating the pretzels with other items", correct: true}
+    - {text: "Shortening the delay to the reinforcer", whyWrong: "Speed does not help once he has stopped wanting pretzels."}
+    - {text: "Moving to a richer schedule of pretzels", whyWrong: "Earning them more often would bring him to his limit earlier in the session."}
   rationale: "Leaving earned pretzels uneaten signals satiation, which variety helps to prevent."
 
 - id: rbt-c1-q11
@@ -131,12 +131,12 @@
 - id: rbt-c1-q13
   level: apply
   vignette: "When Thessaly answers correctly, her technician cheers loudly and claps. Thessaly flinches and covers her ears. With another technician, who smiles and softly says “You got it,” she answers more and more."
-  stem: "What should the first technician change?"
+  stem: "Which feature of her praise should the first technician change?"
   options:
-    - {text: "Praise fewer of the answers", whyWrong: "The cheers that remained would still be unpleasant."}
-    - {text: "Cheer after a short delay", whyWrong: "A delay weakens reinforcement and leaves the volume as it is."}
-    - {text: "Make her praise quieter", correct: true}
-    - {text: "Cheer for longer each time", whyWrong: "That gives more of something that Thessaly is trying to block out."}
+    - {text: "Its immediacy", whyWrong: "The cheer already follows the answer, and a quicker one would be just as loud."}
+    - {text: "Its contingency", whyWrong: "The cheer already depends on a correct answer."}
+    - {text: "Its intensity", correct: true}
+    - {text: "Its schedule", whyWrong: "Cheering for fewer answers would leave each cheer as unpleasant as before."}
   rationale: "Intensity has to suit the learner. Her reactions show that gentle praise works and loud praise does not."
 
 - id: rbt-c1-q14
@@ -162,13 +162,13 @@
 
 - id: rbt-c1-q16
   level: apply
-  vignette: "Casimir’s plan uses negative reinforcement to teach him to say “Stop, please” during hair brushing. Partway through brushing, he says it."
+  vignette: "Casimir dislikes having his hair brushed. His plan teaches him to tap a card during brushing, using negative reinforcement. Partway through brushing, he taps it."
   stem: "What should the technician do?"
   options:
     - {text: "Put the brush down for a while", correct: true}
-    - {text: "Give him a sticker and keep brushing", whyWrong: "That adds an item and leaves the unpleasant activity in place."}
-    - {text: "Praise his words and finish brushing", whyWrong: "Praise is added attention, and his request would have no effect."}
-    - {text: "Play his favorite song while brushing", whyWrong: "A song is something added; the plan calls for something to end."}
+    - {text: "Turn his music off for a while", whyWrong: "That removes something that he may like, which could weaken tapping instead of strengthening it."}
+    - {text: "Give him his favorite toy to hold", whyWrong: "A toy is something added, which would be positive reinforcement."}
+    - {text: "Praise him warmly for using his card", whyWrong: "Praise is added attention, and the plan calls for something to end."}
   rationale: "Negative reinforcement means that the response removes something, so the brushing pauses right away."
 
 - id: rbt-c1-q17

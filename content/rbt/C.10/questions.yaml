@@ -25,11 +25,11 @@
   vignette: "Kasimir’s current shaping step is saying “ba” for his ball. Today, for the first time, he clearly says “ball.”"
   stem: "What should the technician do?"
   options:
-    - {text: "Ask him to say “ba” before giving the ball", whyWrong: "That would push him back to a poorer version."}
-    - {text: "Wait for a second “ball” to be sure of it", whyWrong: "The best response he has made would go unreinforced."}
-    - {text: "Give him the ball right away, with enthusiasm", correct: true}
-    - {text: "Note it and hold the ball until the plan is revised", whyWrong: "The word already exceeds the current step, so no revision is needed to reinforce it."}
-  rationale: "Any response that meets or exceeds the current approximation is reinforced."
+    - {text: "Model “ba” and give the ball when he says that", whyWrong: "That would push him back to a poorer version."}
+    - {text: "Praise him and give the ball for a second “ball”", whyWrong: "The best response that he has made would not get him the ball."}
+    - {text: "Hand it over right away", correct: true}
+    - {text: "Give him the ball and stop accepting “ba” from now on", whyWrong: "One instance does not meet a criterion for moving up, and most of his attempts would then earn nothing."}
+  rationale: "Any response that meets or exceeds the current approximation is reinforced. The step itself changes when the plan’s criterion is met."
 
 - id: rbt-c10-q04
   level: apply

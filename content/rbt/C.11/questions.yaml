@@ -26,9 +26,9 @@
   stem: "What should the technician do?"
   options:
     - {text: "Run the trials, then give extra puzzle time", whyWrong: "A bonus does not undo changing the deal after she has met it."}
-    - {text: "Hand over the puzzle now", correct: true}
-    - {text: "Take off three tokens for her to earn again", whyWrong: "That removes earned tokens following good work."}
-    - {text: "Ask her for one more trial as a compromise", whyWrong: "Even one added demand makes a full board an unreliable signal."}
+    - {text: "Make the exchange now", correct: true}
+    - {text: "Start a second board, then exchange both", whyWrong: "She was promised the puzzle for one board, so this doubles its price."}
+    - {text: "Run one easy trial to end on a success", whyWrong: "Even one added demand makes a full board an unreliable signal."}
   rationale: "Tokens keep their value when the exchange is honored promptly and as agreed."
 
 - id: rbt-c11-q04
@@ -58,21 +58,21 @@
   vignette: "At a group home, Cornelius can spend chore points on video game time. The console is also in the lounge, where anyone may use it at any hour. He plays daily and earns almost no points."
   stem: "Why is the system failing?"
   options:
-    - {text: "He has lost interest in the backup", whyWrong: "He plays each day."}
-    - {text: "He is being fined too many tokens", whyWrong: "No fines are described, and he has hardly any points to lose."}
-    - {text: "He can get the backup without tokens", correct: true}
-    - {text: "He has too many backups to choose from", whyWrong: "Just one is mentioned, and variety usually helps."}
+    - {text: "He is satiated on the backup", whyWrong: "He still chooses to play each day, so the game has kept its value."}
+    - {text: "The system relies on response cost", whyWrong: "No fines are described, and he has hardly any points to lose."}
+    - {text: "Access to the backup is not contingent", correct: true}
+    - {text: "The price has produced ratio strain", whyWrong: "No price was raised, and even a low one would not compete with free play."}
   rationale: "Tokens are worth earning when they are the way to get the backup reinforcer."
 
 - id: rbt-c11-q07
   level: apply
-  vignette: "A technician is busy during a 30-minute group, so she keeps a mental count of Yara’s hand raises. When the group is over, she gives Yara six tokens at once. The plan says to give one for each hand raise."
-  stem: "What should she do differently?"
+  vignette: "A technician is busy during a 30-minute group, so she keeps a tally of Yara’s six hand raises. When the group is over, she gives Yara six tokens. The plan says to give one for each hand raise."
+  stem: "Which principle of token delivery did she miss?"
   options:
-    - {text: "Keep a written count to hand out afterward", whyWrong: "The total would be more exact, but the tokens would be just as late."}
-    - {text: "Deliver one as soon as the hand goes up", correct: true}
-    - {text: "Give a few extra tokens to make up for the wait", whyWrong: "More tokens do not connect them to the behavior."}
-    - {text: "Give the six tokens before the group begins", whyWrong: "Tokens given in advance do not depend on hand raising."}
+    - {text: "Variety", whyWrong: "That concerns rotating rewards, and nothing suggests that Yara has tired of any."}
+    - {text: "Immediacy", correct: true}
+    - {text: "Magnitude", whyWrong: "Six tokens for six hand raises is the amount that the plan calls for."}
+    - {text: "Intensity", whyWrong: "A livelier delivery would still come long after the hand raises."}
   rationale: "Tokens work by following the target behavior immediately."
 
 - id: rbt-c11-q08
@@ -111,10 +111,10 @@
   vignette: "Rafael, 27, bags groceries at a supermarket. He says that he is embarrassed by the cartoon sticker chart that his technician carries. The supervisor asks for ideas."
   stem: "Which suggestion is best?"
   options:
-    - {text: "Using a smaller chart with the same stickers", whyWrong: "The childish look is what embarrasses him."}
+    - {text: "Keeping the chart in the car to fill in after his shift", whyWrong: "That is discreet, but the tokens would come hours after the behavior."}
     - {text: "Tracking points in an app on his own phone", correct: true}
-    - {text: "Giving him snacks at the register instead", whyWrong: "Being fed treats at work would stand out even more."}
-    - {text: "Filling in the chart from memory each Friday", whyWrong: "That is discreet, but it loses immediacy and accuracy."}
+    - {text: "Dropping the tokens and relying on his paycheck", whyWrong: "He objected to how the chart looks, and ending the system abruptly risks his gains."}
+    - {text: "Letting him pick new stickers for the same chart", whyWrong: "Choice helps, but he would still be followed around at work with a sticker chart."}
   rationale: "Tokens should suit the person’s age, setting and wishes while still being quick to deliver."
 
 - id: rbt-c11-q12
@@ -143,11 +143,11 @@
   vignette: "A classroom uses pencil check marks on an index card as tokens. The technician has given Wade four today, but his card shows eleven. He has done little work."
   stem: "Which change should she suggest?"
   options:
-    - {text: "Raising the price of each backup", whyWrong: "He could simply add more marks."}
-    - {text: "Adding more items to the menu", whyWrong: "The backups are already attractive enough to cheat for."}
-    - {text: "Using a mark that is hard to copy", correct: true}
-    - {text: "Letting him trade more often", whyWrong: "That would pay off the extra marks sooner."}
-  rationale: "Tokens have to be obtainable through the target behavior alone."
+    - {text: "Raising the price of each backup", whyWrong: "More marks could simply be added to the card."}
+    - {text: "Adding more items to the menu", whyWrong: "Better backups would make unearned marks more tempting, not harder to get."}
+    - {text: "Using her initials as the token", correct: true}
+    - {text: "Thinning the token schedule", whyWrong: "Fewer earned marks would do nothing to stop the unearned ones."}
+  rationale: "Tokens have to be obtainable through the target behavior alone, so they should be hard to copy."
 
 - id: rbt-c11-q15
   level: apply

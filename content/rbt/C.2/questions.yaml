@@ -45,10 +45,10 @@
   level: apply
   stem: "After a week of rapport building, which observation best shows that it is working?"
   options:
-    - {text: "Ines plays quietly alone for most of the visit", whyWrong: "Playing apart shows no attraction to the technician."}
-    - {text: "Ines comes to the door when her technician arrives", correct: true}
-    - {text: "Ines takes her snack and carries it to another room", whyWrong: "That shows that the snack is valued, while she still leaves the person."}
-    - {text: "Ines finishes tasks quickly so that the visit will end", whyWrong: "Working to end the visit suggests escape."}
+    - {text: "Ines plays calmly by herself while the technician watches", whyWrong: "Tolerating someone nearby does not show that the person has become a reinforcer."}
+    - {text: "Ines brings her toys over to where the technician sits", correct: true}
+    - {text: "Ines eats each of the snacks that the technician sets out", whyWrong: "That shows that the snacks are valued, whoever supplies them."}
+    - {text: "Ines finishes tasks quickly to earn a break by herself", whyWrong: "Working for time away says more about escape than about liking the technician."}
   rationale: "Approaching and staying near someone indicate that the person has become associated with reinforcement."
 
 - id: rbt-c2-q06
@@ -90,22 +90,22 @@
   vignette: "A team paired a tone with juice. Before and after the pairing, they measured a learner’s button pressing when it produced the tone and when it produced nothing."
   stem: "What do the results show about the tone?"
   options:
-    - {text: "It was a reinforcer from the start", whyWrong: "Before pairing, pressing was the same with the tone as with nothing."}
-    - {text: "It took on the power of a reward", correct: true}
+    - {text: "It was an unconditioned reinforcer", whyWrong: "Before pairing, pressing was the same with the tone as with nothing."}
+    - {text: "It became a conditioned reinforcer", correct: true}
     - {text: "It remained a neutral stimulus", whyWrong: "After pairing, it raised pressing from 1 to 8 per minute."}
-    - {text: "It became a mild punisher", whyWrong: "A punisher would have pushed pressing below the no-tone rate."}
+    - {text: "It became a backup reinforcer", whyWrong: "A backup is what tokens are traded for, and nothing was traded for the tone."}
   rationale: "The tone increased the behavior after pairing and not before, which is the test of a conditioned reinforcer."
 
 - id: rbt-c2-q10
   level: apply
   vignette: "Rukmini used to run to greet her technician. Lately each visit starts with the technician turning off the TV and beginning table work. Rukmini now hides when the doorbell rings. Her plan allows time for rapport building as needed."
-  stem: "What should the technician try?"
+  stem: "Which procedure addresses the cause of the hiding most directly?"
   options:
-    - {text: "Getting the table work done faster at the start", whyWrong: "Her arrival would still signal lost TV and immediate demands."}
-    - {text: "Opening visits with activities that Rukmini enjoys", correct: true}
-    - {text: "Having a parent bring Rukmini to the table", whyWrong: "That gets her there without making the technician any more welcome."}
-    - {text: "Moving the table work to the place where Rukmini hides", whyWrong: "That pairs the technician with demands in yet another spot."}
-  rationale: "The technician has become a signal that things will get worse. Pairing again at the start of visits reverses that."
+    - {text: "Errorless teaching", whyWrong: "That prevents mistakes during the work, but she hides before any work is presented."}
+    - {text: "Presession pairing", correct: true}
+    - {text: "Task interspersal", whyWrong: "Easier table work would still begin with the technician ending her TV time."}
+    - {text: "Least-to-most prompting", whyWrong: "Prompts might get her to the table without making the technician any more welcome."}
+  rationale: "The technician’s arrival has become a signal that things will get worse. Opening visits with activities that Rukmini enjoys reverses that."
 
 - id: rbt-c2-q11
   level: recall
@@ -133,22 +133,22 @@
   vignette: "A technician is assigned to Mr. Okonkwo, 58, who has a brain injury. He likes jazz and dominoes, and he has refused to work with several new staff members."
   stem: "How should she begin building rapport?"
   options:
-    - {text: "Explain why his therapy goals are important", whyWrong: "An explanation does not associate her with anything that he enjoys."}
-    - {text: "Let him earn dominoes by finishing exercises", whyWrong: "That opens the relationship with demands."}
+    - {text: "Offer a game of dominoes after each short exercise", whyWrong: "Making the game depend on work opens the relationship with demands."}
+    - {text: "Start with easy exercises and praise each one warmly", whyWrong: "Easy tasks are still demands, and a stranger’s praise may not be a reinforcer yet."}
     - {text: "Put on a record he likes and offer a game", correct: true}
-    - {text: "Watch from the doorway for the first few visits", whyWrong: "Staying distant leaves her neutral at best."}
+    - {text: "Give him space to enjoy his records by himself", whyWrong: "The music would go with her absence, which leaves her neutral at best."}
   rationale: "Pairing with an adult means sharing his own interests freely, in a way that suits his age."
 
 - id: rbt-c2-q14
   level: analyze
   vignette: "A technician has a habit of saying “Nice work!” just before she takes back the tablet and presents a hard task. She rarely says it at other times. Now Philomena whimpers when she hears the phrase."
-  stem: "What has happened to the phrase?"
+  stem: "What best explains her reaction to the phrase?"
   options:
-    - {text: "It has lost its value through satiation", whyWrong: "Satiation would leave her indifferent to the words, not upset by them."}
-    - {text: "It has become a generalized reinforcer", whyWrong: "That would take pairing with many good things."}
-    - {text: "It has been paired with things getting worse", correct: true}
-    - {text: "It has become a signal that the tablet is coming", whyWrong: "The words come just before the tablet goes away."}
-  rationale: "A stimulus takes on the value of what reliably follows it, so even praise can become aversive."
+    - {text: "Satiation", whyWrong: "Hearing the words too often would leave her indifferent to them, not upset by them."}
+    - {text: "Extinction", whyWrong: "Praise that was followed by nothing would become neutral, but this phrase is followed by a loss."}
+    - {text: "Pairing", correct: true}
+    - {text: "Ratio strain", whyWrong: "That follows a jump in the work required, and it would not single out two words."}
+  rationale: "A stimulus takes on the value of what reliably follows it. Paired with losing the tablet and facing a hard task, even praise can become aversive."
 
 - id: rbt-c2-q15
   level: apply
@@ -162,7 +162,7 @@
 
 - id: rbt-c2-q16
   level: analyze
-  vignette: "A technician wants “Yes!” to become a reinforcer for Nadezhda. She says it about 100 times a session, in all sorts of conversation. About five of those times, it is followed right away by a favorite toy."
+  vignette: "A technician wants “Yes!” to become a reinforcer for Nadezhda. The technician says it about 100 times a session, in all sorts of conversation. About five of those times, it is followed right away by a favorite toy."
   stem: "Which change would strengthen the pairing most?"
   options:
     - {text: "Saying the word more often through the day", whyWrong: "More unpaired uses would weaken the link further."}

@@ -45,10 +45,10 @@
   vignette: "A technician has her cards laid out and is ready to start a trial. Oluwaseun is turned around in his chair, watching a truck outside."
   stem: "What should she do first?"
   options:
-    - {text: "Give the instruction in a louder voice", whyWrong: "He may still miss the cards, and volume is not part of the SD."}
-    - {text: "Give the instruction and score an error", whyWrong: "That would measure his distraction instead of his skill."}
-    - {text: "Get him oriented to the materials", correct: true}
-    - {text: "Guide his hand to the correct card", whyWrong: "He would touch it without seeing it or hearing the cue."}
+    - {text: "Present the SD", whyWrong: "He is facing away from the cards, so the trial would measure his distraction instead of his skill."}
+    - {text: "Give a gestural prompt", whyWrong: "A prompt comes with or after the instruction, and he would not see her point."}
+    - {text: "Get an attending response", correct: true}
+    - {text: "Run an error correction", whyWrong: "No instruction has been given, so he has made no error to correct."}
   rationale: "A trial begins once the learner is attending, so that the SD can have an effect."
 
 - id: rbt-c3-q06
@@ -98,13 +98,13 @@
 - id: rbt-c3-q10
   level: analyze
   figure: {type: table, alt: "Six trials. Trials 1 to 3 ask for red, and the learner touches red. Trial 4 asks for blue and he touches red. Trial 5 asks for red and he touches red. Trial 6 asks for blue and he touches red.", title: "Colors (positions shuffled)", columns: ["Trial", "Asked for", "Touched"], rows: [["1", "Red", "Red"], ["2", "Red", "Red"], ["3", "Red", "Red"], ["4", "Blue", "Red"], ["5", "Red", "Red"], ["6", "Blue", "Red"]]}
-  stem: "What do these trials suggest about the learner?"
+  stem: "A coworker notes that the learner was right on all four “red” trials and wants to score that word as learned. What do the data support?"
   options:
-    - {text: "He knows the word “red” but not yet “blue”", whyWrong: "He touches red for both words, so nothing shows that “red” controls his choice."}
-    - {text: "He repeats one choice whatever is asked", correct: true}
-    - {text: "He picks the card on one side of the table", whyWrong: "The positions were shuffled, and he followed the red card."}
-    - {text: "He gets tired as the trials go on", whyWrong: "His response never changed; just the instruction did."}
-  rationale: "Correct answers in massed trials can come from repeating. Mixing in a second target shows that he is not yet listening to the color word."
+    - {text: "The word “red” controls his choice, but “blue” does not", whyWrong: "He touches red after both words, so his correct trials would look the same if he were not listening at all."}
+    - {text: "Neither color word has been shown to control his choice", correct: true}
+    - {text: "The position of the cards controls his choice", whyWrong: "The positions were shuffled, and he followed the red card."}
+    - {text: "Both words control his choice until he gets tired", whyWrong: "He never touched blue, and he was right again on trial 5, after his first error."}
+  rationale: "Correct answers in massed trials can come from repeating one choice. A word has control when the choice changes with the word, and his never did."
 
 - id: rbt-c3-q11
   level: apply
@@ -133,10 +133,10 @@
   vignette: "Between trials, a technician spends about 40 seconds writing notes and searching for the next cards. Thandiwe answers well when asked, but she has begun leaving her chair during these gaps."
   stem: "Which change is most likely to help?"
   options:
-    - {text: "Adding a prompt to each instruction", whyWrong: "She already answers well, so more help is not needed."}
-    - {text: "Filling in the data after the session", whyWrong: "That shortens the gaps at the cost of recording from memory."}
-    - {text: "Organizing materials ahead of time", correct: true}
-    - {text: "Switching to easier teaching targets", whyWrong: "She leaves during the waits, not during the tasks."}
+    - {text: "Shortening the delay before prompts", whyWrong: "She already answers well, so earlier help is not needed."}
+    - {text: "Recording the data after the session", whyWrong: "That trims part of each gap at the cost of recording from memory."}
+    - {text: "Shortening the intertrial interval", correct: true}
+    - {text: "Interspersing more mastered tasks", whyWrong: "She leaves during the waits, not during the tasks."}
   rationale: "Long intertrial intervals invite off-task behavior. Being prepared keeps the pace brisk."
 
 - id: rbt-c3-q14

@@ -1,4 +1,4 @@
-- {id: rbt-c4-c01, front: "Teaching that starts when the learner shows interest in something", back: "Incidental teaching"}
+- {id: rbt-c4-c01, front: "Arrange the setting, wait for the learner to initiate, then ask for a fuller response", back: "Incidental teaching"}
 - {id: rbt-c4-c02, front: "Working planned targets into play and daily routines", back: "Natural environment training (NET)"}
 - {id: rbt-c4-c03, front: "Saying “open” gets the door opened: what kind of reinforcer?", back: "Natural reinforcer"}
 - {id: rbt-c4-c04, front: "Serving yogurt without a spoon so that the learner will ask", back: "Contriving motivation"}

@@ -34,10 +34,10 @@
   vignette: "A technician had planned to teach color words using bubbles. After two turns, Caius drops the wand and goes to the toy garage, where he starts lining up cars."
   stem: "What should she do?"
   options:
-    - {text: "Bring him back to finish the bubble trials", whyWrong: "The bubbles have stopped being motivating, so they will not reinforce much."}
-    - {text: "Prompt him to ask for more of the bubbles", whyWrong: "That teaches him to request something that he does not want."}
-    - {text: "Join him and work on colors with the cars", correct: true}
-    - {text: "Hold the cars until he finishes with the bubbles", whyWrong: "That turns play into a demand with an unrelated reward."}
+    - {text: "Offer the cars as a reward for two more bubble trials", whyWrong: "That turns play into a demand with an unrelated reward."}
+    - {text: "Prompt him to ask for more bubbles, then praise him", whyWrong: "That teaches him to request something that he does not want."}
+    - {text: "Work on colors with the cars instead", correct: true}
+    - {text: "Set colors aside until he returns to the bubbles", whyWrong: "The target is not tied to one toy, and the cars offer just as many colors."}
   rationale: "Naturalistic teaching follows the learner’s interest and carries the targets into the new activity."
 
 - id: rbt-c4-q05
@@ -99,10 +99,10 @@
   vignette: "While Emrys plays with a train set, his technician asks, “What color? How many? What’s this? Where’s it going?” with hardly a gap. After a minute, Emrys leaves. This has happened with three activities today."
   stem: "Which adjustment is best?"
   options:
-    - {text: "Ask the same questions at a quicker pace", whyWrong: "A faster quiz is even more demanding."}
-    - {text: "Join in more, with fewer demands", correct: true}
-    - {text: "Ask the questions at a table with no toys", whyWrong: "That gives up on teaching in play instead of fixing it."}
-    - {text: "Keep him in the area until he has answered them", whyWrong: "Blocking his exit would make play with her more unpleasant."}
+    - {text: "Give a token for each answer", whyWrong: "An unrelated reward leaves the play just as much of a quiz."}
+    - {text: "Ask less often and comment more", correct: true}
+    - {text: "Prompt each answer right away", whyWrong: "Help prevents errors, but the stream of demands would go on."}
+    - {text: "Bring out a more preferred toy", whyWrong: "He has left three activities, which points to the questioning and not the toys."}
   rationale: "Too many demands make a preferred activity aversive. Teaching moments need to be spread through real play."
 
 - id: rbt-c4-q11
@@ -128,7 +128,7 @@
 
 - id: rbt-c4-q13
   level: analyze
-  vignette: "Perrin is standing near the art shelf and has not yet reached for anything or spoken. His technician says, “Tell me what you want.” When he does not answer, she says, “Say ’markers.’” He does, and gets them."
+  vignette: "Perrin is standing near the art shelf and has not yet reached for anything or spoken. His technician says, “Tell me what you want.” When he does not answer, she says, “Say markers.” He does, and gets them."
   stem: "Which feature makes this mand-model instead of incidental teaching?"
   options:
     - {text: "The reinforcer matched the request", whyWrong: "Both procedures deliver the item that was asked for."}
@@ -142,10 +142,10 @@
   vignette: "Anouska’s target is to request by tapping one symbol on her speech device. At lunch she taps “cheese” with no prompt and looks at her technician."
   stem: "What should the technician do?"
   options:
-    - {text: "Have her tap it again for practice", whyWrong: "Making her repeat a correct request delays the reinforcer and weakens the first try."}
+    - {text: "Praise her and give her a token", whyWrong: "A request is strengthened by the thing requested, and a token leaves it unanswered."}
     - {text: "Pass her some cheese right away", correct: true}
-    - {text: "Have her say the word aloud as well", whyWrong: "Speech is not the target, and her device is a valid way to ask."}
-    - {text: "Have her add “please” to it first", whyWrong: "That raises the requirement after she has met it."}
+    - {text: "Model “want cheese” for her to copy", whyWrong: "That raises the requirement after she has met the current target."}
+    - {text: "Run a transfer trial, then give cheese", whyWrong: "A transfer trial follows a prompted response, and hers was independent."}
   rationale: "An independent target response should produce its natural reinforcer immediately."
 
 - id: rbt-c4-q15

@@ -117,14 +117,14 @@
 
 - id: rbt-c5-q12
   level: apply
-  vignette: "A technician finds it more natural to fold shirts sleeves-last. Henrietta’s task analysis, which two other staff members follow, says sleeves-first."
-  stem: "What should the technician do?"
+  vignette: "Henrietta has just begun learning to fold shirts. Her task analysis says to fold the sleeves first. One of her three technicians thinks that folding the sleeves last might be easier for her."
+  stem: "What should that technician do in today’s session?"
   options:
-    - {text: "Teach it her own way to build flexibility", whyWrong: "While a chain is being learned, changing the order disrupts the cues between steps."}
-    - {text: "Alternate the two ways from day to day", whyWrong: "The same point in the task would then cue two different steps."}
-    - {text: "Teach it her own way and note that on the sheet", whyWrong: "Documenting a departure does not stop it from slowing Henrietta’s learning."}
-    - {text: "Teach it sleeves-first, as it is written", correct: true}
-  rationale: "A chain is learned fastest when everyone teaches the same steps in the same order."
+    - {text: "Teach sleeves-last and note the change on the sheet", whyWrong: "Documenting a departure does not stop it from slowing Henrietta’s learning."}
+    - {text: "Teach both orders to promote generalization", whyWrong: "While a chain is being learned, the same point in the task would then cue two different steps."}
+    - {text: "Try each order and bring the data to her supervisor", whyWrong: "Testing another sequence changes the program, which needs the supervisor’s approval first."}
+    - {text: "Teach sleeves-first and raise the idea afterward", correct: true}
+  rationale: "A chain is learned fastest when everyone teaches the same steps in the same order. Ideas for changing them go to the supervisor."
 
 - id: rbt-c5-q13
   level: analyze

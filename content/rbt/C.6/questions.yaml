@@ -44,13 +44,13 @@
 - id: rbt-c6-q05
   level: analyze
   vignette: "Delia picks the card that says EXIT on each trial. It is the one laminated card in the set. When the technician prints a fresh set on plain paper, Delia’s accuracy falls to chance."
-  stem: "What most likely controlled her earlier choices?"
+  stem: "What do her earlier correct choices most likely reflect?"
   options:
-    - {text: "The letters on the card", whyWrong: "The letters are the same in the new set, where she fails."}
-    - {text: "The card’s place on the table", whyWrong: "Reprinting the cards would not disturb a position cue."}
-    - {text: "The technician’s gaze", whyWrong: "The same technician is presenting the new set."}
-    - {text: "The card’s shiny surface", correct: true}
-  rationale: "Accuracy vanished along with an irrelevant feature, which reveals faulty stimulus control."
+    - {text: "Position bias", whyWrong: "Reprinting the cards would not disturb a habit of choosing one location."}
+    - {text: "Stimulus generalization", whyWrong: "That would show as picking EXIT in the new set too."}
+    - {text: "Conditional discrimination", whyWrong: "That needs the right card to change with another cue, and it was EXIT on each trial."}
+    - {text: "Faulty stimulus control", correct: true}
+  rationale: "Accuracy vanished along with the lamination, so that irrelevant feature, and not the letters, controlled her choice."
 
 - id: rbt-c6-q06
   level: analyze

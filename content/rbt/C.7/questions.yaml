@@ -154,10 +154,10 @@
   vignette: "A plan calls for hand-over-hand prompts during a new cutting task. When the technician takes Ishaan’s hand, he stiffens, pulls away and says, “No.”"
   stem: "What should she do?"
   options:
-    - {text: "Release his hand and report his reaction", correct: true}
-    - {text: "Hold on lightly until he has finished the cut", whyWrong: "Continuing against resistance turns a prompt into force."}
-    - {text: "Let go, and remove cutting from his programs", whyWrong: "Dropping a goal is not the technician’s decision."}
-    - {text: "Guide him from the forearm for the remaining trials", whyWrong: "He has just refused being guided, and moving her grip ignores that."}
+    - {text: "Let go, and report his reaction", correct: true}
+    - {text: "Lighten her grip, and praise him for finishing", whyWrong: "Continuing against resistance turns a prompt into force, however light the grip."}
+    - {text: "Let go, and replace cutting with an easier goal", whyWrong: "Changing a goal is not the technician’s decision."}
+    - {text: "Fade to his forearm, and record the new level", whyWrong: "He has just refused being guided, and moving her grip ignores that."}
   rationale: "Physical prompts assist a willing learner. Resistance is a reason to stop and get direction on another way to teach."
 
 - id: rbt-c7-q16

@@ -45,13 +45,13 @@
 - id: rbt-c8-q05
   level: apply
   vignette: "Anneke answers correctly when asked, “What’s your name?” She says nothing when asked, “Who are you?” or “Can you tell me your name?” Her program has reached its generalization step."
-  stem: "What should the technician vary?"
+  stem: "Which strategy addresses this gap most directly?"
   options:
-    - {text: "The room where she is asked", whyWrong: "She fails when the words change, so a new room would not address that."}
-    - {text: "The reinforcer for answering", whyWrong: "Different rewards would not teach her to respond to new phrasings."}
-    - {text: "The wording of the question", correct: true}
-    - {text: "The person who asks her", whyWrong: "Another person using the one familiar sentence would leave the gap in place."}
-  rationale: "The response is tied to one exact phrase, so teaching needs to include the other ways that people ask."
+    - {text: "Schedule thinning", whyWrong: "Reinforcing her answer less often would not teach her to respond to new phrasings."}
+    - {text: "Massed trials", whyWrong: "Repeating the one familiar question would tie the answer to it even more tightly."}
+    - {text: "Multiple-exemplar training", correct: true}
+    - {text: "Shaping", whyWrong: "That changes the form of a response, and her answer is already correct."}
+  rationale: "The response is tied to one exact phrase, so teaching needs several examples of the ways that people ask."
 
 - id: rbt-c8-q06
   level: analyze
@@ -100,10 +100,10 @@
   vignette: "Bertrand uses the toilet independently at the center. His grandmother says that he never does so at home, and she thinks that he is being stubborn."
   stem: "What is the technician’s best response?"
   options:
-    - {text: "Find out what differs at home and pass it on", correct: true}
-    - {text: "Add extra toileting practice at the center each day", whyWrong: "More practice in the place where he already succeeds does not address home."}
-    - {text: "Suggest that he lose a privilege after accidents", whyWrong: "That is an unapproved intervention that assumes that he is refusing."}
-    - {text: "Explain that the goal is mastered and will carry over soon", whyWrong: "Carryover cannot be assumed, and her report shows that it has not happened."}
+    - {text: "Find out how home differs, and flag a gap in generalization", correct: true}
+    - {text: "Ask when it began, and report a maintenance problem", whyWrong: "He has not lost the skill over time. He still has it at the center and never had it at home."}
+    - {text: "Ask what he likes, and set up a reward chart for home", whyWrong: "That accepts that he is unwilling, and it starts an intervention that the supervisor has not planned."}
+    - {text: "Add practice at the center, and probe again in a month", whyWrong: "More practice in the place where he already succeeds does not address home."}
   rationale: "A skill seen in one setting alone points to a generalization problem, which the supervisor needs details to plan for."
 
 - id: rbt-c8-q11

@@ -54,13 +54,13 @@
 
 - id: rbt-c9-q06
   level: apply
-  vignette: "In one session, a technician works on Tess’s new target of signing “help” and her mastered target of signing “more.” The plan treats the two stages in the usual way."
+  vignette: "In one session, a technician works on Tess’s new target of naming coins and her mastered target of naming colors. The plan treats the two stages in the usual way."
   stem: "How should praise and tokens be arranged?"
   options:
-    - {text: "After each correct “more” and some correct “help” signs", whyWrong: "That gives the thinner schedule to the skill that is still being learned."}
-    - {text: "After about a third of the correct signs of either kind", whyWrong: "That is too thin for a new target."}
-    - {text: "After each correct “help” and some correct “more” signs", correct: true}
-    - {text: "After prompted signs, but not after independent ones", whyWrong: "That would teach her to wait for help."}
+    - {text: "After each correct color and some correct coins", whyWrong: "That gives the thinner schedule to the skill that is still being learned."}
+    - {text: "After about a third of correct answers of either kind", whyWrong: "That is too thin for a new target."}
+    - {text: "After each correct coin and some correct colors", correct: true}
+    - {text: "After prompted answers, but not independent ones", whyWrong: "That would teach her to wait for help."}
   rationale: "Acquisition targets get continuous reinforcement, and mastered targets get intermittent reinforcement."
 
 - id: rbt-c9-q07
@@ -100,10 +100,10 @@
   level: apply
   stem: "Ludovica has mastered measuring with cups and spoons. Which arrangement is most likely to keep the skill going after services end?"
   options:
-    - {text: "Having her redo the teaching trials each day", whyWrong: "Drills depend on staff and will stop when services do."}
+    - {text: "Giving her a token for each correct measurement", whyWrong: "Tokens end when services do, and behavior on continuous reinforcement fades quickly once they stop."}
     - {text: "Having her make her own oatmeal each morning", correct: true}
-    - {text: "Having her watch a measuring video each week", whyWrong: "Watching gives her no practice and no payoff."}
-    - {text: "Having her take a measuring test once a year", whyWrong: "A rare test may detect a loss but does little to prevent it."}
+    - {text: "Running massed trials daily until her last session", whyWrong: "Drills depend on staff and give her no reason to measure once they stop."}
+    - {text: "Scheduling a maintenance probe every six months", whyWrong: "A rare test may detect a loss but does little to prevent it."}
   rationale: "Skills last when they are used in routines that supply their own reinforcers."
 
 - id: rbt-c9-q11
@@ -111,10 +111,10 @@
   vignette: "A technician has been skipping Caspar’s scheduled maintenance trials to fit in more work on new targets. She reasons that he already knows the old ones."
   stem: "What is the main risk?"
   options:
-    - {text: "New targets will be mastered too quickly", whyWrong: "Fast learning is no harm in itself."}
-    - {text: "Old skills will spread to the wrong settings", whyWrong: "Overgeneralization does not come from a lack of practice."}
-    - {text: "He will become satiated on the old tasks", whyWrong: "He is getting less of those tasks, not more."}
-    - {text: "Loss of earlier skills will go unnoticed", correct: true}
+    - {text: "Mastered skills may overgeneralize", whyWrong: "Spreading to the wrong situations does not come from a lack of practice."}
+    - {text: "Prompt dependence may develop on old targets", whyWrong: "That comes from help that is never faded, and these targets are getting no trials at all."}
+    - {text: "Ratio strain may develop on new targets", whyWrong: "More trials do not raise the number of responses needed for each reinforcer."}
+    - {text: "Skill regression may go undetected", correct: true}
   rationale: "Maintenance trials both exercise mastered skills and reveal when they begin to slip."
 
 - id: rbt-c9-q12
@@ -153,10 +153,10 @@
   vignette: "Over three days, Mei fails probes on a dozen skills that she has done easily for a year. She also seems unsteady and unusually sleepy. Nothing in her programs has changed."
   stem: "What should the technician do first?"
   options:
-    - {text: "Alert her caregiver and the supervisor today", correct: true}
-    - {text: "Move the twelve targets back into acquisition", whyWrong: "Reteaching assumes a learning problem, and the signs suggest a medical one."}
-    - {text: "Run a new preference assessment with her", whyWrong: "Weak reinforcers would not explain unsteadiness."}
-    - {text: "Probe again next week to confirm the pattern", whyWrong: "Waiting could delay care that she needs."}
+    - {text: "Report a possible health problem today", correct: true}
+    - {text: "Report a maintenance failure for reteaching", whyWrong: "Reteaching assumes a learning problem, and the signs suggest a medical one."}
+    - {text: "Run a preference assessment, then probe again", whyWrong: "Weak reinforcers would not explain unsteadiness."}
+    - {text: "Shorten her sessions and track her sleep for a week", whyWrong: "Waiting for more data could delay care that she needs."}
   rationale: "A sudden, broad loss of skills with physical signs may reflect a health problem and is reported at once."
 
 - id: rbt-c9-q16
