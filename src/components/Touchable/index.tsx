@@ -20,7 +20,8 @@ export interface TouchableProps
 
 export function Touchable({ onPress, guarded, role = 'button', style, ...rest }: TouchableProps) {
   const press = (event?: GestureResponderEvent) => {
-    const echo = event && noteTap(event) === 'echo';
+    // Enter on a radio or tab arrives as the browser's own event, which is no tap.
+    const echo = event?.nativeEvent && noteTap(event) === 'echo';
     if (!(echo && guarded)) onPress();
   };
   return (
