@@ -1,5 +1,9 @@
+import type { Catalog } from '../content/catalog';
+import { TRACKS } from '../content/tracks';
 import { emptyLedger, withRecords } from '../ledger/ledger';
+import { dailySnapshots } from '../readiness/trend';
 import { dueDay, questionReview, type ReviewState } from '../review/reviewState';
+import { dateAt } from '../time/calendar';
 import { dateOfDay, isoTime } from '../time/dates';
 import type { Account } from '../wire/auth';
 import type { LogRecord } from '../wire/records';
@@ -25,8 +29,15 @@ function describeReview(
 }
 
 /** A learner's data to take away: a readable summary, and the whole log that it follows from. */
-export function exportData({ userId, email }: Account, log: LogRecord[], now: number) {
-  const { standing, answers, cards, mocks } = withRecords(emptyLedger(userId), log);
+export function exportData(
+  { userId, email }: Account,
+  log: LogRecord[],
+  catalog: Catalog,
+  now: number,
+) {
+  const ledger = withRecords(emptyLedger(userId), log);
+  const { standing, answers, cards, mocks } = ledger;
+  const today = dateAt(standing.calendar, now);
   return {
     exportedAt: isoTime(now),
     profile: {
@@ -61,6 +72,12 @@ export function exportData({ userId, email }: Account, log: LogRecord[], now: nu
       state: result?.state ?? 'in_progress',
       score: result?.score ?? null,
     })),
+    readySnapshots: TRACKS.flatMap(track =>
+      dailySnapshots({ ledger, catalog: catalog.forTrack(track), track, today }).map(snapshot => ({
+        track,
+        ...snapshot,
+      })),
+    ),
     log,
   };
 }

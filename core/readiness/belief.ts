@@ -33,14 +33,18 @@ export function drifted({ means, covariance }: Belief, variance: number): Belief
   return { means, covariance: [plusTimes(first, variance, [1]), ...rest] };
 }
 
+/** Answers that share a topic or a sitting tend to agree, so each counts for less than one. */
+const WORTH_OF_AN_ANSWER = 0.8;
+
 /** One step of an extended Kalman filter. */
 export function observed(belief: Belief, features: readonly number[], correct: boolean): Belief {
   const chance = logistic(logOddsOf(belief, features));
-  const information = chance * (1 - chance);
+  const surprise = WORTH_OF_AN_ANSWER * (Number(correct) - chance);
+  const information = WORTH_OF_AN_ANSWER * chance * (1 - chance);
   const reach = covarianceWith(belief, features);
   const damping = 1 + information * dot(reach, features);
   return {
-    means: plusTimes(belief.means, (Number(correct) - chance) / damping, reach),
+    means: plusTimes(belief.means, surprise / damping, reach),
     covariance: belief.covariance.map((row, index) =>
       plusTimes(row, (-information * (reach[index] ?? 0)) / damping, reach),
     ),

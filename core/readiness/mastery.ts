@@ -43,6 +43,12 @@ export function bandOf(mastery: number | null): Band {
   return mastery < 0.8 ? 'middle' : 'high';
 }
 
+/** A whole percent that never rounds up into the next band. */
+export function masteryPercent(mastery: number): number {
+  const percent = Math.round(100 * mastery);
+  return bandOf(percent / 100) === bandOf(mastery) ? percent : percent - 1;
+}
+
 /** The domain that loses the most exam points comes first. No mastery counts as 0. */
 export function weakestFirst(tallies: DomainTally[]): Domain[] {
   const pointsLost = (tally: DomainTally) => tally.domain.weight * (1 - (masteryOf(tally) ?? 0));

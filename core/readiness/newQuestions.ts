@@ -17,12 +17,12 @@ export interface NewQuestionEstimate {
 /** Nine learners in ten start between 34% and 84%. */
 const LEVEL = { mean: 0.5, deviation: 0.7 };
 /** Each new question teaches its topic about a point, but for some learners three or none. */
-const GAIN = { mean: 0.04, deviation: 0.05 };
+const GAIN = { mean: 0.05, deviation: 0.06 };
 /** A domain usually lies within eight points of the learner's level. */
 const DOMAIN = { mean: 0, deviation: 0.35 };
 
 /** Study elsewhere and forgetting move the level unseen. These are variances. */
-const DRIFT = { anAnswer: 0.012 ** 2, aDay: 0.015 ** 2 };
+const DRIFT = { anAnswer: 0.01 ** 2, aDay: 0.009 ** 2 };
 /** No set of questions is exactly as hard as the ones answered. */
 const QUESTION_SET_VARIANCE = 0.1 ** 2;
 const DEVIATIONS_FOR_90 = 1.645;
@@ -79,4 +79,11 @@ export function onNewQuestions(day: StudyDay): NewQuestionEstimate | null {
     high: scoreAt(margin),
     firstAttempts: attempts.length,
   };
+}
+
+/** Why a Ready Score differs from the estimate, as far as the answers show. */
+export function reasonForGap(score: number, basis: number, estimate: NewQuestionEstimate) {
+  if (score < estimate.low) return 'earlyMisses';
+  if (score <= estimate.high) return 'agree';
+  return basis > estimate.firstAttempts ? 'repeats' : 'strongStart';
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { ledgerLearner } from '../../test/support/ledgers';
 import { inScope } from '../content/catalog';
-import { bandOf, domainTallies, masteryOf, weakestFirst } from './mastery';
+import { bandOf, domainTallies, masteryOf, masteryPercent, weakestFirst } from './mastery';
 import { readyScore } from './readyScore';
 
 const talliesOf = ({ day }) => domainTallies(day.ledger, day.catalog);
@@ -57,4 +57,8 @@ test('labels and bands change at their thresholds', () => {
     'middle',
     'high',
   ]);
+});
+
+test('a percent never rounds up into a band that was not reached', () => {
+  expect([0.497, 0.5, 2 / 3, 0.796, 0.8].map(masteryPercent)).toEqual([49, 50, 67, 79, 80]);
 });

@@ -21,3 +21,6 @@ export { default as reviewHub } from './reviewHub.json';
 export { default as mixUps } from './mixUps.json';
 export { default as home } from './home.json';
 export { default as readiness } from './readiness.json';
+export { default as progress } from './progress.json';
+export { default as coach } from './coach.json';
+export { default as studyPlan } from './studyPlan.json';

@@ -8,8 +8,9 @@ import { Drawing } from '../../components/Drawing';
 import { ProgressBar } from '../../components/Progress';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useSweep } from '../readiness/useSweep';
 
-/** Home's one next step: today's set and, once that is done, the domain to study next. */
+/** Home's one next step: today's set, then the exam week's sweep or the domain to study next. */
 export function DailyTenCard({ done, studyNext }: { done: number; studyNext?: Domain }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,18 +36,29 @@ export function DailyTenCard({ done, studyNext }: { done: number; studyNext?: Do
           {progress}
         </Text>
       </Row>
-      {!finished && (
+      {finished ? (
+        <AfterDailyTen studyNext={studyNext} />
+      ) : (
         <Button
           label={t(done ? 'home.daily.continue' : 'home.daily.start')}
           onPress={() => navigation.navigate('DailyTen')}
         />
       )}
-      {finished && studyNext && (
-        <Button
-          label={t('readiness.studyNextIn', { domain: studyNext.name })}
-          onPress={() => navigation.navigate('Practice', { domainId: studyNext.id })}
-        />
-      )}
     </CreamCard>
+  );
+}
+
+function AfterDailyTen({ studyNext }: { studyNext?: Domain }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sweep = useSweep();
+  if (sweep) return <Button label={sweep.title} onPress={sweep.onPress} />;
+  return (
+    studyNext && (
+      <Button
+        label={t('readiness.studyNextIn', { domain: studyNext.name })}
+        onPress={() => navigation.navigate('Practice', { domainId: studyNext.id })}
+      />
+    )
   );
 }

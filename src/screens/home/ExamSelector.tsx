@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { countdownTo } from '../../../core/time/countdown';
+import { examCountdown } from '../../../core/readiness/pace';
 import { Icon, IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -14,14 +14,14 @@ export function ExamSelector() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { ledger, track, today } = useStudyDay();
-  const countdown = countdownTo(ledger.standing.preferences.examDate, today);
+  const day = useStudyDay();
+  const countdown = examCountdown(day);
   return (
     <Touchable onPress={() => navigation.navigate('Settings')} style={styles.selector}>
       <IconDisc icon={CalendarDays} tone="ink" size={36} />
       <View style={styles.words}>
         <Text variant="caption" color="secondary">
-          {t('home.exam.title', { track })}
+          {t('home.exam.title', { track: day.track })}
         </Text>
         <Text variant="label" weight="bold">
           {countdown.state === 'ahead'

@@ -23,7 +23,7 @@ export function ReadyBanner({
   const { t } = useTranslation();
   const { fontScale } = useLayout();
   const { ready, estimate } = readiness;
-  const score = ready.score === null ? null : Math.round(ready.score);
+  const { score } = ready;
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -44,7 +44,9 @@ export function ReadyBanner({
           </Text>
           {score !== null && (
             <Row gap="xs" wrap>
-              <Badge label={t(`readiness.score.reliability.${ready.reliability}`)} />
+              {ready.reliability !== 'high' && (
+                <Badge label={t(`readiness.score.reliability.${ready.reliability}`)} />
+              )}
               {ready.domainsCovered < ready.domainCount && (
                 <Badge label={t('readiness.score.covers', { ...ready })} />
               )}
@@ -55,10 +57,17 @@ export function ReadyBanner({
       </Row>
       {score === null && <Unlock {...readiness} />}
       <Divider />
-      <Text variant="label" weight="semiBold">
-        {estimate ? t('readiness.fresh.line', estimate) : t('readiness.fresh.lineNone')}
-      </Text>
+      <NewQuestionsLine estimate={estimate} />
     </Card>
+  );
+}
+
+export function NewQuestionsLine({ estimate }: Pick<Readiness, 'estimate'>) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="label" weight="semiBold">
+      {estimate ? t('readiness.fresh.line', estimate) : t('readiness.fresh.lineNone')}
+    </Text>
   );
 }
 

@@ -8,12 +8,14 @@ import type { StudyDay } from '../../../core/study/studyDay';
 
 export type Readiness = ReturnType<typeof useReadiness>;
 
+/** Both scores in whole points, and what to do about them. */
 export function useReadiness(day: StudyDay) {
   return useMemo(() => {
     const tallies = domainTallies(day.ledger, day.catalog);
+    const ready = readyScore(tallies);
     const estimate = onNewQuestions(day);
     return {
-      ready: readyScore(tallies),
+      ready: { ...ready, score: ready.score === null ? null : Math.round(ready.score) },
       estimate: estimate && mapValues(estimate, Math.round),
       baseline: baselineScore(day),
       unlock: nearestUnlock(tallies),

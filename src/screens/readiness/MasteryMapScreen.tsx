@@ -1,0 +1,44 @@
+import { chunk, clamp, range } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { domainTallies, weakestFirst } from '../../../core/readiness/mastery';
+import { Header } from '../../components/Header';
+import { Page } from '../../components/Page';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useStudyDay } from '../../hooks/useStudyDay';
+import { useLayout } from '../../theme';
+import { DomainTile } from './DomainTile';
+
+/** Room for the longest word of a domain's name, with the tile's margins. */
+const COLUMN_WIDTH = 160;
+const MOST_COLUMNS = 3;
+
+export default function MasteryMapScreen() {
+  const { t } = useTranslation();
+  const { width, fontScale } = useLayout();
+  const { ledger, catalog } = useStudyDay();
+  const tallies = useMemo(() => domainTallies(ledger, catalog), [ledger, catalog]);
+  const [next] = weakestFirst(tallies);
+  const columns = clamp(Math.floor(width / (COLUMN_WIDTH * fontScale)), 1, MOST_COLUMNS);
+  return (
+    <Page header={<Header title={t('navigation.MasteryMap')} />}>
+      <Text variant="small">{t('readiness.mastery.intro')}</Text>
+      {chunk(tallies, columns).map((row, index) => (
+        <Row key={index} align="stretch">
+          {range(columns).map(column => {
+            const tally = row[column];
+            return (
+              <Stack key={column} grow>
+                {tally && <DomainTile tally={tally} isNext={tally.domain === next} />}
+              </Stack>
+            );
+          })}
+        </Row>
+      ))}
+      <Text variant="caption" color="secondary" center>
+        {t('readiness.mastery.bands')}
+      </Text>
+    </Page>
+  );
+}
