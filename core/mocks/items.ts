@@ -13,6 +13,8 @@ export interface MockItem {
   correct: boolean;
 }
 
+const NONE_STRUCK: readonly string[] = [];
+
 export function mockItems(mock: Mock): MockItem[] {
   const sheet = answerSheet(mock);
   const scored = new Map(mock.result?.answers.map(answer => [answer.questionId, answer]));
@@ -20,7 +22,7 @@ export function mockItems(mock: Mock): MockItem[] {
     const {
       choices = [],
       flagged = false,
-      struckIds = [],
+      struckIds = NONE_STRUCK,
       spentMs = 0,
     } = sheet.get(questionId) ?? {};
     return {

@@ -10,10 +10,16 @@ const RENDERERS = { ...BLOCKS, ...INLINES };
 /** The renderers take every style from the theme. */
 const NO_STYLE = {};
 
-const Document = memo(function Document({ source }: { source: string }) {
+interface DocumentProps {
+  source: string;
+  /** Shows every link as plain words, for text that no editor has read. */
+  inertLinks?: boolean;
+}
+
+const Document = memo(function Document({ source, inertLinks }: DocumentProps) {
   return (
     <RenderHTML
-      source={{ html: toHtml(source) }}
+      source={{ html: toHtml(source, inertLinks) }}
       renderers={RENDERERS}
       baseStyle={NO_STYLE}
       enableUserAgentStyles={false}
@@ -24,18 +30,18 @@ const Document = memo(function Document({ source }: { source: string }) {
 
 /** Raw HTML, outside images and links that are not to the web show as plain words. */
 export function Markdown({
-  source,
   figures,
   findTerm,
   onTermPress,
-}: MarkdownOptions & { source: string }) {
+  ...document
+}: MarkdownOptions & DocumentProps) {
   const options = useMemo(
     () => ({ figures, findTerm, onTermPress }),
     [figures, findTerm, onTermPress],
   );
   return (
     <MarkdownContext value={options}>
-      <Document source={source} />
+      <Document {...document} />
     </MarkdownContext>
   );
 }

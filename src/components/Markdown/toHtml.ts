@@ -1,5 +1,5 @@
 import { escape } from 'es-toolkit';
-import { Marked, type TokenizerAndRendererExtension } from 'marked';
+import { Marked, type MarkedExtension, type TokenizerAndRendererExtension } from 'marked';
 import { TERM_LINK } from '../../../core/content/terms';
 
 const LEADING_TERM = new RegExp(`^${TERM_LINK.source}`);
@@ -19,7 +19,7 @@ const keyTerm: TokenizerAndRendererExtension = {
   renderer: ({ name, shown }) => `<dfn title="${escape(name)}">${escape(shown)}</dfn>`,
 };
 
-const markdown = new Marked({
+const DIALECT: MarkedExtension = {
   extensions: [keyTerm],
   // With nothing to recognize it, raw HTML is ordinary text, and is escaped as such.
   tokenizer: { html: () => undefined, tag: () => undefined },
@@ -33,6 +33,16 @@ const markdown = new Marked({
       return WEB_ADDRESS.test(href) ? `<a href="${escape(href)}">${words}</a>` : words;
     },
   },
+};
+
+const linked = new Marked(DIALECT);
+const unlinked = new Marked(DIALECT, {
+  renderer: {
+    link({ tokens }) {
+      return this.parser.parseInline(tokens);
+    },
+  },
 });
 
-export const toHtml = (source: string) => markdown.parse(source, { async: false });
+export const toHtml = (source: string, inertLinks = false) =>
+  (inertLinks ? unlinked : linked).parse(source, { async: false });

@@ -4,7 +4,23 @@ import { optionOrder } from '../../../core/study/practice';
 import type { MockKind } from '../../../core/wire/fields';
 import type { StartedMock } from '../../../core/wire/mocks';
 import type { TestLearner, TestServer } from '../../support/testServer';
+import { button } from './account';
 import { expect } from './fixtures';
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+export const rowsOf = (page: Page, name: string) =>
+  page.getByRole('list', { name }).getByRole('listitem');
+
+export async function letPass(page: Page, server: TestServer, time: number) {
+  server.clock.advance(time);
+  await page.clock.fastForward(time);
+}
+
+export async function submit(page: Page) {
+  await page.keyboard.press('s');
+  await button(page, 'Submit').click();
+}
 
 /** Starts a mock through the API, or fetches the open one, and knows how to sit it by keyboard. */
 export async function openMock(server: TestServer, learner: TestLearner, kind: MockKind) {

@@ -1,74 +1,57 @@
-import { omit, xor } from 'es-toolkit';
-import { useState } from 'react';
+import { uniq } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { mockItems, resumeNumber } from '../../../../core/mocks/items';
 import type { Mock } from '../../../../core/mocks/mock';
-import { optionOrder } from '../../../../core/study/practice';
-import { NeedsConnection } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
-import { QuestionView } from '../../../components/QuestionView';
-import { letterAt, optionShortcuts } from '../../../components/QuestionView/letters';
 import { Text } from '../../../components/Text';
 import { announce } from '../../../hooks/announce';
 import { useShortcuts } from '../../../hooks/useShortcuts';
-import { useCourse } from '../../../hooks/useStudyDay';
 import { finishMock } from '../../../store/study';
 import { useLayout } from '../../../theme';
 import { Calculator } from './Calculator';
+import { MockQuestion } from './MockQuestion';
 import { QuestionGrid } from './QuestionGrid';
 import { RunnerBar } from './RunnerBar';
 import { RunnerHeader } from './RunnerHeader';
 import { SubmitDialog } from './SubmitDialog';
 import { useStepTaker } from './useStepTaker';
 
-const OPTION_DIGITS = ['1', '2', '3', '4'];
-
 export function Sitting({ mock }: { mock: Mock }) {
   const { t } = useTranslation();
-  const { catalog } = useCourse();
   const { wide } = useLayout();
   const [number, setNumber] = useState(() => resumeNumber(mock));
   const [overlay, setOverlay] = useState<'grid' | 'submit' | null>(null);
   const [calculating, setCalculating] = useState(false);
 
-  const items = mockItems(mock);
+  const items = useMemo(() => mockItems(mock), [mock]);
   const total = items.length;
   const item = items[number - 1];
   if (!item) throw new Error(`The mock has no question ${number}`);
-  const { questionId, chosenId, flagged, struckIds } = item;
-  const question = catalog.question(questionId);
-  const options = question ? optionOrder(question, mock.id) : [];
+  const { questionId, flagged } = item;
+  // The question after this one is drawn in spare time, so that Next has only to show it.
+  const upcoming = items[useDeferredValue(number)] ?? item;
   const takeStep = useStepTaker(mock.id, questionId);
 
   const goTo = (wanted: number) => {
     setOverlay(null);
     if (wanted < 1 || wanted === number) return;
-    takeStep();
+    takeStep({ questionId });
     setNumber(wanted);
     announce(t('mocks.runner.title', { number: wanted, total }));
-  };
-  const choose = (optionId: string) => {
-    if (optionId === chosenId) return;
-    const restored = struckIds.includes(optionId) && { struckIds: xor(struckIds, [optionId]) };
-    takeStep({ chosenId: optionId, ...restored });
   };
   const askToSubmit = () => setOverlay('submit');
   const showGrid = () => setOverlay('grid');
   const closeOverlay = () => setOverlay(null);
   const previous = () => goTo(number - 1);
   const next = number === total ? askToSubmit : () => goTo(number + 1);
-  const toggleFlag = () => takeStep({ flagged: !flagged });
+  const toggleFlag = () => takeStep({ questionId, flagged: !flagged });
   const toggleCalculator = () => setCalculating(!calculating);
 
-  const optionKeys = optionShortcuts(options, optionId => {
-    choose(optionId);
-    const letter = letterAt(options.findIndex(({ id }) => id === optionId));
-    announce(t('mocks.runner.chose', { letter }));
-  });
   useShortcuts(
     {
-      ...(calculating ? omit(optionKeys, OPTION_DIGITS) : { ...optionKeys, Enter: next }),
+      Enter: calculating ? undefined : next,
       n: next,
       ArrowRight: next,
       p: previous,
@@ -108,21 +91,16 @@ export function Sitting({ mock }: { mock: Mock }) {
         </>
       }
     >
-      {question ? (
-        <QuestionView
-          question={question}
-          options={options}
-          chosenId={chosenId}
-          struckIds={struckIds}
-          onChoose={choose}
-          onStrike={optionId => takeStep({ struckIds: xor(struckIds, [optionId]) })}
+      {uniq([item, upcoming]).map(each => (
+        <MockQuestion
+          key={each.questionId}
+          mockId={mock.id}
+          item={each}
+          hidden={each !== item}
+          calculating={calculating}
+          takeStep={takeStep}
         />
-      ) : (
-        <NeedsConnection
-          title={t('mocks.questionPending.title')}
-          message={t('mocks.questionPending.message')}
-        />
-      )}
+      ))}
       {wide && Platform.OS === 'web' && (
         <Text variant="caption" color="secondary" center>
           {t('mocks.runner.keys')}
