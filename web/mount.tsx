@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Environment } from '../src/services/environment';
+import { keepShellOffline } from './offlineShell';
 
 export function mount(environment: Environment): void {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page has no #root');
   createRoot(root).render(<App environment={environment} />);
+  keepShellOffline();
 }

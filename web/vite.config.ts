@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { API_PATH } from '../core/wire/paths';
+import { palettes } from '../src/theme/palette';
 
 const SOURCES = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...SOURCES.map(extension => `.web${extension}`), ...SOURCES, '.json'];
@@ -21,9 +24,32 @@ export const baseConfig = (mode: string): UserConfig => ({
   build: { emptyOutDir: true, rolldownOptions: bundling },
 });
 
+const installable = () =>
+  VitePWA({
+    injectRegister: false,
+    manifest: {
+      name: 'Celerate',
+      short_name: 'Celerate',
+      description: 'RBT and BCBA exam prep',
+      theme_color: palettes.light.band,
+      background_color: palettes.light.band,
+      icons: [
+        { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
+        { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
+        { src: '/icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+      ],
+    },
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
+      navigateFallbackDenylist: [API_PATH, /^\/(admin|dev|\.well-known)\b/],
+      clientsClaim: true,
+    },
+  });
+
 export default defineConfig(({ mode }) =>
   mergeConfig(baseConfig(mode), {
     root: fileURLToPath(new URL('.', import.meta.url)),
+    plugins: [installable()],
     build: { outDir: '../dist/web' },
   }),
 );

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { API_PATH } from '../../core/wire/paths';
 import { EDITORS_PREFIX } from './access';
 import { notFound } from './errors';
 
-const API_PATH = /^\/(health|auth|content|sync|mocks|coach|billing|account)(\/|$)/;
 const HASHED_FILE = /[\\/]assets[\\/][^\\/]+$/;
 
 /** Which of the two browser apps an unrouted request is for, if either. */
@@ -30,7 +30,6 @@ export function servePages(app: FastifyInstance, folder: string): void {
       root,
       prefix,
       decorateReply: root === roots.web,
-      preCompressed: true,
       // Phones verify the sign-in link against .well-known/.
       dotfiles: 'allow',
       cacheControl: false,

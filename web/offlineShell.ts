@@ -1,0 +1,31 @@
+import { noop } from 'es-toolkit';
+import { registerSW } from 'virtual:pwa-register';
+import { MINUTE } from '../core/time/dates';
+import { useSession } from '../src/store/session';
+
+const LAST_RELOAD = 'reloaded-at';
+
+/** A screen's file is gone after a deploy. All progress is in storage, so a reload loses none. */
+function reloadIntoNewVersion(): void {
+  const canLoad = navigator.onLine || navigator.serviceWorker?.controller;
+  const justTried = Date.now() - Number(sessionStorage.getItem(LAST_RELOAD)) < MINUTE;
+  if (!canLoad || justTried) return;
+  sessionStorage.setItem(LAST_RELOAD, String(Date.now()));
+  location.reload();
+}
+
+/** Caches the app for offline use. A new version takes over at the next open, never in mid-study. */
+export function keepShellOffline(): void {
+  registerSW({
+    onNeedReload: noop,
+    onRegisteredSW(_, registration) {
+      if (!registration?.waiting) return;
+      navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+      registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+    },
+  });
+  window.addEventListener('vite:preloadError', reloadIntoNewVersion);
+
+  // Otherwise a browser that is short of space may evict the outbox.
+  useSession.subscribe(({ account }) => account && navigator.storage?.persist());
+}
