@@ -77,13 +77,13 @@
   rationale: "The resident’s welfare outranks the wishes of the party who pays. Meeting the need behind the calls benefits him and will probably reduce them too."
 - id: bcba-e1-q09
   level: apply
-  stem: "A guardian consented to a token system six months ago. The BCBA now wants to add response cost to it. What does respect for informed choice require?"
+  stem: "A guardian consented to a token system six months ago. Which change most clearly requires the BCBA to obtain informed consent again?"
   options:
-    - {text: "Describing the change and its effects in the next progress report", whyWrong: "A report after the fact informs the guardian but gives no chance to refuse."}
-    - {text: "Piloting the change briefly so that the guardian can judge from data", whyWrong: "A pilot is still implementation of a procedure that nobody has agreed to."}
-    - {text: "Explaining the change and getting new consent before it starts", correct: true}
-    - {text: "Having a peer review committee approve the change before it starts", whyWrong: "Peer review can add protection, but a committee cannot give the guardian’s permission."}
-  rationale: "Adding a punishment component is a substantial change. The earlier consent covered a different plan."
+    - {text: "Thinning the schedule as the plan describes", whyWrong: "The guardian agreed to this progression when she consented to the plan."}
+    - {text: "Rotating the backup reinforcers", whyWrong: "Refreshing what tokens can buy is routine upkeep of the same procedure."}
+    - {text: "Introducing response cost", correct: true}
+    - {text: "Graphing rate in place of count", whyWrong: "A different summary of the data changes nothing that the client experiences."}
+  rationale: "Taking tokens away adds a punishment component with new risks. That is a substantial change, which the earlier consent did not cover."
 - id: bcba-e1-q10
   level: apply
   vignette: "A BCBA learned that staff at a day program were eating lunch while a client waited unattended. She confirmed the facts, reviewed the code, consulted a mentor and weighed several responses. She then worked with the manager to stagger breaks and documented what was done."
@@ -99,7 +99,7 @@
   stem: "An analyst explains a plan’s risks, benefits and alternatives to an adult client, who restates them accurately. His case manager adds that he may lose his apartment unless he signs. He signs. Which element of informed consent is most in doubt?"
   options:
     - {text: "Capacity", whyWrong: "His accurate restatement suggests that he can understand and weigh the decision."}
-    - {text: "Disclosure", whyWrong: "Risks, benefits and alternatives were all laid out for him."}
+    - {text: "Information", whyWrong: "Risks, benefits and alternatives were all laid out for him."}
     - {text: "Documentation", whyWrong: "A signed form exists; the trouble is the pressure under which it was signed."}
     - {text: "Voluntariness", correct: true}
   rationale: "Consent given under a threatened loss of housing is not freely given, however well informed it is."

@@ -88,12 +88,12 @@
   rationale: "An adapted intervention must be both acceptable and effective. The next step is to revise it with the family, within their values."
 - id: bcba-e10-q10
   level: apply
-  stem: "A BCBA tells her director that she has never worked with a family headed by two fathers and would like such referrals sent elsewhere. The child’s needs are well within her skills. What does the code expect of her?"
+  stem: "A BCBA has never worked with a family headed by two fathers and fears making missteps. Their child’s needs are well within her skills, and she has an opening. What does the code expect of her?"
   options:
     - {text: "To refer the family on, as outside her scope of competence", whyWrong: "The clinical work is familiar, so routing away a type of family is discrimination."}
-    - {text: "To tell the fathers of her discomfort and let them decide", whyWrong: "This hands her problem to the family and signals that they are unwelcome."}
-    - {text: "To serve the family and get training or consultation as needed", correct: true}
-    - {text: "To treat the child and have a colleague meet with the parents", whyWrong: "Avoiding the parents gives this family a different, poorer service."}
+    - {text: "To match the family with an analyst who shares their background", whyWrong: "The fathers have not asked for this, and it sorts clients by identity instead of need."}
+    - {text: "To start the case now and get training as she needs it", correct: true}
+    - {text: "To finish a course on family diversity before she begins", whyWrong: "This child would wait for a service that other families get at once."}
   rationale: "Analysts treat people equitably and build the skills needed to serve diverse clients."
 - id: bcba-e10-q11
   level: apply

@@ -39,14 +39,14 @@
   rationale: "Direct measurement of one’s own behavior can reveal differences that self-report misses."
 - id: bcba-e11-q05
   level: analyze
-  vignette: "A BCBA is in a bitter custody dispute. She notices that she has been curt with a client’s divorced father and has left him off two emails, although he shares legal custody and has been cooperative. The child is progressing well."
-  stem: "What should she do first?"
+  vignette: "A BCBA is in a bitter custody dispute. She notices that she has been curt with a client’s divorced father and has left him off two emails. She restores equal communication and asks a colleague to check her messages, and the problem stops."
+  stem: "What else does the code require of her?"
   options:
-    - {text: "Tell the father why she has been finding him difficult", whyWrong: "This burdens a stakeholder with her personal situation."}
-    - {text: "Withdraw from all cases that involve divorced parents", whyWrong: "So broad a step disrupts clients before a lesser remedy has been tried."}
-    - {text: "Restore equal communication and seek consultation", correct: true}
-    - {text: "Keep watching the child’s data for any sign of an effect", whyWrong: "The effect on her work is already visible in how she treats the father."}
-  rationale: "When personal circumstances begin to affect professional conduct, the analyst corrects the conduct, gets support and documents the steps."
+    - {text: "Disclosing her circumstances to both parents", whyWrong: "The code does not ask her to burden stakeholders with her private life."}
+    - {text: "Transferring the case to an impartial colleague", whyWrong: "A transfer is for work that stays compromised, and her remedy has succeeded."}
+    - {text: "Documenting her steps and their outcome", correct: true}
+    - {text: "Declining divorced families until her dispute ends", whyWrong: "Turning people away by marital status would be discrimination."}
+  rationale: "When a personal challenge affects professional work, the analyst resolves the interference and records both the actions taken and the result."
 - id: bcba-e11-q06
   level: apply
   stem: "A technician is always punctual and cheerful. Her supervisor, who has little in common with her and has never checked her data sheets, rates her data accuracy as excellent. Which bias is most likely?"

@@ -4,6 +4,6 @@
 - {id: bcba-e12-c04, front: "Level of certainty that triggers a mandated report", back: "Reasonable suspicion"}
 - {id: bcba-e12-c05, front: "Whose location generally decides which license telehealth needs?", back: "The client’s location"}
 - {id: bcba-e12-c06, front: "Billing a costlier service than the one delivered", back: "Upcoding"}
-- {id: bcba-e12-c07, front: "A funder’s rule is stricter than the board’s. Which do you meet?", back: "The stricter rule"}
+- {id: bcba-e12-c07, front: "A funder and the board set different supervision minimums. Which do you meet?", back: "The stricter rule"}
 - {id: bcba-e12-c08, front: "IDEA review of whether misconduct arose from a disability", back: "Manifestation determination"}
 - {id: bcba-e12-c09, front: "Two things needed before research with clients begins", back: "Committee approval and research consent"}

@@ -10,13 +10,13 @@
   rationale: "Telehealth is generally regulated where the client is, so she needs that state’s license or an exemption under its law."
 - id: bcba-e12-q02
   level: analyze
-  vignette: "A 7-year-old shows a BCBA loop-shaped bruises and says that his uncle hit him with a cord. The clinic director, who knows the family well, says that she will look into it and asks the BCBA to hold off. The BCBA is a mandated reporter."
+  vignette: "A 7-year-old with loop-shaped bruises tells a BCBA that his uncle hit him, and a minute later says that he fell. He has made up stories before. The BCBA is a mandated reporter, and her director offers to look into the matter."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Interview the child further to confirm the account", whyWrong: "Investigation belongs to the authorities, and reasonable suspicion already exists."}
-    - {text: "Document the bruises and the director’s decision", whyWrong: "A record is needed, but a director cannot take over or postpone the duty."}
-    - {text: "Ask the parents about it before deciding", whyWrong: "This delays the report and could put the child at greater risk."}
-    - {text: "Report to child protective services now", correct: true}
+    - {text: "Ask the child open-ended questions to settle which account is true", whyWrong: "Investigation belongs to the authorities, and the marks and his first statement already justify suspicion."}
+    - {text: "Give the director a written, objective record to follow up", whyWrong: "A record is needed, but an internal inquiry cannot take over or postpone her duty."}
+    - {text: "Get a release from the parents and then file a report", whyWrong: "A disclosure that the law requires needs no consent, and asking could endanger him."}
+    - {text: "Call child protective services with what she has", correct: true}
   rationale: "The duty to report is personal and is triggered by reasonable suspicion, not by proof or a manager’s approval."
 - id: bcba-e12-q03
   level: apply
@@ -30,14 +30,14 @@
   rationale: "Disciplinary action by a licensing board must be self-reported within 30 days, even if it is being contested."
 - id: bcba-e12-q04
   level: analyze
-  vignette: "A client’s authorization expired on June 30, and the renewal took effect on July 8. A technician delivered three needed sessions during the gap. Several authorized hours went unused in June, and the billing clerk suggests moving the sessions to those dates."
-  stem: "What should the BCBA do?"
+  vignette: "A BCBA is also a trained and credentialed yoga teacher. At a parent’s request, she would like to spend the last 20 minutes of each visit leading the client in yoga, which is no part of the behavior plan. The insurer has authorized the visits as behavioral services."
+  stem: "What does the code require?"
   options:
-    - {text: "Use the June dates and explain the change in the clinical notes", whyWrong: "An internal note does not make a false claim accurate."}
-    - {text: "Bill them as make-up sessions dated after the renewal", whyWrong: "Moving the dates forward is as false as moving them back."}
-    - {text: "Seek retroactive approval for the sessions delivered in the gap", correct: true}
-    - {text: "Use the June dates if the family confirms the sessions took place", whyWrong: "The family can confirm the service but cannot authorize misdating it."}
-  rationale: "Claims must show what happened and when. A gap in authorization is taken up openly with the funder."
+    - {text: "Adding the nonbehavioral disclaimer to each claim", whyWrong: "The disclaimer belongs beside descriptions of the service and does not make it billable as behavior analysis."}
+    - {text: "Collecting data on the yoga in order to bill for it", whyWrong: "Measuring an activity does not turn it into the service that was authorized."}
+    - {text: "Leaving those minutes off the behavioral claims", correct: true}
+    - {text: "Giving up yoga teaching while she is certified", whyWrong: "Analysts may offer other services for which they are qualified if they keep them separate."}
+  rationale: "Claims must show what was delivered. Nonbehavioral services are neither provided nor billed under an authorization for behavioral ones."
 - id: bcba-e12-q05
   level: apply
   stem: "The certification board requires supervision for at least 5% of an RBT’s service hours. A funder’s contract requires 10% for its members. An RBT works 120 hours this month, all with that funder’s members. What is the least supervision that satisfies both, if the same hours count for each?"
@@ -59,7 +59,7 @@
   rationale: "At the age of majority, the right to consent passes to the client unless a legal process assigns it to someone else."
 - id: bcba-e12-q07
   level: apply
-  stem: "A school proposes to expel a student who has an IEP after he damages a classroom. Under IDEA, what must the team decide before this change of placement goes ahead?"
+  stem: "A school decides to expel a student who has an IEP after he damages a classroom. Under IDEA, what must the team determine within 10 school days of that decision?"
   options:
     - {text: "Whether he still meets the criteria for special education services", whyWrong: "Eligibility is not reopened because of a disciplinary incident."}
     - {text: "Whether the conduct arose from his disability or a failure to follow the IEP", correct: true}
@@ -68,14 +68,14 @@
   rationale: "A disciplinary change of placement requires a manifestation determination, which asks about the disability and the implementation of the IEP."
 - id: bcba-e12-q08
   level: apply
-  vignette: "A newly hired BCBA is licensed but is still waiting for an insurer to approve her as a provider. The contract has no provision for billing under another clinician. Her director proposes that she see the insurer’s members now and list a colleague, who has no part in the cases, as the provider."
-  stem: "How should she respond?"
+  vignette: "A newly hired BCBA has met every state requirement to practice. An insurer has approved 20 hours a week for her client. It pays the claims for sessions led by her colleague but rejects identical claims for sessions that she led."
+  stem: "Which requirement is most likely unmet?"
   options:
-    - {text: "Agree, provided that the colleague cosigns each of her notes", whyWrong: "A cosignature does not make the colleague the person who gave the service."}
-    - {text: "Agree, provided that the families are told and give consent", whyWrong: "The false statement is made to the insurer, and telling families does not cure it."}
-    - {text: "Agree, and correct the claims once she is approved", whyWrong: "Planning to fix a claim later means knowingly filing a false one now."}
-    - {text: "Decline, even if her start with these clients is delayed", correct: true}
-  rationale: "Claims must identify the actual provider. Licensure does not substitute for a funder’s credentialing."
+    - {text: "Certification", whyWrong: "As a BCBA she already holds the board’s credential."}
+    - {text: "Prior authorization", whyWrong: "The hours were approved in advance, and the colleague’s claims are paid under that approval."}
+    - {text: "Medical necessity", whyWrong: "The client’s need is the same whichever analyst leads the session."}
+    - {text: "Credentialing", correct: true}
+  rationale: "A funder approves each provider in a step of its own. Until it has approved her, she must not get around the problem by billing under the colleague’s name."
 - id: bcba-e12-q09
   level: analyze
   vignette: "A BCBA plans to assign her clinic’s clients at random to two common prompting methods, in order to publish the comparison. All of the families have consented to treatment, and either method would be acceptable care."
@@ -90,10 +90,10 @@
   level: apply
   stem: "A BCBA’s assessment supports 25 hours a week. The insurer authorizes 10. What is the most appropriate response?"
   options:
-    - {text: "Revise the report so that it recommends the 10 hours", whyWrong: "A recommendation should reflect assessed need, not the funder’s decision."}
-    - {text: "Postpone services until the full 25 hours are approved", whyWrong: "The client would go without help that is available now."}
-    - {text: "Serve the 10 hours, tell the family of the gap and appeal", correct: true}
-    - {text: "Make up the other hours under the caregiver training code", whyWrong: "Billing one service as another is a false claim."}
+    - {text: "Amend the recommendation to match the authorization", whyWrong: "A recommendation should reflect assessed need, not the funder’s decision."}
+    - {text: "Hold services until the effective dosage is approved", whyWrong: "The client would go without help that is available now."}
+    - {text: "Start at 10 hours and contest the decision", correct: true}
+    - {text: "Refer the family elsewhere for lack of funding", whyWrong: "Funding has been limited, not ended, and another provider would face the same limit."}
   rationale: "The analyst works within the authorization, is open about its limits and advocates for the level of service that the data support."
 - id: bcba-e12-q11
   level: recall

@@ -29,14 +29,14 @@
   rationale: "Copying is maintained by an immediate, certain saving of effort. Lowering the effort of honest notes and adding frequent consequences changes that contingency."
 - id: bcba-e2-q04
   level: apply
-  vignette: "A BCBA notices that a colleague’s new conference slides use a published diagram with no credit to its author. The talk is next month. The two get along well, and she has seen nothing like this from him before."
-  stem: "What should she do first?"
+  vignette: "A BCBA sees a fellow analyst accept a $50 gift card from a client’s parent. The two analysts get along well, and she has seen nothing like this from him before. Their agency has no policy on reporting such matters."
+  stem: "What does the code expect her to do first?"
   options:
-    - {text: "Ask the clinical director to review his slides for other lapses", whyWrong: "Going to management fits a problem that a direct conversation has failed to fix."}
-    - {text: "Write to the diagram’s author to request permission for him", whyWrong: "Getting permission is his job, and he would learn nothing about the problem."}
-    - {text: "Keep a dated record and watch for a second instance", whyWrong: "Waiting lets a preventable violation go ahead next month."}
-    - {text: "Point out the omission to him in person", correct: true}
-  rationale: "The problem is minor, nobody is in danger and it is easy to fix, so a direct, documented conversation comes first."
+    - {text: "File a Notice of Alleged Violation", whyWrong: "A formal notice is for conduct that is too serious for a conversation or that continues after one."}
+    - {text: "Explain the gift limit to the client’s parent", whyWrong: "The duty to decline is his, and she has no role with this family."}
+    - {text: "Give the clinical director a dated account", whyWrong: "Going to management fits a problem that is unsafe to raise directly or that a conversation has failed to fix."}
+    - {text: "Raise it with him directly, documenting the outcome", correct: true}
+  rationale: "The gift exceeds the limit, but nobody is in danger and he can easily return it. A direct, documented conversation comes first."
 - id: bcba-e2-q05
   level: analyze
   vignette: "In March, a BCBA showed a fellow analyst, who owns their small practice, that he was signing for supervision meetings that had not occurred. He agreed to stop. In May she sees three new forms that he signed for dates when he was on a wilderness trip. She has copies of the forms and her March notes."
@@ -67,14 +67,14 @@
   rationale: "Certification, licensure and funding are separate systems, and one act can bring consequences from all of them."
 - id: bcba-e2-q08
   level: apply
-  vignette: "A clinic director tells a BCBA to record 45-minute visits as full hours, saying that this is company policy and that the company will take responsibility. The BCBA is salaried and gains nothing from the difference."
-  stem: "What should the BCBA do?"
+  vignette: "For a month, a salaried BCBA followed a company policy of recording 45-minute visits as full hours, and the claims were paid. On realizing that this is false billing, she starts entering the actual times and objects to the policy in writing."
+  stem: "What else does the code require of her?"
   options:
-    - {text: "Enter the actual times despite the policy, objecting in writing", correct: true}
-    - {text: "Get the instruction in writing before following the policy", whyWrong: "A written order documents the director’s role but does not excuse the analyst’s false entries."}
-    - {text: "Follow the policy while the compliance office reviews it", whyWrong: "Each padded entry made during the review is another false claim."}
-    - {text: "Ask the certification board to sanction the company", whyWrong: "The board has authority over individuals, not organizations, and her own entries still need to be true."}
-  rationale: "Analysts are personally accountable for accurate billing. An employer’s policy is a conflict to raise and document, not a defense."
+    - {text: "Seeing that the funder is told of the past claims", correct: true}
+    - {text: "Filing a notice against the company with the certification board", whyWrong: "The board has authority over individuals, not organizations."}
+    - {text: "Making up the missing minutes to each client at no charge", whyWrong: "Extra time now would leave last month’s claims false and the funder unaware."}
+    - {text: "Resigning unless the company withdraws its policy", whyWrong: "She must work to resolve the conflict, but leaving is not required and would correct no claim."}
+  rationale: "An employer’s policy is no defense. An analyst who discovers inaccurate billing informs the relevant parties, corrects it and documents the steps."
 - id: bcba-e2-q09
   level: apply
   stem: "An analyst forgets to read the allergy list in a client’s file and uses a snack that sends the client to urgent care. Which term best describes the legal risk?"
@@ -86,14 +86,14 @@
   rationale: "Harm that results from failing to take the care a reasonable professional would take is negligence; intent is not required."
 - id: bcba-e2-q10
   level: analyze
-  vignette: "Arriving early at a group home, a BCBA sees a fellow analyst slap a resident and lock her in a closet. The BCBA gets the resident out and makes sure that she is safe. The colleague, a longtime friend, is tearful and asks to talk it over."
-  stem: "What should the BCBA do next?"
+  vignette: "Arriving early at a group home for adults, a BCBA sees a fellow analyst slap a resident and lock her in a closet. The BCBA gets the resident out and makes sure that she is safe. The colleague is both certified and licensed."
+  stem: "With whom must the BCBA take this up first?"
   options:
-    - {text: "Hear the colleague out and try to resolve it informally", whyWrong: "Informal resolution is for lesser matters; witnessed abuse triggers a legal duty."}
-    - {text: "Submit a notice to the certification board and await its guidance", whyWrong: "A board notice may follow, but the board cannot protect the resident and does not replace the legal report."}
-    - {text: "Report the incident to protective services immediately", correct: true}
-    - {text: "Give the home’s manager the facts for an internal investigation", whyWrong: "Telling the manager is reasonable, yet an internal inquiry does not satisfy the duty to report abuse."}
-  rationale: "Abuse of a vulnerable adult goes to the authorities first. Professional and employer channels come afterward."
+    - {text: "The colleague, in private", whyWrong: "Informal resolution is for lesser matters; witnessed abuse triggers a legal duty."}
+    - {text: "The certification board", whyWrong: "A notice may follow, but the board cannot protect the resident and does not replace the legal report."}
+    - {text: "Adult protective services", correct: true}
+    - {text: "The state licensing board", whyWrong: "A complaint about the license can wait until an agency that can protect the resident has been told."}
+  rationale: "Abuse of a vulnerable adult goes to the protective authorities first. Reports to professional bodies come afterward."
 - id: bcba-e2-q11
   level: apply
   stem: "An analyst once signed a note a day late. Later she began signing notes unread, and now she signs for visits that she assumes took place. Each step seemed minor to her. What does the pattern illustrate?"

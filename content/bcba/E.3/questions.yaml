@@ -1,13 +1,13 @@
 - id: bcba-e3-q01
   level: analyze
   vignette: "A BCBA has spent eight years teaching language to preschoolers. A family asks her to treat their teenager’s eye gouging, which has already damaged a retina. She has never treated severe self-injury and cannot find an expert to oversee her. A specialty program 20 minutes away has an opening."
-  stem: "What should she do?"
+  stem: "What should she do, and why?"
   options:
-    - {text: "Refer the family to the specialty program", correct: true}
-    - {text: "Accept once the family consents to her inexperience", whyWrong: "Candor is good, but a family’s consent does not supply the missing skill."}
-    - {text: "Complete the assessment and then decide on a referral", whyWrong: "Assessing dangerous self-injury is itself specialized work, and it would delay qualified care."}
-    - {text: "Accept, using only reinforcement procedures", whyWrong: "Reinforcement-based plans can still go badly wrong with behavior that threatens sight."}
-  rationale: "The risk is high, the problem is far from her training, no oversight is available and a qualified provider is. Referral protects the client."
+    - {text: "Refer, as the case is outside her scope of competence", correct: true}
+    - {text: "Refer, as the case is outside her scope of practice", whyWrong: "Treating self-injury belongs to the profession; what is missing is her own training."}
+    - {text: "Accept, as the family can consent to her inexperience", whyWrong: "Candor is good, but a family’s consent does not supply the missing skill."}
+    - {text: "Accept, as she can document her study along the way", whyWrong: "Preparation has to come before work in a new area, and reading is too little when sight is at stake."}
+  rationale: "The work is behavior analytic but far from her training. With high risk, no oversight and a qualified provider nearby, she refers."
 - id: bcba-e3-q02
   level: analyze
   vignette: "The one BCBA in a rural county has toilet trained many young children. He is asked to help a 19-year-old with the same skill; a physician has ruled out medical causes. A colleague who specializes in adult continence offers weekly video oversight. The nearest other provider has a year’s waiting list."

@@ -49,14 +49,14 @@
   rationale: "In public forums analysts give general information and direct people to individual services; they do not advise on a specific case."
 - id: bcba-e5-q06
   level: analyze
-  vignette: "A clinic enrolled 50 children in a program. Thirty left early, most of them for lack of progress. Of the 20 who finished, 18 met their goals. A draft brochure says, “90% of our children meet their goals.”"
-  stem: "Which revision best meets the duty to be truthful?"
+  vignette: "A clinic enrolled 50 children in a program. Thirty left early, most of them for lack of progress. Of the 20 who finished, 18 met their goals. The one outcome statement in a draft brochure reads, “Of the children who complete our program, 90% meet their goals.”"
+  stem: "How should the clinic’s BCBA judge this statement under the code?"
   options:
-    - {text: "“Of the children who complete our program, 90% meet their goals.”", whyWrong: "The arithmetic is right, but it hides that most children left because they were not improving."}
-    - {text: "“Up to 90% of our children meet their goals; individual results may vary.”", whyWrong: "A stock caution leaves the inflated impression in place."}
-    - {text: "“Most of our children meet their goals with evidence-based care.”", whyWrong: "Eighteen of 50 is 36%, so the clinic cannot claim most."}
-    - {text: "“Of 50 children enrolled, 20 finished and 18 of those met their goals.”", correct: true}
-  rationale: "Statements can mislead by what they omit. Reporting those who left lets readers judge the outcome fairly."
+    - {text: "Acceptable, as it names the group that was counted", whyWrong: "The arithmetic is right, but readers cannot tell that most children left, largely because they were not improving."}
+    - {text: "Acceptable, once a note adds that results may vary", whyWrong: "A stock caution leaves the inflated impression in place."}
+    - {text: "Unacceptable, as advertisements may not cite success rates", whyWrong: "Outcome figures may be advertised when they give a fair picture."}
+    - {text: "Unacceptable, as it misleads through what it omits", correct: true}
+  rationale: "A public statement can be literally true and still deceive. Just 18 of the 50 children enrolled, or 36%, are known to have met their goals."
 - id: bcba-e5-q07
   level: apply
   stem: "A BCBA who is also a trained aromatherapist wants to list both services on her website. What does the code require?"

@@ -1,12 +1,12 @@
 - id: bcba-e6-q01
   level: analyze
   vignette: "For six weeks, a father has rarely carried out a 40-minute bedtime program. The BCBA has reminded him at each visit and recorded the reminders. He recently began working evening shifts. The agency’s service agreement lists lack of caregiver participation as grounds for discharge."
-  stem: "What should the BCBA do next?"
+  stem: "Has the code’s condition for discontinuing over nonparticipation been met?"
   options:
-    - {text: "Give written notice of discharge along with referrals", whyWrong: "Discharge follows real efforts to remove barriers, and reminders did not address his shifts."}
-    - {text: "Set a participation deadline, citing the agreement", whyWrong: "A deadline adds pressure but leaves him at work during bedtime."}
-    - {text: "Retrain him on the program with modeling and rehearsal", whyWrong: "Nothing suggests that he lacks the skill; he lacks the time."}
-    - {text: "Work out with him a version that fits his new schedule", correct: true}
+    - {text: "No, because he has yet to get a written warning", whyWrong: "A warning is not the missing step, and it would leave him at work during bedtime."}
+    - {text: "Yes, because her repeated efforts are documented", whyWrong: "Reminders are on record, but they do nothing about his evening shifts."}
+    - {text: "Yes, because the signed agreement names this ground", whyWrong: "Listing a ground gives notice of it; the analyst must still try to solve the problem first."}
+    - {text: "No, because a barrier has yet to be addressed", correct: true}
   rationale: "Nonparticipation justifies discontinuation only after appropriate attempts to address barriers. An obvious barrier here has not been touched."
 - id: bcba-e6-q02
   level: apply
@@ -79,13 +79,13 @@
   rationale: "Ending supervision should minimize harm to the trainee while keeping the documentation truthful."
 - id: bcba-e6-q09
   level: analyze
-  vignette: "After 14 months, a client’s food refusal has not improved. Procedural integrity is high. The BCBA has reassessed twice, revised the plan four times and followed an expert consultant’s advice. The family is content to continue and funding is secure."
+  vignette: "After 14 months, a client’s food refusal has not improved. Procedural integrity is high. The BCBA has reassessed twice, revised the plan four times, doubled the hours and followed an expert consultant’s advice. The family is content to continue and funding is secure."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Continue, since the family has made an informed choice", whyWrong: "Contentment and funding do not justify a service that is not helping."}
-    - {text: "Rewrite the goals so that current performance shows progress", whyWrong: "Lowering the bar changes the report, not the client’s eating."}
-    - {text: "Retrain the technicians and collect three more months of data", whyWrong: "Integrity is already high, so retraining addresses no known problem."}
-    - {text: "Discuss a transition to an interdisciplinary feeding program", correct: true}
+    - {text: "Renew the family’s informed consent and continue", whyWrong: "Willingness and funding do not justify a service that is not helping."}
+    - {text: "Maintain services until the discharge criteria are met", whyWrong: "Meeting goals is one reason to end services, and lack of benefit is another."}
+    - {text: "Close the case this week with a discharge summary", whyWrong: "The client still needs feeding treatment, so an ending with no handover risks abandonment."}
+    - {text: "Start planning a transfer to another provider", correct: true}
   rationale: "When a client is not benefiting after reasonable revisions and consultation, the analyst moves toward a provider more likely to help."
 - id: bcba-e6-q10
   level: recall

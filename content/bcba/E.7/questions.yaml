@@ -51,39 +51,39 @@
   vignette: "A client’s mother has started texting the BCBA at night about her divorce. The BCBA has replied supportively and shared stories of her own. This week she noticed that she was putting off telling the mother about poor follow-through with the plan."
   stem: "What should the BCBA do first?"
   options:
-    - {text: "Transfer the case to a colleague before the next scheduled visit", whyWrong: "A transfer disrupts the child’s care and is premature before boundaries have been tried."}
-    - {text: "Talk with her about resetting their roles, and suggest other support", correct: true}
-    - {text: "Reply more slowly and briefly until the texts fade out", whyWrong: "Unexplained withdrawal confuses the mother and leaves the problem unnamed."}
-    - {text: "Have a technician deliver the feedback about follow-through", whyWrong: "This works around her impaired objectivity without resolving it."}
+    - {text: "Transfer the case under a written transition plan", whyWrong: "A transfer disrupts the child’s care and is premature before boundaries have been tried."}
+    - {text: "Explain to the mother that the personal exchanges must end", correct: true}
+    - {text: "Stay supportive and have a peer review her decisions", whyWrong: "Safeguards are for an overlap that cannot be ended, and this one can."}
+    - {text: "Move the talks about the divorce into caregiver training", whyWrong: "A daytime slot would make her the mother’s counselor, which is still a second role."}
   rationale: "A friendship is forming and already affects clinical behavior. The first step is to address it directly and restore a single role."
 - id: bcba-e7-q07
   level: analyze
   vignette: "A supervisor asks her trainee to house-sit for two weeks at the going rate. The trainee, whose final evaluation is next month, agrees at once and says that she is glad to help."
-  stem: "Why does the trainee’s agreement fail to settle the matter?"
+  stem: "How does the code treat this arrangement?"
   options:
-    - {text: "It was given aloud instead of in writing", whyWrong: "A signature would be given under the same pressure."}
-    - {text: "The hours cannot count toward her fieldwork", whyWrong: "That is true, but the risk would remain if nobody tried to count them."}
-    - {text: "She may not feel free to refuse her evaluator", correct: true}
-    - {text: "The payment is above the limit for gifts", whyWrong: "Fair pay for work is not a gift; it creates a second, employer role."}
-  rationale: "The power differential makes a supervisee’s consent to a second relationship unreliable."
+    - {text: "As bartering that needs a written agreement", whyWrong: "Nothing is being traded for supervision; the trainee would be paid in money for a separate job."}
+    - {text: "As a gift that exceeds the permitted value", whyWrong: "Fair pay for work is not a gift, whatever the amount."}
+    - {text: "As a multiple relationship to be avoided", correct: true}
+    - {text: "As personal conduct that is beyond its reach", whyWrong: "Dealings with a person whom she evaluates bear on her professional role."}
+  rationale: "The supervisor would become her trainee’s private employer. Ready agreement is weak protection, since a trainee may not feel free to refuse an evaluator."
 - id: bcba-e7-q08
   level: analyze
-  vignette: "A BCBA and an RBT whom she currently supervises would like to start dating. The RBT raised the idea. Their employer permits relationships between coworkers that are disclosed to human resources."
-  stem: "Which statement is accurate under the code?"
+  vignette: "A clinical director is revising her agency’s policy on romantic relationships. She wants it to forbid what the Ethics Code for Behavior Analysts forbids, and no more. She tests her draft against four cases."
+  stem: "Which conduct by a BCBA does the code permit?"
   options:
-    - {text: "They may not date while she remains the RBT’s supervisor", correct: true}
-    - {text: "They may date once both have signed the employer’s disclosure", whyWrong: "An employer’s looser policy does not lift the code’s prohibition."}
-    - {text: "They may date if a second BCBA cosigns the evaluations", whyWrong: "Safeguards are for unavoidable overlaps, and she would still hold power over the RBT."}
-    - {text: "They may date, since the RBT was the one who asked", whyWrong: "Who asked first does not change the power differential or the risk to her judgment."}
-  rationale: "Romantic relationships with current supervisees are prohibited, whatever the consent, disclosure or safeguards."
+    - {text: "Dating a former trainee a month after the documented end of supervision", correct: true}
+    - {text: "Dating a former client’s father 18 months after the documented discharge", whyWrong: "The wait for former clients and stakeholders is at least two years."}
+    - {text: "Supervising a former partner four months after their relationship ended", whyWrong: "At least six months must pass before a former partner is accepted as a supervisee."}
+    - {text: "Dating a current supervisee after a second BCBA takes over her evaluations", whyWrong: "No safeguard makes romance acceptable while the supervision continues."}
+  rationale: "For former supervisees and trainees the code sets no waiting period. The two must be able to document that the professional relationship has ended."
 - id: bcba-e7-q09
   level: apply
-  stem: "A client needs occupational therapy. The BCBA’s husband owns one of three suitable practices in town. How should she make the referral?"
+  stem: "A client needs occupational therapy. The BCBA’s husband owns one of three suitable practices in town. What does the code require of her referral?"
   options:
-    - {text: "List all three and keep her marriage out of it", whyWrong: "Silence hides an interest that the family would want to weigh."}
-    - {text: "Recommend his practice, to ease coordination", whyWrong: "Convenience does not justify steering a client toward her household’s income."}
-    - {text: "List all three and disclose the connection", correct: true}
-    - {text: "Ask the family to search for a provider on their own", whyWrong: "This avoids the conflict by withholding help that the client needs."}
+    - {text: "Leaving his practice off any list that she gives", whyWrong: "She may name a suitable provider to whom she is connected, as long as the family is told."}
+    - {text: "Having a colleague with no tie choose the provider", whyWrong: "The code does not take the referral out of her hands, and the choice belongs to the family."}
+    - {text: "Giving several names and disclosing any tie to them", correct: true}
+    - {text: "Clearing the conflict of interest with the board", whyWrong: "The board does not approve referrals; it is the family that needs the information."}
   rationale: "Referrals are based on client need, include several options where possible and disclose any relationship with a provider."
 - id: bcba-e7-q10
   level: apply

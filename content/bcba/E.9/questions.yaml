@@ -11,22 +11,22 @@
 - id: bcba-e9-q02
   level: analyze
   vignette: "A BCBA grew up in a Punjabi Sikh household and is assigned a Punjabi Sikh family. To save them time, she skips the intake questions on diet, religious practice and family roles and fills in the answers herself."
-  stem: "What is the main flaw in her approach?"
+  stem: "Which concept best describes her error?"
   options:
-    - {text: "She entered a multiple relationship with the family", whyWrong: "Belonging to the same broad community does not create a second role."}
-    - {text: "She judged the family’s customs inferior to her own", whyWrong: "She assumed similarity and made no negative judgment."}
-    - {text: "She recorded details that are irrelevant to treatment", whyWrong: "Diet, observance and roles can all matter to treatment, so they should have been asked about."}
-    - {text: "She took a shared identity to mean shared practices", correct: true}
-  rationale: "Practices vary widely within any group. Humility applies as much to families who seem similar as to those who seem different."
+    - {text: "Affinity bias", whyWrong: "That would be favoring this family over others because they resemble her."}
+    - {text: "Ethnocentrism", whyWrong: "That would be judging another group’s customs by her own, and she passed no judgment."}
+    - {text: "Multiple relationship", whyWrong: "Belonging to the same broad community does not create a second role."}
+    - {text: "Stereotype", correct: true}
+  rationale: "She applied beliefs about a group to one household without asking. Being a member of the group does not make that safe, since practices vary widely within it."
 - id: bcba-e9-q03
   level: apply
-  stem: "Which statement by a supervisor best shows cultural humility, as distinct from cultural competence?"
+  stem: "Which statement by a supervisor best shows cultural humility, as distinct from cultural competence or responsiveness?"
   options:
-    - {text: "“I keep finding assumptions of mine that I need to question.”", correct: true}
-    - {text: "“I have studied the customs of each community that we serve.”", whyWrong: "Acquired knowledge about groups is the emphasis of competence."}
-    - {text: "“I can conduct a full intake interview in three languages.”", whyWrong: "This is a valuable skill, not a stance of self-examination."}
-    - {text: "“I know which holidays to avoid when I schedule our visits.”", whyWrong: "This applies facts about groups and involves no look at oneself."}
-  rationale: "Humility is continuing self-examination, whereas competence refers to knowledge and skills that have been acquired."
+    - {text: "“I read lateness as disrespect because of how I was raised.”", correct: true}
+    - {text: "“I have learned how elders are greeted in each community we serve.”", whyWrong: "Acquired knowledge about groups is the emphasis of competence."}
+    - {text: "“I rebuilt this plan around the family’s prayer times.”", whyWrong: "Changing services to fit a family is responsiveness."}
+    - {text: "“I bring in an interpreter whenever a parent would like one.”", whyWrong: "Providing language access adapts the service and involves no look at oneself."}
+  rationale: "Humility is continuing examination of one’s own assumptions. Competence is acquired knowledge and skill, and responsiveness is changing what one does."
 - id: bcba-e9-q04
   level: apply
   vignette: "A trainee tells her supervisor that he has been mispronouncing her name for three months and that the nickname he sometimes uses bothers her. He is embarrassed."
@@ -61,10 +61,10 @@
   vignette: "A family ties a small protective amulet on a cord around their toddler’s neck. The child has pica and has twice had the amulet in the back of her mouth during sessions. The BCBA knows little about the custom."
   stem: "Which response best combines humility with her other duties?"
   options:
-    - {text: "Take the amulet off for sessions and put it back on afterward", whyWrong: "Acting alone disregards its meaning and leaves the risk in place for the rest of the day."}
-    - {text: "Study the tradition in depth before raising it with the family", whyWrong: "A choking hazard cannot wait on background reading."}
-    - {text: "Have staff block mouthing and leave the family’s custom unquestioned", whyWrong: "Silence keeps from the parents a danger that they need to know about."}
-    - {text: "Raise the choking risk now, inviting ideas for keeping the custom safely", correct: true}
+    - {text: "Ask the family what it means to them, and raise safety once trust has grown", whyWrong: "Curiosity is right, but a choking hazard cannot wait on rapport."}
+    - {text: "Consult a leader of their community, and then approach the family", whyWrong: "This delays the warning and looks to an outsider for what the parents can explain."}
+    - {text: "Respect the custom as the family’s choice, and block mouthing in sessions", whyWrong: "The parents would not learn of a danger that lasts all day."}
+    - {text: "Tell the family today that it is unsafe as worn, and seek their ideas", correct: true}
   rationale: "Humility does not mean withholding expertise. The analyst names the risk and treats the family as the authority on the practice."
 - id: bcba-e9-q08
   level: apply

@@ -50,23 +50,23 @@
   rationale: "An IEP states present levels, annual goals and the services that the school must provide."
 - id: bcba-f1-q06
   level: apply
-  vignette: "While preparing a preference assessment for a man who has had a stroke, a BCBA reads in his chart that he has dysphagia and is limited to pureed food. His daughter has suggested pretzels and nuts, his old favorites."
-  stem: "How should the record affect the assessment?"
+  vignette: "A BCBA is preparing a preference assessment for a man who has had a stroke. His daughter suggests pretzels and nuts, his old favorites. The BCBA first reads the conditions listed in his chart."
+  stem: "Which entry would most directly contraindicate those items?"
   options:
-    - {text: "Any foods offered should fit his prescribed diet", correct: true}
-    - {text: "The favorites should be offered in very small pieces", whyWrong: "Small hard pieces still violate a pureed diet."}
-    - {text: "The favorites may be used with his daughter’s consent", whyWrong: "A relative’s consent does not remove the risk of choking."}
-    - {text: "The assessment should wait until his swallowing recovers", whyWrong: "Safe foods and activities can be assessed now."}
-  rationale: "One purpose of record review is to find contraindications before assessment begins."
+    - {text: "Dysphagia", correct: true}
+    - {text: "Aphasia", whyWrong: "A language impairment affects how he is asked to choose, not what he can safely eat."}
+    - {text: "Dysgraphia", whyWrong: "Trouble with writing has no bearing on offering foods."}
+    - {text: "Hemianopia", whyWrong: "Loss of half of the visual field affects where the items should be placed."}
+  rationale: "Dysphagia is difficulty swallowing, which makes hard, dry foods dangerous. One purpose of record review is to find such risks before assessment begins."
 - id: bcba-f1-q07
   level: apply
-  stem: "At intake, a mother mentions that a neurologist at another practice evaluated her son last year. The BCBA would like to get the report from that office. What is needed first?"
+  stem: "A mother has signed a service agreement and a consent to assessment, neither of which mentions other providers. The BCBA wants to ask an outside neurologist for her son’s report. What does the code call for first?"
   options:
-    - {text: "A referral from the pediatrician", whyWrong: "A referral arranges care; it does not permit the release of records."}
-    - {text: "The mother’s written authorization", correct: true}
-    - {text: "Approval from the child’s insurer", whyWrong: "The funder has no say over access to this report."}
-    - {text: "A signed agreement for behavioral services", whyWrong: "A service agreement does not authorize an exchange with an outside provider."}
-  rationale: "The analyst obtains the guardian’s permission before seeking records from another provider."
+    - {text: "A prior authorization from the insurer", whyWrong: "That approves payment for services and gives no access to another practice’s records."}
+    - {text: "A signed release of information", correct: true}
+    - {text: "A third-party contract with the neurologist", whyWrong: "Such a contract is for an outside entity that requests and funds services for a client."}
+    - {text: "Nothing more, as both providers treat the child", whyWrong: "Privacy law allows some sharing for treatment, but the code expects consent before records are exchanged."}
+  rationale: "Consent to services does not cover an exchange with another practice. The analyst gets the guardian’s permission for that exchange before requesting records."
 - id: bcba-f1-q08
   level: analyze
   vignette: "A middle school student’s file has 22 office referrals this term. Nineteen came from classes with long reading assignments, and each resulted in his spending the rest of the period in the office. An evaluation places his reading four years below grade level."
@@ -111,10 +111,10 @@
   vignette: "A school report from May says that Wren uses three-word requests. A clinic report from the same month says that she has no functional speech. Both were written by qualified professionals."
   stem: "How should the BCBA handle the discrepancy?"
   options:
-    - {text: "Rely on the school, which has spent more time with her", whyWrong: "More contact does not make the other observation wrong."}
-    - {text: "Observe her communication in more than one setting", correct: true}
-    - {text: "Rely on the clinic, to avoid setting goals too high", whyWrong: "Starting too low could waste time and ignore real skills."}
-    - {text: "Set the baseline midway, at one- to two-word requests", whyWrong: "An average describes performance that nobody saw."}
+    - {text: "Let a standardized language test decide", whyWrong: "A score from a third setting would not show why she performs differently in these two."}
+    - {text: "Watch her requesting at both sites", correct: true}
+    - {text: "Use the report that her parents agree with", whyWrong: "Their view is one more indirect account, and both reports may be true."}
+    - {text: "Refer her to a physician for skill regression", whyWrong: "Regression is loss over time, and these reports come from the same month."}
   rationale: "Both reports may be accurate for their settings. Direct observation resolves the conflict and may reveal the controlling conditions."
 - id: bcba-f1-q13
   level: analyze
@@ -141,17 +141,17 @@
   vignette: "A new client is biting himself hard enough to break the skin every day. His physician examined him this week and found no medical cause. Consent for services is signed, but his former provider says that its records will take six weeks."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Wait for the records so as not to repeat failed treatments", whyWrong: "Six weeks of daily injury is too high a price for that information."}
-    - {text: "Restart the former plan as the parents remember it", whyWrong: "A recalled plan may be inaccurate and may not match the present function."}
-    - {text: "Cancel the request and rely on her own assessment", whyWrong: "The records may still be useful when they arrive."}
-    - {text: "Begin assessing now, with safety measures in place", correct: true}
+    - {text: "Arrange protection and assess once the records come", whyWrong: "Protection is not treatment, and six weeks is too long to put off finding the function."}
+    - {text: "Restart the former plan from the parents’ description", whyWrong: "A recalled plan may be inaccurate and may not match the present function."}
+    - {text: "Obtain a medical rule-out before any assessment", whyWrong: "His physician supplied one this week."}
+    - {text: "Arrange protection and assess without the records", correct: true}
   rationale: "Record review supports assessment but should not delay protection from ongoing harm."
 - id: bcba-f1-q16
   level: apply
-  stem: "A woman’s records show that her self-injury rises for about four days roughly once a month, across settings and staff. Which additional record is most useful to compare with these data?"
+  stem: "Staff cancel a woman’s chores whenever she hits herself. Her records show that she does so during chores far more often on days when her health log notes menstrual pain. How is the pain most likely functioning?"
   options:
-    - {text: "Her health log, including menstrual dates", correct: true}
-    - {text: "Her most recent adaptive behavior scores", whyWrong: "A one-time score cannot explain a recurring cycle."}
-    - {text: "Her residence’s weekly activity schedule", whyWrong: "A weekly routine would produce a weekly pattern."}
-    - {text: "Her original diagnostic evaluation report", whyWrong: "A diagnosis is constant and does not vary by the month."}
-  rationale: "A monthly cycle that is independent of setting suggests a biological variable, which should be documented and referred for medical review."
+    - {text: "Motivating operation", correct: true}
+    - {text: "Discriminative stimulus", whyWrong: "Staff cancel chores on any day, so the pain signals no change in the availability of escape."}
+    - {text: "Unconditioned stimulus", whyWrong: "That would elicit a reflex, whereas this behavior is tied to chores and their removal."}
+    - {text: "Unconditioned punisher", whyWrong: "A punisher follows a behavior and weakens it; the pain comes first and the behavior rises."}
+  rationale: "Pain appears to make escape from chores more valuable. Lining up the two records yields that hypothesis and a reason for medical referral."

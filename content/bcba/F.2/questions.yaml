@@ -101,20 +101,20 @@
   vignette: "During an interview, a grandfather says that his grandson’s condition is a spiritual test and that the family prays about it daily. He adds that he wishes the boy could sit through a meal with them."
   stem: "Which response best advances the assessment?"
   options:
-    - {text: "“May I share what research says about the causes?”", whyWrong: "Debating causes is unnecessary and risks the relationship."}
-    - {text: "“Could we track whether the prayer is helping?”", whyWrong: "The family did not offer its faith as a treatment to be tested."}
-    - {text: "“Let’s see first what the skills testing shows.”", whyWrong: "This sets aside a clear, observable family priority."}
-    - {text: "“Tell me what happens at meals now.”", correct: true}
+    - {text: "“How does your faith usually view disability?”", whyWrong: "This asks him to speak for a group and passes over the goal that he just named."}
+    - {text: "“Would it help if I shared what is known about causes?”", whyWrong: "They can agree on goals without changing his explanation."}
+    - {text: "“Shall we aim for ten minutes at the table to start?”", whyWrong: "This sets a criterion before learning what the boy does or what the family expects at meals."}
+    - {text: "“What happens at dinner on an ordinary night?”", correct: true}
   rationale: "The analyst can respect a family’s explanation and move to the observable goal that they have named."
 - id: bcba-f2-q12
   level: analyze
   vignette: "A family that came to the country as refugees gives brief answers at intake and declines video recording. They ask twice whether the government will see the forms. They have kept every appointment."
   stem: "What should the BCBA do next?"
   options:
-    - {text: "Record that caregiver engagement is likely to be a barrier", whyWrong: "Perfect attendance suggests commitment; their concern is privacy."}
-    - {text: "Promise that nothing they say will ever leave the agency", whyWrong: "That is untrue, given mandated reporting and funder requirements."}
-    - {text: "Switch to written questionnaires that they can do at home", whyWrong: "Forms are the very thing that worries them."}
-    - {text: "Explain who can see their information, including the limits", correct: true}
+    - {text: "Reassure them that their answers are completely confidential", whyWrong: "That is untrue, given mandated reporting and funder requirements."}
+    - {text: "Set the forms aside and begin services while trust grows", whyWrong: "Services need documented consent, and their question would still be unanswered."}
+    - {text: "Invite a leader from their community to the next interview", whyWrong: "Bringing in an outsider unasked adds to their worry about who will know."}
+    - {text: "Tell them which outside parties could get their information", correct: true}
   rationale: "Their history may make disclosure feel dangerous. Honest information about confidentiality is the basis for accurate reporting."
 - id: bcba-f2-q13
   level: apply
@@ -147,11 +147,11 @@
   rationale: "Attributing behavior to culture without asking is stereotyping. Behavior that causes injury needs to be assessed."
 - id: bcba-f2-q16
   level: apply
-  vignette: "A BCBA’s three baseline observations of a child’s bedtime fell during a religious festival, when the household had guests and stayed up past midnight. The parents say that the rest of the year looks quite different."
-  stem: "What should the BCBA do?"
+  vignette: "A BCBA wants a baseline of a child’s usual bedtime behavior. Her three observations fall during a religious festival, when the household has guests and stays up late. A check against video shows that she recorded each night correctly."
+  stem: "Which quality of the baseline is most in doubt?"
   options:
-    - {text: "Use the data, since three points make a baseline", whyWrong: "The number of points does not make unrepresentative nights typical."}
-    - {text: "Observe again once the usual routine resumes", correct: true}
-    - {text: "Recommend an earlier bedtime during festivals", whyWrong: "This intervenes in a valued practice that was not the referral concern."}
-    - {text: "Replace the data with the parents’ estimates", whyWrong: "Recall is a weak substitute when direct observation is possible."}
-  rationale: "A baseline should represent ordinary conditions. Asking about the family’s calendar helps in scheduling it."
+    - {text: "Accuracy", whyWrong: "The video shows that her numbers match what happened on those nights."}
+    - {text: "Validity", correct: true}
+    - {text: "Reliability", whyWrong: "Her recording was consistently correct across the observations."}
+    - {text: "Procedural integrity", whyWrong: "No intervention is being carried out yet."}
+  rationale: "The data describe festival nights and not the ordinary ones that she set out to measure. Asking about the family’s calendar prevents this."

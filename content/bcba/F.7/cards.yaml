@@ -1,4 +1,4 @@
-- {id: bcba-f7-c01, front: "First step when behavior worsens abruptly with no environmental change", back: "Refer for a medical evaluation"}
+- {id: bcba-f7-c01, front: "Sudden, fluctuating confusion in an older adult that needs same-day medical care", back: "Delirium"}
 - {id: bcba-f7-c02, front: "Measuring typical peers to judge whether a referral reflects a real problem", back: "Normative comparison"}
 - {id: bcba-f7-c03, front: "What coughing and a wet voice at meals call for", back: "A swallowing evaluation"}
 - {id: bcba-f7-c04, front: "How pain can raise escape-maintained behavior", back: "As an establishing operation"}

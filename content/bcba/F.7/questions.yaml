@@ -72,14 +72,14 @@
   rationale: "Suicidal thoughts with access to means require immediate action and qualified evaluation, whatever the suspected function."
 - id: bcba-f7-q08
   level: apply
-  vignette: "An analyst whose whole career has been in early language teaching assesses a teenager whose eye gouging has already damaged a retina. His physicians are involved. A nearby severe behavior program has an opening this week."
+  vignette: "A preschool asks about services for Ansel, 3, who cries at drop-off. With no intervention, his crying has averaged 25, 17, 10 and 4 minutes over his first four weeks. Afterward he plays and joins in lessons, and his parents see no problem at home."
   stem: "What is the most appropriate decision?"
   options:
-    - {text: "Refer him to the nearby program for severe cases", correct: true}
-    - {text: "Accept him, and study the literature", whyWrong: "Reading cannot build competence fast enough when his sight is at stake."}
-    - {text: "Accept him with monthly peer consultation", whyWrong: "That might suit a low-risk case or one with no alternative provider."}
-    - {text: "Leave the behavior to his medical team", whyWrong: "Self-injury is a proper target for behavior analysis in competent hands."}
-  rationale: "The need is behavior analytic but beyond this analyst’s competence. High risk and an available specialist favor referral."
+    - {text: "Monitor, with a set point for looking again", correct: true}
+    - {text: "Begin a functional behavior assessment", whyWrong: "Finding a function is worthwhile once a behavior needs treatment, and this one is resolving."}
+    - {text: "Refer him for an evaluation of separation anxiety", whyWrong: "Brief, fading distress at a new school is ordinary at three."}
+    - {text: "Offer a short course of focused parent training", whyWrong: "Even a small service needs an assessed need, and the trend shows none."}
+  rationale: "The problem is mild, costs him little and is improving without help. The analyst names the level at which it would be reconsidered."
 - id: bcba-f7-q09
   level: analyze
   figure: {type: bar, alt: "Percent of instructions followed: spoken face to face 70, spoken from behind 10, gestured 95, pictured 95.", xLabel: "How the instruction was given", yLabel: "Percent followed", yMax: 100, bars: [{label: "Said, facing", value: 70}, {label: "Said, behind", value: 10}, {label: "Gestured", value: 95}, {label: "Pictured", value: 95}]}
@@ -139,14 +139,14 @@
     - {text: "The episodes reflect weak attending skills", whyWrong: "A skill deficit would not halt her own speech in mid-word."}
   rationale: "Brief, stereotyped lapses that are insensitive to context and cannot be interrupted may be seizures and call for medical referral."
 - id: bcba-f7-q15
-  level: apply
-  stem: "An assessment shows that a client needs an evaluation for stuttering. The analyst’s spouse owns one of three suitable speech clinics nearby. How should the referral be made?"
+  level: analyze
+  stem: "A teenager’s new jaw hitting is high in all functional analysis conditions and persists when he is alone. The analyst suspects that it dulls a toothache and refers him to a dentist. Which contingency does she suspect?"
   options:
-    - {text: "Name the spouse’s clinic, for easier coordination", whyWrong: "Steering the family there serves the analyst’s household income."}
-    - {text: "List all three clinics, disclosing the relationship", correct: true}
-    - {text: "List the three clinics, with no comment on any", whyWrong: "The family would be choosing unaware of a financial tie."}
-    - {text: "Add a fluency goal and avoid the conflict", whyWrong: "This withholds an evaluation that the client needs."}
-  rationale: "Referrals rest on client need, offer options where they exist and make any personal interest known."
+    - {text: "Automatic positive reinforcement", whyWrong: "That would mean that the hitting produces a sensation that he seeks."}
+    - {text: "Automatic negative reinforcement", correct: true}
+    - {text: "Socially mediated negative reinforcement", whyWrong: "That needs another person to remove something, and he hits when nobody is there."}
+    - {text: "Socially mediated positive reinforcement", whyWrong: "Hitting for attention or items would stand out in those conditions and fade when he is alone."}
+  rationale: "Behavior that directly lessens pain is automatically and negatively reinforced. Persistence without social consequences therefore does not exclude a medical cause."
 - id: bcba-f7-q16
   level: apply
   stem: "At reassessment, a client has met all goals, gains have held for six months of faded sessions, and neither he nor his parents name new concerns. Funding remains. What should the analyst recommend?"

@@ -3,6 +3,6 @@
 - {id: bcba-f8-c03, front: "Teach only what daily life will go on reinforcing", back: "Relevance of behavior rule"}
 - {id: bcba-f8-c04, front: "A change that opens up new environments and contingencies", back: "Behavioral cusp"}
 - {id: bcba-f8-c05, front: "A way for a nonspeaking client to choose between treatments", back: "Concurrent-chains procedure"}
-- {id: bcba-f8-c06, front: "The match between a plan and its implementers’ values, skills and resources", back: "Contextual fit"}
+- {id: bcba-f8-c06, front: "A learned skill, such as initiating, that brings untaught changes in other skills", back: "Pivotal behavior"}
 - {id: bcba-f8-c07, front: "An adult’s right to make informed choices that could go badly", back: "Dignity of risk"}
 - {id: bcba-f8-c08, front: "A tool for rating competing targets on shared criteria", back: "Priority ranking matrix"}

@@ -52,10 +52,10 @@
   level: apply
   stem: "A day program proposes the goal “Lamont will remain seated and silent for 45 minutes while staff do paperwork.” Which revision best serves habilitation?"
   options:
-    - {text: "He will remain seated and silent for 10 minutes, building to 45", whyWrong: "Smaller steps lead to the same outcome, which benefits staff alone."}
-    - {text: "He will pick and use leisure materials during his free periods", correct: true}
-    - {text: "He will refrain from disruption in 90% of observed intervals", whyWrong: "This is measurable but still describes an absence of behavior."}
-    - {text: "He will follow staff instructions to sit within five seconds", whyWrong: "This is active behavior, but it gains him no new reinforcers."}
+    - {text: "He will wait calmly for 10 minutes, building to 45", whyWrong: "Smaller steps lead to the same outcome, which benefits staff alone."}
+    - {text: "He will operate a music player that he enjoys", correct: true}
+    - {text: "He will use deep breathing to stay quiet in his seat", whyWrong: "A coping skill is being put to work for the staff’s convenience."}
+    - {text: "He will follow a request to sit within five seconds", whyWrong: "This is active behavior, but it gains him no new reinforcers."}
   rationale: "A habilitative goal builds a repertoire that increases the client’s own access to reinforcement."
 - id: bcba-f8-q07
   level: analyze
@@ -75,7 +75,7 @@
     - {text: "Break requests, combined with full escape extinction", whyWrong: "She has said that she cannot keep demands in place, so escalation would be reinforced."}
     - {text: "Guided compliance after thorough caregiver training", whyWrong: "Training cannot make physical guidance safe for a frail adult."}
     - {text: "A brief room time-out following each aggressive act", whyWrong: "Time-out delivers escape, and she could not enforce it."}
-    - {text: "Giving better breaks for requests than aggression", correct: true}
+    - {text: "Better breaks for requests than for aggression", correct: true}
   rationale: "Differential reinforcement without extinction matches the function and uses what this caregiver can really control."
 - id: bcba-f8-q09
   level: apply

@@ -1,7 +1,7 @@
 - {id: bcba-i1-c01, front: "The main route by which supervision improves client outcomes", back: "Higher procedural integrity"}
 - {id: bcba-i1-c02, front: "Departures in a period divided by average staff", back: "Turnover rate"}
 - {id: bcba-i1-c03, front: "Exhaustion, detachment and reduced accomplishment at work", back: "Burnout"}
-- {id: bcba-i1-c04, front: "What staff learn when a supervisor appears only to correct", back: "To avoid her and hide problems"}
+- {id: bcba-i1-c04, front: "What staff learn when a supervisor appears only to correct", back: "To avoid the supervisor and hide problems"}
 - {id: bcba-i1-c05, front: "Behavior analysis applied to performance in workplaces", back: "Organizational behavior management"}
 - {id: bcba-i1-c06, front: "A plan seems to fail. What must a supervisor check before replacing it?", back: "Whether it was implemented correctly"}
 - {id: bcba-i1-c07, front: "Why experienced staff still need to be observed", back: "Procedures drift over time"}

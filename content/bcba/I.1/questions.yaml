@@ -106,14 +106,14 @@
     - {text: "The effect of supervision cannot be separated from the other changes", correct: true}
   rationale: "Three plausible influences on retention began at once, so none can be singled out as the cause."
 - id: bcba-i1-q12
-  level: apply
-  stem: "A residential aide who used to be enthusiastic now says that she is drained every day, speaks of residents with detachment and doubts that her work matters. Which risk of poor support does this describe?"
+  level: analyze
+  stem: "A supervisor’s visits have nearly always led to criticism. As soon as she walks in, technicians now do whatever has made her leave sooner, such as saying that all is well. What has her presence become?"
   options:
-    - {text: "Burnout", correct: true}
-    - {text: "Treatment drift", whyWrong: "Drift is a gradual departure from a procedure, and her implementation is not described."}
-    - {text: "Ethical drift", whyWrong: "That is a stepwise slide into misconduct, which has not occurred."}
-    - {text: "Skill deficit", whyWrong: "Nothing suggests that she is unable to do the tasks."}
-  rationale: "Exhaustion, detachment and a reduced sense of accomplishment are the marks of burnout."
+    - {text: "Reflexive CMO", correct: true}
+    - {text: "Transitive CMO", whyWrong: "That would make some other stimulus valuable, as a locked door does for a key."}
+    - {text: "Surrogate CMO", whyWrong: "That would mimic another motivating operation, whereas here it is her own departure that has become valuable."}
+    - {text: "Unconditioned punisher", whyWrong: "Her effect was learned, and it is evoking behavior instead of following and weakening it."}
+  rationale: "A stimulus that reliably precedes a worsening makes its own removal a reinforcer. Supervision that is mostly correction turns the supervisor into such a warning signal."
 - id: bcba-i1-q13
   level: apply
   stem: "A BCBA’s supervision consists of office meetings at which technicians describe how their sessions went. Which problem is this format most likely to miss?"

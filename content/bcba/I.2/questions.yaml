@@ -12,11 +12,11 @@
   level: apply
   stem: "Which expectation for a trainee is stated most usefully?"
   options:
-    - {text: "“Come to each meeting prepared and ready to learn.”", whyWrong: "Two people could disagree about what counts as prepared."}
-    - {text: "“Upload your updated graphs by noon each Thursday.”", correct: true}
-    - {text: "“Keep your clients’ graphs reasonably up to date.”", whyWrong: "It names a product but gives no deadline or standard."}
-    - {text: "“Take ownership of your data and show initiative.”", whyWrong: "Ownership and initiative are labels, not observable acts."}
-  rationale: "A clear expectation names an observable result and when it is due."
+    - {text: "“Upload graphs with labeled axes and phase lines to our folder.”", whyWrong: "This gives a product and a standard but no deadline."}
+    - {text: "“Upload graphs that pass our checklist by noon each Thursday.”", correct: true}
+    - {text: "“Put in a full hour on your graphs by noon each Thursday.”", whyWrong: "Time spent says nothing about how good the graphs must be."}
+    - {text: "“Understand each client’s trend before we meet on Thursday.”", whyWrong: "Understanding cannot be observed, so neither person could tell whether it was met."}
+  rationale: "A clear expectation says what is to be done, how well and by when."
 - id: bcba-i2-q03
   level: analyze
   vignette: "At the end of a month, a supervisor declines to sign for a trainee’s hours because two assignments were late. The trainee protests that she had no idea late work could cost her hours. Their contract lists the meeting schedule, fees, assignments and due dates."
@@ -29,22 +29,22 @@
   rationale: "She knew the deadlines but not the consequence. A contract should state in measurable terms when the supervisor will and will not sign."
 - id: bcba-i2-q04
   level: analyze
-  vignette: "A BCBA has canceled a quarter of her observations in the past two months, and her written feedback is running three weeks late. Her director asks her to take two more trainees, noting that a colleague supervises more people than she does."
-  stem: "What should she do?"
+  vignette: "A BCBA meets the minimum supervision hours for each of her six trainees, though her written feedback is running three weeks late. Her director asks her to take two more, noting that a colleague supervises ten. No state or funder rule applies."
+  stem: "Under the code, what decides whether she may accept?"
   options:
-    - {text: "Accept them and move all of her trainees to group meetings", whyWrong: "Groups cannot replace the individual observation that she is already missing."}
-    - {text: "Accept them for a trial quarter and then review the results", whyWrong: "Her present results already show that she is overextended."}
-    - {text: "Tell the director, with her data, that she is at capacity", correct: true}
-    - {text: "Ask the board what number of trainees she is allowed", whyWrong: "The code makes volume a matter of self-assessment, not a fixed number."}
+    - {text: "The board’s cap on trainees per supervisor", whyWrong: "The code sets no fixed number for supervisory volume."}
+    - {text: "Her ability to keep meeting the required hours", whyWrong: "Minimum hours can be met while supervision fails, as her late feedback suggests."}
+    - {text: "Her own judgment of how effectively she can supervise", correct: true}
+    - {text: "The director’s written review of her workload", whyWrong: "The duty to assess capacity is hers, and she reports the result to her employer."}
   rationale: "Supervisory volume is whatever allows effective supervision. When she reaches that limit, she documents it and tells her employer."
 - id: bcba-i2-q05
   level: apply
   stem: "A BCBA whose whole career has been in early intervention is asked to supervise a trainee whose fieldwork will be a factory safety program. What is the best response?"
   options:
-    - {text: "Accept and read the safety literature alongside the trainee", whyWrong: "Learning at the same time as the trainee leaves nobody able to judge the work."}
-    - {text: "Accept and limit feedback to measurement and graphing", whyWrong: "She would still be accountable for all of the trainee’s activities."}
-    - {text: "Accept once the contract discloses her lack of experience", whyWrong: "Disclosure does not create supervisory competence."}
-    - {text: "Help the trainee find a supervisor with experience in that area", correct: true}
+    - {text: "Decline, as fieldwork must serve clients with disabilities", whyWrong: "Fieldwork may involve any people for whom behavior-analytic services are appropriate, including employees."}
+    - {text: "Accept, as the same principles apply in every setting", whyWrong: "The principles are general, but she could not judge methods and risks that she has never met."}
+    - {text: "Accept, as long as the contract discloses her background", whyWrong: "Disclosure does not create supervisory competence."}
+    - {text: "Decline, as she lacks experience in that kind of work", correct: true}
   rationale: "Analysts supervise only within their own scope of competence."
 - id: bcba-i2-q06
   level: analyze
@@ -77,13 +77,13 @@
   rationale: "Supervisors have been paired with punishment for this technician. Pairing visits with earned, specific praise changes what observation signals."
 - id: bcba-i2-q09
   level: apply
-  stem: "A technician delivered tokens about ten seconds after each correct response. Which corrective statement is best?"
+  stem: "A supervisor tells a technician privately, “Tokens came ten seconds late. He needs them within two to connect them with his answer.” She demonstrates two trials and leaves. What did her correction most need?"
   options:
-    - {text: "“You’re so good with him. Timing could be a little tighter. And I love your energy today!”", whyWrong: "The correction is vague and buried between compliments."}
-    - {text: "“Remember that immediacy is one of the most important dimensions of reinforcement for any learner.”", whyWrong: "A general principle does not tell her what she did or what to change."}
-    - {text: "“You seemed a bit distracted during the token program. Try to stay focused on him, and it will go better.”", whyWrong: "This guesses at an inner cause and names no behavior."}
-    - {text: "“Tokens came about ten seconds late. Aim for two, so he connects them with the answer. Let’s try it.”", correct: true}
-  rationale: "Good correction describes the behavior, gives the standard and the reason, and leads to practice."
+    - {text: "A compliment before and after it", whyWrong: "Praise matters, but wrapping a correction in it does not teach the timing."}
+    - {text: "A rationale for making the change", whyWrong: "She gave one: the learner must connect the token with his answer."}
+    - {text: "A written summary to be signed", whyWrong: "A record shows that feedback was given and does not build the skill."}
+    - {text: "A turn for the technician to try", correct: true}
+  rationale: "Good correction describes the behavior, gives the reason, shows the alternative and ends in practice. She stopped before the practice."
 - id: bcba-i2-q10
   level: analyze
   vignette: "In September, a supervisor notices that a trainee interrupts parents. Not wanting to harm their new relationship, he says nothing and keeps notes. In December he rates her unsatisfactory in professionalism and lists eleven dated examples."
@@ -126,13 +126,13 @@
   rationale: "An outside supervisor needs the site’s agreement and client consent before observing or receiving client information."
 - id: bcba-i2-q14
   level: apply
-  stem: "A trainee has two supervisors, who keep giving her opposite directions about the same client’s program. What would best prevent this?"
+  stem: "A draft fieldwork contract covers responsibilities, objectives, when hours will not be signed for, termination, site permission and keeping records. What else does the board expect it to contain?"
   options:
-    - {text: "A rule that she follows the most recent direction", whyWrong: "The program would swing back and forth with each visit."}
-    - {text: "A written division of cases and duties between the two supervisors", correct: true}
-    - {text: "A log in which she records and reconciles their advice", whyWrong: "This hands the least powerful person a conflict that the supervisors should settle."}
-    - {text: "An agreement that she picks the direction with better evidence", whyWrong: "A trainee should not have to overrule one of the people accountable for the case."}
-  rationale: "When supervision is shared, the supervisors define their roles in advance and coordinate with each other."
+    - {text: "The name of a backup supervisor for absences", whyWrong: "Coverage must be arranged when it is needed, but no substitute has to be named in the contract."}
+    - {text: "An attestation that both will follow the code", correct: true}
+    - {text: "Proof that each carries liability insurance", whyWrong: "Insurance may be prudent, yet it is not among the board’s contract elements."}
+    - {text: "A target date for the certification exam", whyWrong: "The contract governs fieldwork, not when the trainee will be examined."}
+  rationale: "Along with the elements in the draft, a supervision contract has all parties attest that they will adhere to the ethics code."
 - id: bcba-i2-q15
   level: analyze
   vignette: "A BCBA confirmed that her trainee could score an assessment accurately and then assigned him to score one. He made an error, and it reached the funder in a report that she signed."
@@ -156,10 +156,10 @@
   level: apply
   stem: "Which question is most likely to get a supervisor useful feedback from a new supervisee?"
   options:
-    - {text: "“Are you happy with how our supervision has been going so far?”", whyWrong: "A yes-or-no question from an evaluator invites a polite yes."}
-    - {text: "“You’d tell me if anything about my style bothered you, right?”", whyWrong: "This asks for reassurance, not information."}
-    - {text: "“How do I compare with the other supervisors you have worked with?”", whyWrong: "A comparison is awkward to give and identifies no behavior to change."}
-    - {text: "“What is one thing I could do to make observations more helpful?”", correct: true}
+    - {text: "“Do you feel safe and supported in our meetings?”", whyWrong: "A yes-or-no question from an evaluator invites a polite yes."}
+    - {text: "“How are you feeling about supervision overall?”", whyWrong: "This is open but so broad that “fine” answers it."}
+    - {text: "“Which of your skills would you like more feedback on?”", whyWrong: "This helps in choosing her goals and says little about the supervisor’s own behavior."}
+    - {text: "“What should I do differently when I observe you?”", correct: true}
   rationale: "A specific, open question that assumes room for improvement makes honest answers easier."
 - id: bcba-i2-q18
   level: analyze

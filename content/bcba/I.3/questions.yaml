@@ -21,33 +21,33 @@
   rationale: "Opportunities track location, not skill or interest. A planned rotation removes the advantage of being nearby."
 - id: bcba-i3-q03
   level: analyze
-  vignette: "A supervisor worries that correcting the one Black trainee in his group could seem biased. He gives her warm general praise, while the others get detailed corrections. At midyear, her report writing has improved least."
+  vignette: "A supervisor’s four trainees began with similar report-writing scores, and each gets the same meeting time and praise. At midyear, the one Black trainee has improved least. His records show that he marks about one in five of her errors and nearly all of the others’ errors."
   stem: "What should he do?"
   options:
-    - {text: "Give her feedback as specific as the others receive", correct: true}
-    - {text: "Adjust her midyear rating to allow for the difference", whyWrong: "A changed score hides the gap and teaches her nothing."}
-    - {text: "Move the whole group to general, positive feedback", whyWrong: "This equalizes by taking useful teaching from everyone."}
-    - {text: "Offer to find her a writing mentor who shares her background", whyWrong: "A mentor may be welcome but does not relieve him of teaching her."}
+    - {text: "Correct more of her mistakes", correct: true}
+    - {text: "Give her more meeting time than the others", whyWrong: "Time is not what she has been denied, and more of it would carry the same thin feedback."}
+    - {text: "Praise the strengths of her writing more often", whyWrong: "She already gets equal praise, which cannot tell her what to fix."}
+    - {text: "Offer her a mentor who shares her background", whyWrong: "A mentor may be welcome but does not relieve him of teaching her."}
   rationale: "Withholding correction withholds instruction. Equitable supervision gives everyone feedback of the same quality."
 - id: bcba-i3-q04
   level: apply
-  stem: "A supervisor suspects that her opinions of trainees color how she grades their written behavior plans. Which step addresses this most directly?"
+  stem: "Two supervisors watch the same caregiver meeting and give the trainee a 2 and a 5 for “professionalism.” Which tool would best make such evaluations fair?"
   options:
-    - {text: "Reading each plan twice and averaging her two grades", whyWrong: "The same impression would influence both readings."}
-    - {text: "Scoring the plans against a rubric with names removed", correct: true}
-    - {text: "Ranking the plans and assigning grades on a curve", whyWrong: "Ranks are just as open to her opinions of the authors."}
-    - {text: "Having trainees explain their plans before she grades", whyWrong: "This adds more personal cues, not fewer."}
-  rationale: "Masking authorship and fixing the criteria put the grade under the control of the work."
+    - {text: "Performance Diagnostic Checklist–Human Services", whyWrong: "That finds the cause of a performance problem once the problem has been defined."}
+    - {text: "Behaviorally anchored rating scale", correct: true}
+    - {text: "Performance scorecard", whyWrong: "Combining several measures on one page would carry the undefined item along with them."}
+    - {text: "Priority ranking matrix", whyWrong: "That helps a team to order possible goals, not to judge a performance."}
+  rationale: "The raters saw the same behavior and applied different private standards. Describing what each score looks like leaves less room for impressions."
 - id: bcba-i3-q05
   level: apply
-  vignette: "A new technician tells her supervisor that she is hard of hearing and misses much of the whispered coaching given during sessions. Her integrity scores are below those of her peers."
-  stem: "What should the supervisor do first?"
+  vignette: "A new technician who is hard of hearing missed most of two months of whispered coaching. She scores 72% on a competency check that requires 90%. She and her supervisor have just agreed to use typed cues instead."
+  stem: "How should the supervisor handle the competency check?"
   options:
-    - {text: "Book a sign language interpreter for her sessions", whyWrong: "Many hard-of-hearing people do not sign, so this is a guess."}
-    - {text: "Stop live coaching and send a monthly summary", whyWrong: "She would get later and thinner feedback than her peers."}
-    - {text: "Ask her which ways of getting feedback would work", correct: true}
-    - {text: "Reassign her to clients with simpler programs", whyWrong: "This limits her work instead of removing the barrier."}
-  rationale: "Accommodations are worked out with the person, who knows best what gives her access."
+    - {text: "Agree with her on an individualized passing score", whyWrong: "An accommodation changes how she is taught, not the standard that clients depend on."}
+    - {text: "Score just the steps on which she heard the coaching", whyWrong: "She would pass without showing the rest of the procedure."}
+    - {text: "Require 90% on a retest after further coaching", correct: true}
+    - {text: "Record the 72% as final, as for any other new hire", whyWrong: "Identical treatment ignores that she has not yet had the teaching that others got."}
+  rationale: "Equity restores her access to instruction and then holds her to the same criterion as everyone else."
 - id: bcba-i3-q06
   level: analyze
   vignette: "A trainee who speaks English with a strong accent is rated low on “professional communication.” In teach-back checks, the parents she trains describe procedures as accurately as anyone else’s, and they rate her highly."
@@ -60,23 +60,23 @@
   rationale: "The rating reflects a feature unrelated to job outcomes. Criteria should measure what the work requires."
 - id: bcba-i3-q07
   level: apply
-  vignette: "An agency promotes technicians who complete an advanced workshop. The workshop is open to all, unpaid and held on weeknights across town. Almost none of the staff who have young children or rely on buses have completed it."
+  vignette: "An agency promotes technicians who complete an advanced, hands-on workshop. The workshop is open to all, unpaid and held on weeknights across town. Almost none of the staff who have young children or rely on buses have completed it."
   stem: "Which change best promotes equity?"
   options:
-    - {text: "Waiving the workshop for parents and bus riders", whyWrong: "They would be promoted without the skills that it teaches."}
-    - {text: "Offering the workshop on site during paid hours", correct: true}
-    - {text: "Publicizing the workshop earlier and more widely", whyWrong: "Staff know about it; they cannot get to it."}
-    - {text: "Raising the pay increase that follows the workshop", whyWrong: "A bigger incentive does not supply child care or transportation."}
+    - {text: "Crediting years of service for those who cannot come", whyWrong: "They would be promoted without the skills that it teaches."}
+    - {text: "Holding it at the clinic within the regular shift", correct: true}
+    - {text: "Reserving places in it for parents and bus riders", whyWrong: "Seats are not scarce; these staff cannot get there."}
+    - {text: "Offering those staff a self-paced reading version", whyWrong: "Reading gives them poorer training than their coworkers get."}
   rationale: "A neutral-looking arrangement is blocking access. Removing the barrier keeps the requirement and opens it to everyone."
 - id: bcba-i3-q08
   level: analyze
-  vignette: "A trainee returns from parental leave with strong evaluations. A demanding case that she had asked for becomes available. Her supervisor, wishing to spare her stress, plans to give it to someone else without mentioning it."
-  stem: "What should the supervisor do instead?"
+  vignette: "A trainee with strong evaluations returns from parental leave. In her first week back, a demanding case that she had asked for becomes available. Her supervisor remembers how tiring his own first months as a parent were."
+  stem: "Which action is most equitable?"
   options:
-    - {text: "Promise her the next such case in six months", whyWrong: "This still decides for her on the basis of an assumption about parents."}
-    - {text: "Give her the case and quietly reduce its requirements", whyWrong: "Secretly lowering expectations deprives her of the full experience."}
-    - {text: "Offer her the case with a frank account of its demands", correct: true}
-    - {text: "Ask her coworkers whether she seems ready for it", whyWrong: "Her readiness is documented, and the choice is hers to make."}
+    - {text: "Reserve a similar case for when she has settled in", whyWrong: "This decides for her on the basis of an assumption about parents."}
+    - {text: "Give her the case with a partner for the hard parts", whyWrong: "Help that she did not request takes away the experience that she wanted."}
+    - {text: "Offer her the case on the usual terms", correct: true}
+    - {text: "Ask about her child care before assigning the case", whyWrong: "This sets her a test that other trainees do not face."}
   rationale: "Protective assumptions restrict opportunity. A qualified supervisee should get the information and make her own decision."
 - id: bcba-i3-q09
   level: apply
@@ -100,14 +100,14 @@
   rationale: "Unequal support is fair when it is based on performance data and nobody else is shortchanged."
 - id: bcba-i3-q11
   level: apply
-  vignette: "A BCBA goes rock climbing with two of his five trainees. On those trips they discuss cases and job openings, and he has since recommended both for a conference panel. He says that the others are welcome to come climbing."
-  stem: "Which change best addresses the inequity?"
+  vignette: "A BCBA gives all five of his trainees the same meeting time, casework and career advice. He has also introduced two of them to employers and put their names forward for a conference panel. The five have similar skills and ambitions."
+  stem: "What is he distributing unequally?"
   options:
-    - {text: "Sending the other three a personal invitation to climb", whyWrong: "Access to mentoring would still depend on sharing his hobby."}
-    - {text: "Taking up a different pastime with each other trainee", whyWrong: "This multiplies social relationships with people whom he evaluates."}
-    - {text: "Asking the two climbers to pass on what they learn", whyWrong: "Secondhand tips do not equal his attention or his recommendations."}
-    - {text: "Moving career guidance into scheduled supervision", correct: true}
-  rationale: "Professional benefits should flow through channels that every supervisee can use."
+    - {text: "Mentorship", whyWrong: "Guidance about their growth and careers is reaching all five."}
+    - {text: "Delegation", whyWrong: "That is the assignment of tasks, and their casework is the same."}
+    - {text: "Consultation", whyWrong: "That is expert advice on a defined problem, which none of them has been refused."}
+    - {text: "Sponsorship", correct: true}
+  rationale: "Introductions and nominations spend a supervisor’s influence on someone’s behalf. They shape careers and belong in an audit of who gets what."
 - id: bcba-i3-q12
   level: analyze
   vignette: "A technician reports that a client’s grandfather repeatedly mocks her religion during home sessions. She likes the case, needs the hours and wants to stay on it."
@@ -120,29 +120,29 @@
   rationale: "Supervisors are responsible for a workplace free of harassment, and the remedy should not penalize the person who reported it."
 - id: bcba-i3-q13
   level: apply
-  stem: "A trainee complains to the director that cases are assigned unfairly. Her supervisor, feeling hurt, stops inviting her to assessments. What is the supervisor’s conduct called?"
+  stem: "A trainee complains to the director that her supervisor assigns cases unfairly. Which later action by the supervisor is most clearly retaliation?"
   options:
-    - {text: "Retaliation", correct: true}
-    - {text: "Proximity bias", whyWrong: "That is an unplanned tilt toward people who are physically nearby."}
-    - {text: "Structural barrier", whyWrong: "That is a general rule or arrangement, not an act aimed at one person."}
-    - {text: "Progressive discipline", whyWrong: "That is a stated series of steps for a performance problem, and complaining is not one."}
-  rationale: "Taking away opportunities because someone raised a concern is retaliation."
+    - {text: "Leaving her out of assessments until feelings have cooled", correct: true}
+    - {text: "Giving her a failing score that a second rater confirms", whyWrong: "An independent rater shows that the score follows from her work."}
+    - {text: "Refusing to sign for hours that miss a term of the contract", whyWrong: "The condition was set beforehand and would apply to any trainee."}
+    - {text: "Holding her to an improvement plan that began last term", whyWrong: "The plan came before the complaint and so cannot be a response to it."}
+  rationale: "Taking away opportunities because someone raised a concern is retaliation, however gently it is explained. Unwelcome actions that rest on performance are not."
 - id: bcba-i3-q14
   level: analyze
   vignette: "An audit shows that male and female technicians at a clinic arrive late equally often. Women received written warnings for 60% of late arrivals and men for 15%. Supervisors currently decide case by case whether a warning is deserved."
   stem: "Which action best fits the finding?"
   options:
-    - {text: "Adopt one defined threshold for issuing warnings", correct: true}
-    - {text: "Offer the women help with scheduling and transportation", whyWrong: "The groups are equally late; what differs is the supervisors’ response."}
-    - {text: "Issue extra warnings to men until the totals match", whyWrong: "Balancing totals by group is another form of unequal treatment."}
-    - {text: "Remind supervisors to use their discretion fairly", whyWrong: "Unstructured discretion is what produced the gap."}
+    - {text: "Make a warning automatic at a set number of late arrivals", correct: true}
+    - {text: "Require a workshop on implicit bias for the supervisors", whyWrong: "Awareness changes little while warnings remain a case-by-case choice."}
+    - {text: "Offer flexible start times to staff who have family duties", whyWrong: "The groups are equally late; what differs is the supervisors’ response."}
+    - {text: "Have a woman decide on the warnings for female staff", whyWrong: "This keeps the discretion and adds a separate process for one group."}
   rationale: "The same behavior is meeting different consequences. A uniform rule removes the discretion in which bias operates."
 - id: bcba-i3-q15
   level: apply
-  stem: "A trainee with dyslexia asks for an accommodation in report writing, an essential part of the job. Which is a reasonable accommodation?"
+  stem: "A trainee with dyslexia asks that her report writing be permanently given to someone else. Which question chiefly decides whether that would be a reasonable accommodation?"
   options:
-    - {text: "Assigning her reports to another trainee", whyWrong: "This removes an essential function and the chance to learn it."}
-    - {text: "Applying a more lenient accuracy criterion to her", whyWrong: "This lowers the standard on which clients depend."}
-    - {text: "Telling the team why her drafts need patience", whyWrong: "This discloses private information and removes no barrier."}
-    - {text: "Providing dictation and read-aloud software", correct: true}
-  rationale: "An accommodation changes how the work is done while the essential task and its standard remain."
+    - {text: "Has a clinician recommended this arrangement?", whyWrong: "A clinician can document her need but cannot remove a central part of the job."}
+    - {text: "Is this the form of support that she prefers?", whyWrong: "Her preference guides the choice among options that keep the job’s essential functions."}
+    - {text: "Have other trainees been granted the same thing?", whyWrong: "Accommodations are worked out individually and do not depend on what others received."}
+    - {text: "Is writing reports a core duty of her position?", correct: true}
+  rationale: "An accommodation changes how an essential function is done, as dictation software would. It does not remove the function."

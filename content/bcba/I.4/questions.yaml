@@ -50,23 +50,23 @@
   rationale: "Simulation lets a supervisor see performance of skills that are rarely needed or too risky to test live."
 - id: bcba-i4-q06
   level: analyze
-  vignette: "A trainee never questions anything in group supervision, and her supervisor considers a goal on “critical analysis.” Her written case critiques turn out to be the sharpest in the group. She mentions that where she was educated, challenging a teacher in public is insulting."
-  stem: "What do these findings suggest?"
+  vignette: "A trainee never questions anything in group supervision, so her supervisor drafts a goal of learning to analyze cases. Her written case critiques then turn out to meet every criterion. She mentions that where she was educated, challenging a teacher in public is insulting. She raises client concerns promptly in private."
+  stem: "What should the supervisor do with the drafted goal?"
   options:
-    - {text: "She has a deficit in analyzing clinical cases", whyWrong: "Her written critiques show strong analysis."}
-    - {text: "Her written work overstates her real ability", whyWrong: "Nothing casts doubt on it, and she has explained her silence."}
-    - {text: "She finds group supervision too elementary", whyWrong: "She attributed her silence to respect, not boredom."}
-    - {text: "The setting is masking a skill that she has", correct: true}
-  rationale: "A cultural history can suppress a response in one context. Assessing in a second way kept the supervisor from targeting the wrong skill."
+    - {text: "Break it into small, attainable subgoals", whyWrong: "Subgoals bridge a gap in skill, and her critiques show no such gap."}
+    - {text: "Teach it through modeling and rehearsal", whyWrong: "Skills training would spend time on analysis that she can already do."}
+    - {text: "Postpone it until she is used to the group", whyWrong: "Waiting assumes that a deficit remains to be addressed later."}
+    - {text: "Drop it from her supervision plan", correct: true}
+  rationale: "Her silence reflects a cultural history, not weak analysis. A difference that does not affect the work needs no goal."
 - id: bcba-i4-q07
   level: analyze
   vignette: "A technician noticed that his supervisor’s protocol listed a food to which the client is allergic. He quietly avoided the food but told nobody. He explains that he was raised never to point out a senior person’s mistake."
   stem: "Which goal is most appropriate?"
   options:
-    - {text: "Openly challenging one of the supervisor’s decisions at each team meeting", whyWrong: "This demands a general change of style that the job does not require."}
-    - {text: "Reporting safety concerns promptly, in wording he finds respectful", correct: true}
-    - {text: "Checking each protocol against the client’s allergy list before sessions", whyWrong: "He already caught the error; the missing step was telling someone."}
-    - {text: "Continuing to work around errors in keeping with his values", whyWrong: "Other staff would still be following an unsafe protocol."}
+    - {text: "Voicing a different opinion once in each team meeting", whyWrong: "This demands a general change of style that the job does not require."}
+    - {text: "Telling the supervisor of hazards at once, in words he chooses", correct: true}
+    - {text: "Checking each protocol against the allergy list before sessions", whyWrong: "He already caught the error; the missing step was telling someone."}
+    - {text: "Sharing his concerns through the anonymous monthly survey", whyWrong: "That spares him discomfort, but other staff would follow an unsafe protocol for weeks."}
   rationale: "Speaking up about safety is essential, so the goal stays. Its form can be fitted to his cultural history."
 - id: bcba-i4-q08
   level: apply
@@ -141,10 +141,10 @@
   level: apply
   stem: "A supervisee mastered every competency in a preschool clinic. She now moves to a supported employment program for adults. What should her supervisor do about her goals?"
   options:
-    - {text: "Carry over her mastered status and probe it yearly", whyWrong: "Mastery with preschoolers may not transfer to adults at work."}
-    - {text: "Reassess her against the demands of the new setting", correct: true}
-    - {text: "Repeat the preschool competencies with adult clients", whyWrong: "The new job requires skills that the old list never included."}
-    - {text: "Wait for errors to show which goals are needed", whyWrong: "Clients would bear the cost of finding out."}
+    - {text: "Base them on the areas where she feels least confident", whyWrong: "Self-ratings often miss real gaps, especially in unfamiliar work."}
+    - {text: "Base them on probes of the tasks that the job involves", correct: true}
+    - {text: "Adopt the standard sequence for that program’s new hires", whyWrong: "A fixed sequence ignores what she can already do."}
+    - {text: "Shift them to maintenance of her mastered competencies", whyWrong: "The new job requires skills that the old list never included."}
   rationale: "A change of population or setting changes what is required, so goals need a new assessment."
 - id: bcba-i4-q16
   level: analyze
@@ -157,11 +157,11 @@
     - {text: "Selecting and justifying treatments for unfamiliar cases", correct: true}
   rationale: "Defining, implementing and deciding are separate repertoires. The gap is in clinical decision making."
 - id: bcba-i4-q17
-  level: apply
-  stem: "A trainee hopes to work in staff training. His assessment shows that he also needs to improve at graph interpretation, which he finds dull. Which plan best uses both findings?"
+  level: analyze
+  stem: "A trainee’s assessment shows four skills below criterion, none of which affects safety or is a prerequisite for another. Which should ordinarily be his first goal?"
   options:
-    - {text: "Teach graph interpretation using staff and client data", correct: true}
-    - {text: "Focus on staff training and leave graphs to his courses", whyWrong: "A core deficit would go unaddressed in practice."}
-    - {text: "Set aside his interest until he has been certified", whyWrong: "Ignoring his aims wastes a source of motivation."}
-    - {text: "Let him choose one of the two goals for this year", whyWrong: "This makes a required skill optional."}
-  rationale: "Good goals cover assessed needs and, where possible, connect them with the supervisee’s own aims."
+    - {text: "Reading graphs, which his present cases call for weekly", correct: true}
+    - {text: "Training staff, which he has chosen as his career focus", whyWrong: "Career interests are added once the needs of current clients are covered."}
+    - {text: "Writing discharge summaries, on which he scored lowest", whyWrong: "The size of a gap matters less than how soon clients will need the skill."}
+    - {text: "Presenting research, in which he is closest to mastery", whyWrong: "A quick success would do nothing for the people whom he serves now."}
+  rationale: "After safety, priority goes to the skills that current clients need often."

@@ -60,13 +60,13 @@
 - id: bcba-i5-q07
   level: analyze
   vignette: "A supervisor begins praising a technician at staff meetings each time she submits a program idea. Her submissions drop from three a week to none. She later says that in her family, being singled out from a group is shameful."
-  stem: "What should the supervisor do?"
+  stem: "Which process best describes the effect of the praise on her submissions?"
   options:
-    - {text: "Keep up the praise until she becomes used to it", whyWrong: "This continues a consequence that is suppressing the behavior."}
-    - {text: "Make the public praise more specific and immediate", whyWrong: "Better-timed public attention would still be aversive to her."}
-    - {text: "Acknowledge her ideas in a way that she chooses", correct: true}
-    - {text: "Stop commenting on ideas from staff of her background", whyWrong: "This turns one person’s preference into a stereotype and removes all recognition."}
-  rationale: "Public praise functioned as a punisher. Responsive management keeps recognition and fits its form to the person."
+    - {text: "Negative punishment", whyWrong: "Nothing was taken away when she submitted an idea; attention was added."}
+    - {text: "Negative reinforcement", whyWrong: "Reinforcement of submitting would have made submissions more frequent."}
+    - {text: "Positive punishment", correct: true}
+    - {text: "Extinction", whyWrong: "The drop began when a new consequence was added, not when one was withheld."}
+  rationale: "Public attention followed each submission, and submitting stopped. Consequences are judged by their effect, so the supervisor should ask what form of recognition she would welcome."
 - id: bcba-i5-q08
   level: apply
   vignette: "One BCBA must teach a mealtime safety procedure to 90 staff members in 12 homes, with new hires arriving every month. Each home has an experienced, stable manager."
@@ -109,13 +109,13 @@
   rationale: "Effective feedback is prompt and names the behavior, ideally with its effect on the client."
 - id: bcba-i5-q12
   level: apply
-  stem: "Wearing protective arm guards makes a technician hot and itchy as soon as she puts them on, every time. In a PIC/NIC analysis, how is this consequence classified?"
+  stem: "According to a PIC/NIC analysis, which consequence will most influence whether a technician wears her protective arm guards?"
   options:
-    - {text: "Negative, future, uncertain", whyWrong: "That describes something like a possible reprimand at a later audit."}
-    - {text: "Negative, immediate, certain", correct: true}
-    - {text: "Positive, future, uncertain", whyWrong: "That describes the benefit of perhaps avoiding a bite someday."}
-    - {text: "Positive, immediate, certain", whyWrong: "In this tool, positive means welcome to the performer, not that a stimulus is added."}
-  rationale: "The discomfort is unwelcome, happens at once and happens every time, so it easily outweighs an uncertain safety benefit."
+    - {text: "A rare bite that could require stitches", whyWrong: "Injury is serious, but on any given day it is distant and unlikely."}
+    - {text: "Mild itching whenever she has them on", correct: true}
+    - {text: "A large safety bonus at the end of the year", whyWrong: "The bonus is welcome but comes months after the behavior."}
+    - {text: "A written warning if an audit catches her", whyWrong: "A penalty that depends on being caught is both delayed and uncertain."}
+  rationale: "Immediate, certain consequences outweigh larger ones that are delayed or unlikely. The itching is negative, immediate and certain."
 - id: bcba-i5-q13
   level: analyze
   vignette: "A clinic starts paying a bonus for the number of teaching trials run per hour. Trials double. Observers find that technicians now skip error correction and mostly present targets that clients mastered long ago."
@@ -138,23 +138,23 @@
 - id: bcba-i5-q15
   level: analyze
   vignette: "In role-play, a trainer always acted as a learner who answered correctly, and the technician reached 100%. With her client, she is accurate after correct answers but freezes when he makes an error or does not respond."
-  stem: "How should the training be changed?"
+  stem: "What does the technician’s training most need?"
   options:
-    - {text: "Require more sessions at 100% in the same role-play", whyWrong: "More of the same practice never presents the situations that she fails."}
-    - {text: "Script a range of learner responses into rehearsal", correct: true}
-    - {text: "Add a lecture on the theory of error correction", whyWrong: "She needs to practice the steps, not hear their rationale."}
-    - {text: "Provide a preferred reward for accuracy with the client", whyWrong: "Reinforcement cannot strengthen responses that she has never learned."}
-  rationale: "Training must sample the situations that occur on the job."
+    - {text: "Overlearning of the same script", whyWrong: "More of the same practice never presents the situations that she fails."}
+    - {text: "Multiple-exemplar training", correct: true}
+    - {text: "Booster training", whyWrong: "A booster restores a skill that has slipped, and she never learned these responses."}
+    - {text: "Graphic feedback on her sessions", whyWrong: "A graph would show her errors without teaching her what to do."}
+  rationale: "Rehearsal sampled just one kind of learner response. It should include the errors and silences that occur on the job."
 - id: bcba-i5-q16
   level: apply
-  vignette: "While observing, a BCBA sees a technician about to hand whole grapes to a client whose plan requires all food to be cut up because of choking risk. The technician has said that she prefers to get feedback in writing after sessions."
+  vignette: "While observing, a BCBA sees a technician record data after every few trials instead of after each one. Her teaching is accurate. The client is working well and tends to leave the table when adults talk to each other. His break is five minutes away."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Describe the error in that day’s written feedback", whyWrong: "Her preference governs routine feedback, not a present danger."}
-    - {text: "Wait for a pause and then speak with her privately", whyWrong: "The client would have the grapes by then."}
-    - {text: "Model cutting the food at the next snack time", whyWrong: "Later teaching is useful but does not prevent this hazard."}
-    - {text: "Step in immediately to stop the delivery", correct: true}
-  rationale: "Errors that threaten safety are interrupted at once. Discussion can follow in the format that she prefers."
+    - {text: "Pause the lesson to model the recording", whyWrong: "Interrupting is warranted when an error threatens safety, and this one can wait five minutes."}
+    - {text: "Remind the whole team without naming her", whyWrong: "A general reminder is neither specific to her nor soon after the behavior."}
+    - {text: "Praise her today and raise it at her review", whyWrong: "She would go on practicing the error for weeks."}
+    - {text: "Correct her quietly once the break starts", correct: true}
+  rationale: "Feedback should be prompt, specific and private. With no danger present, the supervisor picks the first moment that will not disrupt the client."
 - id: bcba-i5-q17
   level: analyze
   vignette: "A manager reprimands anyone whose weekly paperwork falls below 80% complete and says nothing otherwise. Nearly every employee now finishes between 80% and 83%, mostly in the last hour before the check."
@@ -197,13 +197,13 @@
 - id: bcba-i5-q21
   level: apply
   vignette: "A trainee explains that her faith does not permit physical contact with unrelated men. Tomorrow’s training has staff rehearse physical prompting in pairs, and she has been paired with a man. Her clients are young children."
-  stem: "What should the trainer do?"
+  stem: "Which adaptation keeps the active components of behavioral skills training?"
   options:
-    - {text: "Pair her with a woman for the rehearsal", correct: true}
-    - {text: "Let her watch and then describe the steps", whyWrong: "Observation and description drop the practice that makes training work."}
-    - {text: "Excuse her from learning physical prompts", whyWrong: "She needs the skill with her clients, and it poses no conflict there."}
-    - {text: "Keep the pairing but shorten the practice", whyWrong: "Brief contact still violates her observance."}
-  rationale: "A responsive adaptation keeps the active component, rehearsal, and changes an incidental feature."
+    - {text: "She prompts a female coworker while the trainer comments", correct: true}
+    - {text: "She watches a female trainer and then explains each step", whyWrong: "Observation and description drop the practice that makes training work."}
+    - {text: "She practices at home with her sister from a video model", whyWrong: "This has modeling and rehearsal but no feedback from a trainer."}
+    - {text: "She scores videos of prompting and gets feedback on her scores", whyWrong: "She would be rehearsing observation instead of prompting."}
+  rationale: "A responsive adaptation keeps rehearsal with feedback and changes an incidental feature, the partner."
 - id: bcba-i5-q22
   level: apply
   stem: "A team averages 60% on-time session starts. Which arrangement is most likely to improve this?"

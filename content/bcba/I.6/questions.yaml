@@ -50,13 +50,13 @@
   rationale: "Removing the task ends an aversive event for the aide. The client’s behavior is shaping hers."
 - id: bcba-i6-q06
   level: analyze
-  vignette: "Fourteen of a clinic’s 15 technicians, including its most skilled, make the same error on step 6 of a new protocol. They follow other protocols accurately, and each believes that she is doing step 6 as written."
-  stem: "What should the BCBA examine first?"
+  vignette: "Fourteen of a clinic’s 15 technicians, including its most skilled, make the same error on step 6 of a new protocol. They follow other protocols accurately."
+  stem: "What should the BCBA do first?"
   options:
-    - {text: "Each technician’s reinforcer preferences", whyWrong: "They are trying to comply, so motivation is not the likely cause."}
-    - {text: "The clinic’s hiring standards", whyWrong: "The same staff do well on everything else."}
-    - {text: "The frequency of supervisor visits", whyWrong: "More visits would detect the error but not explain why everyone shares it."}
-    - {text: "The wording of the protocol", correct: true}
+    - {text: "Run behavioral skills training with each of them", whyWrong: "Retraining before finding the cause may simply teach a faulty step again."}
+    - {text: "Post a weekly graph of the team’s accuracy", whyWrong: "Feedback suits weak consequences, which would not produce one identical error."}
+    - {text: "Have the accurate technician coach the others", whyWrong: "This picks a remedy before learning why nearly everyone went wrong in the same way."}
+    - {text: "Reread the instructions that the team was given", correct: true}
   rationale: "A uniform error among otherwise accurate staff points to a common antecedent."
 - id: bcba-i6-q07
   level: apply
@@ -104,10 +104,10 @@
   vignette: "A technician with two years of excellent performance has been late and distracted for the past two weeks. Her clients, schedule, materials and supervision are unchanged."
   stem: "What should her supervisor do first?"
   options:
-    - {text: "Begin a written improvement plan", whyWrong: "Formal action comes before any attempt to learn the cause."}
-    - {text: "Retrain her on the attendance policy", whyWrong: "Two good years show that she knows the policy."}
-    - {text: "Offer her weekly personal counseling", whyWrong: "A supervisor who becomes a counselor takes on a second role."}
-    - {text: "Ask her privately what has changed", correct: true}
+    - {text: "Clarify the expectations with her in private", whyWrong: "Two good years show that she knows what is expected."}
+    - {text: "Reassess her preferences for rewards", whyWrong: "This assumes that her reinforcers have weakened before anyone has looked for the cause."}
+    - {text: "Offer weekly sessions to work on her stress", whyWrong: "This guesses at the cause, and a supervisor who becomes a counselor takes on a second role."}
+    - {text: "Ask her what is different lately", correct: true}
   rationale: "A sudden drop in a reliable performer, with nothing different at work, calls for a conversation to find the new variable."
 - id: bcba-i6-q12
   level: analyze
@@ -141,23 +141,23 @@
   rationale: "When a skill deficit and a lack of consequences coexist, establish the skill and then support it."
 - id: bcba-i6-q15
   level: analyze
-  vignette: "Based on an interview with a manager, a BCBA concluded that aides skipped a walking program for lack of feedback. Four weeks of feedback, delivered as planned, have changed nothing. The BCBA has not yet visited during the scheduled walk time."
+  vignette: "From a manager’s answers to the PDC-HS interview questions, and nothing else, a BCBA concluded that aides skipped a walking program for lack of feedback. Four weeks of feedback, delivered as planned, have changed nothing."
   stem: "What should she do next?"
   options:
-    - {text: "Add a tangible reward to the feedback", whyWrong: "This intensifies a treatment based on a hypothesis that the data have not supported."}
-    - {text: "Start progressive discipline for the aides", whyWrong: "The cause has not been established, so discipline may punish people for a barrier."}
-    - {text: "Observe the shift when walks are due", correct: true}
-    - {text: "Continue the feedback for another month", whyWrong: "Four flat weeks with good integrity are enough to question the diagnosis."}
+    - {text: "Assess the aides’ preferences and add a reward", whyWrong: "This intensifies a treatment based on a hypothesis that the data have not supported."}
+    - {text: "Switch from feedback to behavioral skills training", whyWrong: "The failure of feedback does not show that the aides lack the skill."}
+    - {text: "Visit the unit at the time when walks are due", correct: true}
+    - {text: "Move on to the first step of progressive discipline", whyWrong: "The cause has not been established, so discipline may punish people for a barrier."}
   rationale: "Interview results are hypotheses. When the matched intervention fails, reassess with direct observation."
 - id: bcba-i6-q16
   level: apply
-  stem: "Teachers skip a scheduled social skills lesson only on days when they must also submit attendance and answer parent messages in the same 15 minutes. Which intervention fits?"
+  stem: "Teachers who have the materials, the staffing and a daily reminder for a social skills lesson run it well, except when parent messages are waiting. They then answer the messages instead. Which PDC-HS domain is implicated?"
   options:
-    - {text: "Moving the clerical duties to another time", correct: true}
-    - {text: "Posting the lesson schedule by each desk", whyWrong: "They remember the lesson on other days."}
-    - {text: "Modeling and rehearsing the lesson with them", whyWrong: "They teach it whenever they have the time."}
-    - {text: "Buying a second set of lesson materials", whyWrong: "Materials are not what differs between days."}
-  rationale: "The lesson loses out to competing tasks, so the remedy is to remove the competition."
+    - {text: "Performance consequences, effort and competition", correct: true}
+    - {text: "Resources, materials and processes", whyWrong: "Supplies and staff are in place, and no earlier step blocks the lesson."}
+    - {text: "Task clarification and prompting", whyWrong: "They are reminded of the lesson each day."}
+    - {text: "Training", whyWrong: "They teach it well whenever no messages are waiting."}
+  rationale: "Another task is winning out over the lesson. A matched remedy would be to set a different time for messages."
 - id: bcba-i6-q17
   level: analyze
   vignette: "A technician follows a mealtime plan at 95% in the clinic and in one family’s home. In a second home, with the same plan and materials, she scores 95% when the father is out and 50% when he is in the room. He sighs and objects whenever his son protests."

@@ -125,14 +125,14 @@
   rationale: "A weakness shared by all of one supervisor’s trainees points to the supervision."
 - id: bcba-i7-q13
   level: apply
-  vignette: "An agency compares two ways of training a procedure. Both bring staff to 95% and hold at three months, and staff rate them equally. Live training takes four trainer hours per person. The video package, already made, takes one."
+  vignette: "An agency compares live training with a video package. Both bring staff to 95% in role-play. Staff prefer the video, which takes a quarter of the trainer’s time. Generalization probes average 93% after live training and 64% after the video."
   stem: "Which decision do the data support?"
   options:
-    - {text: "Keep live training for its stronger effects", whyWrong: "The two produced the same performance."}
-    - {text: "Adopt the video package for its lower cost", correct: true}
-    - {text: "Combine the two for better maintenance", whyWrong: "Both already maintain, so combining adds cost with no shown benefit."}
-    - {text: "Let acceptability to staff settle the choice", whyWrong: "Staff rated the methods equally."}
-  rationale: "When effectiveness, maintenance and acceptability are equal, efficiency decides."
+    - {text: "Adopt the video for its lower cost", whyWrong: "Cost decides between methods that work equally well, and these differ outside role-play."}
+    - {text: "Stay with live training for now", correct: true}
+    - {text: "Adopt the video for its social validity", whyWrong: "Staff approval does not make up for a third of the steps being missed on the job."}
+    - {text: "Let each new hire choose between the two", whyWrong: "Choice suits equally effective options, and clients would bear the cost of the weaker one."}
+  rationale: "Training is judged by performance beyond the training setting. Efficiency and preference count once effectiveness is equal."
 - id: bcba-i7-q14
   level: apply
   stem: "A BCBA wants to show that her training package causes gains in interviewing skill. She has three trainees, all of whom need the skill, and she expects it to persist once learned. Which design fits best?"
@@ -173,10 +173,10 @@
 - id: bcba-i7-q18
   level: analyze
   vignette: "After a supervisor began correcting errors aloud during sessions, technicians’ integrity rose from 70% to 95%. Anonymous comments now describe dread of her visits, and two technicians have asked for transfers."
-  stem: "What is the best decision?"
+  stem: "On which measure is her supervision falling short?"
   options:
-    - {text: "Keep the method, since the performance data are strong", whyWrong: "A method that drives staff away will not sustain its gains."}
-    - {text: "Stop giving corrections and rely on praise from now on", whyWrong: "This discards a useful component when its delivery is the problem."}
-    - {text: "Share the integrity graph so that staff see the benefit", whyWrong: "Evidence of effect does not make the experience less aversive."}
-    - {text: "Change how corrections are given while tracking integrity", correct: true}
-  rationale: "Supervision must be both effective and acceptable. She should adjust the delivery and confirm that performance holds."
+    - {text: "Supervisory integrity", whyWrong: "That asks whether planned observation and feedback were delivered, and nothing suggests that they were missed."}
+    - {text: "Maintenance", whyWrong: "No decline in the technicians’ performance over time has been reported."}
+    - {text: "Generalization", whyWrong: "That would show as poor performance with new clients or in new settings."}
+    - {text: "Social validity", correct: true}
+  rationale: "The method works, but those who receive it find it unacceptable. She should change how she corrects and confirm that performance holds."
