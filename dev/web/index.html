@@ -11,7 +11,7 @@
       content="RBT and BCBA exam prep: lessons, questions, flashcards and mock exams."
     />
     <title>Celerate</title>
-    <link rel="stylesheet" href="../../web/styles.css" />
+    <link rel="stylesheet" href="/styles.css" />
   </head>
   <body>
     <noscript>Celerate needs JavaScript. Turn it on, then reload this page.</noscript>
