@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option, Question } from '../../../core/content/schema';
 import { Badge } from '../Badge';
@@ -39,6 +39,8 @@ export function QuestionView({
   const { t } = useTranslation();
   const [lastOpenId, setLastOpenId] = useState(revealed ? undefined : question.id);
   if (!revealed && lastOpenId !== question.id) setLastOpenId(question.id);
+  // The verdict answers the tap at once, and the notes follow a frame later.
+  const explained = useDeferredValue(revealed) && revealed;
 
   const lettered = options.map((option, position) => ({ ...option, letter: letterAt(position) }));
   const outcome = chosenId === question.correctId ? 'right' : 'wrong';
@@ -55,14 +57,16 @@ export function QuestionView({
       <Text variant="section" weight="semiBold" heading={2}>
         {question.stem}
       </Text>
-      {revealed ? (
+      {revealed && (
+        <Verdict
+          outcome={chosenId ? outcome : 'unanswered'}
+          answer={lettered.find(({ id }) => id === question.correctId)}
+          rationale={question.rationale}
+          fresh={lastOpenId === question.id}
+        />
+      )}
+      {explained ? (
         <>
-          <Verdict
-            outcome={chosenId ? outcome : 'unanswered'}
-            answer={lettered.find(({ id }) => id === question.correctId)}
-            rationale={question.rationale}
-            fresh={lastOpenId === question.id}
-          />
           <Stack role="list" aria-label={t('question.options')}>
             {lettered.map(({ letter, ...option }) => (
               <RevealedOption
@@ -85,7 +89,7 @@ export function QuestionView({
               text={text}
               chosen={id === chosenId}
               struck={struckIds.includes(id)}
-              onChoose={() => onChoose?.(id)}
+              onChoose={() => revealed || onChoose?.(id)}
               onStrike={onStrike && (() => onStrike(id))}
             />
           ))}
