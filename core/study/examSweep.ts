@@ -9,12 +9,6 @@ import type { StudyDay } from './studyDay';
 
 export const SWEEP_DAYS = 7;
 
-/** The sweep is offered from a week before the exam to the day itself. */
-export function isSweepWeek({ ledger, today }: StudyDay): boolean {
-  const { examDate } = ledger.standing.preferences;
-  return !!examDate && today <= examDate && examDate <= addDays(today, SWEEP_DAYS);
-}
-
 /**
  * The questions and cards that would next fall due after the exam, longest unseen first.
  * One that was studied today or in the exam's last week is swept, so the list runs out.

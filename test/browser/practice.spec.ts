@@ -4,7 +4,6 @@ import {
   button,
   serverLedger,
   setToNoon,
-  shownQuestion,
   spendQuota,
   tap,
   tapQuickly,

@@ -16,10 +16,12 @@ interface ExplanationLinksProps {
   question: Question;
   /** Left out for a question that went unanswered. */
   chosenId?: string;
+  /** Asks in place, where the coach is already open. */
+  onAsk?: () => void;
 }
 
 /** The footer of an explanation. Its links are pushed, so that Back returns to the question. */
-export function ExplanationLinks({ question, chosenId }: ExplanationLinksProps) {
+export function ExplanationLinks({ question, chosenId, onAsk }: ExplanationLinksProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   const lesson = useCourse().catalog.lessonOfTask(question.taskId);
@@ -48,7 +50,7 @@ export function ExplanationLinks({ question, chosenId }: ExplanationLinksProps) 
           icon={MessageCircle}
           tone="ink"
           title={t('explanation.coach')}
-          onPress={() => navigation.push('Tabs', { screen: 'Coach', params })}
+          onPress={onAsk ?? (() => navigation.push('Tabs', { screen: 'Coach', params }))}
         />
       </Card>
       <ReportProblem itemId={question.id} />

@@ -6,7 +6,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { examSweep, isSweepWeek } from '../../../core/study/examSweep';
+import { isExamWeek } from '../../../core/readiness/pace';
+import { examSweep } from '../../../core/study/examSweep';
 import { mocksToReview, questionsOn, REVIEW_LISTS } from '../../../core/study/reviewLists';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -26,7 +27,7 @@ export default function ReviewHubScreen({ navigation }: ScreenProps<'ReviewHub'>
   const { t } = useTranslation();
   const day = useStudyDay();
   const { plan, questions } = useQuotas();
-  const unswept = isSweepWeek(day) ? examSweep(day).length : 0;
+  const unswept = isExamWeek(day) ? examSweep(day).length : 0;
   const mocks = mocksToReview(day);
   const badge = (count: number) => (
     <Badge tone={count > 0 ? 'main' : 'neutral'} label={t('reviewHub.count', { count })} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyGrade, GRADES, NEW_SCHEDULE } from '../../../../core/review/sm2';
 import { Badge } from '../../../components/Badge';
@@ -11,6 +11,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useCourse } from '../../../hooks/useStudyDay';
+import { Deferred } from './Deferred';
 import { ItemFrame } from './ItemFrame';
 import { KeyHint } from './KeyHint';
 import type { CardStep, Run } from './useRun';
@@ -21,9 +22,10 @@ interface CardRunnerProps {
   run: Pick<Run, 'flip' | 'rate'>;
 }
 
-export function CardRunner({ header, step, run: { flip, rate } }: CardRunnerProps) {
+export function CardRunner({ header, step, run }: CardRunnerProps) {
   const { t } = useTranslation();
   const { item: card, schedule, flipped } = step;
+  const { flip, rate } = run;
   // Not the topic, whose name can give the answer away.
   const domain = useCourse().catalog.domainOfTask(card.taskId);
   const swipe = (name: keyof typeof GRADES) => ({
@@ -37,23 +39,7 @@ export function CardRunner({ header, step, run: { flip, rate } }: CardRunnerProp
   );
 
   return (
-    <Page
-      header={header}
-      scrollKey={card.id}
-      actions={
-        <>
-          {flipped ? (
-            <RatingButtons
-              intervalDays={grade => applyGrade(schedule ?? NEW_SCHEDULE, grade).intervalDays}
-              onRate={rate}
-            />
-          ) : (
-            <Button guarded label={t('run.showAnswer')} onPress={flip} />
-          )}
-          <KeyHint hint={t(flipped ? 'run.keys.rate' : 'run.keys.flip')} />
-        </>
-      }
-    >
+    <Page header={header} scrollKey={card.id} actions={<CardActions step={step} run={run} />}>
       <ItemFrame itemId={card.id}>
         <Row gap="sm" justify="center">
           {!schedule && <Badge tone="main" label={t('run.newCard')} />}
@@ -68,8 +54,32 @@ export function CardRunner({ header, step, run: { flip, rate } }: CardRunnerProp
           onFlip={flip}
           swipes={flipped ? { left: swipe('again'), right: swipe('good') } : undefined}
         />
-        <ReportProblem itemId={card.id} />
+        <Deferred>
+          <ReportProblem itemId={card.id} />
+        </Deferred>
       </ItemFrame>
     </Page>
+  );
+}
+
+function CardActions({
+  step: { schedule = NEW_SCHEDULE, flipped },
+  run,
+}: Omit<CardRunnerProps, 'header'>) {
+  const { t } = useTranslation();
+  // The answer is drawn first, and the ratings a frame later.
+  const offersRatings = useDeferredValue(flipped) && flipped;
+  return (
+    <>
+      {offersRatings ? (
+        <RatingButtons
+          intervalDays={grade => applyGrade(schedule, grade).intervalDays}
+          onRate={run.rate}
+        />
+      ) : (
+        <Button guarded label={t('run.showAnswer')} onPress={run.flip} />
+      )}
+      <KeyHint hint={t(offersRatings ? 'run.keys.rate' : 'run.keys.flip')} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { optionOrder } from '../../../../core/study/practice';
 import { Button } from '../../../components/Button';
@@ -31,6 +31,7 @@ export function QuestionRunner({
   const question = useCourse().catalog.question(item.id) ?? item;
   const options = optionOrder(question, optionSeed);
   const revealed = chosenId !== undefined;
+  const offersNext = useDeferredValue(revealed) && revealed;
 
   useShortcuts(
     revealed
@@ -44,7 +45,7 @@ export function QuestionRunner({
       header={header}
       scrollKey={item.id}
       actions={
-        revealed && (
+        offersNext && (
           <>
             <Button guarded label={t(isLast ? 'run.finish' : 'run.next')} onPress={next} />
             <KeyHint hint={t('run.keys.next')} />

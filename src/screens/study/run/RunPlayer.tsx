@@ -4,6 +4,7 @@ import { ProgressBar } from '../../../components/Progress';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { CardRunner } from './CardRunner';
+import { Deferred } from './Deferred';
 import { QuestionRunner } from './QuestionRunner';
 import type { CardStep, QuestionStep, Run } from './useRun';
 
@@ -35,17 +36,19 @@ export function RunPlayer({
   const done = doneIds.length;
   const place = Math.min(total, doneIds.includes(step.item.id) ? done : done + 1);
   const header = (
-    <Header {...heading}>
-      <ProgressBar label={t('run.progress', { done, total })} value={done} max={total} />
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="caption" weight="semiBold">
-          {t('run.position', { place, total })}
-        </Text>
-        {step.type === 'question' && questionsLeft < Infinity && (
-          <Text variant="caption">{t('run.left', { count: questionsLeft })}</Text>
-        )}
-      </Row>
-    </Header>
+    <Deferred>
+      <Header {...heading}>
+        <ProgressBar label={t('run.progress', { done, total })} value={done} max={total} />
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="caption" weight="semiBold">
+            {t('run.position', { place, total })}
+          </Text>
+          {step.type === 'question' && questionsLeft < Infinity && (
+            <Text variant="caption">{t('run.left', { count: questionsLeft })}</Text>
+          )}
+        </Row>
+      </Header>
+    </Deferred>
   );
   return step.type === 'question' ? (
     <QuestionRunner header={header} step={step} run={run} isLast={done >= total} />
