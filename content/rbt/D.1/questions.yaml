@@ -155,13 +155,13 @@
   rationale: "All three are socially mediated: someone reacts, hands something over or withdraws a demand."
 - id: rbt-d1-q17
   level: analyze
-  vignette: "As soon as her father picks up the toothbrush, Wren starts telling jokes, hides under the table or asks for water. He has been playing with her all evening, and she leaves the water untouched. Each of these puts off brushing by several minutes."
-  stem: "How are the three behaviors best understood?"
+  vignette: "As soon as her father picks up the toothbrush, Wren tells jokes, hides under the table or asks for water, which she leaves untouched. She does none of these at other times, even when he is busy. Brushing starts about ten minutes late each night."
+  stem: "Which functions do the jokes, the hiding and the requests most likely serve, in that order?"
   options:
-    - {text: "They are all ways to put off a task", correct: true}
-    - {text: "They share a tangible function", whyWrong: "Only the request produces an item, and Wren does not drink it."}
-    - {text: "They each have a separate function", whyWrong: "They look different, but one event sets them off and one result follows them."}
-    - {text: "They are each a bid for more attention", whyWrong: "She has had her father all evening; the toothbrush is what changes."}
+    - {text: "Escape, escape, escape", correct: true}
+    - {text: "Attention, escape, tangible", whyWrong: "That goes by what each behavior looks like, though one event sets off all three and one result follows them."}
+    - {text: "Attention, attention, attention", whyWrong: "Bids for attention would also appear when her father is busy, and these do not."}
+    - {text: "Escape, escape, tangible", whyWrong: "If water were the payoff, Wren would drink it."}
   rationale: "Different forms can serve one function. All three begin at the sight of the toothbrush and delay brushing."
 - id: rbt-d1-q18
   level: apply
@@ -173,12 +173,12 @@
     - {text: "Taking a token off his board", whyWrong: "Losing a token gives him no break from the task."}
   rationale: "Any consequence that interrupts the task delivers escape, even one that is meant as a penalty."
 - id: rbt-d1-q19
-  level: analyze
-  vignette: "A new client flaps her hands once during a first session, just as the technician opens a puzzle. Her aunt asks what the flapping is for. No assessment has been done."
-  stem: "Which answer is accurate?"
+  level: apply
+  vignette: "A new client flaps her hands many times during her first week of sessions. No assessment has been done. The supervisor asks the technician for information that will help identify the function."
+  stem: "Which information would help most?"
   options:
-    - {text: "“Movements like that are sensory.”", whyWrong: "That guesses the function from the form; flapping can have social functions too."}
-    - {text: "“She was trying to avoid the puzzle.”", whyWrong: "The puzzle came first a single time, and nothing shows that flapping removes it."}
-    - {text: "“She was asking for the puzzle.”", whyWrong: "There is no record of flapping getting her items."}
-    - {text: "“One instance can’t show us that.”", correct: true}
-  rationale: "Function is identified from a repeated pattern of antecedents and consequences, not from a behavior’s look or a single episode."
+    - {text: "Duration records of a dozen episodes", whyWrong: "How long flapping lasts says nothing about what it produces."}
+    - {text: "An exact description of the topography", whyWrong: "The same movement can serve any function, however sensory it looks."}
+    - {text: "A preference assessment of sensory toys", whyWrong: "That ranks possible reinforcers and does not show which one follows flapping."}
+    - {text: "ABC records from a dozen separate episodes", correct: true}
+  rationale: "Function is identified from a repeated pattern of antecedents and consequences, not from how a behavior looks or how much of it there is."

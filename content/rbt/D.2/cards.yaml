@@ -5,6 +5,6 @@
 - {id: rbt-d2-c05, front: "The kind of motivating operation that NCR creates", back: "Abolishing operation"}
 - {id: rbt-d2-c06, front: "In a high-probability sequence, how soon the hard request follows the easy ones", back: "Within a few seconds"}
 - {id: rbt-d2-c07, front: "Previewing an event or its materials ahead of time", back: "Priming"}
-- {id: rbt-d2-c08, front: "“Two more minutes, then we clean up”", back: "Transition warning"}
+- {id: rbt-d2-c08, front: "Antecedent strategy: “Two more minutes, then we clean up”", back: "Transition warning"}
 - {id: rbt-d2-c09, front: "Making interesting items and activities freely available in a setting", back: "Environmental enrichment"}
 - {id: rbt-d2-c10, front: "Risk of offering a break only after problem behavior starts", back: "Reinforcing the problem behavior"}

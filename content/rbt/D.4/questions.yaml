@@ -116,12 +116,12 @@
   rationale: "In extinction, nothing is added and nothing is taken away. The behavior simply stops producing its reinforcer."
 - id: rbt-d4-q13
   level: recall
-  stem: "Why do plans usually pair extinction with reinforcement of another behavior?"
+  stem: "Which limit of extinction is the reason that plans usually pair it with differential reinforcement?"
   options:
-    - {text: "To give the client a working way to meet the need", correct: true}
-    - {text: "To make it unnecessary to know the function", whyWrong: "Both parts depend on knowing which reinforcer is involved."}
-    - {text: "To let staff give in now and then with no setback", whyWrong: "Giving in still strengthens the problem behavior."}
-    - {text: "To make the problem behavior resist extinction longer", whyWrong: "The aim is a faster, smoother decline."}
+    - {text: "It gives the client no other route to the reinforcer", correct: true}
+    - {text: "It has little effect on escape-maintained behavior", whyWrong: "Keeping the task in place is an effective form of extinction for escape."}
+    - {text: "It loses its effect once the client gets used to it", whyWrong: "Behavior keeps declining for as long as its reinforcer is withheld."}
+    - {text: "It fails with behavior that was reinforced intermittently", whyWrong: "Such behavior takes longer to fade, but it does fade."}
   rationale: "Extinction closes off one route to a reinforcer. Reinforcing an alternative opens a better one and reduces side effects."
 - id: rbt-d4-q14
   level: analyze

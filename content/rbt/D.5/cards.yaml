@@ -7,4 +7,4 @@
 - {id: rbt-d5-c07, front: "Cleaning up your own mess, and then the rest of the room", back: "Restitutional overcorrection"}
 - {id: rbt-d5-c08, front: "Walking the hall five times after running in it", back: "Positive practice overcorrection"}
 - {id: rbt-d5-c09, front: "The reinforcing setting that makes time-out effective", back: "Time-in"}
-- {id: rbt-d5-c10, front: "What an RBT needs before using any punishment procedure", back: "An approved written plan and training"}
+- {id: rbt-d5-c10, front: "What an RBT needs before using any punishment procedure", back: "A written plan and verified competence"}

@@ -127,10 +127,10 @@
   level: recall
   stem: "What should run alongside a punishment procedure in a behavior plan?"
   options:
-    - {text: "A stronger penalty to keep in reserve", whyWrong: "Escalating penalties are no requirement, and they teach nothing new."}
+    - {text: "A gradual increase in the punisher’s intensity", whyWrong: "Creeping upward lets the person get used to each level and teaches nothing new."}
     - {text: "Reinforcement of an alternative behavior", correct: true}
-    - {text: "A pause in the client’s skill programs", whyWrong: "Teaching matters even more when a behavior is being suppressed."}
-    - {text: "A thinner schedule of praise and rewards", whyWrong: "Less reinforcement makes side effects likelier and time-out weaker."}
+    - {text: "A calm discussion of the behavior after each use", whyWrong: "A talk adds attention that can reinforce the very behavior being punished."}
+    - {text: "Several warnings before each use of the punisher", whyWrong: "Repeated warnings make the consequence late and inconsistent."}
   rationale: "Punishment does not teach what to do, so the plan must also strengthen an appropriate response."
 - id: rbt-d5-q15
   level: apply
@@ -172,10 +172,10 @@
   rationale: "Once time-out ends, reinforcing appropriate behavior keeps time-in rich and shows him what to do."
 - id: rbt-d5-q19
   level: recall
-  stem: "What must be true before an RBT uses a punishment procedure with a client?"
+  stem: "A client’s written plan includes response cost, and consent is in place. What else does the ethics code require before an RBT uses it?"
   options:
-    - {text: "A parent has asked for it, and the RBT agrees with it", whyWrong: "A parent’s request goes to the supervisor; it does not amend the plan."}
-    - {text: "Reinforcement has failed for three sessions in a row", whyWrong: "Poor progress prompts a review by the supervisor, not a technician’s switch."}
-    - {text: "The RBT has used it with success for a similar client", whyWrong: "Approval and consent apply to one person’s plan and do not transfer."}
-    - {text: "It is in the approved plan, and the RBT is trained on it", correct: true}
-  rationale: "Technicians implement punishment only as written for that client and after training."
+    - {text: "A second trained staff member is in the room", whyWrong: "The code sets no rule about witnesses for a planned procedure."}
+    - {text: "She has tried reinforcement first in that session", whyWrong: "The supervisor weighs gentler methods when designing the plan, and the RBT then runs it consistently."}
+    - {text: "The guardian has been notified on that day", whyWrong: "Consent covers the procedure as planned and is not renewed for each session."}
+    - {text: "Her supervisor has verified her skill at it", correct: true}
+  rationale: "An RBT uses punishment only when it is in the written plan and the supervisor has confirmed that she can run it."

@@ -79,23 +79,23 @@
     - {text: "Spontaneous recovery", whyWrong: "Swearing at home had never been reduced, so it had nothing to recover from."}
   rationale: "The behavior fell where it was punished and rose above its earlier level where it was not."
 - id: rbt-d6-q09
-  level: apply
-  stem: "A client’s button pressing no longer turns on a video. Which reaction is emotional responding?"
+  level: recall
+  stem: "Which unwanted effect is typical of both extinction and punishment?"
   options:
-    - {text: "She flushes and begins to sob", correct: true}
-    - {text: "She presses twice as fast", whyWrong: "More of the same response is a burst."}
-    - {text: "She tries pressing with her elbow", whyWrong: "A new way of pressing is response variation."}
-    - {text: "She presses again the next week", whyWrong: "A return after time away is spontaneous recovery."}
-  rationale: "Crying and similar signs of upset often appear when an expected reinforcer does not come."
+    - {text: "Crying, shouting or other upset in the client", correct: true}
+    - {text: "An early spike in the target behavior", whyWrong: "A burst belongs to extinction, while an effective punisher lowers the behavior quickly."}
+    - {text: "Overuse by staff who get quick relief", whyWrong: "Punishment gives adults quick relief, but extinction works slowly."}
+    - {text: "Lying by the client to cover up mistakes", whyWrong: "Concealment avoids a penalty, and extinction has no penalty to avoid."}
+  rationale: "Emotional responding can follow either the loss of an expected reinforcer or the delivery of a punisher."
 - id: rbt-d6-q10
   level: apply
-  vignette: "At home, Lazlo is corrected with a wagging finger and a loud “Bad choice!” His technician sees him do exactly this to his little sister when she touches his toys."
-  stem: "Which side effect of punishment is this?"
+  vignette: "When Lazlo jumps on the sofa, his parents wag a finger and say loudly, “Bad choice!” His jumping has decreased everywhere. His technician now sees him wag a finger and shout the same words when his sister touches his toys."
+  stem: "Which process best accounts for what he does to his sister?"
   options:
-    - {text: "Imitation of the person who punishes", correct: true}
-    - {text: "Avoidance of the person who punishes", whyWrong: "Lazlo is not keeping away from the adults who correct him."}
-    - {text: "Recovery of the punished behavior", whyWrong: "What appears is the adults’ behavior, not the one he was corrected for."}
-    - {text: "Suppression of desirable behavior", whyWrong: "He has gained a response here and lost none."}
+    - {text: "Modeling", correct: true}
+    - {text: "Behavioral contrast", whyWrong: "That would be more sofa jumping in a place where it goes unpunished."}
+    - {text: "Response generalization", whyWrong: "Scolding is not a new variation of a response that Lazlo was taught."}
+    - {text: "Resurgence", whyWrong: "That is the return of his own old behavior when a replacement stops paying off."}
   rationale: "Delivering punishment also models it, and learners may copy it with others."
 - id: rbt-d6-q11
   level: analyze
@@ -147,21 +147,21 @@
   rationale: "An extinguished behavior returned when the context changed."
 - id: rbt-d6-q16
   level: apply
-  vignette: "During planned extinction of screaming, Adaeze begins to hit her head hard against the floor. She has never done this before. The agency has trained the technician in a general safety protocol."
-  stem: "What should the technician do first?"
+  vignette: "During planned extinction of screaming, Adaeze begins to hit her head hard against the floor, which she has never done before. The supervisor had said to expect a burst and will review the data on Friday."
+  stem: "What should the technician do once the safety protocol has ended the episode?"
   options:
-    - {text: "Protect her head from injury", correct: true}
-    - {text: "Continue until the burst passes", whyWrong: "Waiting out a burst is appropriate only while everyone is safe."}
-    - {text: "Phone the supervisor for advice", whyWrong: "The call matters, but she could be badly hurt while it rings."}
-    - {text: "Start a count of the new behavior", whyWrong: "Recording comes after the danger has been dealt with."}
-  rationale: "When a side effect threatens harm, the safety protocol takes priority. Reporting and recording follow."
+    - {text: "Phone the supervisor before running anything more", correct: true}
+    - {text: "Resume extinction and graph it for Friday", whyWrong: "That suits a safe, predicted burst, and new self-injury is neither."}
+    - {text: "Replace extinction with DRO until Friday", whyWrong: "Choosing a different procedure is the supervisor’s decision."}
+    - {text: "Take ABC data for the supervisor over a few sessions", whyWrong: "Records will help, but she could be injured while they build up."}
+  rationale: "A dangerous new behavior is not an ordinary burst to wait out. Safety comes first, and the supervisor hears at once."
 - id: rbt-d6-q17
   level: apply
   stem: "A trainee in a kitchen is docked points for each broken dish. Which later behavior is avoidance produced by this procedure?"
   options:
     - {text: "Shouting at the coach who takes the points", whyWrong: "That is an emotional or aggressive reaction after the loss has occurred."}
     - {text: "Hiding the pieces at the bottom of the trash", correct: true}
-    - {text: "Telling a coworker that he has lost a point", whyWrong: "Handing out fines to others is imitation."}
+    - {text: "Threatening to dock a coworker’s points", whyWrong: "Handing out fines to others is imitation."}
     - {text: "Handling dishes more roughly when at home", whyWrong: "An increase in an unpunished setting is contrast."}
   rationale: "Concealing the evidence prevents the penalty. Punishment can teach people to avoid being caught."
 - id: rbt-d6-q18

@@ -9,14 +9,14 @@
   rationale: "Crisis procedures are for imminent risk of serious harm, such as deep cuts from broken glass."
 - id: rbt-d7-q02
   level: apply
-  vignette: "During a snack at the park, Rohan’s lips swell and he struggles to breathe. He has no known allergy and no medication with him. The technician is the only adult present."
-  stem: "Whom should the technician call first?"
+  vignette: "A technician is helping on a day-long outing for a group of clients. Four health problems come up during the day."
+  stem: "Which one calls for 911 before any other call?"
   options:
-    - {text: "The 911 dispatcher", correct: true}
-    - {text: "The supervising BCBA", whyWrong: "A supervisor cannot treat a closing airway and is told once help is coming."}
-    - {text: "Rohan’s parents", whyWrong: "They need to know soon, but permission is not needed to summon an ambulance."}
-    - {text: "Rohan’s doctor", whyWrong: "An office line is too slow for trouble breathing."}
-  rationale: "Difficulty breathing is life-threatening, so 911 comes before every other notification."
+    - {text: "A hoarse voice and slightly puffy lips after lunch", correct: true}
+    - {text: "A one-minute seizure that is typical for that client", whyWrong: "A brief, familiar seizure is handled under the client’s seizure plan."}
+    - {text: "A bite that breaks the skin on a coworker’s arm", whyWrong: "That needs first aid, a medical check and a report, but it is no threat to life."}
+    - {text: "A heavy nosebleed that stops after five minutes", whyWrong: "Bleeding that has stopped calls for a word to the caregiver and a note."}
+  rationale: "Swelling and a changed voice after eating can mean that the airway is closing. A threat to life puts 911 ahead of every other notification."
 - id: rbt-d7-q03
   level: apply
   vignette: "Thaddeus’s crisis plan lists pacing and clenched fists as signs that aggression may follow, and says to begin de-escalation when they appear. He starts pacing with his fists tight."
@@ -29,23 +29,23 @@
   rationale: "De-escalation lowers pressure through space, a calm voice and little talk."
 - id: rbt-d7-q04
   level: apply
-  vignette: "In a social skills group, a tall 15-year-old begins throwing chairs. Three other clients are nearby. The lead staff member is attending to him and has called for backup. The technician’s assigned role is to keep the others safe."
+  vignette: "In a social skills group, a 15-year-old begins throwing chairs. Three other clients are nearby. The lead staff member, who is attending to him, tells the technician to start a room clear."
   stem: "What should the technician do?"
   options:
-    - {text: "Take the three peers out of the room", correct: true}
-    - {text: "Help walk the teenager out of the room", whyWrong: "Moving a person who is throwing furniture is riskier, and it leaves the peers unattended."}
-    - {text: "Keep the three peers busy at their table", whyWrong: "They would still be within range of the chairs."}
-    - {text: "Go and look for the supervisor", whyWrong: "Backup has been called, and leaving abandons the assigned role."}
+    - {text: "Lead the three peers down the hall", correct: true}
+    - {text: "Help walk the teenager out of the room", whyWrong: "A room clear exists so that the person in crisis need not be moved."}
+    - {text: "Carry the remaining chairs out of the room", whyWrong: "The peers would stay within range while she worked."}
+    - {text: "Get everyone else out, then hold the door shut", whyWrong: "Confining him alone is seclusion, a different and tightly restricted act."}
   rationale: "Clearing the room removes the people at risk with no need for physical contact."
 - id: rbt-d7-q05
   level: recall
-  stem: "Where law and policy allow it, when may trained staff use an emergency physical hold?"
+  stem: "Trained staff are using a permitted emergency hold, and the client shows no medical distress. When should it end?"
   options:
-    - {text: "When a client has refused a safety rule several times", whyWrong: "Refusal is not danger, and holds are not for gaining compliance."}
-    - {text: "When a client has hurt someone and has since calmed", whyWrong: "With the danger over, a hold would be a penalty."}
-    - {text: "When serious harm is imminent and milder steps won’t do", correct: true}
-    - {text: "When a guardian is present and asks staff to use one", whyWrong: "A request cannot stand in for an actual emergency."}
-  rationale: "Restraint is a last resort for immediate danger of serious injury."
+    - {text: "When he has followed two simple instructions", whyWrong: "That makes release depend on compliance, which is never a hold’s purpose."}
+    - {text: "When he can tell staff that he feels calm and safe", whyWrong: "He may be safe to release long before he can or will say so."}
+    - {text: "When he is no longer about to injure himself or others", correct: true}
+    - {text: "When a supervisor has assessed him and approved", whyWrong: "Waiting for approval would prolong a hold that is no longer needed."}
+  rationale: "Restraint is a last resort for imminent, serious harm, so it ends as soon as that danger passes."
 - id: rbt-d7-q06
   level: apply
   vignette: "Two trained staff members are using an approved emergency hold with Marcellus. He gasps, “I can’t breathe.” He has sometimes made untrue statements to get out of tasks."
@@ -60,20 +60,20 @@
   level: apply
   stem: "Which sentence belongs in an incident report?"
   options:
-    - {text: "“At 2:10 she bit me to get back at me for the task.”", whyWrong: "Revenge is a guess about her motive."}
-    - {text: "“At 2:10 she lost control and turned violent.”", whyWrong: "These labels do not say what she did or who was hurt."}
-    - {text: "“At 2:10 she bit me, as the aide was careless.”", whyWrong: "This assigns blame where it should describe what the aide did."}
+    - {text: "“At 2:10 she bit my wrist to escape from the task.”", whyWrong: "Escape is a guess about function, and the injury is left out."}
+    - {text: "“At 2:10 she engaged in high-intensity physical aggression.”", whyWrong: "This label does not say what she did or who was hurt."}
+    - {text: "“At 2:10, unprovoked, she bit me and caused an injury.”", whyWrong: "“Unprovoked” is a judgment, and the injury is not described."}
     - {text: "“At 2:10 she bit my left wrist, breaking the skin.”", correct: true}
   rationale: "An incident report gives the time, the observable action and the injury."
 - id: rbt-d7-q08
   level: apply
   vignette: "An episode in which Calliope hit her head on a shelf has just ended. She is sitting quietly, and the area is safe."
-  stem: "What should the technician do first?"
+  stem: "In what order should the technician act?"
   options:
-    - {text: "Write the incident report", whyWrong: "The report is due soon, but it comes after any care that she needs."}
-    - {text: "Check her for injuries", correct: true}
-    - {text: "Message the supervisor", whyWrong: "Notification follows finding out whether she is hurt."}
-    - {text: "Return to the earlier task", whyWrong: "Work should not resume before a possible head injury is looked at."}
+    - {text: "Check her, write the report, call the supervisor", whyWrong: "Paperwork would hold up word of a possible head injury."}
+    - {text: "Check her, call the supervisor, write the report", correct: true}
+    - {text: "Call the supervisor, check her, write the report", whyWrong: "Finding out whether she is hurt cannot wait for a call."}
+    - {text: "Check her, debrief with the team, call the supervisor", whyWrong: "A debriefing is a later review, held after people have been notified."}
   rationale: "Health and safety come first, then notification, then documentation."
 - id: rbt-d7-q09
   level: apply
@@ -87,13 +87,13 @@
   rationale: "Seizure first aid protects the person from injury and tracks the length, which determines when to call for emergency help."
 - id: rbt-d7-q10
   level: analyze
-  vignette: "Zainab has dropped to the floor to avoid a task, and her plan says that the demand stays in place until she completes it. The building’s fire alarm goes off. No drill was announced."
-  stem: "What should the technician do?"
+  vignette: "Zainab has dropped to the floor to avoid a task, and her plan says that the demand stays in place until she completes it. Just then the fire alarm goes off. The technician abandons the task and takes her outside."
+  stem: "How should the technician’s action be judged?"
   options:
-    - {text: "Get one quick response, then leave", whyWrong: "Protecting the extinction procedure is not worth any delay in a possible fire."}
-    - {text: "Find out whether the alarm is real", whyWrong: "Each alarm is treated as real until officials say otherwise."}
-    - {text: "Leave the building with her now", correct: true}
-    - {text: "Collect her data binder, then leave", whyWrong: "Records can be replaced, and gathering them costs time."}
+    - {text: "Correct, as unplanned events do not reinforce behavior", whyWrong: "Escape that follows a behavior can strengthen it whether or not anyone intended that."}
+    - {text: "Correct, as going outside served as a time-out", whyWrong: "Leaving a disliked task is escape, not a loss of reinforcement."}
+    - {text: "Correct, though it may have reinforced the dropping", correct: true}
+    - {text: "Incorrect, as one quick response should have come first", whyWrong: "Protecting the extinction procedure is not worth any delay in a possible fire."}
   rationale: "An emergency protocol overrides the behavior plan, even if the behavior is reinforced by escape on this occasion."
 - id: rbt-d7-q11
   level: recall
@@ -116,33 +116,33 @@
   rationale: "Untrained staff do not join a hold, but they can take on useful hands-off roles."
 - id: rbt-d7-q13
   level: apply
-  vignette: "On a library outing, 7-year-old Ansel bolts out the front door toward the street. His everyday plan says to give running indoors as little attention as possible."
-  stem: "What should the technician do?"
+  vignette: "Ansel sometimes bolts toward the street on library outings, mostly after a poor night’s sleep. Typically, he is told to put a book back, hums loudly, runs and is chased. His crisis plan has staff move between him and the exit at the precursor."
+  stem: "Which event is the precursor?"
   options:
-    - {text: "Watch from the door with a neutral face", whyWrong: "Minimizing attention is for safe situations, and he is heading for traffic."}
-    - {text: "Go after him while calling out for help", correct: true}
-    - {text: "Phone the supervisor for instructions", whyWrong: "He would reach the street before anyone answered."}
-    - {text: "Hold up his favorite toy and wait", whyWrong: "A lure that he may not even see does not protect him from cars."}
-  rationale: "Elopement toward traffic is an emergency. Reaching the child matters more than withholding attention."
+    - {text: "The poor night’s sleep", whyWrong: "That is a setting event, which makes bolting likelier all day."}
+    - {text: "The loud humming", correct: true}
+    - {text: "The instruction about the book", whyWrong: "That is the antecedent, something that another person does."}
+    - {text: "The first running step", whyWrong: "By then the dangerous behavior itself has begun."}
+  rationale: "A precursor is the client’s own milder behavior that reliably comes just before the dangerous one. It is the cue to act early."
 - id: rbt-d7-q14
   level: apply
-  vignette: "A client scratches a technician’s neck, and it bleeds a little. Agency policy requires an incident report for any injury during services. The technician feels fine and has counted the scratch on the data sheet."
-  stem: "What else is needed?"
+  vignette: "A client scratches a technician’s neck, and it bleeds a little. Scratching is a target behavior in his plan, and she responds as the plan directs. She washes the cut and feels fine."
+  stem: "Besides the session note, where does this typically need to be recorded?"
   options:
-    - {text: "A report only if the cut gets infected", whyWrong: "The policy is triggered by the injury, not by later complications."}
-    - {text: "A line about it in the session note alone", whyWrong: "A session note is a different record and does not satisfy the policy."}
-    - {text: "An incident report on the scratch", correct: true}
-    - {text: "Nothing, as the client was unhurt", whyWrong: "“Any injury” includes injuries to staff."}
-  rationale: "The policy covers minor injuries and staff injuries. Behavior data do not take the report’s place."
+    - {text: "On the data sheet and in her supervision log", whyWrong: "That log tracks supervision hours and contacts, not injuries."}
+    - {text: "On the data sheet alone, as the plan covers scratching", whyWrong: "An injury needs its own report even when the behavior was expected."}
+    - {text: "On the data sheet and in a separate incident report", correct: true}
+    - {text: "In an incident report alone, as someone was injured", whyWrong: "Leaving it off the data sheet would undercount the target behavior."}
+  rationale: "Injuries to staff are reported too, even minor ones. The report and the behavior data serve different purposes, so neither replaces the other."
 - id: rbt-d7-q15
   level: apply
-  stem: "A technician is assigned to cover a client who has a history of severe aggression. When should she go over the client’s crisis plan?"
+  stem: "Before covering a client with severe aggression, a technician reads his crisis plan and his behavior intervention plan. Which question is the crisis plan there to answer?"
   options:
-    - {text: "Before the session begins", correct: true}
-    - {text: "At the first warning signs", whyWrong: "By then she needs to be acting, and she would not know which signs to watch for."}
-    - {text: "Once rapport is built", whyWrong: "A crisis can happen in the first minutes with an unfamiliar person."}
-    - {text: "At her next supervision", whyWrong: "That could fall after the session that she is covering."}
-  rationale: "There is no time to read during a crisis, so the plan must be known in advance."
+    - {text: "How can staff tell that an episode is over?", correct: true}
+    - {text: "What payoff keeps his aggression going?", whyWrong: "Function comes from the assessment and is stated in the behavior plan."}
+    - {text: "What should he be taught to do when upset?", whyWrong: "Replacement skills are treatment, which belongs to the behavior plan."}
+    - {text: "Which consequence will make aggression rarer?", whyWrong: "Crisis steps protect people and are not designed to change behavior."}
+  rationale: "A crisis plan says when a crisis starts, who does what and when it ends. It has to be known before the session."
 - id: rbt-d7-q16
   level: analyze
   figure: {type: bar, alt: "Bar graph of times the crisis plan was used: week 1, 0; week 2, 1; week 3, 3; week 4, 5; week 5, 8.", xLabel: "Week", yLabel: "Uses of the crisis plan", bars: [{label: "1", value: 0}, {label: "2", value: 1}, {label: "3", value: 3}, {label: "4", value: 5}, {label: "5", value: 8}]}
@@ -157,10 +157,10 @@
   level: recall
   stem: "What is the main aim of the team’s debriefing after a crisis?"
   options:
-    - {text: "To agree on one version for the reports", whyWrong: "Each witness reports what they saw, even if the accounts differ."}
-    - {text: "To decide which person was at fault", whyWrong: "Blame discourages the honest detail that a debriefing needs."}
-    - {text: "To find ways to prevent another one", correct: true}
-    - {text: "To have the client make amends", whyWrong: "The client’s view is welcome, but the meeting is not a consequence."}
+    - {text: "To produce the official record of the event", whyWrong: "That is the incident report, written by those who saw it."}
+    - {text: "To help the client settle and rejoin activities", whyWrong: "That is the recovery period, which comes before any review."}
+    - {text: "To decide what to do differently next time", correct: true}
+    - {text: "To establish the function of the behavior", whyWrong: "One episode cannot show that, and it takes an assessment."}
   rationale: "A debriefing reviews what led up to the event and how the response went, so that the team can do better."
 - id: rbt-d7-q18
   level: analyze

@@ -60,10 +60,10 @@
   vignette: "Bronwyn’s grandmother confides that she hands over the tablet whenever Bronwyn screams in the evening, although the plan says not to. She adds, “Please don’t tell the BCBA.”"
   stem: "Which reply is best?"
   options:
-    - {text: "“It can stay between us, as long as you stop from now on.”", whyWrong: "The BCBA would go on judging the plan without knowing that screaming is reinforced."}
-    - {text: "“The BCBA has to know, and can help with evenings.”", correct: true}
-    - {text: "“I respect that, and I’ll leave it for you to raise with her.”", whyWrong: "She has just said that she does not want it raised, so it may never be."}
-    - {text: "“Let’s work out an easier evening plan together, you and I.”", whyWrong: "Designing a different procedure is outside a technician’s role."}
+    - {text: "“That’s confidential, so I’d need your consent to share it.”", whyWrong: "Confidentiality does not keep treatment information from the client’s own supervisor."}
+    - {text: "“I do have to tell her, and I’ll do it today.”", correct: true}
+    - {text: "“I’ll give you some time to raise it with her yourself.”", whyWrong: "She has just said that she does not want it raised, so it may never be."}
+    - {text: "“Let’s find an easier evening routine, and I’ll update her.”", whyWrong: "Designing a different procedure is outside a technician’s role."}
   rationale: "Information that affects treatment goes to the supervisor, and the RBT should be honest that it will."
 - id: rbt-e1-q08
   level: apply
@@ -87,12 +87,12 @@
 - id: rbt-e1-q10
   level: analyze
   vignette: "A foster parent tells the RBT, “You rush him, and I think that’s why he cries.” The RBT believes that his pacing follows the plan exactly."
-  stem: "What should his report to the supervisor contain?"
+  stem: "How should he open his report to the supervisor?"
   options:
-    - {text: "Her words, with his own observations kept separate", correct: true}
-    - {text: "The crying, with her comment left out", whyWrong: "Omitting a complaint because it is about himself hides a caregiver’s concern."}
-    - {text: "A milder version of her comment about pacing", whyWrong: "Softening it misleads the supervisor about how strongly she feels."}
-    - {text: "A note that she misunderstands the plan", whyWrong: "That reports his verdict in place of what she said."}
+    - {text: "“She told me that I rush him, and she thinks that it makes him cry.”", correct: true}
+    - {text: "“She shared some concerns about his crying during our sessions.”", whyWrong: "This drops the part of the complaint that is about the RBT."}
+    - {text: "“My pacing is too fast for him, and it has been making him cry.”", whyWrong: "This turns her opinion into a finding and loses its source."}
+    - {text: "“She could use some training on why the plan has a brisk pace.”", whyWrong: "That reports his verdict in place of what she said."}
   rationale: "Concerns are relayed faithfully even when the RBT disagrees or is the subject. His own observations can go alongside."
 - id: rbt-e1-q11
   level: apply
@@ -109,20 +109,20 @@
   vignette: "Ruaridh is 34 and makes his own decisions. He willingly finishes his laundry program, then tells his RBT, “I’d much rather be learning to take the bus.”"
   stem: "How should the RBT treat this remark?"
   options:
-    - {text: "As escape behavior to mark on the data sheet", whyWrong: "He completed the task, and stating a preference is not problem behavior."}
-    - {text: "As a question for his family to settle", whyWrong: "Ruaridh makes his own decisions."}
-    - {text: "As input for the BCBA to hear", correct: true}
-    - {text: "As permission to begin bus training", whyWrong: "His wish matters, but a program has to be assessed and written first."}
+    - {text: "As a withdrawal of assent to the laundry program", whyWrong: "He did the laundry willingly, and preferring another goal is not refusing this one."}
+    - {text: "As a request to honor with bus practice today", whyWrong: "His wish matters, but a program has to be assessed and written first."}
+    - {text: "As a suggestion to pass along", correct: true}
+    - {text: "As an escape attempt to record", whyWrong: "He completed the task, and stating a preference is not problem behavior."}
   rationale: "The client is a member of the team, and his suggestions are relayed like anyone else’s."
 - id: rbt-e1-q13
   level: recall
-  stem: "Why do suggestions from teachers and therapists go to the supervisor before an RBT uses them?"
+  stem: "An RBT is asked to relay input from the stakeholders in Noam’s services. As the ethics code uses the word, who is one?"
   options:
-    - {text: "The supervisor outranks the other professionals", whyWrong: "Other professionals are colleagues with their own areas of authority."}
-    - {text: "Ideas from other fields are usually unsupported", whyWrong: "Many are sound; the issue is who fits them into the program."}
-    - {text: "The supervisor is accountable for changes to the plan", correct: true}
-    - {text: "RBTs may not discuss a client with other team members", whyWrong: "RBTs do talk with authorized team members, which is how they hear suggestions."}
-  rationale: "The person responsible for the program has to weigh each change and keep everyone consistent."
+    - {text: "Noam himself, who receives the services", whyWrong: "His input is relayed too, but he is the client, and the word means people other than the client."}
+    - {text: "The child who shares Noam’s therapy room", whyWrong: "Another client has no part in Noam’s services."}
+    - {text: "The grandfather who watches Noam after school", correct: true}
+    - {text: "The author of the curriculum used in Noam’s programs", whyWrong: "Writing published materials gives a person no involvement in his case."}
+  rationale: "A stakeholder is someone other than the client who is involved in and affected by the services, such as a relative, teacher or funder."
 - id: rbt-e1-q14
   level: analyze
   vignette: "When the RBT arrives, Tomoko’s mother, her legal guardian, says, “I no longer agree to the time-out. Do not use it again.” She is happy with the rest of the plan. Time-out is not part of any safety procedure."
@@ -147,20 +147,21 @@
   vignette: "A mother has read about a supplement that is said to improve speech. She asks the RBT whether she should try it with her son. The RBT has read that it does not work."
   stem: "Which reply is best?"
   options:
-    - {text: "“Studies show that it’s useless, and the BCBA would agree.”", whyWrong: "This gives treatment advice and speaks for the supervisor."}
-    - {text: "“That’s one to ask his doctor, and I’ll let the BCBA know.”", correct: true}
-    - {text: "“Try it for a month, and I’ll collect data for the BCBA.”", whyWrong: "This recommends a supplement trial that no clinician has approved."}
-    - {text: "“Hold off for now, and the BCBA will work out a safe dose.”", whyWrong: "Doses are a medical matter, outside a behavior analyst’s practice too."}
+    - {text: "“That’s one for the BCBA, who decides on all of his treatments.”", whyWrong: "Whether to take a supplement is a medical matter, outside a behavior analyst’s practice too."}
+    - {text: "“That’s a question for his pediatrician. I’ll mention it to the BCBA.”", correct: true}
+    - {text: "“It isn’t evidence-based, so ethically I have to advise against it.”", whyWrong: "Advising against a treatment is still treatment advice."}
+    - {text: "“If you try it, I can take data to see whether it helps.”", whyWrong: "This sets up a supplement trial that no clinician has approved."}
   rationale: "The RBT neither endorses nor rejects another treatment. She points to the right professional and relays the question."
 - id: rbt-e1-q17
   level: analyze
-  stem: "A caregiver makes four friendly remarks at drop-off. Which one most needs to be relayed as a concern about the plan?"
+  vignette: "Under Liora’s home plan, she gets the tablet once she has filled her sticker chart. Her grandmother makes four remarks at drop-off."
+  stem: "Which one most needs to be relayed as a concern about the plan?"
   options:
-    - {text: "“We printed a few spare copies of the chart.”", whyWrong: "Spare copies suggest that the chart is in use as intended."}
-    - {text: "“We don’t bother with the chart on Saturdays anymore.”", correct: true}
-    - {text: "“She showed her finished chart to her uncle.”", whyWrong: "This is pleasant news for a routine note."}
-    - {text: "“She filled her chart before dinner, just as usual.”", whyWrong: "This describes the plan working in its normal way."}
-  rationale: "A casual remark can reveal that a plan is not being used or does not fit the family’s life."
+    - {text: "“She grumbled when she missed a sticker on Sunday.”", whyWrong: "One mild complaint is ordinary and shows that stickers have to be earned."}
+    - {text: "“She’s been so good that the tablet just stays out now.”", correct: true}
+    - {text: "“It took her until after dinner to fill the chart yesterday.”", whyWrong: "One slow day that ends in a full chart is normal variation."}
+    - {text: "“She wanted the tablet early, and I had to tell her no.”", whyWrong: "This describes the plan being followed."}
+  rationale: "Good news can hide a concern. With the tablet freely available, the plan is no longer being run."
 - id: rbt-e1-q18
   level: apply
   vignette: "An occupational therapist on Mihail’s team proposes letting him swing whenever he throws his work. The RBT worries that this would reinforce throwing. The therapist asks, “Can you start today?”"
@@ -172,23 +173,23 @@
     - {text: "“I can’t change his plan, but I’ll ask the BCBA to call you.”", correct: true}
   rationale: "The RBT stays courteous, leaves the plan as it is and connects the two professionals who can decide."
 - id: rbt-e1-q19
-  level: recall
-  stem: "After relaying a caregiver’s concern, what should an RBT record?"
+  level: apply
+  stem: "An RBT has relayed an aunt’s concern to the BCBA. Which entry records this best?"
   options:
-    - {text: "Whether the concern seems justified", whyWrong: "Weighing the concern is the supervisor’s job."}
-    - {text: "Which plan change would resolve it", whyWrong: "A record of communication is not the place to prescribe treatment."}
-    - {text: "What was said, who was told and when", correct: true}
-    - {text: "The caregiver’s mood and likely motives", whyWrong: "These are inferences that cannot be checked."}
-  rationale: "A factual record shows that the concern was heard and passed on in time."
+    - {text: "“Aunt is frustrated with the program. BCBA was notified at 4:10.”", whyWrong: "This infers a feeling and omits what she said."}
+    - {text: "“Aunt said that he hates the timer. Recommend a silent one.”", whyWrong: "This prescribes a change and does not show that anyone was told."}
+    - {text: "“Aunt said that he hates the timer. Messaged BCBA at 4:10.”", correct: true}
+    - {text: "“Client finds the timer aversive. Relayed promptly to the team.”", whyWrong: "The source, the recipient and the time are all missing."}
+  rationale: "The record gives who said what, who was told and when."
 - id: rbt-e1-q20
   level: analyze
   vignette: "Sipho’s mother tells the RBT that she wants him to finish everything on his plate. An hour later, his father says that meals should end when Sipho signs “done.” Both are legal guardians."
   stem: "What should the RBT bring to the supervisor?"
   options:
-    - {text: "Each parent’s view, as it was stated", correct: true}
-    - {text: "The view that is closer to the current plan", whyWrong: "Filtering hides a disagreement that will affect every meal."}
-    - {text: "A compromise that she has agreed with them", whyWrong: "Negotiating a mealtime procedure is not her role."}
-    - {text: "Nothing until the parents have agreed", whyWrong: "The disagreement is the very thing that the supervisor can help with."}
+    - {text: "The two conflicting views, as each parent stated them", correct: true}
+    - {text: "The father’s view, as it honors Sipho’s assent", whyWrong: "Picking a side hides a disagreement that will affect every meal."}
+    - {text: "A week of data on meals that were run each way", whyWrong: "That is an unapproved comparison, and it delays the message."}
+    - {text: "A middle course that both parents have accepted", whyWrong: "Negotiating a mealtime procedure is not her role."}
   rationale: "Conflicting input is relayed in full, with no side taken."
 - id: rbt-e1-q21
   level: apply
@@ -200,15 +201,15 @@
     - {text: "In the agency’s all-staff chat", whyWrong: "Staff who are not on the case would read it."}
   rationale: "Team input travels directly to the supervisor through an approved, private channel."
 - id: rbt-e1-q22
-  level: analyze
-  vignette: "An RBT is walking Linnea, who sometimes darts into traffic, across a busy parking lot. Her teacher catches up and starts describing several ideas for the reading program."
-  stem: "What should the RBT do?"
+  level: apply
+  vignette: "Partway through a session, Linnea’s teacher suggests using larger print in her reading program. Linnea is working calmly. The supervisor’s next visit is in twelve days."
+  stem: "What should the RBT do with the suggestion?"
   options:
-    - {text: "Message them to the supervisor as she talks", whyWrong: "Typing takes the RBT’s eyes off a child who may run, for ideas that can wait."}
-    - {text: "Listen once Linnea is indoors", correct: true}
-    - {text: "Stop and write them down word for word", whyWrong: "Accuracy matters, but not more than getting out of the traffic."}
-    - {text: "Say that RBTs cannot take suggestions", whyWrong: "Receiving and relaying suggestions is part of the job."}
-  rationale: "Client safety comes first. Non-urgent input can be heard a few minutes later and relayed that day."
+    - {text: "Step out and phone the supervisor with it", whyWrong: "Interrupting a session is for safety risks and withdrawn consent."}
+    - {text: "Message it to the supervisor after the session", correct: true}
+    - {text: "Write it down to discuss at the next visit", whyWrong: "Twelve days is too long for a team member’s suggestion to sit unheard."}
+    - {text: "Try it briefly so as to report how it went", whyWrong: "Even a short trial changes the program’s materials without approval."}
+  rationale: "A suggestion with no risk attached is relayed promptly, usually that day, without disrupting the client’s session."
 - id: rbt-e1-q23
   level: apply
   stem: "A job coach mentions that a client has begun using his break card at work, where it was never taught. How should the RBT handle this news?"

@@ -2,11 +2,11 @@
   level: apply
   stem: "An RBT has four matters to raise with her supervisor. Which should come first?"
   options:
-    - {text: "A client’s matching scores have been flat for weeks", whyWrong: "A stalled program needs review, but a day’s delay does no harm."}
-    - {text: "A client has mastered all of his listed targets", whyWrong: "He can practice mastered skills until new ones are written."}
-    - {text: "A client’s data sheet has too few rows", whyWrong: "An awkward form is an inconvenience with no risk attached."}
-    - {text: "A client has begun pressing a thumb forcefully into his eye", correct: true}
-  rationale: "New behavior that could cause injury outranks problems of progress or paperwork."
+    - {text: "A client has made no progress for six weeks", whyWrong: "A stalled program needs review, but a day’s delay does no harm."}
+    - {text: "A client’s parent is threatening to end services", whyWrong: "That should be relayed the same day, but nobody is in danger."}
+    - {text: "A client’s swearing has tripled since Monday", whyWrong: "The rise is sharp, but swearing injures no one."}
+    - {text: "A client has begun putting coins in his mouth", correct: true}
+  rationale: "Mouthing coins is a choking risk. New behavior that could cause injury outranks complaints and problems of progress."
 - id: rbt-e2-q02
   level: apply
   vignette: "Caspian’s program says, “After three sessions in a row at 90% or higher, begin the next word on the list.” His last three scores are 90%, 100% and 90%. The RBT is trained on the program, and five words remain on the list."
@@ -41,30 +41,30 @@
   level: apply
   stem: "Which message is most likely to get an RBT useful direction?"
   options:
-    - {text: "“Handwashing has been going really badly lately. Do you have any general advice?”", whyWrong: "The supervisor cannot tell which step is failing or for how long."}
+    - {text: "“He has become prompt dependent in handwashing. Could you revise the program?”", whyWrong: "This gives a conclusion with none of the observations behind it."}
     - {text: "“He has missed step 4 of handwashing for six days. Should the prompt change?”", correct: true}
-    - {text: "“He just isn’t motivated to wash his hands. Could we discuss his attitude?”", whyWrong: "This offers a guess about him in place of an observation."}
-    - {text: "“I switched handwashing to full physical prompts last week. Is that okay?”", whyWrong: "Direction is sought before a change, not a week after it."}
+    - {text: "“His motivation to wash has been low for six days. What would you advise?”", whyWrong: "This offers a guess about him in place of what he did."}
+    - {text: "“He kept missing step 4, so I moved to a physical prompt on Monday. Is that okay?”", whyWrong: "Direction is sought before a change, not after it."}
   rationale: "A good request names the program, gives the observation with numbers and asks a clear question."
 - id: rbt-e2-q06
   level: analyze
   vignette: "Rereading a program, an RBT sees that it calls for a 5-second wait before prompting. For two weeks he has been prompting after 1 second. He switches to 5 seconds at once."
   stem: "What should he tell the supervisor?"
   options:
-    - {text: "Which sessions were run with the wrong delay", correct: true}
-    - {text: "That the program is being run as written", whyWrong: "That is true as of today, but it hides why two weeks of data look as they do."}
-    - {text: "What the scores would have been at 5 seconds", whyWrong: "Nobody can know that, and estimates are not data."}
-    - {text: "That the client has become prompt dependent", whyWrong: "The client had almost no chance to respond independently, so this blames him unfairly."}
+    - {text: "Which dates were run with the shorter delay", correct: true}
+    - {text: "That he has now corrected a prompting error", whyWrong: "That is true, but it leaves the supervisor unable to tell which data to doubt."}
+    - {text: "That he has taken the two weeks off the graph", whyWrong: "The data stay in the record, and what to do about them is the supervisor’s call."}
+    - {text: "That the client has become prompt dependent", whyWrong: "The client had almost no chance to respond independently, so nothing shows that."}
   rationale: "The supervisor needs to know exactly which data were affected in order to interpret them."
 - id: rbt-e2-q07
   level: apply
-  stem: "An RBT’s paycheck is missing her mileage for last month. Her agency has separate clinical and business staff. Where should she start?"
+  stem: "An agency has separate clinical and office staff. Which scheduling matter should an RBT take to the client’s BCBA first?"
   options:
-    - {text: "The supervising BCBA", whyWrong: "The BCBA directs client programs and does not handle pay at this agency."}
-    - {text: "The payroll office", correct: true}
-    - {text: "The clinical director", whyWrong: "That is the next level for unresolved clinical matters."}
-    - {text: "The certification board", whyWrong: "The board does not settle pay questions between staff and employers."}
-  rationale: "Following the chain of command includes sending administrative problems to administrative staff."
+    - {text: "The client’s Friday session overlaps with another of hers", whyWrong: "A double booking is for the scheduler to fix."}
+    - {text: "The client keeps falling asleep in his new afternoon time slot", correct: true}
+    - {text: "The client’s canceled session is missing from her pay", whyWrong: "Pay questions go to the office or human resources."}
+    - {text: "The client’s sessions are listed under an old address", whyWrong: "Correcting contact details takes no clinical judgment."}
+  rationale: "Anything that affects how the client responds is a clinical matter. Bookings, pay and contact details start with office staff."
 - id: rbt-e2-q08
   level: apply
   vignette: "Over three weeks, an RBT has sent his supervisor two messages and spoken to her once about a dressing program that makes a client cry daily. She has said each time that she will look at it, but has not. He has kept a record of each attempt."
@@ -99,10 +99,10 @@
   level: apply
   stem: "An RBT was trained on backward chaining a year ago, has not used it since and is unsure of the steps. It appears in a program that starts next week. Which request to her supervisor fits best?"
   options:
-    - {text: "“Could you review my data after the first month?”", whyWrong: "The client would get a month of possibly incorrect teaching."}
-    - {text: "“Could you switch the program to forward chaining?”", whyWrong: "The method is chosen for the client’s needs, not the technician’s comfort."}
-    - {text: "“Could you watch me practice it first?”", correct: true}
-    - {text: "“Could you give this client to someone else?”", whyWrong: "A rusty skill can be refreshed in a week with no disruption to the client."}
+    - {text: "“Could you send me a video to review first?”", whyWrong: "A video refreshes her memory, but nobody checks her performance."}
+    - {text: "“Could I shadow the other RBT on the case?”", whyWrong: "Watching a coworker cannot confirm that she does it correctly."}
+    - {text: "“Could you watch me run through it beforehand?”", correct: true}
+    - {text: "“Could you quiz me on the written steps?”", whyWrong: "Reciting steps is a different skill from carrying them out."}
   rationale: "A training need is raised ahead of time, with a request for practice and feedback."
 - id: rbt-e2-q12
   level: apply
@@ -116,13 +116,13 @@
   rationale: "An impossible value is reported so that it can be checked at the source. Nobody should overwrite another person’s data with a guess."
 - id: rbt-e2-q13
   level: recall
-  stem: "What is a chain of command?"
+  stem: "An RBT has a concern about how a client’s program is written. In a typical chain of command, where does it go first, and where next if it is not resolved?"
   options:
-    - {text: "The list of people who may see a client’s file", whyWrong: "That is a matter of authorization and confidentiality."}
-    - {text: "The order in which a client’s programs are run", whyWrong: "That is a session schedule."}
-    - {text: "The ranking of technicians by their years of service", whyWrong: "Seniority among peers does not set who gives direction."}
-    - {text: "The route by which a problem moves up an organization", correct: true}
-  rationale: "It tells staff where to start with a concern and where to go next if it is not resolved."
+    - {text: "The most senior RBT, then the client’s BCBA", whyWrong: "Another technician is not a source of clinical direction."}
+    - {text: "The client’s BCBA, then the certification board", whyWrong: "The board handles ethics violations, and this skips the agency’s own next level."}
+    - {text: "The clinical director, then human resources", whyWrong: "This bypasses the supervisor and ends with staff who have no clinical role."}
+    - {text: "The client’s BCBA, then the clinical director", correct: true}
+  rationale: "A clinical concern starts with the client’s supervisor and moves up one clinical level at a time."
 - id: rbt-e2-q14
   level: analyze
   vignette: "Over the past month, Perpetua’s scores on a money skill have ranged from 70% to 90%, with a slow upward trend. Today she scores 75%. She seems well, and the session was run as usual."
@@ -135,23 +135,23 @@
   rationale: "Ordinary day-to-day variation needs no special direction."
 - id: rbt-e2-q15
   level: apply
-  vignette: "A BCBA who has no role on Joaquim’s case passes by his session. She tells the RBT to stop using the token board, since Joaquim “clearly doesn’t need it.” The board is part of his plan."
-  stem: "Whose direction governs the use of the board?"
+  vignette: "A senior BCBA who has no role on Joaquim’s case passes by his session. She tells the RBT to stop using the token board, since Joaquim “clearly doesn’t need it.” The board is part of his plan."
+  stem: "What should the RBT do with the board?"
   options:
-    - {text: "The analyst who observed him most recently", whyWrong: "A glimpse of one session gives her neither his history nor responsibility for his case."}
-    - {text: "The analyst with more years of practice", whyWrong: "Seniority does not decide who is in charge of a client’s plan."}
-    - {text: "The technician who knows him best", whyWrong: "Technicians inform such decisions but do not make them."}
-    - {text: "The BCBA who oversees his program", correct: true}
+    - {text: "Put it away, and document who gave the direction", whyWrong: "Her credential does not make her responsible for Joaquim’s plan."}
+    - {text: "Set it aside until the two analysts have conferred", whyWrong: "Pausing the board is itself a change to the plan."}
+    - {text: "Use it on half of the trials, and compare the data", whyWrong: "That is an assessment that his supervisor has not designed."}
+    - {text: "Keep using it as usual, and pass her comment along later", correct: true}
   rationale: "Clinical direction comes from the supervisor responsible for the client. The visitor’s comment can be passed on as a suggestion."
 - id: rbt-e2-q16
   level: apply
-  stem: "In which situation should an RBT act first and contact the supervisor afterward?"
+  stem: "Which concern may an RBT have to take outside the agency without first going up its chain of command?"
   options:
-    - {text: "A client is bored by each listed reinforcer", whyWrong: "Adding reinforcers that are outside the plan can wait for approval."}
-    - {text: "A client is choking on a grape", correct: true}
-    - {text: "A parent wants toilet training begun today", whyWrong: "A new program has to be designed before it is begun."}
-    - {text: "A prompt is plainly not working", whyWrong: "Changing the prompting procedure is the supervisor’s call, and delay is harmless."}
-  rationale: "Emergencies never wait on the chain of command."
+    - {text: "A coworker has posted a client’s photo online", whyWrong: "That goes at once to a supervisor or privacy officer, who handles the breach."}
+    - {text: "A young client seems to be left alone overnight", correct: true}
+    - {text: "A coworker has accepted a $200 gift from a family", whyWrong: "A suspected ethics violation is first raised with the supervisor."}
+    - {text: "A supervisor has ignored three messages about a program", whyWrong: "The next step is inside the agency, with the clinical director."}
+  rationale: "Suspected abuse or neglect is reported as the law directs. Like a 911 call, it never waits on the chain of command."
 - id: rbt-e2-q17
   level: apply
   vignette: "Midway through a session, an RBT finds that the instructions for a new sorting program stop in the middle of a sentence. She messages her supervisor, who is in a meeting for two hours. The client has six other programs."
@@ -182,14 +182,14 @@
     - {text: "Offer to train the other staff", whyWrong: "He has not yet confirmed his own understanding, and training is her job."}
   rationale: "Repeating direction back catches misunderstandings while the supervisor is still there to correct them."
 - id: rbt-e2-q20
-  level: apply
-  stem: "Which finding is a data irregularity that an RBT should raise?"
+  level: analyze
+  stem: "A program is run in one block of ten trials a day, each scored correct or incorrect. Which finding is a data irregularity?"
   options:
-    - {text: "Scores are lower on a new target than on a mastered one", whyWrong: "New targets are expected to start low."}
-    - {text: "Scores are missing for a day when the clinic was closed", whyWrong: "With no session, there should be no data."}
-    - {text: "Scores are ten points apart on two days in a row", whyWrong: "A small difference between days is normal variation."}
-    - {text: "Scores are entered for a day when the client was absent", correct: true}
-  rationale: "Data for a session that did not happen must be an error or a fabrication, and either needs attention."
+    - {text: "A new target was scored at 0% three days running", whyWrong: "New targets are expected to start low."}
+    - {text: "A mastered target dipped from 100% to 80%", whyWrong: "Two errors in a day is normal variation."}
+    - {text: "A target has no score for a day the clinic was closed", whyWrong: "With no session, there should be no data."}
+    - {text: "A familiar target was scored at 85% on Tuesday", correct: true}
+  rationale: "Ten trials can only give a multiple of 10%, so 85% is an impossible value and should be raised."
 - id: rbt-e2-q21
   level: apply
   vignette: "For five sessions, Marit has said “no” and left the table when the handwriting materials come out. Each time, her RBT has honored this as the plan directs. She joins all other activities readily. Supervision is two weeks away."
@@ -210,11 +210,12 @@
     - {text: "“How did you choose between DRA and DRO for him?”", correct: true}
   rationale: "A question asked for one’s own learning affects neither safety nor current implementation."
 - id: rbt-e2-q23
-  level: recall
-  stem: "An RBT forgets how many trials a familiar program requires. Where should she look first?"
+  level: apply
+  vignette: "A client’s plan sets out four reinforcers, a 3-second prompt delay, a five-token board and ten trials per target. Today he is slow to respond and shows little interest in the bubbles that he has been earning."
+  stem: "Which adjustment can the RBT make without seeking direction?"
   options:
-    - {text: "Her supervisor’s on-call line", whyWrong: "On-call help is for urgent questions that the documents do not answer."}
-    - {text: "The written program", correct: true}
-    - {text: "A coworker’s last data sheet", whyWrong: "That shows what the coworker did, which may not be what is required."}
-    - {text: "Her course notes", whyWrong: "General training does not give the numbers for one client."}
-  rationale: "The written program is the supervisor’s standing direction and the first place to check."
+    - {text: "Stretching the prompt delay to 5 seconds", whyWrong: "The plan fixes the delay, so a longer one is a change of procedure."}
+    - {text: "Switching to another of the four reinforcers", correct: true}
+    - {text: "Letting him trade in after three tokens", whyWrong: "That alters the schedule of reinforcement that the supervisor set."}
+    - {text: "Offering a new snack that he has asked for", whyWrong: "A reinforcer from outside the plan needs approval first."}
+  rationale: "Choosing among options that the plan already gives needs no permission. Changing what it specifies does."

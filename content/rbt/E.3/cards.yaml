@@ -6,4 +6,4 @@
 - {id: rbt-e3-c06, front: "The evidence needed for a mandated report", back: "Reasonable suspicion"}
 - {id: rbt-e3-c07, front: "Four parts of a note about a change in a client’s life", back: "What, when, source and your observations"}
 - {id: rbt-e3-c08, front: "What sudden self-injury aimed at one body part may signal", back: "Pain or illness"}
-- {id: rbt-e3-c09, front: "A new medicine starts on the same day as a new intervention", back: "Confounding variable"}
+- {id: rbt-e3-c09, front: "What a new medicine is when it starts on the same day as an intervention", back: "Confounding variable"}

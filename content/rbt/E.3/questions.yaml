@@ -30,13 +30,13 @@
   rationale: "The graph shows a drop from about 24 minutes to about 12 that coincides with a schedule change. It does not show why."
 - id: rbt-e3-q04
   level: apply
-  vignette: "Since starting a new prescription, Oluwaseun has fallen asleep in three sessions. His mother asks the RBT, “Should I cut the pill in half?”"
-  stem: "To whom should the RBT direct that question?"
+  vignette: "Since starting a new prescription, Oluwaseun has fallen asleep in three sessions. His mother asks the RBT, “Should I cut the pill in half?” The RBT refers her to the prescriber."
+  stem: "What else falls to the RBT?"
   options:
-    - {text: "The prescriber", correct: true}
-    - {text: "The supervising BCBA", whyWrong: "The BCBA should hear about the sleepiness but cannot advise on a dose."}
-    - {text: "The clinical director", whyWrong: "Higher rank in a behavior agency brings no authority over medication."}
-    - {text: "The school psychologist", whyWrong: "School psychologists assess learning and do not manage prescriptions."}
+    - {text: "Telling the BCBA when he slept and what she asked", correct: true}
+    - {text: "Sending the prescriber his data from those sessions", whyWrong: "Sharing records outside the team needs a release and the supervisor’s direction."}
+    - {text: "Listing drowsiness as a side effect in his record", whyWrong: "That the drug caused the sleep is a medical conclusion."}
+    - {text: "Shortening his sessions until he has adjusted to the dose", whyWrong: "Service hours are not a technician’s to change."}
   rationale: "Dosing belongs to the prescriber. The RBT’s part is to document and report the drowsiness."
 - id: rbt-e3-q05
   level: apply
@@ -60,31 +60,31 @@
 - id: rbt-e3-q07
   level: analyze
   vignette: "A new token system began on Monday, and Ferdinand’s aggression dropped sharply that week. On Friday, his group home manager mentions that he also started a new medication on Monday."
-  stem: "Why does the supervisor need to know?"
+  stem: "For a supervisor who is judging the token system, what is the medication?"
   options:
-    - {text: "The medication is the real reason for the drop", whyWrong: "Two changes began together, so neither can be singled out."}
-    - {text: "Either change could be responsible", correct: true}
-    - {text: "The token system can now be withdrawn", whyWrong: "It may be the very thing that is working."}
-    - {text: "The week’s data will have to be deleted", whyWrong: "The counts are accurate; it is their explanation that is uncertain."}
+    - {text: "Independent variable", whyWrong: "That is the change made on purpose to be evaluated, here the token system."}
+    - {text: "Confounding variable", correct: true}
+    - {text: "Dependent variable", whyWrong: "That is the behavior being measured, here aggression."}
+    - {text: "Data irregularity", whyWrong: "The counts are accurate; it is their explanation that is uncertain."}
   rationale: "An outside change that coincides with an intervention confounds it. This matters for improvements as much as for setbacks."
 - id: rbt-e3-q08
   level: apply
-  stem: "Which entry documents a missed dose best?"
+  stem: "At a 9:00 drop-off, an RBT learns from a client’s aunt of a missed dose. Which entry documents it best?"
   options:
-    - {text: "“Aunt said at 9:00 that he missed today’s 7:00 pill.”", correct: true}
-    - {text: "“Judging by his behavior, he missed his dose today.”", whyWrong: "Behavior cannot tell an RBT whether a pill was taken."}
-    - {text: "“Aunt has been careless about giving his pills on time.”", whyWrong: "This judges the caregiver and gives no date."}
-    - {text: "“There was a medication issue at home recently.”", whyWrong: "A reader cannot tell what happened, when, or who said so."}
+    - {text: "“Aunt said at drop-off that he missed this morning’s 7:00 pill.”", correct: true}
+    - {text: "“Client did not take his 7:00 pill before today’s session.”", whyWrong: "The RBT did not see this, so the entry needs its source."}
+    - {text: "“Per aunt, he missed a pill, which led to today’s hitting.”", whyWrong: "This adds a cause that the RBT cannot establish."}
+    - {text: "“Aunt reported a lapse in medication adherence at 9:00.”", whyWrong: "A reader cannot tell which dose was missed, or on what day."}
   rationale: "A useful entry gives the change, its time and the source."
 - id: rbt-e3-q09
   level: analyze
   vignette: "An RBT sees loop-shaped bruises on a child’s back, and the child says, “Uncle used the cord.” State law requires the RBT personally to report suspected abuse. Her supervisor says, “Let’s watch it for a week.”"
   stem: "What should the RBT do?"
   options:
-    - {text: "Document daily, as the supervisor advises", whyWrong: "A supervisor cannot postpone a duty that the law places on the RBT."}
-    - {text: "Ask the child for a fuller account", whyWrong: "Questioning is for trained investigators, and she already has reasonable suspicion."}
-    - {text: "Call child protective services immediately", correct: true}
-    - {text: "Refer the decision to the director", whyWrong: "Going up the chain inside the agency is not a report to the authorities."}
+    - {text: "Get a fuller account from the child, then report it", whyWrong: "Questioning is for trained investigators, and she already has reasonable suspicion."}
+    - {text: "Take it to the clinical director, who can report it", whyWrong: "Going up the chain inside the agency does not meet a duty that is her own."}
+    - {text: "Report it to child protective services as it stands", correct: true}
+    - {text: "Tell the parents what the child said, then report it", whyWrong: "Alerting the family first can put the child at risk and hamper an investigation."}
   rationale: "Reasonable suspicion triggers a mandated report, and no one’s permission is needed."
 - id: rbt-e3-q10
   level: recall
@@ -109,20 +109,20 @@
   level: apply
   stem: "A parent shares four pieces of news. Which is most important to document as a variable that could affect the client?"
   options:
-    - {text: "His cousin in another state broke an arm", whyWrong: "A distant relative’s injury does not alter his days."}
-    - {text: "His afternoon nap was discontinued at day care", correct: true}
-    - {text: "His usual medicine was refilled on schedule", whyWrong: "A routine refill changes neither the drug nor the dose."}
-    - {text: "His doctor’s office has a new website", whyWrong: "This touches his health care without touching him."}
-  rationale: "A change in the client’s own sleep routine can affect learning and behavior."
+    - {text: "His seizure medicine was refilled at the usual dose", whyWrong: "A routine refill changes neither the drug nor the dose."}
+    - {text: "His favorite cousins have come to stay for a month", correct: true}
+    - {text: "His neurologist has moved to an office across town", whyWrong: "This touches his health care without changing his days."}
+    - {text: "He had a painful ear infection two winters ago", whyWrong: "An illness that is long over is not affecting current sessions."}
+  rationale: "Happy events count too. Houseguests can change a client’s sleep, routines and access to attention."
 - id: rbt-e3-q13
   level: apply
   vignette: "Tariq’s father mentions giving him a drugstore allergy syrup before today’s session. “It’s not a real medication,” he adds. Tariq yawns often and responds slowly."
-  stem: "What should the RBT document?"
+  stem: "Which entry is best?"
   options:
-    - {text: "The yawns and slow responses, but not the syrup", whyWrong: "Over-the-counter products can affect behavior and belong in the record."}
-    - {text: "That the syrup had a sedating side effect on Tariq", whyWrong: "That is plausible, but it is a medical conclusion."}
-    - {text: "What the father reported and what was observed", correct: true}
-    - {text: "That the syrup should be given after sessions in future", whyWrong: "Advice about when to take a medicine is outside the RBT’s role."}
+    - {text: "“Tariq yawned 11 times as a side effect of his allergy syrup.”", whyWrong: "That is plausible, but it is a medical conclusion."}
+    - {text: "“Tariq yawned 11 times. No change in prescribed medication.”", whyWrong: "Over-the-counter products can affect behavior and belong in the record."}
+    - {text: "“Father reported giving allergy syrup. Tariq yawned 11 times.”", correct: true}
+    - {text: "“Father reported giving allergy syrup. Tariq was mildly sedated.”", whyWrong: "“Sedated” is a clinical judgment in place of what was seen."}
   rationale: "Any medicine is a reportable variable. The RBT records what was said and what was seen, without linking them as cause and effect."
 - id: rbt-e3-q14
   level: analyze
@@ -156,12 +156,12 @@
 - id: rbt-e3-q17
   level: apply
   vignette: "Samira, 17, tells her RBT that she will fast from dawn to sunset during Ramadan, which starts in two weeks. Her afternoon sessions include a cooking program and snack reinforcers."
-  stem: "What should the RBT tell the supervisor?"
+  stem: "What should the RBT tell the supervisor, and when?"
   options:
-    - {text: "Any drop in scores, once it appears", whyWrong: "Waiting gives up the chance to adjust the food-based programs beforehand."}
-    - {text: "That sessions should stop for the month", whyWrong: "Samira has not asked for that, and it is not the RBT’s decision."}
-    - {text: "That fasting will harm her progress", whyWrong: "This is a prediction with no evidence, and it casts her observance as a problem."}
-    - {text: "The dates of the fast, ahead of time", correct: true}
+    - {text: "The dates of the fast, on the day that it begins", whyWrong: "That leaves no time to adjust the food-based programs."}
+    - {text: "Any drop in scores, once the data show one", whyWrong: "A known change is reported without waiting for an effect."}
+    - {text: "The programs that she has swapped in, next week", whyWrong: "Replacing programs is the supervisor’s decision, made with Samira."}
+    - {text: "When Ramadan falls, this week", correct: true}
   rationale: "A known change in routine is reported in advance, so that the supervisor can plan with the client."
 - id: rbt-e3-q18
   level: recall
@@ -174,14 +174,14 @@
   rationale: "A setting event is an earlier or ongoing condition that changes how a person responds to everyday triggers."
 - id: rbt-e3-q19
   level: apply
-  vignette: "A clinic’s policy says that staff call the caregiver for pickup as soon as a client vomits or has a fever. An hour into his session, Anders vomits. He then says that he wants to keep playing."
-  stem: "What should the RBT do?"
+  vignette: "Anders usually puts up with the noisy gym, although staff will take him out whenever he asks. Today he arrives with a headache, and he asks to leave five times. The RBT reports the headache."
+  stem: "How is the headache most likely affecting his requests?"
   options:
-    - {text: "Switch to easy tasks and note the illness", whyWrong: "Documenting is needed, but carrying on breaks the sick policy."}
-    - {text: "Take ABC data in case it was escape", whyWrong: "Possible illness is dealt with as illness first."}
-    - {text: "Phone his family for pickup", correct: true}
-    - {text: "Ask the BCBA if he may stay", whyWrong: "The policy has already settled what happens after vomiting."}
-  rationale: "The RBT follows the workplace’s illness policy, and then documents the event and the shortened session."
+    - {text: "As a discriminative stimulus", whyWrong: "That would signal that leaving is available, and it is available every day."}
+    - {text: "As a negative reinforcer", whyWrong: "The reinforcer is the end of the noise, which follows a request."}
+    - {text: "As a motivating operation", correct: true}
+    - {text: "As a response prompt", whyWrong: "A prompt is help that someone adds to bring about a response."}
+  rationale: "Pain makes escape from noise more valuable. That is why illness can change a day’s data and needs reporting."
 - id: rbt-e3-q20
   level: analyze
   stem: "A client attended 4 of 12 scheduled sessions this month, and his progress has slowed. Which report to the supervisor is best?"
@@ -196,10 +196,10 @@
   vignette: "For three days, Leocadia has been hitting her left jaw, which she has never done before. She has also refused crunchy foods and winced at cold water. Her programs and staff have not changed."
   stem: "What should the RBT’s report emphasize?"
   options:
-    - {text: "The signs that she could be in pain", correct: true}
-    - {text: "The need for an extinction procedure", whyWrong: "Proposing a treatment skips over clear hints of a physical problem."}
-    - {text: "The cavity on the left side of her mouth", whyWrong: "A dentist might find one, but the RBT has not and cannot."}
-    - {text: "The growth of her food selectivity", whyWrong: "That treats one sign as a separate habit and leaves out the jaw and the wincing."}
+    - {text: "The three new signs and the date that they began", correct: true}
+    - {text: "The dental infection that explains these signs", whyWrong: "A dentist might find one, but the RBT has not and cannot."}
+    - {text: "The automatic function of the jaw hitting", whyWrong: "Assigning a function skips over clear hints of a physical problem."}
+    - {text: "The need to add response blocking to her plan", whyWrong: "Proposing a treatment is not the RBT’s role and would leave any pain unaddressed."}
   rationale: "Sudden behavior aimed at one body part, along with changes in eating, should be flagged as possibly medical, without a diagnosis."
 - id: rbt-e3-q22
   level: apply
@@ -212,10 +212,11 @@
   rationale: "Injuries seen on arrival are documented factually, with the explanation attributed to its source."
 - id: rbt-e3-q23
   level: apply
-  stem: "A client’s scores on listening tasks drop on one day. Which fact about that session most needs to be recorded with them?"
+  vignette: "Yara’s matching scores jump from about 40% to 90% on Tuesday, with no change in the program. At pickup, her father mentions that she got her first eyeglasses on Monday."
+  stem: "What should the RBT do?"
   options:
-    - {text: "The RBT used a new brand of pen to score", whyWrong: "The scoring pen has no bearing on what the client hears or does."}
-    - {text: "The session began at its regular time", whyWrong: "Something that stayed the same cannot help explain a change."}
-    - {text: "The RBT felt that he was not trying", whyWrong: "This is an impression, not a fact about the setting."}
-    - {text: "Construction crews were drilling next door", correct: true}
-  rationale: "Unusual conditions in the setting, such as noise during listening tasks, are variables to document."
+    - {text: "Report the glasses once three sessions confirm the gain", whyWrong: "A change in the client’s life is reported without waiting for a trend."}
+    - {text: "Record that poor vision caused the earlier errors", whyWrong: "The timing suggests it, but the RBT reports only that the two coincided."}
+    - {text: "Start a new baseline with the glasses on", whyWrong: "Changing conditions is for the supervisor to decide."}
+    - {text: "Report the glasses to the supervisor that day", correct: true}
+  rationale: "Variables that go along with a sudden improvement matter as much as those that go with a setback."

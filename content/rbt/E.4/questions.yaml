@@ -22,10 +22,10 @@
   vignette: "A home session is scheduled from 3:00 to 5:00. The RBT arrives on time, but the family gets home at 3:25, and services run from then until 5:00. The father offers to sign for the full two hours."
   stem: "Which service times belong in the note?"
   options:
-    - {text: "3:00 to 5:00, as scheduled", whyWrong: "No service was given in the first 25 minutes, whoever signs."}
-    - {text: "3:25 to 5:00, as delivered", correct: true}
-    - {text: "3:15 to 5:00, as a fair split", whyWrong: "Ten of those minutes would still be invented."}
-    - {text: "3:25 to 5:25, as authorized", whyWrong: "An authorization caps the hours; it does not move the real end time."}
+    - {text: "3:00 to 5:00, with the delay noted", whyWrong: "A comment does not turn 25 minutes of waiting into service."}
+    - {text: "3:25 to 5:00, with a brief reason", correct: true}
+    - {text: "3:00 to 5:00, with the father’s signature", whyWrong: "No service was given in the first 25 minutes, whoever signs."}
+    - {text: "3:30 to 5:00, to the nearest billing unit", whyWrong: "Any rounding is done in billing, and the note gives the real times."}
   rationale: "A note records actual service times. Pay for waiting is a separate matter for the employer."
 - id: rbt-e4-q04
   level: recall
@@ -41,10 +41,10 @@
   vignette: "On Thursday, an RBT realizes that she never wrote Monday’s note. She still has Monday’s completed data sheet."
   stem: "What should she do?"
   options:
-    - {text: "Write it now and date her signature Monday", whyWrong: "Backdating misstates when the record was made."}
-    - {text: "Write it now and mark it as a late entry", correct: true}
-    - {text: "Fold Monday’s results into Thursday’s note", whyWrong: "Each session needs its own record."}
-    - {text: "Ask her supervisor to write it for her", whyWrong: "The note has to come from the person who gave the service."}
+    - {text: "Write the usual note, signed with the date of service", whyWrong: "Backdating a signature misstates when the record was made."}
+    - {text: "Write a late entry, signed with Thursday’s date", correct: true}
+    - {text: "Write an addendum to her most recent note", whyWrong: "An addendum amends an existing note, and each session needs its own."}
+    - {text: "File the data sheet in place of a note from memory", whyWrong: "Raw data do not replace the note, and they give her a sound basis for writing it."}
   rationale: "A missed note is completed from the available data and labeled honestly with the date of writing."
 - id: rbt-e4-q06
   level: apply
@@ -57,13 +57,13 @@
   rationale: "One client’s record should contain nothing that identifies another."
 - id: rbt-e4-q07
   level: apply
-  vignette: "Radomir’s sessions are much alike from day to day. To save time, his RBT pastes in the previous day’s note and changes the date. The sessions really take place, at the times shown."
-  stem: "What is the main problem?"
+  vignette: "Radomir’s sessions are much alike from day to day. His RBT pastes in the previous day’s narrative, then updates the date, times and signature. The wording is objective, and the sessions really take place."
+  stem: "How is an auditor most likely to treat these notes?"
   options:
-    - {text: "The notes disclose more than is necessary", whyWrong: "Repeating text reveals no additional private information."}
-    - {text: "The supervisor has not approved the shortcut", whyWrong: "Approval could not make a copied account accurate."}
-    - {text: "The notes don’t show what occurred each day", correct: true}
-    - {text: "The notes rely on subjective language", whyWrong: "The wording may be perfectly objective and still describe the wrong day."}
+    - {text: "As valid, since the times and signatures are true", whyWrong: "A note must also show what happened in that particular session."}
+    - {text: "As valid, provided that a supervisor cosigns them", whyWrong: "Approval could not make a copied account accurate."}
+    - {text: "As failing to support the sessions that were billed", correct: true}
+    - {text: "As late entries that have to be labeled that way", whyWrong: "They are written on time, and the fault is in their content."}
   rationale: "Each note must be a true account of its own session. Cloned notes mislead the team and fail audits."
 - id: rbt-e4-q08
   level: apply
@@ -108,20 +108,20 @@
   vignette: "A session was canceled because the client was ill. The RBT’s supervisor tells her to write a normal note for it anyway, so that the authorized hours are not lost. He says that they can make up the time next month."
   stem: "What should the RBT enter?"
   options:
-    - {text: "A normal note, marked “per supervisor”", whyWrong: "Naming who asked does not make a false record true."}
-    - {text: "A note of the programs that she had planned to run", whyWrong: "Filed as a session note, this would still imply that a service was given."}
-    - {text: "A record of the cancellation", correct: true}
-    - {text: "A normal note, left unsigned for now", whyWrong: "The false account would be in the record with or without her signature."}
+    - {text: "A session note now, with an addendum after the make-up", whyWrong: "A later addition cannot excuse a note that was false when signed."}
+    - {text: "A session note that names who directed her to write it", whyWrong: "Naming who asked does not make a false record true."}
+    - {text: "A cancellation record, although the hours may then be lost", correct: true}
+    - {text: "Nothing until the make-up, then a note with today’s date", whyWrong: "That would record a service on a day when none was given."}
   rationale: "Documenting a service that was not delivered is falsification, whoever directs it. The request should also go up the chain of command."
 - id: rbt-e4-q13
   level: apply
-  stem: "An adult client says, “I hate this job and I feel sad all the time.” How should this appear in the note?"
+  stem: "An adult client says, “I hate this job and I feel sad all the time.” Which entry should go in the note?"
   options:
-    - {text: "As a sign of depression", whyWrong: "That is a diagnostic impression, which an RBT does not give."}
-    - {text: "As a quotation of his words", correct: true}
-    - {text: "As a negative attitude to work", whyWrong: "That judges him and loses the part about feeling sad."}
-    - {text: "As an attempt to escape the task", whyWrong: "That guesses at a function and dismisses what may be an important report."}
-  rationale: "What a client says is observable. Quoting it is objective and gives the supervisor what is needed to follow up."
+    - {text: "“Client verbalized symptoms of depression related to his job.”", whyWrong: "That is a diagnostic impression, which an RBT does not give."}
+    - {text: "“Client said, ‘I hate this job and I feel sad all the time.’”", correct: true}
+    - {text: "“Client feels sad much of the time and dislikes his work.”", whyWrong: "This states his feelings as fact, when what was observed is his remark."}
+    - {text: "“Client made two negative statements during the vocational task.”", whyWrong: "The count looks objective, but “negative” is a judgment that hides what he reported."}
+  rationale: "What a client says is observable, so quoting it is objective. A remark like this one should also reach the supervisor that day."
 - id: rbt-e4-q14
   level: apply
   vignette: "An hour after signing and locking an electronic note, an RBT sees that he typed 2 instances of biting. His data sheet correctly shows 12."
@@ -136,20 +136,20 @@
   level: recall
   stem: "When is the best time to write a session note?"
   options:
-    - {text: "As soon as the session has ended", correct: true}
-    - {text: "Just before the session, from the plan", whyWrong: "A note written in advance describes events that have not happened."}
-    - {text: "After the supervisor sees the data", whyWrong: "The account does not depend on anyone’s review, and details fade."}
-    - {text: "At the end of the work week", whyWrong: "By then, several sessions have blurred together."}
+    - {text: "At the end of that same session", correct: true}
+    - {text: "At the start, to be edited if anything differs", whyWrong: "A note written in advance describes events that have not happened."}
+    - {text: "After the day’s last client, in one sitting", whyWrong: "By then, several sessions have blurred together."}
+    - {text: "Once its data have been graphed and reviewed", whyWrong: "The account does not depend on anyone’s review, and details fade."}
   rationale: "Notes are most accurate when they are written while the events are fresh."
 - id: rbt-e4-q16
   level: apply
   vignette: "Yevgenia’s plan lists five programs for each session. Today the RBT ran four. The toothbrushing program was not run, as no toothbrush could be found."
-  stem: "How should toothbrushing be documented?"
+  stem: "The note explains what happened. What goes on the toothbrushing data sheet?"
   options:
-    - {text: "As 0% correct for the day", whyWrong: "A zero says that she tried and failed each step."}
-    - {text: "As unchanged from last session", whyWrong: "Carrying a score forward invents a measurement."}
-    - {text: "As not run, with the reason", correct: true}
-    - {text: "As refused by the family", whyWrong: "A missing toothbrush is not a refusal."}
+    - {text: "A score of 0% independent", whyWrong: "A zero says that she tried and failed each step."}
+    - {text: "The last score, marked as carried over", whyWrong: "Carrying a score forward invents a measurement."}
+    - {text: "No score for today’s session", correct: true}
+    - {text: "A score from miming the steps", whyWrong: "Pretend brushing is a different task from the one in the program."}
   rationale: "Departures from the plan are stated plainly, so that a gap is not mistaken for performance."
 - id: rbt-e4-q17
   level: apply
@@ -171,14 +171,14 @@
     - {text: "Under her own name, once the listing is fixed", correct: true}
   rationale: "The person who provided the service writes and signs the note, using her own credentials."
 - id: rbt-e4-q19
-  level: recall
-  stem: "Why does an insurer review session notes in an audit?"
+  level: apply
+  stem: "An insurer audits four session notes. Which one fails as evidence of the service?"
   options:
-    - {text: "To check that two observers’ counts agree", whyWrong: "That is interobserver agreement, which the clinical team checks."}
-    - {text: "To confirm that billed services were delivered", correct: true}
-    - {text: "To choose the client’s next teaching targets", whyWrong: "Targets are selected by the supervisor with the client and family."}
-    - {text: "To renew the technician’s certification", whyWrong: "Certification is handled by the board, not by funders."}
-  rationale: "The note is the evidence that supports each claim for payment."
+    - {text: "One with a number crossed out, initialed and dated", whyWrong: "That is the proper way to correct a paper record."}
+    - {text: "One that was signed a few minutes before the session began", correct: true}
+    - {text: "One that admits that a program was run incorrectly", whyWrong: "An honest account of an error still documents the session."}
+    - {text: "One whose count was changed the next day by addendum", whyWrong: "An addendum corrects a note while keeping the original intact."}
+  rationale: "An audit checks that billed services were delivered. A note signed in advance cannot attest to anything that happened."
 - id: rbt-e4-q20
   level: apply
   stem: "An RBT has graphed the week’s totals and summarized them in her notes. What should she do with the paper data sheets?"
@@ -209,11 +209,11 @@
   rationale: "Stating what came before a behavior is description. Stating why it happened is interpretation."
 - id: rbt-e4-q23
   level: apply
-  vignette: "An RBT writes: “Ct. did 3 TWs w/ GP, then BB x2.” The abbreviations are his own invention. The counts are correct, and the note is on time."
-  stem: "What is wrong with the note?"
+  vignette: "An RBT drafts this line: “Traced 3 wds w/ GP, then BB x2.” The abbreviations are his own invention."
+  stem: "Which revision is best?"
   options:
-    - {text: "It gives opinions in place of facts", whyWrong: "It holds counts of events, however cryptic, and no opinions."}
-    - {text: "It uses counts in place of percentages", whyWrong: "Counts are a perfectly acceptable measure."}
-    - {text: "It reveals too much about the client", whyWrong: "Session details belong in the client’s own record."}
-    - {text: "Other readers can’t tell what it means", correct: true}
+    - {text: "“Traced 3 words with gestural prompts; escaped to the bathroom twice.”", whyWrong: "“Escaped” assigns a function to the trips."}
+    - {text: "“Completed writing targets with support; breaks were provided as needed.”", whyWrong: "This is readable, but the counts and the type of prompt are gone."}
+    - {text: "“Traced 3 words with GP; took 2 BBs (see technician for key).”", whyWrong: "A record has to make sense when its writer is not there to explain."}
+    - {text: "“Traced 3 words with gestural prompts; went to the bathroom twice.”", correct: true}
   rationale: "A note has to be understood by supervisors, families and auditors, so it uses plain words and approved abbreviations."

@@ -10,12 +10,12 @@
   rationale: "Owning and correcting an error, even an undetectable one, is honesty and accountability."
 - id: rbt-f1-q02
   level: apply
-  stem: "A 12-year-old wets his pants during a group activity. Which response best protects his dignity?"
+  stem: "A 12-year-old wets his pants while sitting at a table with peers. Which remark by the RBT best protects his dignity?"
   options:
-    - {text: "Reassuring the whole group that accidents happen", whyWrong: "It is kindly meant, but it announces the accident to his peers."}
-    - {text: "Calling across to the BCBA for guidance", whyWrong: "The whole room would hear about a routine care need."}
-    - {text: "Quietly asking him to come to the restroom", correct: true}
-    - {text: "Letting him finish the activity first", whyWrong: "He would sit in wet clothes where others could notice."}
+    - {text: "“It’s okay, accidents happen to everyone.”", whyWrong: "It is kindly meant, but it announces the accident to his peers."}
+    - {text: "“Would you like to change? It’s your choice.”", whyWrong: "Offering a choice aloud still tells the table what happened."}
+    - {text: "“Could you come with me for a second, please?”", correct: true}
+    - {text: "“Next time, you can ask for the bathroom.”", whyWrong: "This corrects him about a private matter in front of others."}
   rationale: "Dignity calls for handling personal care promptly and out of others’ sight and hearing."
 - id: rbt-f1-q03
   level: apply
@@ -48,14 +48,14 @@
   rationale: "The four are benefiting others; treating others with compassion, dignity and respect; behaving with integrity; and ensuring competence."
 - id: rbt-f1-q06
   level: apply
-  vignette: "An RBT has taken a new medicine that leaves him dizzy and slow to react. In two hours he is due to take a client who runs into streets on a community walk."
-  stem: "Which action best reflects the duty to do no harm?"
+  vignette: "An RBT wakes up dizzy and slow to react. He is due to take a client who runs into streets on a community walk, so he calls the office to arrange coverage."
+  stem: "Which ethical idea does his call chiefly reflect?"
   options:
-    - {text: "Taking the walk along a quieter route", whyWrong: "He could not catch a running client on any street."}
-    - {text: "Calling in now to arrange coverage", correct: true}
-    - {text: "Going ahead if the parent consents", whyWrong: "A parent’s agreement does not restore his reaction time."}
-    - {text: "Telling his supervisor after the walk", whyWrong: "The client would already have been put at risk."}
-  rationale: "When a personal condition could endanger a client, the RBT deals with it before providing the service."
+    - {text: "Self-determination", whyWrong: "That is the client’s right to make choices about his own life."}
+    - {text: "Nonmaleficence", correct: true}
+    - {text: "Scope of practice", whyWrong: "Community walks remain within an RBT’s role, however he feels today."}
+    - {text: "Client dignity", whyWrong: "That concerns privacy and respectful treatment, and the issue here is injury."}
+  rationale: "Nonmaleficence is the duty to do no harm. When a personal condition could endanger a client, the RBT deals with it before providing the service."
 - id: rbt-f1-q07
   level: apply
   stem: "An RBT is charged with a crime that she is required to self-report. She tells her employer the next day. What else must she do?"
@@ -85,11 +85,11 @@
     - {text: "As a possible sign that she is withholding assent", correct: true}
   rationale: "Clients can communicate unwillingness without words. Respect means noticing it, easing off and reporting it."
 - id: rbt-f1-q10
-  level: apply
-  stem: "An RBT promised to have a client’s picture cards ready for Friday. On Wednesday he sees that he cannot finish them. What does integrity call for?"
+  level: recall
+  stem: "An RBT checks his board account and finds that his certification has become inactive. What deadline does the ethics code set for telling his supervisor?"
   options:
-    - {text: "Apologizing sincerely when Friday comes", whyWrong: "The team would lose two days in which to make other plans."}
-    - {text: "Saying so that day, and offering a new date", correct: true}
-    - {text: "Bringing in the part that he has finished", whyWrong: "Unannounced partial work still leaves others counting on the full set."}
-    - {text: "Explaining the delay if the supervisor inquires", whyWrong: "Accountability means speaking up before being asked."}
-  rationale: "When a commitment cannot be met, the honest course is to say so early and agree on what happens next."
+    - {text: "12 hours", whyWrong: "Telling her that soon is fine, but the code allows a full day."}
+    - {text: "24 hours", correct: true}
+    - {text: "3 business days", whyWrong: "He and the agency could be scheduling and billing improperly in that time."}
+    - {text: "30 days", whyWrong: "That is the deadline for self-reporting an event to the board."}
+  rationale: "Integrity includes being open about one’s standing. A change in certification status goes to the supervisor within 24 hours of learning of it."

@@ -2,10 +2,10 @@
   level: apply
   stem: "An RBT is starting with a family that recently arrived from Eritrea. Which approach best shows cultural humility?"
   options:
-    - {text: "Asking how they like things done in their household", correct: true}
-    - {text: "Following a guidebook’s list of Eritrean customs", whyWrong: "General information may not describe this family at all."}
-    - {text: "Treating them exactly like each of her other families", whyWrong: "Identical treatment takes her own customs as the default."}
-    - {text: "Doing what her last East African family preferred", whyWrong: "One family’s wishes do not predict another’s."}
+    - {text: "Asking the parents how they like things done in the home", correct: true}
+    - {text: "Studying Eritrean customs and following them from day one", whyWrong: "General information may not describe this family at all."}
+    - {text: "Asking an Eritrean coworker what the family will expect", whyWrong: "One person from a country cannot speak for another household."}
+    - {text: "Giving them the same respectful treatment as any family", whyWrong: "Identical treatment takes her own customs as the default."}
   rationale: "Humility treats each family as the authority on its own practices."
 - id: rbt-f10-q02
   level: analyze
@@ -20,12 +20,12 @@
 - id: rbt-f10-q03
   level: analyze
   figure: {type: bar, alt: "Average minutes spent on the end-of-session update: English-speaking family 1, 9; English-speaking family 2, 10; Somali-speaking family, 2; Korean-speaking family, 3.", xLabel: "Family’s home language", yLabel: "Minutes of update", bars: [{label: "English (1)", value: 9}, {label: "English (2)", value: 10}, {label: "Somali", value: 2}, {label: "Korean", value: 3}]}
-  stem: "An RBT times the updates that she gives to four families. What is the most appropriate conclusion?"
+  stem: "An RBT times the updates that she gives to four families. What should she do about the result?"
   options:
-    - {text: "Two families are less interested in therapy", whyWrong: "The graph measures her behavior and says nothing about their interest."}
-    - {text: "She may be providing unequal service to her clients", correct: true}
-    - {text: "Some cultures prefer shorter conversations", whyWrong: "This explains the gap with a stereotype."}
-    - {text: "She is adapting well to each family’s needs", whyWrong: "A language difference usually calls for more time or an interpreter, not less information."}
+    - {text: "Trim the longer updates so that all four are equal", whyWrong: "That evens the numbers by serving two families worse."}
+    - {text: "Look into the difference as a possible bias of her own", correct: true}
+    - {text: "Keep the short updates, to respect those families’ norms", whyWrong: "This explains the gap with a stereotype, as nobody has asked them."}
+    - {text: "Have those two clients interpret, so that she can say more", whyWrong: "Clients should not carry that job, which belongs to a qualified interpreter."}
   rationale: "A difference in one’s own behavior that follows group lines is a signal to check for bias and correct it."
 - id: rbt-f10-q04
   level: apply
@@ -42,38 +42,38 @@
   vignette: "Hamza’s plan lets the RBT choose among gummy candy, crackers and bubbles as reinforcers. His father mentions that the gummies contain pork gelatin, which the family does not eat."
   stem: "What should the RBT do for the rest of today’s session?"
   options:
-    - {text: "Use all three until the BCBA edits the list", whyWrong: "The plan already allows other choices, so there is no reason to go against the family’s religion."}
-    - {text: "Offer all three and respect Hamza’s choice", whyWrong: "This puts a forbidden food in front of a child against his parent’s wishes."}
+    - {text: "Swap in a gelatin-free candy that she has with her", whyWrong: "A new food is not on the plan’s list and needs approval first."}
+    - {text: "Offer all three and honor Hamza’s own choice", whyWrong: "This puts a forbidden food in front of a child against his parent’s wishes."}
     - {text: "Use only the crackers and bubbles", correct: true}
-    - {text: "Hold off on reinforcers for the time being", whyWrong: "Two acceptable ones are available, and teaching depends on them."}
+    - {text: "Pause teaching until the BCBA revises the list", whyWrong: "Two acceptable reinforcers are already in the plan."}
   rationale: "The RBT can honor the restriction at once within the plan, and then let the supervisor know."
 - id: rbt-f10-q06
   level: apply
   vignette: "An RBT notices that she is curt with a client’s two fathers and leaves their home quickly. She realizes that this stems from beliefs that she grew up with."
   stem: "What should she do?"
   options:
-    - {text: "Ask her supervisor not to assign same-sex parents", whyWrong: "Screening out a group of families is discrimination and leaves the bias untouched."}
-    - {text: "Tell the fathers honestly about her beliefs", whyWrong: "That burdens the family with a problem that is hers to solve."}
-    - {text: "Focus on the child and keep adult contact brief", whyWrong: "This continues the poorer service that she has noticed."}
-    - {text: "Seek her supervisor’s help in changing her behavior", correct: true}
+    - {text: "Ask for a transfer, citing her scope of competence", whyWrong: "Avoiding a group of families leaves the bias untouched."}
+    - {text: "Apologize to the fathers and explain her upbringing", whyWrong: "Explaining her beliefs burdens the family with a problem that is hers to solve."}
+    - {text: "Reflect on it privately and focus on the child", whyWrong: "The parents would go on getting poorer service, with nobody checking."}
+    - {text: "Ask her supervisor for coaching on her conduct", correct: true}
   rationale: "RBTs evaluate their biases and work with a supervisor to keep them from affecting services."
 - id: rbt-f10-q07
   level: apply
-  stem: "Which statement by an RBT is a stereotype?"
+  stem: "Which remark shows an RBT acting on a stereotype?"
   options:
-    - {text: "“They told me that they keep Saturdays for worship.”", whyWrong: "This repeats what the family itself said."}
-    - {text: "“They’re Deaf, so I asked how they prefer to talk.”", whyWrong: "Group membership prompted a question here, not an assumption."}
-    - {text: "“They’re Chinese, so they’ll want academic goals.”", correct: true}
-    - {text: "“They’ve had relatives over at each of my visits.”", whyWrong: "This is a direct observation of one household."}
-  rationale: "A stereotype predicts what individuals want from the group that they belong to."
+    - {text: "“They’re Deaf, so I asked how they want me to get their attention.”", whyWrong: "Group membership prompted a question here, not an assumption."}
+    - {text: "“They’re Jewish and said Saturdays are out, so I never offer one.”", whyWrong: "This follows what the family itself said."}
+    - {text: "“They’re Hindu, so to be respectful I took the meat pictures out.”", correct: true}
+    - {text: "“They’re a big Samoan family, so I count who’s home before a game.”", whyWrong: "This responds to the size of one household, which she has seen."}
+  rationale: "A stereotype predicts what individuals want from the group that they belong to, even when it is kindly meant."
 - id: rbt-f10-q08
   level: apply
   stem: "A client’s grandmother tells an RBT that he has been mispronouncing the family’s name for a month. Which response is best?"
   options:
-    - {text: "Ask if there is a shorter name that he could use", whyWrong: "This asks the family to adapt for his convenience."}
-    - {text: "Say that he is sorry and learn to get it right", correct: true}
-    - {text: "Explain that he meant no disrespect by it", whyWrong: "This defends his intent and does not fix the error."}
-    - {text: "Switch to “ma’am” to avoid another mistake", whyWrong: "Avoiding the name is a way of never learning it."}
+    - {text: "Apologize fully and explain that he meant no disrespect", whyWrong: "This defends his intent and does not fix the error."}
+    - {text: "Say sorry once and practice it", correct: true}
+    - {text: "Apologize and ask if they go by a shorter name", whyWrong: "This asks the family to adapt for his convenience."}
+    - {text: "Apologize and ask her to teach him about their culture", whyWrong: "This hands her a large job when she asked for one small change."}
   rationale: "Humility after a misstep means owning it and changing the behavior."
 - id: rbt-f10-q09
   level: analyze

@@ -79,10 +79,10 @@
   vignette: "An RBT has a bachelor’s degree in psychology. A client’s mother describes having panic attacks and asks him to teach her some coping techniques after sessions."
   stem: "What should he do?"
   options:
-    - {text: "Share the basics that he learned in college", whyWrong: "Coursework does not qualify him to treat panic."}
+    - {text: "Teach them once his supervisor has trained him", whyWrong: "Training cannot bring psychotherapy into a technician’s scope of practice."}
     - {text: "Suggest that she see a doctor or counselor", correct: true}
-    - {text: "Offer the help informally, free of charge", whyWrong: "Unpaid counseling is still outside his role."}
-    - {text: "Ask his supervisor to train him in counseling", whyWrong: "Training cannot bring psychotherapy into a technician’s scope of practice."}
+    - {text: "Ask the BCBA to add them to parent training", whyWrong: "Parent training serves the child’s program and is not treatment for a parent’s panic."}
+    - {text: "Have her take ABC data on the attacks first", whyWrong: "That begins an assessment of someone who is not his client."}
   rationale: "Treating a parent’s mental health is beyond the RBT role. He can respond kindly and point her toward qualified help."
 - id: rbt-f2-q10
   level: apply

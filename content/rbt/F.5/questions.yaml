@@ -39,14 +39,14 @@
   rationale: "A possible breach is reported as soon as it is discovered."
 - id: rbt-f5-q05
   level: analyze
-  vignette: "A release allows Ottilie’s team to share information with her swimming teacher. The BCBA asks the RBT to tell him what he needs to keep her safe in lessons."
-  stem: "Which disclosure fits?"
+  vignette: "Ottilie’s parents have signed a release that names her swimming teacher. He meets the RBT in the lobby and asks for a copy of Ottilie’s behavior plan. Nobody has spoken to the RBT about sharing it."
+  stem: "What should the RBT do?"
   options:
-    - {text: "Her complete behavior plan, along with the latest assessment", whyWrong: "Most of those documents have nothing to do with the pool."}
-    - {text: "That she may run to deep water, and how she asks for help", correct: true}
-    - {text: "Her diagnosis, and how her parents are coping with it", whyWrong: "This is private and tells him nothing about what to watch for."}
-    - {text: "That she has some needs, which must stay confidential", whyWrong: "This withholds safety information that he is authorized to have."}
-  rationale: "Even with a release, share the minimum that serves the purpose, and no less."
+    - {text: "Give him the copy, as the release names him", whyWrong: "A release permits sharing, but the supervisor directs what is shared."}
+    - {text: "Pass his request on to her supervisor", correct: true}
+    - {text: "Give him a copy with the name blacked out", whyWrong: "He knows whose plan it is, so this hides nothing."}
+    - {text: "Tell him the main points and keep the document", whyWrong: "A spoken summary is a disclosure too."}
+  rationale: "Even with a release, an RBT discloses under the supervisor’s direction, and only as much as the purpose needs."
 - id: rbt-f5-q06
   level: apply
   stem: "Parents have signed a form allowing session videos “for review by the treatment team.” Which use does it cover?"
@@ -58,22 +58,22 @@
   rationale: "Permission extends only to the people and purpose that it states."
 - id: rbt-f5-q07
   level: apply
-  stem: "An RBT drives from one client’s home straight to another’s. Where should the first client’s binder be during the second session?"
+  stem: "While shopping with a friend, an RBT spots a client and his mother in the next aisle. What best protects their confidentiality?"
   options:
-    - {text: "In a locked case in the trunk, as her agency directs", correct: true}
-    - {text: "On the second family’s kitchen table, where she can see it", whyWrong: "Anyone in that home could read the cover or open it."}
-    - {text: "Face down on the passenger seat of her locked car", whyWrong: "A binder in plain view invites theft."}
-    - {text: "In her open tote bag, underneath the teaching toys", whyWrong: "The second client may well go through that bag."}
-  rationale: "Records in transit must be both secured and hidden from people who have no right to them."
+    - {text: "Carrying on shopping unless they greet her first", correct: true}
+    - {text: "Saying a brief hello with no mention of therapy", whyWrong: "The family may then have to explain to others who she is."}
+    - {text: "Introducing them to her friend as people from work", whyWrong: "Anyone who knows her job can infer that the boy is a client."}
+    - {text: "Telling her friend why she has to avoid that aisle", whyWrong: "The explanation itself reveals that they receive services."}
+  rationale: "Being a client is confidential, so the family decides whether to acknowledge the RBT in public."
 - id: rbt-f5-q08
   level: analyze
-  vignette: "Cedric is 26, has no guardian and pays for his own services. He has signed no releases. His mother, who drives him to sessions, asks the RBT what goals he is working on."
-  stem: "Whose permission does the RBT need in order to answer?"
+  vignette: "Cedric is 26 and has no guardian. His mother drives him to sessions, pays for them and is his emergency contact. She asks the RBT what goals he is working on."
+  stem: "What would allow the team to tell her?"
   options:
-    - {text: "The supervisor’s", whyWrong: "A supervisor cannot consent on behalf of a competent adult."}
-    - {text: "The client’s own", correct: true}
-    - {text: "The privacy officer’s", whyWrong: "That person oversees procedures but does not own the decision."}
-    - {text: "Nobody’s, as she is his parent", whyWrong: "A parent’s automatic access ends when a child becomes a legal adult."}
+    - {text: "Her standing as the person who pays", whyWrong: "Paying a bill gives a relative no right to clinical details."}
+    - {text: "A release that Cedric himself has signed", correct: true}
+    - {text: "Her listing as his emergency contact", whyWrong: "That allows a call in an emergency, not routine updates."}
+    - {text: "A confidentiality form signed by her", whyWrong: "Her promise to keep it private cannot replace his permission."}
   rationale: "An adult with no guardian controls who receives his information."
 - id: rbt-f5-q09
   level: apply

@@ -13,10 +13,10 @@
   vignette: "A client rides a bike for the first time, and his mother films it. She sends the clip to the RBT and says, “Put it on your page! You earned it.” The RBT’s account is private."
   stem: "What should the RBT do?"
   options:
-    - {text: "Post it with his face covered", whyWrong: "His voice, street and bike could still identify him."}
-    - {text: "Post it once she agrees by text", whyWrong: "A parent’s message does not lift the rule against RBTs posting clients."}
-    - {text: "Thank her and keep it offline", correct: true}
-    - {text: "Share it as a story that expires", whyWrong: "A temporary post can be seen and saved."}
+    - {text: "Post it once the mother signs a release", whyWrong: "The RBT code makes no exception for a parent’s permission."}
+    - {text: "Post it with his name and face hidden", whyWrong: "His voice, street and bike could still identify him."}
+    - {text: "Keep the clip off her account altogether", correct: true}
+    - {text: "Share the mother’s own post of it instead", whyWrong: "Sharing it would put him on the RBT’s page and link him to her work."}
   rationale: "RBTs do not share identifying client information on social media, even when invited to."
 - id: rbt-f6-q03
   level: apply
@@ -32,10 +32,10 @@
   level: apply
   stem: "Which post on an RBT’s personal account is acceptable?"
   options:
-    - {text: "“Passed my RBT exam today! I love teaching kids to speak up.”", correct: true}
-    - {text: "“My Tuesday kiddo at Fernhill Preschool said his first word!”", whyWrong: "The day, school and milestone could identify the child."}
-    - {text: "“Start ABA by age three and your child will catch up with peers.”", whyWrong: "This promises an outcome that nobody can guarantee."}
-    - {text: "“Struggling with tantrums? Message me for a personalized plan.”", whyWrong: "This advertises independent services beyond an RBT’s role."}
+    - {text: "“I’m an RBT at Fernhill Clinic, where I teach daily living skills.”", correct: true}
+    - {text: "“So proud of J., my Tuesday preschooler, who said his first word!”", whyWrong: "An initial, a day and a milestone could identify the child."}
+    - {text: "“As an RBT, I love designing programs that help children thrive.”", whyWrong: "RBTs carry out programs, so this overstates her role."}
+    - {text: "“Early ABA gets children caught up with their peers, so don’t wait.”", whyWrong: "This promises an outcome that nobody can guarantee."}
   rationale: "A true, general statement that identifies no client and promises nothing is fine."
 - id: rbt-f6-q05
   level: apply
@@ -52,44 +52,44 @@
   vignette: "An RBT posts a selfie from work. Three hours later she notices that a whiteboard behind her shows two clients’ full names and toileting times. The post has 40 views."
   stem: "What should she do?"
   options:
-    - {text: "Take it down, then report it to her supervisor", correct: true}
-    - {text: "Swap in a cropped copy, then watch for comments", whyWrong: "The exposure has already happened, and the agency would never learn of it."}
-    - {text: "Leave it as evidence until her supervisor sees it", whyWrong: "More people would see the names with each hour."}
-    - {text: "Limit it to friends, then apologize to the families", whyWrong: "Her friends have no right to the information either."}
+    - {text: "Delete the post, then tell the agency", correct: true}
+    - {text: "Take it down, then apologize to both families", whyWrong: "The agency must hear first, and it decides how families are told."}
+    - {text: "Take it down, then ask the viewers to keep it private", whyWrong: "The breach has happened, and the agency would never learn of it."}
+    - {text: "Show it to her supervisor, then do as he directs", whyWrong: "More people could see the names while she waits."}
   rationale: "She has to stop the exposure and report the breach, so that the agency can meet its duties."
 - id: rbt-f6-q07
   level: analyze
-  stem: "In a members-only group for RBTs, a technician asks for ideas about “a 9-year-old with a rare syndrome” and names the syndrome and her small town. What is the main problem?"
+  stem: "In a members-only group for RBTs, a technician whose profile shows her town asks for teaching ideas for “a 9-year-old with Angelman syndrome.” How does the post stand?"
   options:
-    - {text: "She has overstated her own qualifications", whyWrong: "She made no claim about her credentials."}
-    - {text: "Readers could work out who the child is", correct: true}
-    - {text: "Some members may not be certified", whyWrong: "The post would be improper even if each reader were an RBT."}
-    - {text: "She has left out a disclaimer", whyWrong: "No disclaimer makes client details shareable."}
+    - {text: "Acceptable, as it includes no name or photo", whyWrong: "A person can be identified without either."}
+    - {text: "Improper, as the details could point to one child", correct: true}
+    - {text: "Acceptable, as all members follow the same code", whyWrong: "Holding the credential gives nobody a right to another team’s client information."}
+    - {text: "Improper, unless her supervisor screens the replies", whyWrong: "Checking the advice would not undo the disclosure."}
   rationale: "An age, a rare condition and a place together identify a person. A closed group is still social media."
 - id: rbt-f6-q08
   level: apply
   stem: "Staffing her agency’s booth at a fair, an RBT is asked, “Will ABA get my daughter talking?” Which answer is appropriate?"
   options:
-    - {text: "“It will, as long as you follow the plan.”", whyWrong: "This guarantees a result and sets the parent up for blame."}
-    - {text: "“Children her age usually talk within six months.”", whyWrong: "This invents a timeline for a child whom nobody has assessed."}
-    - {text: "“It varies. An analyst would have to assess her.”", correct: true}
-    - {text: "“It did for that boy over there, who is my client.”", whyWrong: "This exposes a client and implies the same outcome."}
+    - {text: "“It’s evidence-based, so with enough hours she should.”", whyWrong: "Research on groups does not justify a forecast for one child."}
+    - {text: "“Tell me what she does now, and I’ll give you an idea.”", whyWrong: "That offers an assessment and a prognosis, which are outside the role."}
+    - {text: "“Many children gain skills, but she may or may not talk.”", correct: true}
+    - {text: "“My ethics code doesn’t let me discuss ABA with the public.”", whyWrong: "RBTs may describe the service truthfully in general terms."}
   rationale: "Public statements about services must not exaggerate or promise results."
 - id: rbt-f6-q09
   level: apply
   stem: "A technician’s RBT certification expired two months ago, and he plans to reapply. His online profile still lists “RBT” after his name. What should he do?"
   options:
-    - {text: "Leave it while his application is prepared", whyWrong: "Intending to reapply does not make him certified now."}
-    - {text: "Change it to “licensed behavior technician”", whyWrong: "That claims a government license in place of a lapsed certification."}
-    - {text: "List it as one that he used to hold, with dates", correct: true}
-    - {text: "Keep it as long as a BCBA still supervises his work", whyWrong: "Supervision does not extend an expired credential."}
-  rationale: "Listing a credential implies that it is current, so an expired one must be removed or clearly dated."
+    - {text: "Change the letters to “RBT (renewal pending)”", whyWrong: "There is no pending form of the title, and he holds no certification."}
+    - {text: "Keep the letters, as he did pass the exam", whyWrong: "The title depends on current certification, not on a past exam."}
+    - {text: "Take the letters off until he is certified again", correct: true}
+    - {text: "Keep the letters while a BCBA still supervises him", whyWrong: "Supervision does not extend an expired credential."}
+  rationale: "Letters after a name imply a current credential. A person whose certification has lapsed may not present himself as an RBT."
 - id: rbt-f6-q10
   level: recall
   stem: "Which of these is a public statement?"
   options:
-    - {text: "A comment about ABA on a podcast", correct: true}
-    - {text: "A session note sent to an insurer", whyWrong: "That is a confidential record shared with an authorized party."}
-    - {text: "A question asked in group supervision", whyWrong: "Supervision is a private professional meeting."}
-    - {text: "A report made to child protective services", whyWrong: "That is a legally required disclosure to one agency."}
-  rationale: "Public statements are remarks about one’s work or field that are made to an audience, in any medium."
+    - {text: "A work history posted on a job-search site", correct: true}
+    - {text: "A session note sent to a public insurer", whyWrong: "That is a confidential record shared with an authorized party."}
+    - {text: "A spoken update at a school team meeting", whyWrong: "A client’s team is a private, authorized audience."}
+    - {text: "A report to a state child protection agency", whyWrong: "That is a legally required disclosure to one agency."}
+  rationale: "Public statements include anything about one’s work or credentials that is put before an audience, in any medium."

@@ -32,64 +32,64 @@
   vignette: "The only RBT within 90 miles sings in the same small choir as a new client’s mother. She has told her supervisor, who finds that no other provider is available."
   stem: "What is the best way to proceed?"
   options:
-    - {text: "Keep the client waiting for another provider", whyWrong: "Going without services would harm him more than a managed overlap."}
-    - {text: "Use choir nights to give the mother updates", whyWrong: "That mixes the two roles and risks being overheard."}
-    - {text: "Serve the client, with limits set in writing", correct: true}
-    - {text: "Explain the situation openly to the whole choir", whyWrong: "That would disclose that the child is a client."}
+    - {text: "Decline the case, as any overlap rules her out", whyWrong: "Going without services would harm him more than a managed overlap."}
+    - {text: "Serve the client, once the mother signs a waiver", whyWrong: "A waiver does nothing to reduce the risks of the two roles."}
+    - {text: "Take him on, with limits set in writing", correct: true}
+    - {text: "Serve the client, and tell the choir director why", whyWrong: "That would disclose that the child is a client."}
   rationale: "When an overlap cannot be avoided, its risks are reduced with agreed, documented limits and continued review."
 - id: rbt-f7-q05
   level: apply
-  stem: "An RBT earns a commission on weighted blankets and recommends them to her clients’ parents. She sincerely believes in the product. Which problem does the commission create?"
+  stem: "An RBT realizes that her weekend job walking her supervising BCBA’s dogs is a multiple relationship. To whom does the ethics code have her report it?"
   options:
-    - {text: "Breach of confidentiality", whyWrong: "She has not passed client information to anyone."}
-    - {text: "Conflict of interest", correct: true}
-    - {text: "Falsification of records", whyWrong: "No document has been altered or invented."}
-    - {text: "Misuse of a credential", whyWrong: "Earning a commission involves no false claim about her title."}
-  rationale: "She gains financially from what families decide, which can sway her however sincere she is."
+    - {text: "The BCBA, in a dated message", whyWrong: "That is the route for other overlaps, but this one involves the supervisor herself."}
+    - {text: "The person who manages the BCBA", correct: true}
+    - {text: "The families of their shared clients", whyWrong: "Families have no part in resolving a tie between staff."}
+    - {text: "Nobody, as no client is involved", whyWrong: "The rule covers supervisors and coworkers as well as clients."}
+  rationale: "When a multiple relationship involves the supervisor, the RBT takes it to that person’s manager or a body such as human resources, and documents doing so."
 - id: rbt-f7-q06
   level: apply
   vignette: "Reading the file for a client who starts next week, an RBT realizes that the child’s mother is his close friend from college. They still meet monthly. The agency has many technicians."
   stem: "What should he do?"
   options:
-    - {text: "Ask the mother whether she feels comfortable", whyWrong: "Her comfort does not remove the risk to his objectivity."}
-    - {text: "Tell his supervisor if a problem comes up", whyWrong: "By then the client may have been affected, when reassignment now is easy."}
-    - {text: "Pause the friendship while he is on the case", whyWrong: "A close tie does not vanish when visits stop, and the agency would not know of it."}
-    - {text: "Disclose the friendship to his supervisor today", correct: true}
+    - {text: "Agree on written boundaries with the mother", whyWrong: "Limits are for overlaps that cannot be avoided, and they are set with a supervisor."}
+    - {text: "Trade cases with a coworker, keeping the reason private", whyWrong: "Assignments are not his to swap, and the agency would not know of the tie."}
+    - {text: "Get the mother’s informed consent to go ahead", whyWrong: "Her agreement does not remove the risk to his objectivity."}
+    - {text: "Tell his supervisor about it before the case starts", correct: true}
   rationale: "An existing relationship is reported as soon as it is discovered, so that it can be avoided."
 - id: rbt-f7-q07
   level: analyze
-  vignette: "An RBT has become close to a client’s mother, and they go to a gym together. When the mother stops following the bedtime plan, the RBT leaves this out of her notes so as not to embarrass her."
-  stem: "Which risk of multiple relationships does this show?"
+  vignette: "In February, an RBT runs into a client’s mother at a gym and chats for a minute. In March, they start meeting there to work out. In April, the mother pays for the RBT’s membership. In May, the RBT leaves the mother’s lapses with the plan out of her notes."
+  stem: "When did the multiple relationship begin?"
   options:
-    - {text: "Exploitation of the family", whyWrong: "The RBT is not using her position to get something from them."}
-    - {text: "Loss of the client’s confidentiality", whyWrong: "Information was withheld from the record, not spread."}
-    - {text: "Loss of the RBT’s objectivity", correct: true}
-    - {text: "Interruption of services", whyWrong: "Sessions are continuing as scheduled."}
-  rationale: "Loyalty to a friend has changed what the RBT reports."
+    - {text: "In February", whyWrong: "A chance meeting creates no second role."}
+    - {text: "In April", whyWrong: "The payment is an improper gift, but the friendship was already under way."}
+    - {text: "In March", correct: true}
+    - {text: "In May", whyWrong: "Lost objectivity is the harm that the relationship led to, not its start."}
+  rationale: "A multiple relationship exists as soon as a second role does, before any money changes hands or any harm appears."
 - id: rbt-f7-q08
   level: analyze
   stem: "In which case is an RBT’s presence at a client’s birthday party within her professional role?"
   options:
-    - {text: "She runs the plan’s social goals during scheduled hours", correct: true}
-    - {text: "She comes on her day off and stays just half an hour", whyWrong: "A short visit as a guest is still a social role."}
-    - {text: "She is paid by the parents to help manage the games", whyWrong: "That makes her the family’s private employee."}
-    - {text: "She comes as a guest and tells nobody what her job is", whyWrong: "Discretion protects privacy but does not make the visit professional."}
+    - {text: "She is on the clock, running planned goals", correct: true}
+    - {text: "She attends unpaid, to build rapport with the family", whyWrong: "A visit as a guest is a social role, whatever its motive."}
+    - {text: "She is hired by the parents to manage his behavior there", whyWrong: "That makes her the family’s private employee, with no supervision."}
+    - {text: "She attends as a guest and keeps her job confidential", whyWrong: "Discretion protects privacy but does not make the visit professional."}
   rationale: "What matters is the role and not the place. Delivering planned services at an event is still the technician’s job."
 - id: rbt-f7-q09
   level: apply
   stem: "A current client’s father sends a friend request to an RBT’s personal social media account. What should she do?"
   options:
-    - {text: "Accept it and avoid work topics", whyWrong: "Sharing personal lives is itself the second relationship."}
-    - {text: "Turn it down and explain the reason", correct: true}
-    - {text: "Accept it with her posts hidden", whyWrong: "The visible link and private messaging would remain."}
-    - {text: "Ask whether his wife is comfortable with it", whyWrong: "Another family member’s approval does not remove the overlap."}
+    - {text: "Accept it and disclose it to her supervisor", whyWrong: "Reporting an avoidable overlap does not make it acceptable."}
+    - {text: "Turn it down and tell him the reason", correct: true}
+    - {text: "Leave it unanswered to preserve rapport", whyWrong: "Silence sets no boundary and leaves him guessing."}
+    - {text: "Decline it and offer her personal number", whyWrong: "That swaps one private channel for another."}
   rationale: "Personal online connections blur roles. A brief explanation keeps the refusal from feeling like a snub."
 - id: rbt-f7-q10
   level: apply
-  stem: "Which habit is the clearest early sign that an RBT’s boundaries with a family are slipping?"
+  stem: "Which action is the clearest early sign that an RBT’s boundaries with a family are slipping?"
   options:
-    - {text: "Chatting with the mother about the weather on arrival", whyWrong: "Brief small talk is ordinary courtesy."}
-    - {text: "Using the parents’ first names, as they have asked", whyWrong: "Following a preferred form of address adds no role."}
-    - {text: "Cheering with the family when a goal is mastered", whyWrong: "Shared pleasure in the client’s progress is part of the work."}
-    - {text: "Texting the mother for advice about her own relationship", correct: true}
+    - {text: "Accepting a $5 holiday ornament from the mother", whyWrong: "A small, occasional thank-you is allowed by the code."}
+    - {text: "Listening as the mother cries about the diagnosis", whyWrong: "Responding to a caregiver’s distress with compassion adds no second role."}
+    - {text: "Going to a restaurant with them to run mealtime goals", whyWrong: "Planned teaching in the community is part of the job."}
+    - {text: "Talking with the mother about her own money worries", correct: true}
   rationale: "Turning to a caregiver for personal support begins a friendship that serves the RBT’s needs."

@@ -20,12 +20,12 @@
   rationale: "Small gifts that recur become an ongoing benefit and an expectation."
 - id: rbt-f8-q03
   level: apply
-  stem: "An agency’s handbook forbids staff to accept anything from families. A grandmother offers an RBT a $3 chocolate bar, once. What should the RBT do?"
+  stem: "An agency’s handbook has a no-gifts rule. A client’s grandmother, for whom sharing food is a sign of respect, offers an RBT a $3 box of sweets to take home. What should the RBT do?"
   options:
-    - {text: "Thank her, but turn it down", correct: true}
-    - {text: "Accept it under the $10 rule", whyWrong: "The code’s limit does not override a stricter workplace rule."}
-    - {text: "Accept it for the office", whyWrong: "Sharing it is still accepting it."}
-    - {text: "Take it and tell the supervisor", whyWrong: "Disclosure does not make a forbidden gift allowable."}
+    - {text: "Decline it, as the agency’s policy governs", correct: true}
+    - {text: "Accept it, as the code outranks agency policy", whyWrong: "The code’s limit does not override a stricter workplace rule."}
+    - {text: "Accept it, as cultural responsiveness requires", whyWrong: "Respect for her custom shapes how the RBT declines, but it does not lift the rule."}
+    - {text: "Decline it, as the code bans gifts of food", whyWrong: "The code itself would allow a small, occasional gift of any kind."}
   rationale: "When an employer’s gift policy is stricter than the code, the RBT follows the employer’s."
 - id: rbt-f8-q04
   level: analyze
@@ -41,10 +41,10 @@
   vignette: "An RBT wants to mark her client’s sixth birthday. She has found a $30 train set that he would love. Her agency follows the ethics code on gifts."
   stem: "Which plan is acceptable?"
   options:
-    - {text: "Giving him the set with his parents’ consent", whyWrong: "Parents cannot waive the limit."}
-    - {text: "Making a birthday card with a locomotive drawn on it", correct: true}
-    - {text: "Wrapping it up and calling it a reinforcer for him", whyWrong: "A birthday present is not earned under his plan."}
-    - {text: "Giving him a third of the set each week", whyWrong: "Installments add up to the same $30 gift."}
+    - {text: "Giving him the set with her supervisor’s approval", whyWrong: "A supervisor cannot waive the limit."}
+    - {text: "Giving him an $8 toy engine in place of the set", correct: true}
+    - {text: "Splitting the cost of the set with his other RBT", whyWrong: "The gift is still worth $30, and even her half is over the limit."}
+    - {text: "Giving him a $15 train book that suits his goals", whyWrong: "Educational value does not exempt a present from the limit."}
   rationale: "The $10 limit applies to gifts that an RBT gives as well as those she receives."
 - id: rbt-f8-q06
   level: apply
@@ -77,12 +77,12 @@
   rationale: "RBTs do not exchange gifts worth more than $10 with supervisors."
 - id: rbt-f8-q09
   level: recall
-  stem: "What is the main reason that the ethics code limits gifts?"
+  stem: "Which risk does the ethics code give as a reason for limiting gifts?"
   options:
-    - {text: "They have to be reported to insurers as income", whyWrong: "The rule protects the working relationship and is not about billing."}
-    - {text: "They weaken the reinforcers used in sessions", whyWrong: "Most gifts have no bearing on a client’s reinforcers."}
-    - {text: "They create obligations that can cloud judgment", correct: true}
-    - {text: "They reveal to others who is getting services", whyWrong: "A gift given in complete privacy is limited too."}
+    - {text: "Breaches of confidentiality", whyWrong: "A gift given in complete privacy is limited too."}
+    - {text: "Accidental reinforcement", whyWrong: "The rule is about professional judgment, not about effects on target behavior."}
+    - {text: "Multiple relationships", correct: true}
+    - {text: "Billing fraud", whyWrong: "A gift involves no false claim to a funder."}
   rationale: "Gifts can lead to conflicts of interest and multiple relationships."
 - id: rbt-f8-q10
   level: apply

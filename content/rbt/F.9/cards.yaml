@@ -1,9 +1,9 @@
 - {id: rbt-f9-c01, front: "The best evidence that you accepted feedback", back: "Your performance changes"}
 - {id: rbt-f9-c02, front: "What to do when feedback is vague", back: "Ask for a specific example"}
 - {id: rbt-f9-c03, front: "Restating a speaker’s meaning in your own words", back: "Paraphrasing"}
-- {id: rbt-f9-c04, front: "A question that can’t be answered with yes or no", back: "Open-ended question"}
+- {id: rbt-f9-c04, front: "A question that invites a description in the speaker’s own words", back: "Open-ended question"}
 - {id: rbt-f9-c05, front: "Attending fully, reflecting back and checking your understanding", back: "Active listening"}
 - {id: rbt-f9-c06, front: "First step for minor friction with a coworker", back: "A private, direct conversation"}
 - {id: rbt-f9-c07, front: "How to disagree with a supervisor’s safe instruction", back: "Follow it, and raise concerns privately"}
 - {id: rbt-f9-c08, front: "When to tell a family that you will be late", back: "As soon as you know"}
-- {id: rbt-f9-c09, front: "“I lose teaching time when the cards aren’t put back”", back: "An I-statement"}
+- {id: rbt-f9-c09, front: "Kind of remark: “I lose teaching time when the cards aren’t put back”", back: "An I-statement"}

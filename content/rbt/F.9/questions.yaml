@@ -22,10 +22,10 @@
   vignette: "After an observation, a supervisor says, “Your sessions need to be tighter.” The RBT is not sure what she means."
   stem: "Which response is best?"
   options:
-    - {text: "“Thank you, I’ll work hard on that.”", whyWrong: "He cannot work on something that he does not understand."}
-    - {text: "“Can you give me an example of that?”", correct: true}
-    - {text: "“Today wasn’t a typical session.”", whyWrong: "This deflects the comment before learning what it is about."}
-    - {text: "“Have you looked at my client’s data?”", whyWrong: "This is a rebuttal in the form of a question."}
+    - {text: "“Thank you. I’ll speed up my trials starting tomorrow.”", whyWrong: "He is guessing at her meaning and may fix the wrong thing."}
+    - {text: "“Which part of today should I have done differently?”", correct: true}
+    - {text: "“So what I’m hearing is that they need to be tighter.”", whyWrong: "Echoing a vague word leaves it just as vague."}
+    - {text: "“I appreciate that, and I’ll reread all of the programs.”", whyWrong: "Rereading cannot show him what she saw."}
   rationale: "Vague feedback calls for a clarifying question, so that it can be acted on."
 - id: rbt-f9-q04
   level: apply
@@ -41,20 +41,20 @@
   level: apply
   stem: "A grandmother who is new to ABA asks what the RBT worked on today. Which answer communicates best?"
   options:
-    - {text: "“He emitted two independent mands under a contrived MO.”", whyWrong: "It is accurate but means nothing to a newcomer."}
-    - {text: "“We did a bit of this and that, and he was a sweetheart.”", whyWrong: "It is friendly and gives her no information."}
+    - {text: "“He did really well on his mands, at 80% independent.”", whyWrong: "It is specific, but “mands” means nothing to a newcomer."}
+    - {text: "“We targeted functional communication, and he made progress.”", whyWrong: "She still does not know what he did."}
     - {text: "“He worked on asking for juice, and did it twice alone.”", correct: true}
-    - {text: "“We ran the targets that the BCBA put in his program.”", whyWrong: "She still does not know what he did."}
+    - {text: "“He had a wonderful day and tried hard at everything.”", whyWrong: "It is friendly and gives her no information."}
   rationale: "Good communication is specific and uses everyday words."
 - id: rbt-f9-q06
   level: analyze
   vignette: "With a parent watching, a BCBA tells the RBT to wait five seconds before prompting. The RBT believes that a shorter wait works better for this client. Neither is unsafe."
   stem: "What should the RBT do?"
   options:
-    - {text: "Explain her objection now, so the parent hears both sides", whyWrong: "Debating a safe instruction in front of a parent undermines trust in the team."}
-    - {text: "Wait five seconds whenever the BCBA is present", whyWrong: "Reverting in private is hidden noncompliance and spoils the data."}
-    - {text: "Ask the parent which of the two she would prefer", whyWrong: "This recruits the parent into a staff disagreement."}
-    - {text: "Wait five seconds, then share her observations afterward", correct: true}
+    - {text: "Explain her view politely before the next trial", whyWrong: "Debating a safe instruction in front of a parent undermines trust in the team."}
+    - {text: "Alternate the two waits, and show the BCBA the data", whyWrong: "That is an experiment of her own in place of the direction given."}
+    - {text: "Wait five seconds, and defer to the BCBA’s expertise", whyWrong: "Following is right, but staying silent withholds observations that the BCBA needs."}
+    - {text: "Wait five seconds, and raise her view after the session", correct: true}
   rationale: "An RBT follows safe direction and raises disagreement privately, with evidence."
 - id: rbt-f9-q07
   level: analyze
@@ -68,13 +68,13 @@
   rationale: "Collaboration includes adapting readily to reasonable requests that leave the plan intact."
 - id: rbt-f9-q08
   level: apply
-  stem: "At 2:30, before setting off, an RBT sees that a road closure will make her about 20 minutes late for a 3:00 home session. What is the professional response?"
+  stem: "A coworker keeps leaving the shared tablet uncharged. Which remark to him is an I-statement?"
   options:
-    - {text: "Call at 3:00 if she is still on the road", whyWrong: "She already knows, and the family could use the half hour’s notice."}
-    - {text: "Apologize on arrival and offer to stay late", whyWrong: "The family would be left waiting with no word."}
-    - {text: "Let the family and her office know at once", correct: true}
-    - {text: "Ask her supervisor to cancel the session", whyWrong: "A short delay is no reason for the client to lose the whole visit."}
-  rationale: "Reliability includes telling the people affected as soon as a delay is known."
+    - {text: "“I feel that you’re being careless with the tablet.”", whyWrong: "It starts with “I” but delivers a judgment of him."}
+    - {text: "“I think we could all be better about charging things.”", whyWrong: "This hint names neither the event nor its effect on her."}
+    - {text: "“I start my session late when the tablet isn’t charged.”", correct: true}
+    - {text: "“I hear you saying that you’re rushed at the end of the day.”", whyWrong: "That is paraphrasing, which reflects his view and does not state hers."}
+  rationale: "An I-statement describes an event and its effect on the speaker, without blame."
 - id: rbt-f9-q09
   level: apply
   stem: "An RBT wants to hear as much as possible about a client’s weekend from his caregiver. Which question is open-ended?"
