@@ -14,8 +14,8 @@ export interface NewQuestionEstimate {
 }
 
 // What is believed before any answer, in log-odds.
-/** Nine learners in ten start between 34% and 84%. */
-const LEVEL = { mean: 0.5, deviation: 0.7 };
+/** Nine learners in ten start between 37% and 87%. */
+const LEVEL = { mean: 0.7, deviation: 0.75 };
 /** Each new question teaches its topic about a point, but for some learners three or none. */
 const GAIN = { mean: 0.05, deviation: 0.06 };
 /** A domain usually lies within eight points of the learner's level. */

@@ -1,4 +1,4 @@
-import { range, sortBy } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 import type { StudyDay } from '../study/studyDay';
 import { dateOfDay, dayNumber, type LocalDate } from '../time/dates';
 import { ATTEMPTS_PER_QUESTION, type DomainTally } from './mastery';
@@ -10,8 +10,6 @@ export interface TrendPoint extends Pick<ReadyScore, 'score' | 'basis'> {
   date: LocalDate;
   mockId?: string;
 }
-
-type Moment = Pick<TrendPoint, 'date' | 'mockId'> & { at: number };
 
 /** What each answer did to its domain's tally. A fourth attempt pushes the first one out. */
 function tallyChanges({ ledger, catalog }: StudyDay, tallies: DomainTally[]) {
@@ -33,30 +31,26 @@ function tallyChanges({ ledger, catalog }: StudyDay, tallies: DomainTally[]) {
  */
 export function scoreTrend(day: StudyDay): TrendPoint[] {
   const tallies = day.catalog.domains.map(domain => ({ domain, correct: 0, attempts: 0 }));
-  const changes = tallyChanges(day, tallies);
-  if (changes.length === 0) return [];
-  const firstDate = changes.reduce((first, { date }) => (date < first ? date : first), day.today);
-  const moments: Moment[] = [
-    ...range(dayNumber(firstDate), dayNumber(day.today) + 1).map(number => ({
-      date: dateOfDay(number),
-      at: Infinity,
-    })),
-    ...scoredMocks(day)
-      .filter(mock => mock.kind === 'full')
-      .map(({ result: { date, at, mockId } }) => ({ date, at, mockId })),
-  ];
+  const fullMocks = scoredMocks(day).flatMap(({ kind, result }) => (kind === 'full' ? result : []));
+  const eventsOn = groupBy([...tallyChanges(day, tallies), ...fullMocks], event => event.date);
+  const [firstDate] = Object.keys(eventsOn).sort();
+  if (!firstDate) return [];
 
-  const events: (Moment | (typeof changes)[number])[] = [...changes, ...moments];
   const points: TrendPoint[] = [];
-  for (const event of sortBy(events, ['date', 'at'])) {
-    if ('tally' in event) {
-      event.tally.correct += event.correct;
-      event.tally.attempts += event.attempts;
-    } else {
-      const { at, ...moment } = event;
-      const { score, basis } = readyScore(tallies);
-      points.push({ ...moment, score, basis });
+  const pointOn = (date: LocalDate) => {
+    const { score, basis } = readyScore(tallies);
+    return { date, score, basis };
+  };
+  for (const date of range(dayNumber(firstDate), dayNumber(day.today) + 1).map(dateOfDay)) {
+    for (const event of eventsOn[date]?.sort((a, b) => a.at - b.at) ?? []) {
+      if ('mockId' in event) {
+        points.push({ ...pointOn(date), mockId: event.mockId });
+      } else {
+        event.tally.correct += event.correct;
+        event.tally.attempts += event.attempts;
+      }
     }
+    points.push(pointOn(date));
   }
   return points;
 }

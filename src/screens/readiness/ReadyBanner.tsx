@@ -21,22 +21,12 @@ export function ReadyBanner({
   onPress?: () => void;
 }) {
   const { t } = useTranslation();
-  const { fontScale } = useLayout();
   const { ready, estimate } = readiness;
   const { score } = ready;
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <ProgressRing
-          label={t(score === null ? 'readiness.score.spokenNone' : 'readiness.score.spoken', {
-            score,
-          })}
-          value={score ?? 0}
-          max={100}
-          size={RING * Math.sqrt(fontScale)}
-        >
-          <Text variant="title">{score ?? t('readiness.none')}</Text>
-        </ProgressRing>
+        <ScoreRing score={score} />
         <Stack gap="xs" grow>
           <Text variant="section">{t('readiness.score.title')}</Text>
           <Text variant="small" color="secondary">
@@ -59,6 +49,22 @@ export function ReadyBanner({
       <Divider />
       <NewQuestionsLine estimate={estimate} />
     </Card>
+  );
+}
+
+/** Spoken as a picture, since a progress bar with no score would be read as 0. */
+function ScoreRing({ score }: { score: number | null }) {
+  const { t } = useTranslation();
+  const size = RING * Math.sqrt(useLayout().fontScale);
+  const label = t(`readiness.score.${score === null ? 'spokenNone' : 'spoken'}`, { score });
+  return (
+    <Stack accessible role="img" aria-label={label}>
+      <Stack aria-hidden>
+        <ProgressRing label={label} value={score ?? 0} max={100} size={size}>
+          <Text variant="title">{score ?? t('readiness.none')}</Text>
+        </ProgressRing>
+      </Stack>
+    </Stack>
   );
 }
 

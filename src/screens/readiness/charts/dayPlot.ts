@@ -26,7 +26,7 @@ interface PlotOptions {
   yMarks: readonly number[];
 }
 
-/** A plot over calendar days, with its ticks on Sundays, as a celeration chart has them. */
+/** A plot over calendar days. From two weeks on, its ticks fall on Sundays, as the field's do. */
 export function dayPlot({ dates, width, height, yLabel, yMarks }: PlotOptions) {
   const days = dates.map(dayNumber);
   const start = Math.min(...days) - 1;
@@ -36,13 +36,17 @@ export function dayPlot({ dates, width, height, yLabel, yMarks }: PlotOptions) {
   const plot = { left, right: width - RIGHT_MARGIN, top: TOP_MARGIN, bottom: TOP_MARGIN + height };
   const scale = scaleLinear([start, end], [plot.left, plot.right]);
   const dayWidth = scale(1) - scale(0);
-  const weeksATick = Math.ceil(DATE_LABEL_WIDTH / (WEEK * dayWidth));
+  const daysALabel = Math.ceil(DATE_LABEL_WIDTH / dayWidth);
+  const tickDays =
+    end - start < 2 * WEEK
+      ? range(start + 1, end + 1, daysALabel)
+      : range(firstSunday, end + 1, WEEK * Math.ceil(daysALabel / WEEK));
   return {
     plot,
     yTitle,
     dayWidth,
     xOf: (date: LocalDate) => scale(dayNumber(date)),
-    xTicks: range(firstSunday, end + 1, weeksATick * WEEK).map(day => ({
+    xTicks: tickDays.map(day => ({
       at: scale(day),
       label: shortDate(dateOfDay(day)),
     })),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   celerationOf,
@@ -8,7 +7,6 @@ import {
 } from '../../../../core/readiness/celeration';
 import { sprintAccuracy } from '../../../../core/study/sprint';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useStudyDay } from '../../../hooks/useStudyDay';
@@ -17,27 +15,15 @@ import { ChartFrame } from '../charts/ChartFrame';
 import { shortDate } from '../charts/dayPlot';
 import { endsOf } from './endsOf';
 import { Headline } from './Headline';
+import { NoHistory } from './NoHistory';
 import { Numbers } from './Numbers';
 import { usePeriod } from './usePeriod';
 
 export function FluencyHistory() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { shown, picker } = usePeriod(fluencyDays(useStudyDay()));
   const ends = endsOf(shown, day => day.correct);
-  if (!ends) {
-    return (
-      <EmptyState
-        drawing="cards"
-        title={t('progress.fluency.emptyTitle')}
-        message={t('progress.fluency.emptyMessage')}
-        action={{
-          label: t('progress.fluency.emptyAction'),
-          onPress: () => navigation.navigate('Sprint'),
-        }}
-      />
-    );
-  }
+  if (!ends) return <NoHistory of="fluency" />;
 
   function multiplier(counted: Counted): string {
     const weekly = celerationOf(shown, counted)?.weekly;

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { scoredMocks } from '../../../../core/readiness/mockHistory';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
 import { useStudyDay } from '../../../hooks/useStudyDay';
 import { PastResults } from '../../mocks/hub/PastResults';
@@ -10,29 +8,17 @@ import { ChartFrame } from '../charts/ChartFrame';
 import { ScoreChart } from '../charts/ScoreChart';
 import { endsOf } from './endsOf';
 import { Headline } from './Headline';
+import { NoHistory } from './NoHistory';
 
 export function MockHistory() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const points = scoredMocks(useStudyDay()).map(({ kind, result }) => ({
     date: result.date,
     score: Math.round(result.score),
     fullMock: kind === 'full',
   }));
   const ends = endsOf(points, point => point.score);
-  if (!ends) {
-    return (
-      <EmptyState
-        drawing="trophy"
-        title={t('progress.mocks.emptyTitle')}
-        message={t('progress.mocks.emptyMessage')}
-        action={{
-          label: t('progress.mocks.emptyAction'),
-          onPress: () => navigation.navigate('MockHub'),
-        }}
-      />
-    );
-  }
+  if (!ends) return <NoHistory of="mocks" />;
   return (
     <>
       <Card>

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MIN_ATTEMPTS } from '../../../../core/readiness/mastery';
 import { scoreTrend } from '../../../../core/readiness/trend';
 import type { StudyDay } from '../../../../core/study/studyDay';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
 import { useStudyDay } from '../../../hooks/useStudyDay';
 import { ChartFrame } from '../charts/ChartFrame';
@@ -15,6 +12,7 @@ import { NewQuestionsLine } from '../ReadyBanner';
 import { useReadiness } from '../useReadiness';
 import { endsOf } from './endsOf';
 import { Headline } from './Headline';
+import { NoHistory } from './NoHistory';
 import { Numbers } from './Numbers';
 import { ReadinessLinks } from './ReadinessLinks';
 import { usePeriod } from './usePeriod';
@@ -26,24 +24,11 @@ const pointsOf = (day: StudyDay): ScorePoint[] =>
 
 export function ScoreHistory() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const day = useStudyDay();
   const { estimate } = useReadiness(day);
   const { shown, picker } = usePeriod(useMemo(() => pointsOf(day), [day]));
   const ends = endsOf(shown, point => Math.round(point.score));
-  if (!ends) {
-    return (
-      <EmptyState
-        drawing="chart"
-        title={t('progress.score.emptyTitle')}
-        message={t('readiness.score.unlockAny', { count: MIN_ATTEMPTS })}
-        action={{
-          label: t('progress.score.emptyAction'),
-          onPress: () => navigation.navigate('PracticePicker'),
-        }}
-      />
-    );
-  }
+  if (!ends) return <NoHistory of="score" />;
   const change = Math.abs(ends.last - ends.first);
   const direction = ends.last > ends.first ? 'up' : 'down';
   return (
