@@ -9,6 +9,7 @@ const UNCOMPILED = [
   'd3-',
   'internmap',
   'marked',
+  'stemmer',
   'stringify-entities',
   'character-entities',
   'stringify-entities',

@@ -25,6 +25,11 @@ test('Settings changes the track, date, daily question and theme, and exports th
   await date.fill(dateIn(-1));
   await expect(page.getByRole('alert')).toHaveText('Pick today or a later date');
   await expectAccessible(page);
+  await date.blur();
+  // On its way to the past, this passes through the last day of this year.
+  await date.pressSequentially('12312001');
+  await expect(page.getByRole('alert')).toHaveText('Pick today or a later date');
+  await expect(page.getByText('Nothing waiting to be sent')).toBeVisible();
   await page.reload();
   await expect(date).toHaveValue(before.examDate);
 

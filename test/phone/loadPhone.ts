@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { createMemoryBackend } from '../../dev/memoryBackend';
 import { course } from './smallCourse';
 import { memoryStorage } from '../support/memoryStorage';
@@ -19,8 +20,9 @@ export function loadPhone(os) {
   const { notifeeReminders } = load('../../src/platform/reminders/notifeeReminders');
   const { queryClient } = load('../../src/store/queryClient');
   // Or its timers would keep Jest from exiting.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
-  queryClient.setMutationDefaults([], { gcTime: Infinity });
+  queryClient.setDefaultOptions(
+    mapValues(queryClient.getDefaultOptions(), options => ({ ...options, gcTime: Infinity })),
+  );
   ui.configure({ asyncUtilTimeout: 60_000 });
 
   const appStateListeners = new Set();
@@ -32,7 +34,9 @@ export function loadPhone(os) {
   /** A new install, signed in to an RBT learner in New York. */
   async function install({ time, profile = {}, system = {}, adapters = {} }) {
     await ui.cleanupAsync();
+    // Clears what the last install left in the system.
     await notifeeReminders().replaceAll([]);
+    await notifee.native.getInitialNotification();
     notifee.channels.clear();
     Object.assign(notifee.settings, factorySettings, system);
 

@@ -9,6 +9,8 @@ export interface DateFieldProps extends FieldText {
   onChange: (date: LocalDate | null) => void;
   /** The first date on offer. An earlier one can still be typed in a browser, so check it too. */
   min?: LocalDate;
+  /** In a browser, where typing one date can report others on the way. */
+  onFocus?: () => void;
 }
 
 export function DateField({ value, onChange, min, ...text }: DateFieldProps) {

@@ -8,7 +8,7 @@ const LAST_DATE = '9999-12-31';
 /** A year arrives digit by digit: 0002, 0020, 0202, 2027. */
 const isWhole = (typed: string) => /^[1-9]/.test(typed);
 
-export function DateField({ value, onChange, min, ...text }: DateFieldProps) {
+export function DateField({ value, onChange, onFocus, min, ...text }: DateFieldProps) {
   const style = useInputStyle(text.error);
   // What is being typed stays on show even while the owner refuses it.
   const [draft, setDraft] = useState<string>();
@@ -32,6 +32,7 @@ export function DateField({ value, onChange, min, ...text }: DateFieldProps) {
           max={LAST_DATE}
           value={draft ?? value ?? ''}
           onChange={event => edit(event.target.value)}
+          onFocus={onFocus}
           onBlur={event => leave(event.target.validity)}
           style={style}
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEnterExamDate } from '../../../core/time/countdown';
 import type { LocalDate } from '../../../core/time/dates';
@@ -12,16 +12,20 @@ export function useExamDateField(): DateFieldProps {
   const saved = useLearner(state => state.ledger.standing.preferences.examDate);
   const today = useLearner(state => state.today);
   const [refused, setRefused] = useState<LocalDate | null>(null);
+  const beforeTyping = useRef(saved);
   return {
     label: t('settings.exam.date'),
     hint: t(canEnterExamDate(saved, today) ? 'settings.exam.dateHint' : 'settings.exam.datePassed'),
     error: refused ? t('settings.exam.pastDate') : undefined,
     value: refused ?? saved,
     min: today,
-    onChange(examDate) {
-      const allowed = canEnterExamDate(examDate, today);
-      setRefused(allowed ? null : examDate);
-      if (allowed && examDate !== saved) changePreferences({ examDate });
+    onFocus: () => void (beforeTyping.current = saved),
+    onChange(entered) {
+      const allowed = canEnterExamDate(entered, today);
+      setRefused(allowed ? null : entered);
+      // The dates that were typed on the way to a refused one are undone.
+      const examDate = allowed ? entered : beforeTyping.current;
+      if (examDate !== saved) changePreferences({ examDate });
     },
   };
 }
