@@ -21,7 +21,7 @@ import { NotFound } from './shell/NotFound';
 import { Shell } from './shell/Shell';
 import { EditorsOnly } from './signIn/EditorsOnly';
 import { WeightsPage } from './weights/WeightsPage';
-import words from './words.json';
+import { words } from './words';
 
 const i18nProvider = polyglotI18nProvider(() => toMerged(englishMessages, words));
 const themes = { theme: adminTheme('light'), darkTheme: adminTheme('dark') };

@@ -1,3 +1,4 @@
+import './withoutEval';
 import '../web/styles.css';
 import '../src/i18n';
 import { createRoot } from 'react-dom/client';

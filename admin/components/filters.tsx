@@ -1,7 +1,7 @@
 import { SelectInput, TextInput } from 'react-admin';
 import { TRACKS } from '../../core/content/tracks';
 
-/** Choices whose words are under `group` in words.json. */
+/** Choices whose words are under `group` in words/. */
 export const choicesOf = (group: string, ids: readonly string[]) =>
   ids.map(id => ({ id, name: `${group}.${id}` }));
 

@@ -23,7 +23,7 @@ const onlyIn = (value: unknown, other: unknown) => {
 
 interface ChangesProps {
   changes: FieldChange[];
-  /** The group in words.json that names the two sides. */
+  /** The group in words/ that names the two sides. */
   sides?: string;
 }
 

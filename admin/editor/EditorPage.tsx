@@ -12,7 +12,7 @@ const COLUMNS = { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 400px' };
 interface EditorPageProps<Saved> extends SaveTarget<Saved> {
   heading: Omit<ComponentProps<typeof Page>, 'children'>;
   draftable?: boolean;
-  /** The tabs beside the fields, by their name under `tabs` in words.json. */
+  /** The tabs beside the fields, by their name under `tabs` in words/. */
   asides?: Record<string, ReactNode>;
   children: ReactNode;
 }

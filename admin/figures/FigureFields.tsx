@@ -5,46 +5,32 @@ import { LineFields } from './LineFields';
 import { cells, number, numbers, oneALine, optional, plainText, point } from './notations';
 import { useFigureFields, type PartProps } from './useFigureFields';
 
-function Bar(props: PartProps<{ label: string; value: number }>) {
-  const { field } = useFigureFields(props);
-  return (
-    <FieldRow>
-      {field('label', plainText)}
-      {field('value', number)}
-    </FieldRow>
-  );
-}
-
 function BarFields(props: PartProps<FigureOf<'bar'>>) {
-  const { field, list } = useFigureFields(props);
+  const { field, fieldsFor, list } = useFigureFields(props);
   return (
     <>
       {field('yMax', optional(number))}
       {list('bars', props.part.bars, { label: '', value: 0 }, bar => (
-        <Bar {...bar} />
+        <FieldRow>
+          {fieldsFor(bar)('label', plainText)}
+          {fieldsFor(bar)('value', number)}
+        </FieldRow>
       ))}
     </>
   );
 }
 
-function Mark(props: PartProps<{ label: string; x: number }>) {
-  const { field } = useFigureFields(props);
-  return (
-    <FieldRow>
-      {field('label', plainText)}
-      {field('x', number)}
-    </FieldRow>
-  );
-}
-
 function CumulativeFields(props: PartProps<FigureOf<'cumulative'>>) {
-  const { field, list } = useFigureFields(props);
+  const { field, fieldsFor, list } = useFigureFields(props);
   return (
     <>
       {field('points', oneALine(point), { multiline: true })}
       {field('reinforcers', optional(numbers))}
       {list('marks', props.part.marks ?? [], { label: '', x: 0 }, mark => (
-        <Mark {...mark} />
+        <FieldRow>
+          {fieldsFor(mark)('label', plainText)}
+          {fieldsFor(mark)('x', number)}
+        </FieldRow>
       ))}
     </>
   );

@@ -2,7 +2,7 @@ import { Box, Button, IconButton, Stack } from '@mui/material';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslate } from 'react-admin';
+import { useTranslate, type TranslateFunction } from 'react-admin';
 import type { ItemProblem } from '../../core/content/itemChecks';
 import { FieldProblem } from '../components/FieldProblem';
 import { ParsedField, type Notation } from '../components/ParsedField';
@@ -20,15 +20,13 @@ const problemsUnder = (path: string, problems: ItemProblem[]): ItemProblem[] =>
     .map(({ field, message }) => ({ field: field.slice(path.length + 1), message }));
 
 interface FieldOptions {
-  /** Its label and hint under `figure` in words.json, where these differ from its name. */
+  /** Its label and hint under `figure` in words/, where these differ from its name. */
   words?: string;
   multiline?: boolean;
 }
 
-export function useFigureFields<Part>({ part, problems, onChange }: PartProps<Part>) {
-  const t = useTranslate();
-
-  function field<Name extends keyof Part & string>(
+function fieldMaker<Part>({ part, problems, onChange }: PartProps<Part>, t: TranslateFunction) {
+  return function field<Name extends keyof Part & string>(
     name: Name,
     notation: Notation<Part[Name]>,
     { words = name, multiline }: FieldOptions = {},
@@ -44,7 +42,12 @@ export function useFigureFields<Part>({ part, problems, onChange }: PartProps<Pa
         onChange={value => onChange({ ...part, [name]: value })}
       />
     );
-  }
+  };
+}
+
+export function useFigureFields<Part>(props: PartProps<Part>) {
+  const t = useTranslate();
+  const { part, problems, onChange } = props;
 
   function list<Entry>(
     name: keyof Part & string,
@@ -90,5 +93,6 @@ export function useFigureFields<Part>({ part, problems, onChange }: PartProps<Pa
     );
   }
 
-  return { field, list };
+  const fieldsFor = <Entry,>(entry: PartProps<Entry>) => fieldMaker(entry, t);
+  return { field: fieldsFor(props), fieldsFor, list };
 }

@@ -5,7 +5,7 @@ import { ParsedField } from '../components/ParsedField';
 import { useFieldName } from '../editor/useFieldName';
 import { oneALine, plainText } from '../figures/notations';
 
-/** Grows with its text. Its label and hint come from words.json. */
+/** Grows with its text. Its label and hint come from words/. */
 export function WordsInput({ source, rows }: { source: string; rows?: number }) {
   const t = useTranslate();
   const nameOf = useFieldName();

@@ -1,8 +1,10 @@
-import { uniq, windowed } from 'es-toolkit';
+import { intersection, windowed } from 'es-toolkit';
 import type { GlossaryTerm, Question } from './schema';
 import { termKey, termNames } from './terms';
 
 const MAX_SHARED_RUNS = 0.6;
+/** A phrase in more items than this is no lead to a duplicate, and following it would compare every pair. */
+const STOCK_PHRASE_HOLDERS = 100;
 
 export const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 
@@ -23,8 +25,8 @@ function overlapIndex<Item extends { id: string }>(
   const latest = new Map<string, Entry>();
 
   function add(item: Item): void {
-    const keys = uniq(keysOf(item));
-    const entry = { item, size: keys.length };
+    const keys = new Set(keysOf(item));
+    const entry = { item, size: keys.size };
     latest.set(item.id, entry);
     for (const key of keys) {
       const earlier = holders.get(key);
@@ -34,17 +36,21 @@ function overlapIndex<Item extends { id: string }>(
   }
 
   function othersLike(item: Item): Item[] {
-    const keys = uniq(keysOf(item));
-    const shared = new Map<Entry, number>();
+    const keys = new Set(keysOf(item));
+    const leads = new Map<Entry, number>();
+    let stockPhrases = 0;
     for (const key of keys) {
-      for (const other of holders.get(key) ?? []) shared.set(other, (shared.get(other) ?? 0) + 1);
+      const others = holders.get(key) ?? [];
+      if (others.length > STOCK_PHRASE_HOLDERS) stockPhrases += 1;
+      else for (const other of others) leads.set(other, (leads.get(other) ?? 0) + 1);
     }
-    const alike: Item[] = [];
-    shared.forEach((common, other) => {
-      if (common / Math.min(other.size, keys.length) <= allowedShare) return;
-      if (other.item.id !== item.id && latest.get(other.item.id) === other) alike.push(other.item);
-    });
-    return alike;
+    const tooMany = (common: number, { size }: Entry) =>
+      common / Math.min(size, keys.size) > allowedShare;
+    return [...leads]
+      .filter(([other, common]) => tooMany(common + stockPhrases, other))
+      .filter(([other]) => other.item.id !== item.id && latest.get(other.item.id) === other)
+      .filter(([other]) => tooMany(intersection([...keys], keysOf(other.item)).length, other))
+      .map(([other]) => other.item);
   }
 
   items.forEach(add);

@@ -18,7 +18,7 @@ interface RowChange<Stored> {
   before: Stored | undefined;
 }
 
-export interface ImportPlan<Stored> extends Pick<ImportReport, 'unchanged' | 'refused'> {
+interface ImportPlan<Stored> extends Pick<ImportReport, 'unchanged' | 'refused'> {
   changes: (RowChange<Stored> & { row: number })[];
 }
 
@@ -29,6 +29,8 @@ interface Course<Stored> {
   outline: Catalog;
   /** The same identity always gets the same id, so a row is known again even after its item was edited. */
   idFor(identity: string): string;
+  /** Awaited between rows, so that a long sheet does not hold up the learners' requests. */
+  giveWay(): Promise<void>;
 }
 
 const ACTIONS = new Map<string, SaveAction>([
@@ -55,11 +57,11 @@ function overwriteProblems(before: StoredItem, version: string | undefined): Ite
 }
 
 /** Decides what each row of a sheet would do to the course. */
-export function planImport<Stored extends StoredItem>(
+export async function planImport<Stored extends StoredItem>(
   kind: SheetKind,
   rows: SheetRow[],
-  { stored, catalog, outline, idFor }: Course<Stored>,
-): ImportPlan<Stored> {
+  { stored, catalog, outline, idFor, giveWay }: Course<Stored>,
+): Promise<ImportPlan<Stored>> {
   const problemsWith = gatekeeperOf(catalog, outline);
   const byId = new Map(stored.map(each => [each.id, each]));
   const idsByIdentity = new Map(
@@ -122,6 +124,7 @@ export function planImport<Stored extends StoredItem>(
 
   const plan: ImportPlan<Stored> = { changes: [], unchanged: 0, refused: [] };
   for (const sheetRow of rows) {
+    await giveWay();
     const { row } = sheetRow;
     const verdict = judgeRow(sheetRow);
     if (verdict === 'unchanged') plan.unchanged += 1;

@@ -10,7 +10,7 @@ export const OPTION_IDS = ['a', 'b', 'c', 'd'];
 const tidy = (typed: string) =>
   typed
     .replace(/\r\n?|\v/g, '\n')
-    .replace(/\p{Zs}/gu, ' ')
+    .replace(/[^\P{Zs} ]/gu, ' ')
     .normalize()
     .trim();
 

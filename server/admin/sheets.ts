@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { eq, inArray, or } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { changedFields } from '../../core/editing/differences';
@@ -9,10 +10,10 @@ import { itemIdFrom, workingCopy } from '../../core/editing/storedItem';
 import { Refusal } from '../../core/refusal';
 import type { ImportReport, ItemQuery, SheetKind } from '../../core/wire/admin';
 import type { Queryable } from '../database/database';
-import { contentItems } from '../database/schema';
+import { contentItems, contentVersions } from '../database/schema';
 import type { Services } from '../services';
 import { readCsv, writeCsv, type Sheet } from './csv';
-import { editCourse, viewCourse, type CourseViews } from './editCourse';
+import { editCourse, viewCourse } from './editCourse';
 import { findItems } from './items';
 
 const MISALIGNED = {
@@ -41,14 +42,24 @@ export async function exportSheet(
   return writeCsv(SHEET_COLUMNS[kind], rows);
 }
 
-async function plan(database: Queryable, views: CourseViews, kind: SheetKind, sheet: Sheet) {
+async function plan(
+  services: Services,
+  kind: SheetKind,
+  sheet: Sheet,
+  database: Queryable = services.database,
+) {
   const givenIds = sheet.rows.flatMap(({ cells }) => cells.id?.toLowerCase() || []);
   const stored = await database
     .select()
     .from(contentItems)
     .where(or(eq(contentItems.kind, kind), inArray(contentItems.id, givenIds)));
   const idFor = (identity: string) => itemIdFrom(kind, digestOf(identity));
-  const { changes, unchanged, refused } = planImport(kind, sheet.rows, { ...views, stored, idFor });
+  const { changes, unchanged, refused } = await planImport(kind, sheet.rows, {
+    ...(await viewCourse(services, database)),
+    stored,
+    idFor,
+    giveWay: setImmediate,
+  });
 
   const updated = changes.flatMap(({ row, item, before }) => {
     if (!before) return [];
@@ -76,11 +87,11 @@ export async function previewSheet(
   file: Uint8Array,
 ): Promise<ImportReport> {
   const sheet = readCsv(file, SHEET_COLUMNS[kind]);
-  return (await plan(services.database, await viewCourse(services), kind, sheet)).report;
+  return (await plan(services, kind, sheet)).report;
 }
 
 /** Saves the good rows in one transaction, provided that they still do what the preview showed. */
-export function importSheet(
+export async function importSheet(
   services: Services,
   editorId: string,
   kind: SheetKind,
@@ -88,8 +99,14 @@ export function importSheet(
   previewed: string,
 ): Promise<ImportReport> {
   const sheet = readCsv(file, SHEET_COLUMNS[kind]);
-  return editCourse(services, editorId, async ({ transaction, save, ...views }) => {
-    const { changes, report } = await plan(transaction, views, kind, sheet);
+  // Syncs wait while the course is locked, so the rows are checked first, and again only after an edit.
+  const savesSeen = await services.database.$count(contentVersions);
+  const planned = await plan(services, kind, sheet);
+  return editCourse(services, editorId, async ({ transaction, save }) => {
+    const stillHolds = (await transaction.$count(contentVersions)) === savesSeen;
+    const { changes, report } = stillHolds
+      ? planned
+      : await plan(services, kind, sheet, transaction);
     if (changes.length > 0 && report.fingerprint !== previewed)
       throw new Refusal(
         409,

@@ -41,6 +41,7 @@ test('editors sign in by link or code, learners are turned away, and no other ho
 
   await page.reload();
   await page.getByRole('link', { name: 'Coverage' }).click();
+  await expect(page.getByRole('heading', { name: 'Coverage' })).toBeVisible();
   await page.getByRole('searchbox').fill('rbt a.2');
   await page
     .getByRole('row', { name: /^RBT A\.2/ })
