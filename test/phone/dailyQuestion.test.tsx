@@ -96,6 +96,7 @@ describe.each(['ios', 'android'])('on %s', os => {
       else await phone.ui.act(() => phone.notifee.tap(notification, state));
       const coach = { name: 'Coach', params: { questionId, reminderDate: '2027-03-01' } };
       await eventually(() => expect(phone.route()).toMatchObject(coach));
+      await phone.ui.screen.findByText(catalog.question(questionId).stem);
     },
   );
 
