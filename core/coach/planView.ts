@@ -41,6 +41,7 @@ function asRecorded({ ledger, catalog }: StudyDay, plan: RecordOf<'studyPlan'>):
 }
 
 const isCoursework = (step: Step) => step.targetId !== '';
+const familyOf = ({ kind }: Step) => (kind === 'quickMock' ? 'fullMock' : kind);
 
 /**
  * The plan as it stands today. Past days keep what was done, and what was missed is spread over the
@@ -54,10 +55,10 @@ export function planView(day: StudyDay, plan: RecordOf<'studyPlan'>): PlannedDay
     plannedFor < today && (doneOn ?? today) >= today;
 
   // The next mock or flashcard review makes up for a missed one, so only the last of each is carried.
-  const lastOfKind = new Map(all.map(step => [step.kind, step]));
+  const lastOfFamily = new Map(all.map(step => [familyOf(step), step]));
   const carried = all
     .filter(isMissed)
-    .filter(step => isCoursework(step) || lastOfKind.get(step.kind) === step);
+    .filter(step => isCoursework(step) || lastOfFamily.get(familyOf(step)) === step);
 
   const ahead = days.filter(({ date }) => today <= date && date < plan.examDate);
   const studyDays = ahead.filter(({ steps }) => steps.some(isCoursework));

@@ -9,12 +9,16 @@ import { lastAnswerTo } from '../../core/ledger/history';
 import { startMock } from '../../core/mocks/sitting';
 import { Refusal } from '../../core/refusal';
 import { emailSchema, LINK_LIFE } from '../../core/wire/auth';
+import { coachRequestSchema } from '../../core/wire/coach';
 import { contentQuerySchema } from '../../core/wire/content';
 import { describeIssues } from '../../core/wire/issues';
 import { syncRequestSchema } from '../../core/wire/syncRequest';
 import { invalidLink } from '../../server/auth/links';
 import { accountDeleted, signedOut } from '../../server/auth/tokens';
 import { verifyReceipt } from '../../server/billing/receipts';
+import { askCoach } from '../../server/coach/askCoach';
+import { allMessages, pageBefore } from '../../server/coach/conversation';
+import type { CoachModel } from '../../server/coach/model';
 import type { Backend, LearnerBackend } from '../../src/services/backend/Backend';
 import { localReceipts } from '../billing/localReceipts';
 import { MemoryLearner } from './MemoryLearner';
@@ -26,7 +30,7 @@ function checked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 }
 
 /** A stand-in for the backend that needs no database or network. It signs in by link only. */
-export function createMemoryBackend(course: Course, now: () => number) {
+export function createMemoryBackend(course: Course, now: () => number, coachModel?: CoachModel) {
   const catalog = createCatalog(course);
   const items = CONTENT_KINDS.flatMap(kind =>
     course[kind].map(item => ({ kind, item, retired: false })),
@@ -60,7 +64,14 @@ export function createMemoryBackend(course: Course, now: () => number) {
       const { period, until } = await verifyReceipt(localReceipts, receipt);
       return learner().withJournal(journal => honorPurchase(journal, { period, until }));
     },
-    exportData: async () => exportData(learner().account, learner().log, now()),
+    askCoach: async request =>
+      askCoach(checked(coachRequestSchema, request), learner().coach, coachModel),
+    coachMessages: async before => pageBefore(learner().coach.conversation, before),
+    deleteCoachMessage: async id => learner().coach.conversation.remove(id),
+    exportData: async () => ({
+      ...exportData(learner().account, learner().log, catalog, now()),
+      coachMessages: await allMessages(learner().coach.conversation),
+    }),
     async deleteAccount() {
       learner().log.length = 0;
       learner().deleted = true;

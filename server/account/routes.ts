@@ -1,16 +1,27 @@
 import { eq } from 'drizzle-orm';
 import { exportData } from '../../core/account/exportData';
 import { clearRefreshCookie } from '../auth/refreshCookie';
+import { allMessages } from '../coach/conversation';
+import { postgresCoachStore } from '../coach/postgresStore';
 import { transact } from '../database/database';
 import { learners, signInLinks } from '../database/schema';
 import type { Routes } from '../http/routes';
 import { readLog } from '../learners/readLog';
 
-export const accountRoutes: Routes = (app, { database, now }) => {
+export const accountRoutes: Routes = (app, services) => {
+  const { course, database, now } = services;
+
   app.get(
     '/account/export',
     { schema: { summary: 'Everything held about the learner' } },
-    async ({ account }) => exportData(account, await readLog(database, account.userId), now()),
+    async ({ account }) => {
+      const { catalog } = await course.current(database);
+      const { conversation } = postgresCoachStore(services, account.userId);
+      return {
+        ...exportData(account, await readLog(database, account.userId), catalog, now()),
+        coachMessages: await allMessages(conversation),
+      };
+    },
   );
 
   app.delete(

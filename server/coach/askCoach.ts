@@ -43,7 +43,7 @@ async function draftReply(
 ): Promise<Draft> {
   if (request.text && isAboutRealPerson(request.text, snapshot.catalog)) return REAL_PERSON;
   if (request.mode === 'plan') demandPro(snapshot);
-  const recent = await recentTurns(store.conversation);
+  const recent = await recentTurns(store.conversation, snapshot.catalog);
   const draft = await MODES[request.mode].draft({
     request,
     day: studyDayOf(snapshot),

@@ -24,7 +24,10 @@ export function demandQuota({ books, now }: Context): void {
       );
 }
 
-export function charge(journal: Journal, { questionId, plan }: Draft): void {
+export function charge(
+  journal: Journal,
+  { questionId, plan }: Pick<Draft, 'questionId' | 'plan'>,
+): void {
   demandQuota(journal);
   const { books, now: at } = journal;
   const date = dateAt(books.standing.calendar, at);

@@ -53,13 +53,13 @@ export function chatCompletionsModel(
     fetch: (url, init) => fetch(url, { ...init, headers }),
   });
 
-  async function complete(prompt: ModelPrompt, signal: AbortSignal) {
+  const complete = async (prompt: ModelPrompt, signal: AbortSignal) => {
     const { choices } = await client.chat.completions.create(
       { model, messages: chatOf(prompt), max_tokens: MAX_TOKENS, temperature: 0.2 },
       { signal },
     );
     return choices[0]?.message.content?.replace(REASONING, '').trim();
-  }
+  };
 
   return {
     async reply(prompt) {

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import type { Catalog } from '../../core/content/catalog';
 import { COACH_LIMITS, type CoachPage, type CoachReply } from '../../core/wire/coach';
 import type { Conversation, StoredMessage } from './CoachStore';
 import type { Turn } from './retrieval';
@@ -19,11 +21,15 @@ export async function pageBefore(conversation: Conversation, before?: number): P
   };
 }
 
-/** Leaves out the exchanges that hold only a placeholder. */
-export async function recentTurns(conversation: Conversation): Promise<Turn[]> {
-  return messagesOf(await conversation.read({ last: RECENT_MESSAGES })).filter(
-    ({ outcome }) => outcome === 'answer',
-  );
+/** Leaves out the exchanges that hold only a placeholder, and spells out the bank's questions. */
+export async function recentTurns(conversation: Conversation, catalog: Catalog): Promise<Turn[]> {
+  return messagesOf(await conversation.read({ last: RECENT_MESSAGES }))
+    .filter(({ outcome }) => outcome === 'answer')
+    .map(({ role, text, lessonRefs, questionId = '' }) => ({
+      role,
+      text: compact([text, catalog.question(questionId)?.stem]).join('\n'),
+      lessonRefs,
+    }));
 }
 
 export async function earlierReply(

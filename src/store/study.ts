@@ -16,10 +16,10 @@ type Details<Of extends Part, Time extends keyof EntryItem<Of>> = Omit<EntryItem
 export const now = () => learnerSession().now();
 const stamp = () => isoTime(now());
 
-export function answerQuestion(answer: Details<'attempts', 'answeredAt'>): void {
+export function answerQuestion(answer: Details<'attempts', 'answeredAt'>, id = newId()): void {
   learnerSession().enter({
     part: 'attempts',
-    item: { ...answer, id: newId(), answeredAt: stamp() },
+    item: { ...answer, id, answeredAt: stamp() },
   });
 }
 

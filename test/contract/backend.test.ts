@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { mergeChanges } from '../../core/content/changes';
 import { DAY, isoTime, MINUTE } from '../../core/time/dates';
 import { syncReplySchema } from '../../core/wire/syncReply';
@@ -10,14 +10,15 @@ import { catalog, course } from '../support/course';
 import { attemptAt } from '../support/entries';
 import { newEmail, startTestServer } from '../support/testServer';
 
-const server = await startTestServer();
+const coachModel = { reply: vi.fn(async () => 'In the model’s words.') };
+const server = await startTestServer({ world: { coachModel } });
 afterAll(server.close);
 const { clock } = server;
 beforeEach(() => clock.set('2027-06-10T12:00:00Z'));
 const { questions } = catalog.forTrack('RBT');
 
 const BACKENDS = {
-  'the in-memory stand-in': createMemoryBackend(course, clock.now),
+  'the in-memory stand-in': createMemoryBackend(course, clock.now, coachModel),
   'the server on PostgreSQL': {
     connect: () => createHttpBackend({ baseUrl: server.url, tokens: tokensInMemory() }),
     mailedToken: email =>
@@ -159,6 +160,37 @@ describe.each(Object.entries(BACKENDS))('%s', (_, { connect, mailedToken }) => {
     clock.advance(DAY);
     await expect(sitFullMock()).rejects.toMatchObject({ status: 402 });
     expect((await learner.exportData()).mocks).toHaveLength(2);
+  });
+
+  test('the coach charges 20 answers a day and nothing else, and keeps a history that can be erased', async () => {
+    const { learner } = await signIn();
+    const ask = (more = {}) =>
+      learner.askCoach({ text: 'What is shaping?', mode: 'explain', ...more });
+    await expect(ask({ text: ' ' })).rejects.toMatchObject(refusal(400, 'invalid_request'));
+    await expect(ask({ mode: 'plan' })).rejects.toMatchObject(refusal(402, 'pro_required'));
+    coachModel.reply.mockRejectedValueOnce(new Error('Down'));
+    await expect(ask()).rejects.toMatchObject(refusal(503, 'coach_unavailable'));
+
+    const id = randomUUID();
+    const first = await ask({ id });
+    expect(first).toMatchObject({ outcome: 'answer', text: 'In the model’s words.' });
+    for (let sent = 1; sent < 20; sent++) await ask({ text: 'Quiz me', mode: 'quiz' });
+    await expect(ask()).rejects.toMatchObject(refusal(402, 'quota_exceeded'));
+    expect(await ask({ id })).toEqual(first);
+    expect((await ask({ text: 'My client bites. What should I do?' })).outcome).toBe('refuse');
+
+    const newest = await learner.coachMessages();
+    const middle = await learner.coachMessages(newest.before);
+    expect(await learner.coachMessages(middle.before)).toEqual({
+      messages: first.messages,
+      before: null,
+    });
+    await learner.deleteCoachMessage(first.messages[0].id);
+    expect((await learner.exportData()).coachMessages).toEqual([
+      first.messages[1],
+      ...middle.messages,
+      ...newest.messages,
+    ]);
   });
 
   test('signing out is a 401 on that device, and deleting a 410 on the others', async () => {

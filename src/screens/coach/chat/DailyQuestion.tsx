@@ -1,0 +1,53 @@
+import Sun from 'lucide-react-native/icons/sun';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import type { WaitingQuestion } from '../../../../core/coach/waitingQuestion';
+import { Badge } from '../../../components/Badge';
+import { ListRow } from '../../../components/ListRow';
+import { useLearner } from '../../../store/learner';
+import { answerQuestion } from '../../../store/study';
+import { CoachQuestion } from './CoachQuestion';
+import type { Asking } from './useAsking';
+
+export function DailyQuestionRow({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      plain
+      icon={Sun}
+      tone="ink"
+      title={t('coach.daily.today')}
+      right={<Badge tone="gold" label={t('coach.daily.free')} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function DailyQuestion({
+  waiting: { date, question, chosenId },
+  onAsk,
+}: {
+  waiting: WaitingQuestion;
+  onAsk: Asking['explain'];
+}) {
+  const { t } = useTranslation();
+  const isToday = useLearner(state => state.today === date);
+  const label = isToday
+    ? t('coach.daily.today')
+    : t('coach.daily.dated', { date: moment(date).format('MMM D') });
+  const choose = (id: string) =>
+    answerQuestion({ questionId: question.id, chosenId: id, source: 'coach', reminderDate: date });
+  return (
+    <>
+      <Badge icon={Sun} tone="ink" label={label} />
+      <CoachQuestion
+        takesKeys
+        question={question}
+        optionSeed={date}
+        chosenId={chosenId}
+        onChoose={choose}
+        onAsk={onAsk}
+      />
+    </>
+  );
+}
