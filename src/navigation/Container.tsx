@@ -14,6 +14,9 @@ type ContainerProps<Params extends ParamListBase> = ComponentProps<
   paths: LinkingOptions<Params>['config'];
 };
 
+/** The session takes those, and shows their screen itself. */
+const isNotSignInLink = (url: string) => !url.includes('/sign-in');
+
 export function Container<Params extends ParamListBase>({
   paths,
   ...props
@@ -28,7 +31,10 @@ export function Container<Params extends ParamListBase>({
     }),
     [scheme, colors],
   );
-  const linking = useMemo(() => ({ prefixes: ['celerate://'], config: paths }), [paths]);
+  const linking = useMemo(
+    () => ({ prefixes: ['celerate://'], config: paths, filter: isNotSignInLink }),
+    [paths],
+  );
   return (
     <NavigationContainer
       theme={theme}

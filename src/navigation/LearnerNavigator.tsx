@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactElement } from 'react';
+import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTrack } from '../store/learner';
@@ -21,8 +21,9 @@ const paths = { initialRouteName: 'Tabs', screens: LEARNER_PATHS } as const;
 /** These must work before the course has arrived. */
 const UNGATED = ['Tabs', 'Onboarding', 'Settings', 'SyncStatus'];
 
-const namesOf = <Screens extends object>(screens: Screens) =>
-  Object.keys(screens) as (keyof Screens)[];
+/** Each screen's props are checked against its route where the screens are listed. */
+const entriesOf = <Screens extends object>(screens: Screens) =>
+  Object.entries(screens) as [keyof Screens, ComponentType][];
 
 const screenLayout = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
   <Suspense fallback={<Opening />}>
@@ -45,8 +46,8 @@ export function LearnerNavigator() {
           })}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
-          {namesOf(DETAIL_SCREENS).map(name => (
-            <Stack.Screen key={name} name={name} component={DETAIL_SCREENS[name]} />
+          {entriesOf(DETAIL_SCREENS).map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} component={screen} />
           ))}
         </Stack.Navigator>
       </View>
@@ -63,8 +64,8 @@ function Tabs() {
       screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
       tabBar={({ state }) => <Bar activeName={state.routeNames[state.index]} />}
     >
-      {namesOf(TAB_SCREENS).map(name => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      {entriesOf(TAB_SCREENS).map(([name, screen]) => (
+        <Tab.Screen key={name} name={name} component={screen} />
       ))}
     </Tab.Navigator>
   );

@@ -1,7 +1,12 @@
-import { lazy } from 'react';
+import { lazy, type ComponentType } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
+import type { LearnerParams, ScreenProps, TabParams } from './routes';
 
-export const TAB_SCREENS = {
+type Screens<Names extends keyof (LearnerParams & TabParams)> = {
+  [Name in Names]: ComponentType<ScreenProps<Name>>;
+};
+
+export const TAB_SCREENS: Screens<keyof TabParams> = {
   Home: HomeScreen,
   Lessons: lazy(() => import('../screens/lessons/LessonsScreen')),
   Study: lazy(() => import('../screens/study/StudyScreen')),
@@ -9,7 +14,7 @@ export const TAB_SCREENS = {
   Progress: lazy(() => import('../screens/readiness/ProgressScreen')),
 };
 
-export const DETAIL_SCREENS = {
+export const DETAIL_SCREENS: Screens<Exclude<keyof LearnerParams, 'Tabs'>> = {
   Onboarding: lazy(() => import('../screens/onboarding/OnboardingScreen')),
   StarterResult: lazy(() => import('../screens/onboarding/StarterResultScreen')),
   DailyTen: lazy(() => import('../screens/study/DailyTenScreen')),
