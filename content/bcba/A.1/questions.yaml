@@ -58,13 +58,13 @@
   rationale: "One change that coincides with two others cannot establish control. The routine’s effect would have to be isolated and replicated."
 - id: bcba-a1-q07
   level: apply
-  stem: "Which line from an observation note stays at the level of description?"
+  stem: "Which finding about a student’s leaving her seat goes no further than description?"
   options:
-    - {text: "“She left her seat twice in the lesson.”", correct: true}
-    - {text: "“She left her seat to get away from the lesson.”", whyWrong: "“To get away” asserts a function that was not tested."}
-    - {text: "“She will leave her seat whenever fractions come up.”", whyWrong: "This forecasts behavior from another event."}
-    - {text: "“She left her seat out of boredom.”", whyWrong: "Boredom is an inferred cause and was not observed."}
-  rationale: "Description reports observable, countable events and adds no cause or forecast."
+    - {text: "In 60 observed lessons, it occurred a mean of four times per lesson", correct: true}
+    - {text: "In a descriptive assessment, it reliably followed hard tasks", whyWrong: "Despite the method’s name, finding that two events vary together reaches prediction."}
+    - {text: "On a scatterplot, it reliably clustered before lunch", whyWrong: "A dependable link with time of day lets the behavior be anticipated, which is prediction."}
+    - {text: "In a reversal, it reliably fell when tasks were shortened", whyWrong: "Changing task length and repeating the effect reaches control."}
+  rationale: "Description measures what happened without relating it to any other variable, however many observations there are."
 - id: bcba-a1-q08
   level: apply
   vignette: "A clinic’s logs show that clients bite more often on days when they have skipped breakfast. No experiment has been done. The director asks what can reasonably be done with this finding."

@@ -49,10 +49,10 @@
   level: apply
   stem: "Which is an example of selection at the cultural level?"
   options:
-    - {text: "A farmer waters earlier after seeing his seedlings wilt", whyWrong: "One person’s behavior changing with experience is ontogeny."}
-    - {text: "A village’s way of rotating crops is taught to each generation because harvests are better", correct: true}
-    - {text: "Infants in every village grasp a finger placed in the palm", whyWrong: "A reflex shared by the species comes from phylogeny."}
-    - {text: "A child in the village learns which neighbor gives out sweets", whyWrong: "The consequence is social, but what changes is one child’s repertoire."}
+    - {text: "An immigrant comes to bow in greeting, as people in her new country respond warmly", whyWrong: "The custom is cultural, but what consequences select here is one person’s behavior, which is ontogeny."}
+    - {text: "A ward’s checklist routine outlasts the staff who began it, as it prevents infections", correct: true}
+    - {text: "People in most societies favor sweet foods, as ancestors who did so survived", whyWrong: "A taste inherited through survival comes from phylogeny."}
+    - {text: "Hundreds of commuters come to avoid one road, as each has been stuck in its traffic", whyWrong: "Many people learn the same thing separately, and no practice passes among them."}
   rationale: "A practice is transmitted among people and survives because of its results for the group."
 - id: bcba-a2-q07
   level: apply
@@ -69,11 +69,11 @@
   vignette: "A father says, “If you people believe that behavior is determined, then my son’s future is fixed and therapy is pointless.”"
   stem: "Which reply represents determinism accurately?"
   options:
-    - {text: "“His problem behavior is determined, but his good choices are free.”", whyWrong: "The assumption covers all behavior, desirable or not."}
-    - {text: "“His genes determine his behavior, but therapy can soften it.”", whyWrong: "Determinism includes learning history and current environment as causes."}
-    - {text: "“What he does depends on conditions, and we can change those.”", correct: true}
-    - {text: "“Behavior is determined once we have found its cause.”", whyWrong: "Behavior is assumed to be lawful whether or not its causes are known."}
-  rationale: "Determinism says that behavior is a function of other events, which is exactly what makes intervention possible."
+    - {text: "“It means that we go by what we measure about him and not by opinion.”", whyWrong: "Relying on objective observation is empiricism."}
+    - {text: "“It means that our forecasts about him stay open to new evidence.”", whyWrong: "Holding conclusions as provisional is philosophic doubt."}
+    - {text: "“It means that what he does has causes, even when we haven’t found them.”", correct: true}
+    - {text: "“It means that we favor whichever explanation lets us help him most.”", whyWrong: "Judging an account by the action that it allows is pragmatism."}
+  rationale: "Determinism says that behavior is a function of other events. That does not fix his future, since those events can be changed."
 - id: bcba-a2-q09
   level: analyze
   vignette: "A client types fluent answers only when an assistant supports his wrist. In tests, his answers are correct when the assistant has seen the question and wrong when she has not."

@@ -47,7 +47,7 @@
   rationale: "It places the cause in an inner quality, where the others point to events in the environment."
 - id: bcba-a3-q06
   level: analyze
-  vignette: "A toddler holds her ear and whimpers. Her father can see no injury or swelling, but says, “Your ear hurts. Say ’hurts.’” She later says “hurts” when she has an earache."
+  vignette: "A toddler holds her ear and whimpers. Her father can see no injury or swelling, but says, “Your ear hurts. Say ‘hurts.’” She later says “hurts” when she has an earache."
   stem: "What did the father rely on to teach this report?"
   options:
     - {text: "Public accompaniment", whyWrong: "That would be a visible event causing the pain, such as a cut, and he saw none."}
@@ -60,11 +60,11 @@
   vignette: "At an intake, a mother says, “I’ve heard that behaviorists think my daughter’s anxiety isn’t real.”"
   stem: "Which reply is consistent with radical behaviorism?"
   options:
-    - {text: "“It may be real, but we deal only with what we can see.”", whyWrong: "Setting aside the unobservable is methodological behaviorism."}
-    - {text: "“It’s real, and it’s the inner force behind her avoidance.”", whyWrong: "Treating the feeling as the originating cause is mentalism."}
-    - {text: "“Anxiety is just a word, with nothing felt behind it.”", whyWrong: "Skinner did not deny that people feel conditions of their bodies."}
-    - {text: "“What she feels is real, and we’ll look for the situations that produce it.”", correct: true}
-  rationale: "Radical behaviorism accepts private events and explains them by the same environmental variables as public behavior."
+    - {text: "“Her feelings are real, but our science is limited to what others can see.”", whyWrong: "Setting aside whatever a second observer cannot confirm is methodological behaviorism."}
+    - {text: "“Her feelings are real, and they are the root cause of her actions.”", whyWrong: "Treating the feeling as the originating cause is mentalism."}
+    - {text: "“Her feelings are real, but they follow laws of their own.”", whyWrong: "Skinner held that the same principles apply inside and outside the skin."}
+    - {text: "“Her feelings are real, and they are as physical as her actions.”", correct: true}
+  rationale: "Radical behaviorism treats private events as physical, and explains them by the same environmental variables as public behavior."
 - id: bcba-a3-q08
   level: analyze
   stem: "A man’s hoarding disorder was diagnosed solely from his saving of objects. Which statement about him is circular?"
@@ -96,8 +96,8 @@
   level: apply
   stem: "A team concludes that a trainee’s errors come from “a careless attitude” and closes its review. What is a radical behaviorist’s main practical objection?"
   options:
-    - {text: "The account was not confirmed with an attitude questionnaire", whyWrong: "A questionnaire would sample more behavior and still locate no alterable cause."}
-    - {text: "The account was not confirmed by the trainee’s own report", whyWrong: "His agreement would not turn a label into a cause."}
-    - {text: "The account gives too little weight to inherited traits", whyWrong: "Swapping one inner trait for another would leave the team no better able to act."}
-    - {text: "The account ends the search for conditions that could be changed", correct: true}
+    - {text: "It names something that two observers cannot confirm", whyWrong: "That is the methodological behaviorist’s objection; Skinner admitted events that just one person can observe."}
+    - {text: "It treats a private event as though it were behavior", whyWrong: "Radical behaviorists do treat private events as behavior, and this “attitude” is just a label for the errors."}
+    - {text: "It rests on no validated measure of attitude", whyWrong: "A questionnaire would sample more behavior and still locate no alterable cause."}
+    - {text: "It stops the inquiry short of the environment", correct: true}
   rationale: "Mentalistic explanations seem complete, and so draw attention away from training, materials and consequences."

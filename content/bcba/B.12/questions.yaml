@@ -11,13 +11,13 @@
 - id: bcba-b12-q02
   level: apply
   vignette: "Suvi picks the named coin from three on 95% of trials with one technician, who tends to rest a hand near the correct coin. Positions are rotated. When the same technician keeps both hands in her lap, accuracy is 35%."
-  stem: "What was most likely controlling Suvi’s choices?"
+  stem: "How has the technician’s hand most likely been functioning for Suvi’s choices?"
   options:
-    - {text: "The spoken name of the coin", whyWrong: "The name was still given when accuracy fell to chance."}
-    - {text: "The position of the coin in the row", whyWrong: "Positions were rotated, so a side habit could not have yielded 95%."}
-    - {text: "The location of the technician’s hand", correct: true}
-    - {text: "The identity of the technician", whyWrong: "The same person ran both sets of trials."}
-  rationale: "Accuracy dropped to chance when one irrelevant cue was removed, which reveals faulty stimulus control."
+    - {text: "Conditioned stimulus", whyWrong: "That elicits a reflex, and picking a coin is an operant with a history of consequences."}
+    - {text: "Conditioned reinforcer", whyWrong: "The hand is in place before she chooses, so it is no consequence of choosing."}
+    - {text: "Discriminative stimulus", correct: true}
+    - {text: "Establishing operation", whyWrong: "The hand shows which choice will pay and does nothing to the value of the payoff."}
+  rationale: "Choosing the coin near the hand has been reinforced, and accuracy falls to chance without it. An unintended SD of this kind is faulty stimulus control."
 - id: bcba-b12-q03
   level: analyze
   vignette: "Matthias has long said “horse” on seeing a small, faint drawing of one. His teacher adds the word HORSE in large bold letters to that drawing and reinforces “horse” for 100 trials. Shown the word alone, he says nothing. He quickly learns other words that are taught without drawings."

@@ -61,12 +61,12 @@
 - id: bcba-b14-q07
   level: apply
   vignette: "A speech coach sounds a buzzer each time Henrike says “um” in rehearsal. “Um” declines. In the same rehearsals “er” and “uh,” which never produce the buzzer, decline as well."
-  stem: "Across what has the effect spread?"
+  stem: "What does the decline in “er” and “uh” illustrate?"
   options:
-    - {text: "Settings", whyWrong: "All of the observations come from the same rehearsals."}
-    - {text: "People", whyWrong: "Henrike is the one speaker whose behavior changed."}
-    - {text: "Responses", correct: true}
-    - {text: "Time", whyWrong: "The buzzer is still in use, so nothing is known about lasting effects."}
+    - {text: "Stimulus generalization", whyWrong: "That would be “um” itself declining in a new situation, such as a real speech."}
+    - {text: "Behavioral contrast", whyWrong: "That would be “um” rising somewhere that has no buzzer."}
+    - {text: "Response generalization", correct: true}
+    - {text: "Stimulus discrimination", whyWrong: "That would be “um” declining with the coach and continuing with other listeners."}
   rationale: "A consequence applied to one form also changed similar forms that never contacted it, which is response generalization."
 - id: bcba-b14-q08
   level: recall

@@ -21,13 +21,13 @@
   rationale: "Performance met the standard during teaching and has fallen at each check since, which is a failure of maintenance."
 - id: bcba-b15-q03
   level: apply
-  stem: "Four skills were taught to a teenager with tokens, which have now ended. Which is most likely to continue?"
+  stem: "Tokens for four of a teenager’s skills have ended for good. Which skill is most likely to be in use a year later?"
   options:
-    - {text: "Starting his favorite videos on a tablet", correct: true}
-    - {text: "Naming the state capitals from flashcards", whyWrong: "Daily life seldom asks for this or reinforces it."}
-    - {text: "Sorting colored pegs into matching trays", whyWrong: "Sorted pegs give him nothing once the tokens are gone."}
-    - {text: "Reciting the steps of a tornado drill", whyWrong: "The occasion is rare, and reciting has no payoff of its own."}
-  rationale: "Behavior lasts when a natural reinforcer takes over, and starting a video produces one every time."
+    - {text: "Heating a snack, which earned a token every time", correct: true}
+    - {text: "Sorting pegs, which earned tokens on a lean variable ratio", whyWrong: "A lean history slows extinction but cannot prevent it when sorted pegs produce nothing."}
+    - {text: "Naming state capitals, which was practiced far past mastery", whyWrong: "He may stay able to name them, but daily life seldom asks for this or reinforces it."}
+    - {text: "Tracing shapes, which was taught by several people", whyWrong: "Varied teachers help a skill to spread and supply no reinforcer once they stop."}
+  rationale: "Behavior lasts when a natural reinforcer takes over. Heating a snack produces one each time, whatever the teaching schedule was."
 - id: bcba-b15-q04
   level: apply
   vignette: "Six months after training ended, Bartholomew still runs the training center’s dishwasher without error. He has never run the different model at his restaurant job correctly, including on his first day, right after training."
@@ -40,13 +40,13 @@
   rationale: "The skill has persisted over time under the trained conditions and never appeared with the new equipment."
 - id: bcba-b15-q05
   level: apply
-  vignette: "Shirin mastered counting change eight weeks ago, and the program was closed. Her analyst wants to know if the skill has lasted."
-  stem: "Which probe would answer the question?"
+  vignette: "Shirin mastered counting change at a clinic eight weeks ago, with models and tokens, and the program was closed. Her analyst wants to measure maintenance and nothing else."
+  stem: "Under which conditions should Shirin count change?"
   options:
-    - {text: "Have her count change with no review or prompts", correct: true}
-    - {text: "Model the steps once, then have her count change", whyWrong: "A model just beforehand would measure the effect of a refresher."}
-    - {text: "Have her count change with the teaching tokens back in place", whyWrong: "Restoring the intervention hides whether the skill survives without it."}
-    - {text: "Ask her to explain how change is counted", whyWrong: "Describing a skill is a different behavior from performing it."}
+    - {text: "At the clinic, with neither models nor tokens", correct: true}
+    - {text: "At a real store, on one unaided trial", whyWrong: "A failure in a new place could reflect poor generalization as easily as the passage of time."}
+    - {text: "In the teaching room, with a token per trial", whyWrong: "Restoring the intervention hides whether the skill survives without it."}
+    - {text: "In the teaching room, after one review trial", whyWrong: "A model just beforehand would measure the effect of a refresher."}
   rationale: "A maintenance probe samples the behavior itself under conditions in which the teaching supports are absent."
 - id: bcba-b15-q06
   level: analyze

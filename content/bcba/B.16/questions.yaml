@@ -68,14 +68,14 @@
   rationale: "Cold makes warmth reinforcing with no learning, even though the ways of getting warm are learned."
 - id: bcba-b16-q08
   level: analyze
-  vignette: "Whenever the flashcard box comes out, Evander slides under the table. Flashcard sessions have been long, full of errors and low in reinforcement. His analyst wants to change the box’s motivating function itself."
+  vignette: "Whenever the flashcard box comes out, Evander slides under the table. Flashcard sessions have been full of errors and corrections. His analyst wants to change the box’s motivating function itself."
   stem: "Which plan does that?"
   options:
-    - {text: "Keep presenting cards while he is under the table", whyWrong: "That is extinction, which changes the consequence and leaves the sessions aversive."}
-    - {text: "Make the sessions brief, mostly easy and richly reinforced", correct: true}
-    - {text: "Teach him to ask for a break from the table", whyWrong: "He would have a better way to escape, but escape would be as valuable as before."}
-    - {text: "Remove a token whenever he goes under the table", whyWrong: "A penalty may suppress the response while the box still signals worsening."}
-  rationale: "The box is a reflexive conditioned motivating operation. It loses that function when it no longer precedes a worsening of conditions."
+    - {text: "Keep calmly presenting cards while he is under the table", whyWrong: "That is extinction, which changes the consequence and leaves the sessions aversive."}
+    - {text: "Prompt flashcard answers in time to prevent errors", correct: true}
+    - {text: "Teach him to ask for a break when the box appears", whyWrong: "He would have a better way to escape, but escape would be as valuable as before."}
+    - {text: "Give a two-minute notice before the box appears", whyWrong: "The box would predict the same corrections, and the notice would become one more warning stimulus."}
+  rationale: "The box is a reflexive conditioned motivating operation. Errorless teaching undoes that function, because the box no longer precedes a worsening of conditions."
 - id: bcba-b16-q09
   level: apply
   stem: "After starting a medication that reduces appetite, a client at once makes far fewer trips to the snack cupboard, which is stocked as usual. What is the drop in trips called?"

@@ -53,10 +53,10 @@
   vignette: "One lifeguard benches swimmers for running on the deck, and the other never does. Running gets swimmers to the slide sooner on either shift. They now walk when the first lifeguard is in the chair and run when the second is."
   stem: "For running, what is the sight of the first lifeguard?"
   options:
-    - {text: "A signal that punishment is likely", correct: true}
-    - {text: "A signal that the slide has lost its value", whyWrong: "They still go to the slide, so its value is intact."}
-    - {text: "An unconditioned punisher", whyWrong: "The sight precedes running, and its effect was learned."}
-    - {text: "A stimulus that elicits walking", whyWrong: "Walking is operant and so is not elicited."}
+    - {text: "Discriminative stimulus for punishment", correct: true}
+    - {text: "Abolishing operation", whyWrong: "The swimmers still head for the slide on that shift, so its value is intact."}
+    - {text: "Generalized conditioned punisher", whyWrong: "A punisher would have to follow running, and this lifeguard is in view beforehand."}
+    - {text: "Conditioned stimulus", whyWrong: "That elicits a reflex, and walking to the slide is operant."}
   rationale: "Running has been punished in that lifeguard’s presence alone, making her a discriminative stimulus for punishment."
 - id: bcba-b5-q07
   level: analyze

@@ -40,23 +40,23 @@
   rationale: "Mands can be assessed only while a motivating operation is in effect, and her lack of reaching suggests that none was."
 - id: bcba-f3-q05
   level: apply
-  vignette: "Desmond, 20, will start work in a hotel laundry in three months. His analyst wants to know which skills to teach for that job."
-  stem: "Which step should come first?"
+  vignette: "Desmond, 20, will start work in a hotel laundry in three months. His analyst knows nothing yet about the job and wants to decide which skills to teach."
+  stem: "Which assessment should come first?"
   options:
-    - {text: "Give a norm-referenced test of adaptive behavior", whyWrong: "A standing among peers will not reveal what this workplace requires."}
-    - {text: "Give an early language milestones assessment", whyWrong: "Its items follow young children’s development and are unrelated to the job."}
-    - {text: "Begin teaching a standard list of job skills", whyWrong: "A generic list may omit needed skills and include needless ones."}
-    - {text: "Watch what experienced workers do in that laundry", correct: true}
+    - {text: "Discrepancy analysis", whyWrong: "His performance can be compared with the job’s demands only after those demands have been listed."}
+    - {text: "Norm-referenced assessment", whyWrong: "A standing among peers will not reveal what this workplace requires."}
+    - {text: "Functional analysis", whyWrong: "That tests what maintains a problem behavior, and none has been reported."}
+    - {text: "Ecological inventory", correct: true}
   rationale: "An ecological inventory identifies the demands of the actual setting, against which his skills can then be compared."
 - id: bcba-f3-q06
   level: apply
-  vignette: "Xiadani’s family speaks Spanish at home, and she has had little contact with English. Tested in English, she follows 2 of 20 simple directions. Her parents say that she follows directions well."
+  vignette: "Xiadani’s family speaks Spanish at home, and she has just started at an English-speaking clinic. There she follows 2 of 20 simple directions, and 3 of 20 when a favorite snack is offered for each. Her parents say that she follows directions well."
   stem: "What can the analyst conclude about her listener skills?"
   options:
-    - {text: "They are well below what her parents believe", whyWrong: "The test confounded listener skill with knowledge of English."}
-    - {text: "They reflect a performance deficit", whyWrong: "Nothing shows that she understood and lacked motivation."}
-    - {text: "They have not been fairly tested", correct: true}
-    - {text: "They are typical for a child of her age", whyWrong: "The parents’ report is promising but has not been confirmed."}
+    - {text: "They show a skill deficit", whyWrong: "Little change with an incentive would suggest that, had the directions been in a language that she knows."}
+    - {text: "They show a performance deficit", whyWrong: "That would appear as a large jump when the snack was offered."}
+    - {text: "They are still unknown", correct: true}
+    - {text: "They are intact at home", whyWrong: "The parents’ report is promising but has not been confirmed by observation."}
   rationale: "A test in an unfamiliar language cannot show whether the repertoire exists. She should be assessed in Spanish."
 - id: bcba-f3-q07
   level: analyze
@@ -92,22 +92,22 @@
 - id: bcba-f3-q10
   level: apply
   vignette: "Hamid’s mother reports that he dresses himself every morning. At the clinic, handed an unfamiliar smock and told to put it on, he does nothing."
-  stem: "What is the best way to resolve the difference?"
+  stem: "Which step would best test the mother’s report?"
   options:
-    - {text: "Watch his morning routine at home", correct: true}
-    - {text: "Score the skill from the clinic probe", whyWrong: "One trial with strange clothing may miss a skill that occurs at home."}
-    - {text: "Score the skill from his mother’s report", whyWrong: "She may be giving help that she does not notice."}
-    - {text: "Have his father fill out the same questionnaire", whyWrong: "A second report is still indirect."}
+    - {text: "An unprompted trial with his own clothes in the morning", correct: true}
+    - {text: "A guided dressing probe run by his parents at home", whyWrong: "Guided steps cannot show what he does by himself."}
+    - {text: "A standardized interview with both parents at home", whyWrong: "A standardized interview is still indirect, and parents may give help that they do not notice."}
+    - {text: "A repeat of the clinic probe with a strong reinforcer", whyWrong: "Another failure with strange clothing would say nothing about what happens at home."}
   rationale: "Watching under the reported conditions shows whether the skill exists and which cues or help it depends on."
 - id: bcba-f3-q11
   level: apply
-  stem: "A 5-year-old reads aloud from a newspaper with few errors. Before placing her in an advanced reading group, what should the analyst probe?"
+  stem: "A 5-year-old reads aloud from a newspaper with few errors. Which probe would best show whether this is a splinter skill?"
   options:
-    - {text: "Whether she can read longer words aloud", whyWrong: "That is more of the same textual skill."}
-    - {text: "Whether she can name the letters of the alphabet", whyWrong: "Letter names add little once she is reading words."}
-    - {text: "Whether she can answer questions about what she reads", correct: true}
-    - {text: "Whether she can read aloud in other typefaces", whyWrong: "That tests generalization of decoding and says nothing of understanding."}
-  rationale: "Fluent decoding may be a splinter skill. Comprehension is a separate repertoire that needs its own test."
+    - {text: "Textual responses to an unfamiliar passage", whyWrong: "That is more reading aloud, the one skill that she has already shown."}
+    - {text: "Echoic responses to lines from a passage", whyWrong: "Repeating someone’s speech involves neither print nor comprehension."}
+    - {text: "Intraverbal responses based on a passage", correct: true}
+    - {text: "Transcription of lines from a passage", whyWrong: "Writing from dictation can be done with no understanding of the words."}
+  rationale: "Fluent decoding may be far ahead of comprehension. Answering questions about a passage, which is intraverbal, tests that separate repertoire."
 - id: bcba-f3-q12
   level: apply
   stem: "A teacher wants a brief weekly measure of how a student is progressing in the passages used in class. Which approach fits?"
@@ -119,14 +119,14 @@
   rationale: "Short, repeated, direct probes of the material being taught are curriculum-based."
 - id: bcba-f3-q13
   level: apply
-  vignette: "Yolanda, 34, wants to move into her own apartment. She converses in sentences and holds a part-time job. Her agency routinely gives every new client the VB-MAPP."
-  stem: "What should her analyst do?"
+  vignette: "Yolanda, 34, wants to move into her own apartment. She converses in sentences and holds a part-time job. Her analyst needs to choose specific teaching targets."
+  stem: "Which results would be most useful?"
   options:
-    - {text: "Probe her household skills directly", correct: true}
-    - {text: "Give the VB-MAPP and target the items that she misses", whyWrong: "Its milestones reflect early childhood language and not her goal."}
-    - {text: "Give the VB-MAPP with materials suited to adults", whyWrong: "New materials would not change which skills it samples."}
-    - {text: "Choose goals from her age-equivalent scores", whyWrong: "Such scores do not identify the skills that apartment living requires."}
-  rationale: "The assessment should sample the skills relevant to the client’s age and stated goal."
+    - {text: "AFLS item scores", correct: true}
+    - {text: "VB-MAPP milestones", whyWrong: "These reflect early childhood language, which she is well past."}
+    - {text: "ABLLS-R grids", whyWrong: "These track basic language and learning skills in children and say little about running a home."}
+    - {text: "Vineland standard scores", whyWrong: "These give her standing among peers without naming the skills to teach."}
+  rationale: "A criterion-referenced tool for daily living skills matches both her goal and the need to pick targets."
 - id: bcba-f3-q14
   level: apply
   vignette: "A trainee cashier makes change correctly on 20 of 20 untimed trials, so the skill is marked as a strength. At work, lines build up at his register, and coworkers take over while he is still counting."
@@ -159,13 +159,13 @@
   rationale: "His errors occur at the point where a picture must control the selection of an item."
 - id: bcba-f3-q17
   level: apply
-  stem: "Assessment shows that a warehouse worker follows written lists without error but completes only the first part of spoken three-step directions. Which recommendation builds on his strength?"
+  stem: "Assessment shows that a man has strong tacts but weak echoic, textual and imitative repertoires. Which prompt for teaching him to answer questions builds on his strength?"
   options:
-    - {text: "Text him his assignments", correct: true}
-    - {text: "Repeat each spoken direction twice", whyWrong: "This relies on the mode in which he does poorly."}
-    - {text: "Drill spoken directions every morning", whyWrong: "That targets the weakness and makes no use of his reading."}
-    - {text: "Limit him to one-step jobs", whyWrong: "This narrows his work although he can do longer sequences from print."}
-  rationale: "An existing repertoire, reading, can meet the demand right away."
+    - {text: "A photo of the answer", correct: true}
+    - {text: "A spoken model of the answer", whyWrong: "This depends on echoing, which he does poorly."}
+    - {text: "The answer in print", whyWrong: "This depends on textual behavior, another of his weak areas."}
+    - {text: "A demonstrated sign for the answer", whyWrong: "Copying a sign requires the imitation that he lacks."}
+  rationale: "A tact is evoked by a nonverbal stimulus, so a picture will produce the word. Control can then be transferred to the question."
 - id: bcba-f3-q18
   level: recall
   stem: "What does a criterion-referenced assessment tell an analyst?"

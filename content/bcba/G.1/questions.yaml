@@ -69,13 +69,13 @@
 - id: bcba-g1-q08
   level: apply
   vignette: "Tablet time used to support long stretches of Emeka’s reading practice after school. His family recently began letting him use the tablet for the whole hour-long ride to the clinic. He now completes about a third as much reading, although the material is the same."
-  stem: "What should the analyst propose first?"
+  stem: "Which change best accounts for the drop?"
   options:
-    - {text: "Requiring more pages for each turn on the tablet", whyWrong: "Raising the price of an item that has lost value is likely to cut reading further."}
-    - {text: "Offering a different pastime during the ride", correct: true}
-    - {text: "Moving down to easier reading passages", whyWrong: "The material did not change when performance fell; his access to the tablet did."}
-    - {text: "Removing tablet minutes for each unfinished page", whyWrong: "A fine adds punishment while leaving the hour of free access that explains the drop."}
-  rationale: "An hour of free access just before the session lowers the tablet’s value. Reserving it for reading restores the condition under which it worked."
+    - {text: "The contingency went from direct to indirect", whyWrong: "Reading never produced the tablet by itself; someone has always handed it over."}
+    - {text: "The economy went from closed to open", correct: true}
+    - {text: "The schedule went from rich to lean", whyWrong: "The amount of reading needed for a turn has not been raised."}
+    - {text: "The reinforcer went from immediate to delayed", whyWrong: "Earned turns come as promptly as before; what is new is the unearned hour."}
+  rationale: "The tablet can now be had without reading, and free access lowers the work that a reinforcer supports. Offering another pastime on the ride should restore it."
 - id: bcba-g1-q09
   level: apply
   stem: "Which program for a dental patient arranges an avoidance contingency?"

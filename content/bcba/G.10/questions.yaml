@@ -40,21 +40,21 @@
 - id: bcba-g10-q05
   level: apply
   vignette: "Each morning a preschool teacher asks Ravi what he will do at playtime. He says “Share the trucks” and gets a sticker. He now makes the statement every day, but his sharing has not changed."
-  stem: "How should the procedure be revised?"
+  stem: "To make this correspondence training, what should earn the sticker?"
   options:
-    - {text: "Give the sticker for a more detailed statement of his plan", whyWrong: "This would shape longer promises, with still no consequence for sharing."}
-    - {text: "Ask for the statement again just before playtime", whyWrong: "The statement has no history of being tied to action, however recently it was made."}
-    - {text: "Give the sticker after playtime if he says that he shared", whyWrong: "An unchecked report can earn the sticker whether or not it is true."}
-    - {text: "Give the sticker after playtime if he did what he said", correct: true}
+    - {text: "A second statement that matches his first one", whyWrong: "Two statements can agree with each other while no sharing takes place."}
+    - {text: "Play that matches a model given in class", whyWrong: "That reinforces imitation and gives his own words no role."}
+    - {text: "A statement that matches the class rule", whyWrong: "This still pays for saying alone, as the present procedure does."}
+    - {text: "Later behavior that matches his morning promise", correct: true}
   rationale: "Reinforcing the promise strengthens promising. Correspondence training makes reinforcement depend on a match between saying and doing."
 - id: bcba-g10-q06
   level: analyze
-  stem: "Operators told to “hold the button for ten seconds” keep doing so after an upgrade lets the machine start in two. Operators who learned by trial and error adjust within a day. What does this illustrate?"
+  stem: "Operators told to “hold the button for ten seconds” keep doing so after an upgrade lets the machine start in two. Operators with equal experience who learned by trial and error adjust within a day. What does the first group show?"
   options:
-    - {text: "Instructions can reduce sensitivity to changed contingencies", correct: true}
-    - {text: "Intermittent reinforcement increases resistance to extinction", whyWrong: "The machine starts every time for both groups, so nothing is intermittent or extinguished."}
-    - {text: "Shaped behavior is acquired faster than instructed behavior", whyWrong: "The case concerns adjusting to a change, and says nothing about the speed of first learning."}
-    - {text: "Older responses return when newer ones stop working", whyWrong: "The long press never went away and still works, so nothing has resurged."}
+    - {text: "Schedule insensitivity", correct: true}
+    - {text: "Resistance to extinction", whyWrong: "The long press still starts the machine every time, so nothing is on extinction."}
+    - {text: "Behavioral momentum", whyWrong: "That traces persistence to richer reinforcement, and the groups differ just in how they learned."}
+    - {text: "Resurgence", whyWrong: "The long press never went away, so it cannot have returned."}
   rationale: "The groups differ in how they learned. Rule-governed behavior often persists when the actual contingency shifts, while contingency-shaped behavior follows the shift."
 - id: bcba-g10-q07
   level: apply

@@ -67,13 +67,13 @@
   rationale: "Shaping is slow, so it is best kept for responses that cannot be instructed, modeled or physically guided."
 - id: bcba-g11-q08
   level: apply
-  stem: "A diving coach is shaping a tighter midair tuck, but her praise comes after the diver surfaces and progress is poor. Which change would help most?"
+  stem: "A coach is shaping a tighter midair tuck with a click that has been paired with praise. The diver has never managed a full tuck. When should the coach click?"
   options:
-    - {text: "Giving warmer praise once the diver has left the pool", whyWrong: "This comes even later, after the entry and the swim."}
-    - {text: "Praising just the dives that are correct from start to finish", whyWrong: "Requiring the terminal performance abandons approximations."}
-    - {text: "Sounding an agreed signal at the instant of a good tuck", correct: true}
-    - {text: "Praising every dive to keep the diver’s effort high", whyWrong: "Nondifferential praise cannot select tighter tucks over looser ones."}
-  rationale: "Shaping depends on precise timing. A brief conditioned reinforcer can mark the approximation as it happens."
+    - {text: "During tucks that meet the competition standard", whyWrong: "She has never produced the terminal performance, so nothing would be reinforced."}
+    - {text: "Just before the moment when she should tighten", whyWrong: "A sound before the response is a prompt and selects nothing."}
+    - {text: "During tucks a little tighter than her usual ones", correct: true}
+    - {text: "As she surfaces from a dive with an improved tuck", whyWrong: "By then the click would follow the entry and the swim."}
+  rationale: "Shaping depends on a reachable criterion and precise timing. A brief conditioned reinforcer marks the approximation as it happens."
 - id: bcba-g11-q09
   level: apply
   vignette: "A shaping plan lists eight steps toward walking to the mailbox with a cane. Mrs. Haldorsen is on step 3. On her last four outings she has comfortably performed step 6, with her physical therapist’s approval."

@@ -39,12 +39,12 @@
 - id: bcba-g12-q05
   level: analyze
   vignette: "Ottoline does each step of mopping correctly, but after each one she stands still until her coach says “Keep going.” The coach has said this after every step since training began. She is eager for the coffee break that follows the job."
-  stem: "What is the most likely problem?"
+  stem: "To repair the chain, what should become the SD for each step?"
   options:
-    - {text: "The steps in the task analysis are too large for her", whyWrong: "She performs each step correctly once she starts it."}
-    - {text: "The coach’s words have become the cue for each step", correct: true}
-    - {text: "The reinforcer at the end of the chain is too weak", whyWrong: "She is eager for the break, and her pauses end precisely when the coach speaks."}
-    - {text: "The steps were taught to her in the wrong order", whyWrong: "She always goes on to the right step, although “Keep going” does not say which one it is."}
+    - {text: "A quieter form of the coach’s words", whyWrong: "That could be a stage in fading, but she would still depend on the coach."}
+    - {text: "The visible result of her last action", correct: true}
+    - {text: "The coffee break after the job", whyWrong: "That is the terminal reinforcer, and it cannot show which step comes next."}
+    - {text: "The coach’s praise for her work", whyWrong: "This would swap one remark by the coach for another as a link in the chain."}
   rationale: "A prompt delivered between every pair of steps can become part of the chain. Control needs to be transferred to the result of the preceding step."
 - id: bcba-g12-q06
   level: apply
@@ -60,10 +60,10 @@
   level: apply
   stem: "After 20 sessions of shoe tying, a motivated learner is independent on every step but one, “make the bow,” which still needs full guidance. What should the analyst do first?"
   options:
-    - {text: "Restart the task using forward chaining", whyWrong: "The other steps are mastered, and the same oversized step would be waiting at the end."}
-    - {text: "Give a larger reinforcer when the shoe is tied", whyWrong: "The current reinforcer was enough to teach all of the other steps."}
-    - {text: "Divide that step into several smaller ones", correct: true}
-    - {text: "Switch to single-opportunity probes", whyWrong: "A different scoring method would change the numbers and teach nothing."}
+    - {text: "Add a limited hold to that step", whyWrong: "A time limit speeds up accurate performance, and this step is not yet accurate."}
+    - {text: "Use a leap-ahead at that step", whyWrong: "Leap-aheads skip training on steps that a learner can already do."}
+    - {text: "Write a task analysis of that step", correct: true}
+    - {text: "Find a stronger reinforcer for that step", whyWrong: "The learner is motivated, and the current reinforcer taught all of the other steps."}
   rationale: "Trouble confined to one step suggests that the step holds several responses. The task analysis should be made finer at that point."
 - id: bcba-g12-q08
   level: analyze

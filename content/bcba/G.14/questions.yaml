@@ -59,23 +59,23 @@
   rationale: "A dependent contingency requires a criterion that the target student can meet. Public failure is likely here and could worsen her standing."
 - id: bcba-g14-q07
   level: apply
-  vignette: "Teams win afternoon free time by staying under six marks for the whole school day. Behavior is good until a team gets its sixth mark, often by midmorning. That team is then more disruptive than in baseline for the rest of the day."
+  vignette: "Teams win afternoon free time by staying under six marks for the whole school day. Behavior is good until a team gets its sixth mark, often by midmorning, with the marks spread evenly among its members. That team is then more disruptive than in baseline."
   stem: "Which change best addresses this pattern?"
   options:
-    - {text: "Lower the limit from six marks to three", whyWrong: "Teams would be out even earlier in the day."}
-    - {text: "Play several short rounds with a fresh score in each", correct: true}
-    - {text: "Make the afternoon free time twice as long", whyWrong: "A bigger prize gives no reason to behave once it has been lost."}
-    - {text: "Reshuffle the members of the teams each morning", whyWrong: "Any team that reaches the limit would still have nothing left to earn."}
+    - {text: "Turn the free time into a mystery motivator", whyWrong: "A surprise prize gives no reason to behave once it has been lost."}
+    - {text: "Count the marks toward a separate prize in each period", correct: true}
+    - {text: "Put whoever gets the sixth mark on a team of one", whyWrong: "That is the remedy for a saboteur, and no one member is spoiling the game."}
+    - {text: "Let one secretly drawn team decide for the class", whyWrong: "A team past its limit could still do nothing to change the outcome."}
   rationale: "Once the limit is passed, no contingency remains in force. Shorter periods keep reinforcement available throughout the day."
 - id: bcba-g14-q08
   level: analyze
-  stem: "A crew shares a bonus for each month with no reported injuries. Reports fall to zero, yet observed safe practices are unchanged and first-aid supplies go as fast as ever. What should the bonus depend on?"
+  stem: "A crew shares a bonus for each month in which no member reports an injury. Reports fall to zero, yet observed safe practices are unchanged and first-aid supplies go as fast as ever. What has happened?"
   options:
-    - {text: "Each worker’s own count of reported injuries", whyWrong: "This would ease peer pressure but still pay each worker for keeping quiet."}
-    - {text: "A full quarter with no reported injuries", whyWrong: "Higher stakes would increase the pressure to conceal."}
-    - {text: "The crew’s percentage of safe behaviors", correct: true}
-    - {text: "The crew’s use of first-aid supplies", whyWrong: "Workers could meet this by leaving injuries untreated."}
-  rationale: "The contingency has reduced reporting, while injuries apparently continue. Group consequences should be tied to the behavior that is actually wanted."
+    - {text: "An interdependent contingency has extinguished reporting", whyWrong: "Whatever a report used to produce is still available; what is new is that a report costs the bonus."}
+    - {text: "A dependent contingency has penalized reporting", whyWrong: "That type rests on a selected member or subgroup, and here every member’s record counts."}
+    - {text: "An interdependent contingency has penalized reporting", correct: true}
+    - {text: "A dependent contingency has extinguished reporting", whyWrong: "No member is singled out, and no reinforcer for reporting has been discontinued."}
+  rationale: "The whole crew must meet the criterion, and any report forfeits the bonus. Group consequences should be tied to the safe behavior that is actually wanted."
 - id: bcba-g14-q09
   level: apply
   stem: "Residents of a group home get a movie night when every one of them has finished his or her own assigned chore. Which arrangement is this?"

@@ -41,10 +41,10 @@
   vignette: "Sigrid learned to clear plates at a restaurant by practicing on many different tables whose diners had left. On the job she clears quickly and neatly. She also takes plates from people who are still eating."
   stem: "What should be added to her training?"
   options:
-    - {text: "Vacated tables with more kinds of dishes", whyWrong: "More positive examples would broaden a response that is already too broad."}
-    - {text: "Tables that should be left alone", correct: true}
-    - {text: "Practice under several different supervisors", whyWrong: "The skill already occurs on the job; who is watching is not the issue."}
-    - {text: "A leaner schedule of praise", whyWrong: "Thinning helps a skill persist but does not teach when to withhold it."}
+    - {text: "Indiscriminable contingencies", whyWrong: "Unpredictable rewards would spread a response that is already too broad."}
+    - {text: "Negative teaching examples", correct: true}
+    - {text: "Programming common stimuli", whyWrong: "She was taught in the restaurant itself, and the skill already occurs on the job."}
+    - {text: "Training loosely", whyWrong: "Varying features that do not matter would not teach the one that does, whether diners have finished."}
   rationale: "Training held no occasions on which clearing was wrong. Negative teaching examples set the limits of generalization."
 - id: bcba-g15-q06
   level: apply

@@ -20,22 +20,22 @@
   rationale: "A multiple schedule keeps reinforcement immediate whenever it is signaled, while teaching the child not to ask at other times."
 - id: bcba-g16-q03
   level: apply
-  stem: "Four skills were taught to an adult with tokens, which are about to end. Which skill is most likely to continue with no further programming?"
+  stem: "A trainer gives a woman tokens for making practice sandwiches, which are then put away. Which change brings in a natural reinforcer?"
   options:
-    - {text: "Reciting her address in case she gets lost", whyWrong: "Occasions are so rare that the response will seldom be practiced or reinforced."}
-    - {text: "Flossing her teeth before going to bed", whyWrong: "The benefit is small on any one night and appears only over months."}
-    - {text: "Starting her favorite shows with the remote", correct: true}
-    - {text: "Logging her chores on a sheet that is filed away", whyWrong: "Once tokens end, the log produces nothing for her."}
-  rationale: "Behavior maintains when it produces frequent, immediate natural reinforcers. Using the remote produces the show every time."
+    - {text: "Replacing the tokens with the trainer’s sincere praise", whyWrong: "Praise that a trainer supplies for teaching is still contrived, and it leaves when the trainer does."}
+    - {text: "Replacing the tokens with bites of a favorite fruit", whyWrong: "Fruit is an unconditioned reinforcer, but it is no ordinary result of making a sandwich."}
+    - {text: "Having her make the sandwiches that she takes for lunch", correct: true}
+    - {text: "Giving the tokens at unpredictable times", whyWrong: "This changes the schedule and leaves the reinforcer contrived."}
+  rationale: "A natural reinforcer is what the behavior produces in everyday life. For making a sandwich, that is having it to eat."
 - id: bcba-g16-q04
   level: analyze
   vignette: "Ulises learned to leave the building when the smoke alarm sounds. He scored 100% at one week and one month, and 50% at six months with the same alarm and building. The alarm never sounded between probes."
-  stem: "Which plan best fits this pattern?"
+  stem: "Which account and remedy fit this pattern?"
   options:
-    - {text: "Retrain briefly and schedule regular drills", correct: true}
-    - {text: "Retrain with several different alarm sounds", whyWrong: "Performance fell with the original alarm, so this is not a failure to generalize."}
-    - {text: "Rewrite the task analysis with smaller steps", whyWrong: "He mastered the present steps and kept them for a month."}
-    - {text: "Probe again at twelve months to confirm the loss", whyWrong: "That leaves a safety skill at half strength for six more months."}
+    - {text: "Too few occasions; stage the alarm periodically", correct: true}
+    - {text: "Extinction; reinforce each exit more richly", whyWrong: "Extinction needs responses that go unreinforced, and he had no occasion to respond."}
+    - {text: "Narrow stimulus control; practice with varied alarms", whyWrong: "Performance fell with the original alarm, so this is not a failure to generalize."}
+    - {text: "Ratio strain; retrain and thin more gradually", whyWrong: "No response requirement was raised, and he was perfect a month after teaching ended."}
   rationale: "A skill with almost no natural opportunities weakens from lack of practice. It needs a booster now and planned practice afterward."
 - id: bcba-g16-q05
   level: apply
@@ -71,17 +71,17 @@
   vignette: "Anwar learned to answer coworkers’ greetings with a speech device, and his trainer praised each reply. He is accurate but takes about 15 seconds, by which time the coworker has walked on. Since the trainer left, his replies have dwindled."
   stem: "Which step is most likely to produce lasting replies?"
   options:
-    - {text: "Bring the trainer back to praise replies for another month", whyWrong: "Replies would recover and then fade again when the praise ended."}
-    - {text: "Program a wider variety of replies into the device", whyWrong: "More choices would not reach a listener any sooner, and might take longer."}
-    - {text: "Raise the accuracy criterion for the reply", whyWrong: "His replies are already accurate."}
-    - {text: "Make the reply fast enough for coworkers to hear it", correct: true}
+    - {text: "Restore the praise and thin it gradually", whyWrong: "However slowly praise was thinned, no natural reinforcer would be there to take over."}
+    - {text: "Put varied replies on a lag schedule", whyWrong: "More kinds of reply would not reach a listener any sooner."}
+    - {text: "Teach the reply with more coworkers", whyWrong: "He already answers coworkers, and new ones would walk on too."}
+    - {text: "Run fluency timings on the reply", correct: true}
   rationale: "The natural reinforcer is a coworker’s response, and his latency is too long to contact it. Skills must be taught to the level that the natural contingency requires."
 - id: bcba-g16-q09
   level: apply
-  stem: "An analyst wants to know whether a teenager’s laundry skills have maintained a month after teaching ended. How should the check be run?"
+  stem: "An analyst hopes to maintain a teenager’s new skill by means of a behavior trap. Which plan uses one?"
   options:
-    - {text: "Review the steps with him and then watch", whyWrong: "A review is a booster, so the score would reflect that day’s teaching."}
-    - {text: "Watch an ordinary wash day without helping", correct: true}
-    - {text: "Watch him use an unfamiliar laundromat", whyWrong: "A failure there could reflect poor generalization and not the passage of time."}
-    - {text: "Offer his old tokens for each correct step", whyWrong: "This reinstates the intervention whose absence is being tested."}
-  rationale: "A maintenance probe samples the taught skill under everyday conditions, without the prompts or reinforcers used in teaching."
+    - {text: "Keeping his game console locked until his laundry is done", whyWrong: "This is a contrived contingency that lasts just as long as someone enforces it."}
+    - {text: "Teaching one card game that gets him into a lively lunch club", correct: true}
+    - {text: "Concealing which of his classes will count toward a reward", whyWrong: "That is an indiscriminable contingency, which still relies on a programmed reward."}
+    - {text: "Drilling his bus route until he can hardly get it wrong", whyWrong: "Practice beyond mastery is overlearning and adds no source of reinforcement."}
+  rationale: "In a behavior trap, an easy entry response leads into plentiful natural reinforcers that go on to maintain and extend the skill."

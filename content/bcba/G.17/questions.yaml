@@ -41,10 +41,10 @@
   vignette: "A two-minute chair time-out has not changed Bertrand’s toy throwing at day care. It is run exactly as written. During the free period when he throws, there are no demands, two worn toys are available, and adults speak to him about twice an hour."
   stem: "What should the analyst change first?"
   options:
-    - {text: "Extend the time-out to ten minutes", whyWrong: "Longer removal from a barren setting still costs him very little."}
-    - {text: "Move the chair into a separate room", whyWrong: "This is more restrictive and does nothing about how little he is leaving behind."}
-    - {text: "Add activities and attention to the free period", correct: true}
-    - {text: "Require a quiet minute before he is released", whyWrong: "A release rule concerns behavior in the chair, which is not the reported problem."}
+    - {text: "The length of time-out", whyWrong: "Longer removal from a barren setting still costs him very little."}
+    - {text: "The degree of exclusion", whyWrong: "A separate room is more restrictive and does nothing about how little he is leaving behind."}
+    - {text: "The quality of time-in", correct: true}
+    - {text: "The time-out exit rule", whyWrong: "A release rule concerns behavior in the chair, which is not the reported problem."}
   rationale: "Time-out works through the contrast with time-in. When time-in holds almost no reinforcement, there is nothing to lose."
 - id: bcba-g17-q06
   level: apply

@@ -23,10 +23,10 @@
   figure: {type: line, alt: "In four baseline sessions, call-outs are 11 to 13 and crying is 0 or 1. Over six sessions with the fine, call-outs fall from 6 to 1 while crying rises from 2 to 8.", xLabel: "Sessions", yLabel: "Episodes per session", panels: [{phases: [{label: "Baseline", series: {"Call-outs": [12, 11, 13, 12], "Crying": [0, 1, 0, 0]}}, {label: "Token fine", series: {"Call-outs": [6, 4, 2, 1, 1, 1], "Crying": [2, 3, 5, 6, 7, 8]}}]}]}
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Extend the fine to the rest of the school day", whyWrong: "This weighs the target alone and would spread a procedure that is producing distress."}
-    - {text: "Keep the fine as it is until the crying fades", whyWrong: "Crying has risen for six straight sessions and shows no sign of fading."}
-    - {text: "Apply the fine to crying as well as calling out", whyWrong: "This would answer a by-product of punishment with more punishment."}
-    - {text: "Replace the fine with reinforcement for hand raising", correct: true}
+    - {text: "Hold steady, as the crying is a passing effect of ratio strain", whyWrong: "No response requirement has been raised, and the crying is still growing."}
+    - {text: "Revise the plan, as the crying shows behavioral contrast", whyWrong: "Contrast would be more calling out in a setting that has no fine."}
+    - {text: "Hold steady, as the crying is a passing extinction burst", whyWrong: "No maintaining reinforcer was withheld, and six straight increases are not a passing burst."}
+    - {text: "Revise the plan, as the crying is a by-product of negative punishment", correct: true}
   rationale: "Crying began with the fine and keeps growing. A worsening emotional effect is a reason to change the procedure even when the target improves."
 - id: bcba-g18-q04
   level: analyze
@@ -52,20 +52,20 @@
   stem: "A parent stops handing over the phone when a child whines. That evening the child, who has never bitten anyone, whines, cries and then bites the parent. What best describes the bite?"
   options:
     - {text: "Extinction-induced aggression", correct: true}
-    - {text: "Resurgence", whyWrong: "That is the return of a previously reinforced response, and biting has no such history."}
-    - {text: "Spontaneous recovery", whyWrong: "That is the reappearance of the extinguished response itself after time away."}
-    - {text: "Behavioral contrast", whyWrong: "That would be a change in another setting where the contingency stayed the same."}
+    - {text: "Resurgence of aggression", whyWrong: "That is the return of a previously reinforced response, and biting has no such history."}
+    - {text: "Schedule-induced aggression", whyWrong: "That arises between periodic deliveries of a reinforcer, and here deliveries have stopped."}
+    - {text: "Negatively reinforced aggression", whyWrong: "A first bite has no history of ending anything aversive."}
   rationale: "Aggression that first appears when an accustomed reinforcer is withheld is a known emotional effect of extinction."
 - id: bcba-g18-q07
   level: apply
   vignette: "A previous toileting program used a very loud alarm in the bathroom. The alarm is gone, but Anneliese now trembles and breathes fast at the bathroom door. She willingly plays in the hallway ten feet away."
-  stem: "Which plan best addresses this reaction?"
+  stem: "Which procedure, run gradually and with her assent, addresses this reaction most directly?"
   options:
-    - {text: "Give a token for each minute without trembling", whyWrong: "Trembling is elicited by the room, and a contingency on it leaves that relation intact."}
-    - {text: "Move favorite games toward the room at her pace", correct: true}
-    - {text: "Withhold attention whenever she starts to tremble", whyWrong: "Nothing suggests that attention maintains the trembling."}
-    - {text: "Teach her to request a break from the room", whyWrong: "A way to leave is worth having, but by itself it would not change what the room elicits."}
-  rationale: "The bathroom became a conditioned stimulus through pairing. Gradual contact without the alarm, combined with pleasant events, weakens the conditioned response."
+    - {text: "Escape extinction", whyWrong: "That applies to an operant that has ended demands, and her trembling is elicited."}
+    - {text: "Respondent extinction", correct: true}
+    - {text: "Functional communication training", whyWrong: "A way to leave is worth having, but by itself it would not change what the room elicits."}
+    - {text: "Momentary DRO", whyWrong: "A reward for not trembling puts a contingency on a reflex and leaves its cause intact."}
+  rationale: "The bathroom became a conditioned stimulus through pairing. Gradual contact without the alarm weakens the conditioned response."
 - id: bcba-g18-q08
   level: analyze
   stem: "When snacks are delivered every five minutes, a client paces just after each one and is seated again well before the next. Pacing is rare when snacks are freely available or absent. What is the pacing?"
@@ -77,11 +77,11 @@
   rationale: "Behavior that appears in the period just after periodic reinforcers, and vanishes without that schedule, is schedule-induced."
 - id: bcba-g18-q09
   level: apply
-  vignette: "Two error-correction methods teach Mehmet new words in about the same number of sessions. With repeated practice he whimpers in 40% of intervals, and with a single model in 3%. Staff find repeated practice slightly easier to score."
-  stem: "Which conclusion is best supported?"
+  vignette: "At Mehmet’s workshop, a light flashes for a minute before a very loud compressor starts. Nothing that he does brings on or prevents the noise. He now nearly stops assembling parts while the light flashes, although each part still earns a token."
+  stem: "What does the drop in assembling show?"
   options:
-    - {text: "The choice can be left to staff preference", whyWrong: "The methods are equal in speed but not in their effect on him."}
-    - {text: "The single model should be adopted", correct: true}
-    - {text: "The two methods should be alternated", whyWrong: "Half of his sessions would involve distress that brings no learning advantage."}
-    - {text: "Repeated practice should be used until he adapts", whyWrong: "There is no benefit to justify asking him to tolerate it."}
-  rationale: "When procedures are equally effective, their emotional effects should decide between them."
+    - {text: "Conditioned punishment", whyWrong: "The light would have to be produced by assembling, and it comes on whatever he does."}
+    - {text: "Conditioned suppression", correct: true}
+    - {text: "Discriminated avoidance", whyWrong: "Pausing would have to prevent or postpone the noise."}
+    - {text: "Respondent extinction", whyWrong: "That would be the light losing its effect after flashing with no noise to follow."}
+  rationale: "A signal for an unavoidable aversive event has emotional effects that disrupt ongoing behavior, even though reinforcement continues."

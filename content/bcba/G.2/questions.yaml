@@ -48,13 +48,13 @@
   rationale: "The skill is accurate but slow. DRH reinforces rates above a criterion that starts near the current level and rises."
 - id: bcba-g2-q06
   level: analyze
-  vignette: "Yusra earns a turn with a toy after every two minutes without hitting. Hitting has fallen to near zero. She is often screaming when the timer ends, staff deliver the toy as the plan directs, and screaming has doubled."
-  stem: "Which revision addresses the cause of the increase?"
+  vignette: "Yusra earns a turn with a toy after every two minutes without hitting, and hitting has been near zero for a month. Screaming, once rare, has grown week by week. It clusters in the last seconds of each interval, and staff deliver the toy as the plan directs."
+  stem: "What best explains the screaming?"
   options:
-    - {text: "Shorten the interval to one minute", whyWrong: "More frequent deliveries would give screaming more chances to be followed by the toy."}
-    - {text: "Check for hitting just as the timer ends", whyWrong: "A momentary rule loosens the requirement for hitting and still lets the toy follow screams."}
-    - {text: "Add screaming to the omission requirement", correct: true}
-    - {text: "Retrain staff to follow the written procedure", whyWrong: "Staff are doing what the plan says; the flaw is in the plan."}
+    - {text: "Extinction-induced variability", whyWrong: "New forms would have appeared early and faded, with no reason to cluster just before the toy."}
+    - {text: "Behavioral contrast", whyWrong: "That would be more hitting in a setting where the DRO is not used."}
+    - {text: "Adventitious reinforcement", correct: true}
+    - {text: "Ratio strain", whyWrong: "A DRO requires no number of responses, and nothing has been thinned."}
   rationale: "DRO reinforces whatever is happening when the interval ends, provided the target is absent. Delivery should require the absence of other problem behavior too."
 - id: bcba-g2-q07
   level: analyze

@@ -49,14 +49,14 @@
   rationale: "A stimulus becomes discriminative through differential reinforcement. At present, approaching is reinforced under both colors."
 - id: bcba-g5-q06
   level: apply
-  vignette: "Gwendolyn hits staff to escape morning chores, almost solely after nights with less than five hours of sleep. On other days she does the same chores willingly. Her physician is looking into the sleep problem."
-  stem: "Which antecedent plan best fits in the meantime?"
+  vignette: "Gwendolyn hits staff to escape morning chores, almost solely after nights with less than five hours of sleep. Staff respond to hitting in the same way every day. While her physician looks into the sleep problem, they offer a nap before chores on those mornings, and hitting falls."
+  stem: "How does the nap function?"
   options:
-    - {text: "Take morning chores off her schedule altogether", whyWrong: "She does them willingly on most days, so this removes far more than the data justify."}
-    - {text: "Lighten her workload when she has slept badly", correct: true}
-    - {text: "Give extra conversation at breakfast after short nights", whyWrong: "This targets the right days but lowers the value of attention, and her hitting is for escape."}
-    - {text: "Post a picture schedule of the morning chores", whyWrong: "She shows on rested days that she knows what comes next; a cue would not address fatigue."}
-  rationale: "Sleep loss is establishing escape as a reinforcer. Reducing demands on those days addresses that MO directly."
+    - {text: "As an EO for escape", whyWrong: "That is the short night, which makes getting out of chores more valuable."}
+    - {text: "As an AO for escape", correct: true}
+    - {text: "As an S-delta for hitting", whyWrong: "Hitting would work just as well after a nap, so availability has not changed."}
+    - {text: "As a reinforcer for chores", whyWrong: "The nap comes before the chores and does not depend on doing them."}
+  rationale: "Sleep loss establishes escape as a reinforcer. A neutralizing routine such as a nap undoes that effect before demands begin."
 - id: bcba-g5-q07
   level: apply
   stem: "A tutor drops from 30 instructions a session to 1, then adds one or two after each calm session until she is back at 30. Which procedure is this?"

@@ -10,13 +10,13 @@
   rationale: "A brand-new skill, persistent errors and distress at correction all favor starting with full help and reducing it."
 - id: bcba-g7-q02
   level: apply
-  vignette: "After a stroke, Mr. Vasquez-Lind can do most of his shaving routine, though the step he forgets differs from day to day. He uses an electric razor and takes mistakes calmly. He has said that he dislikes being helped when he does not need it."
+  vignette: "After a stroke, Mr. Vasquez-Lind can do most of his shaving routine, though the step he forgets differs from day to day. He uses an electric razor and takes mistakes calmly. Sometimes a gesture gets him going again, and sometimes he needs a demonstration."
   stem: "How should his aide prompt?"
   options:
-    - {text: "Guide each step by hand, then ease off over weeks", whyWrong: "He would get heavy help on many steps that he can do, against his stated wish."}
-    - {text: "Model each step just before he attempts it", whyWrong: "This prompts every step and gives him no chance to show which ones he remembers."}
-    - {text: "Give a reminder on the step he missed yesterday", whyWrong: "The forgotten step changes daily, so yesterday’s error does not predict today’s."}
-    - {text: "Wait at each step, then add help by degrees", correct: true}
+    - {text: "Most-to-least prompting", whyWrong: "He would start with heavy help on many steps that he can already do."}
+    - {text: "Simultaneous prompting", whyWrong: "Immediate help on every step gives him no chance to show which ones he remembers."}
+    - {text: "Graduated guidance", whyWrong: "That adjusts physical help, and he needs nothing beyond a gesture or a model."}
+    - {text: "Least-to-most prompting", correct: true}
   rationale: "Least-to-most prompting suits a partly intact skill when errors are harmless. It supplies help only where he needs it that day."
 - id: bcba-g7-q03
   level: analyze

@@ -48,12 +48,12 @@
   rationale: "He attends and imitates but copies errors as readily as correct answers. Observational learning requires responding to what happened to the model."
 - id: bcba-g9-q06
   level: apply
-  stem: "A 13-year-old is learning to join lunchtime conversations. Which demonstration is most likely to be imitated?"
+  stem: "A 13-year-old is learning to join lunchtime conversations. Which video is best designed to get him to imitate?"
   options:
-    - {text: "A liked classmate joins a table and is welcomed", correct: true}
-    - {text: "A liked classmate recites good openers to the camera", whyWrong: "The model is similar, but the learner sees neither the real cues nor a payoff."}
+    - {text: "A classmate hesitates, joins a table and gets a reply", correct: true}
+    - {text: "A classmate joins a table flawlessly, and the clip ends there", whyWrong: "The model is similar, but the learner never sees the behavior pay off."}
     - {text: "A counselor joins a staff table and is welcomed", whyWrong: "The behavior pays off, but for a model and a group quite unlike the learner’s."}
-    - {text: "A counselor acts out common mistakes in her office", whyWrong: "This shows what to avoid, in the wrong setting, and never shows the target."}
+    - {text: "A classmate acts out common mistakes and explains each one", whyWrong: "This shows what to avoid and never demonstrates the target."}
   rationale: "Models work best when they resemble the learner, perform in the relevant context and are seen to contact reinforcement."
 - id: bcba-g9-q07
   level: apply

@@ -19,22 +19,22 @@
 - id: bcba-h1-q03
   level: analyze
   vignette: "A draft objective says that Thandeka will complete 80% of the steps for crossing a street on three consecutive outings. She has just met it. On each outing she did nine of ten steps, omitting the check for traffic."
-  stem: "How should the criterion be revised?"
+  stem: "Which flaw in the objective allowed this result?"
   options:
-    - {text: "Require every safety step on each crossing", correct: true}
-    - {text: "Require 90% of the steps on each crossing", whyWrong: "She already scores 90% while never checking for traffic."}
-    - {text: "Require the same score on ten outings in a row", whyWrong: "She could omit the same step ten times and pass."}
-    - {text: "Require the same score at three different streets", whyWrong: "This would show that an unsafe performance has generalized."}
+    - {text: "Its criterion is pooled across the steps", correct: true}
+    - {text: "Its criterion is ten points too low", whyWrong: "She already scores 90% while never checking for traffic."}
+    - {text: "It asks for too few consecutive outings", whyWrong: "She could omit the same step ten times in a row and pass."}
+    - {text: "It fails the dead man’s test", whyWrong: "Completing steps takes action, so the objective does name behavior."}
   rationale: "An overall percentage treats all steps as equal. Where one omission could be fatal, the critical steps need a criterion of 100%."
 - id: bcba-h1-q04
   level: apply
   vignette: "Once Evander begins an assignment, he works steadily and accurately until it is done. However, he typically sits for 12 minutes after the direction before he picks up his pencil. His teacher asks for a goal."
-  stem: "Which criterion matches the concern?"
+  stem: "In which measure should the goal be stated?"
   options:
-    - {text: "Writes for 12 minutes in a row without stopping", whyWrong: "This is a duration goal, and he already keeps going once he starts."}
-    - {text: "Answers at least 90% of the items correctly", whyWrong: "His accuracy is not a problem."}
-    - {text: "Starts writing within 1 minute of the direction", correct: true}
-    - {text: "Completes 3 items per minute while he is writing", whyWrong: "He could reach this rate and still sit for 12 minutes first."}
+    - {text: "Duration", whyWrong: "That would time how long he works, and he already keeps going once he starts."}
+    - {text: "Interresponse time", whyWrong: "That runs between two of his own responses, and this wait begins with the teacher’s direction."}
+    - {text: "Latency", correct: true}
+    - {text: "Rate", whyWrong: "He works at a good pace once he begins, so items per minute would not isolate the wait."}
   rationale: "The problem is the time between the direction and the start of work, so the goal should be stated as a latency."
 - id: bcba-h1-q05
   level: analyze
@@ -59,10 +59,10 @@
   vignette: "At intake, Parisa’s parents say that what they want most is for her to “be more confident.” She is 11 and attends a general education class. No data have been collected yet."
   stem: "What should the analyst do first to turn this into a goal?"
   options:
-    - {text: "Have them rate her confidence from 1 to 10 each day", whyWrong: "A number attached to an undefined label still identifies no behavior to teach."}
-    - {text: "Find out what they would see her doing differently", correct: true}
-    - {text: "Define confidence as eye contact and a loud voice", whyWrong: "These are observable, but may have nothing to do with what the family means."}
-    - {text: "Explain that confidence is outside the scope of services", whyWrong: "The label probably summarizes real behavior that can be identified and taught."}
+    - {text: "Take baseline data on her eye contact and voice volume", whyWrong: "These are observable, but may have nothing to do with what the family means."}
+    - {text: "Get instances of what they mean by the word", correct: true}
+    - {text: "Observe confident classmates to set a criterion", whyWrong: "A normative comparison sets the level of a behavior, and none has been identified yet."}
+    - {text: "Have her complete a standardized self-esteem scale", whyWrong: "A score attached to a label still identifies no behavior to teach."}
   rationale: "A broad label is translated by asking those who use it for concrete examples. The goal is then both observable and true to their concern."
 - id: bcba-h1-q08
   level: analyze

@@ -60,13 +60,13 @@
   rationale: "Extinction cannot be carried out here, and attempting it risks shaping louder screams. Differential reinforcement that favors the request is both workable and function-based."
 - id: bcba-h2-q07
   level: apply
-  vignette: "An analyst proposes candy as a reinforcer for Tenzin’s dressing routine. His grandparents, who run the routine, say that using food as a reward goes against their beliefs. Assessment shows that he also works for songs and piggyback rides, though candy ranked first."
-  stem: "What should the analyst do?"
+  vignette: "An analyst proposes candy as a reinforcer for each garment that Tenzin puts on. His grandparents, who run the routine, say that using food as a reward goes against their beliefs. Assessment shows that he also works for songs, though candy ranked first."
+  stem: "Which revision fits the family and keeps the plan’s active ingredient?"
   options:
-    - {text: "Build the plan around his other reinforcers", correct: true}
-    - {text: "Share research on edible reinforcers with them", whyWrong: "Their objection rests on values, and effective alternatives exist."}
-    - {text: "Use candy at first with a promise to fade it", whyWrong: "They would still be asked to act against their beliefs."}
-    - {text: "Have a technician take over and give the candy", whyWrong: "This sidesteps the family and builds a routine that they will not continue."}
+    - {text: "A verse sung as soon as each garment is on", correct: true}
+    - {text: "A favorite song playing through the routine", whyWrong: "Music that plays whatever he does removes the contingency on dressing."}
+    - {text: "A song of his choice to open the routine", whyWrong: "A song given beforehand cannot reinforce dressing and may lower the value of later ones."}
+    - {text: "A star per garment, traded for fruit", whyWrong: "The backup is still food used as a reward."}
   rationale: "The active ingredient is contingent reinforcement, and its form can change. Options that work and suit the family’s values have the better fit."
 - id: bcba-h2-q08
   level: analyze
@@ -80,13 +80,13 @@
   rationale: "Skill and resources are in place, but correct work has no consequence. A performance deficit of this kind calls for monitoring and feedback."
 - id: bcba-h2-q09
   level: apply
-  stem: "For a client’s mild, nondangerous interrupting, DRA alone and DRA with response cost have similar research support and are equally feasible. What should decide the starting choice?"
+  stem: "For a client’s mild, nondangerous interrupting, four plans are judged equally feasible and equally likely to work. Which should be tried first?"
   options:
-    - {text: "Which one has more components", whyWrong: "Added parts bring added burden and risk with no expected gain here."}
-    - {text: "Which one the analyst has used more", whyWrong: "Habit is not a reason to expose a client to a punishment procedure."}
-    - {text: "Which one is less restrictive", correct: true}
-    - {text: "Which one was studied most recently", whyWrong: "A newer publication date does not make similar evidence stronger."}
-  rationale: "When options are likely to be equally effective, begin with the one that restricts the client least."
+    - {text: "DRA with bonus response cost", whyWrong: "The fines come out of an extra allowance, but they are still a punishment procedure."}
+    - {text: "DRA with contingent observation", whyWrong: "Sitting out to watch is a form of time-out, which restricts the client for no expected gain."}
+    - {text: "DRA with noncontingent attention", correct: true}
+    - {text: "DRA with brief positive practice", whyWrong: "Despite its name, this is overcorrection, an effortful punishment procedure."}
+  rationale: "When options are likely to be equally effective, begin with the least restrictive. Just one of these plans has no punishment component."
 - id: bcba-h2-q10
   level: analyze
   vignette: "A functional analysis shows that Marguerite’s pinching is maintained by escape during self-care tasks and by access to music during leisure time. A trainee proposes teaching her to sign “break” throughout the day."
@@ -99,41 +99,41 @@
   rationale: "Behavior with two functions needs a treatment for each, matched to the context in which that function operates."
 - id: bcba-h2-q11
   level: analyze
-  vignette: "Leopold, a ninth grader, is disruptive when asked to read his science text, and he is then sent out. He reads at a third-grade level. When the same content is read aloud to him, he works for the whole period."
-  stem: "Which intervention best follows from the assessment?"
+  vignette: "Leopold, a ninth grader, is disruptive when asked to read his science text, and he is then sent out. He reads at a third-grade level, with or without a strong incentive. He works well in labs and lectures."
+  stem: "Which component of his plan removes the motivation for the disruption?"
   options:
-    - {text: "Escape extinction during reading, plus praise", whyWrong: "Keeping him at a text that he cannot read leaves the reason for escape untouched."}
-    - {text: "Audio versions of the text, plus reading instruction", correct: true}
-    - {text: "Points for each page that he reads by himself", whyWrong: "An incentive cannot close a six-year gap in skill."}
-    - {text: "Third-grade science topics, plus frequent breaks", whyWrong: "He handles grade-level content when he hears it, so this lowers the wrong demand."}
-  rationale: "Escape is motivated by a reading deficit and not by the subject. The plan should give him access to the content while teaching the missing skill."
+    - {text: "Honoring his polite requests for a break", whyWrong: "This gives him a better way to escape, while the text stays just as aversive."}
+    - {text: "Supplying the science chapters as recordings", correct: true}
+    - {text: "Keeping him in class after he disrupts it", whyWrong: "That is extinction, which changes the consequence and leaves the reason for escape untouched."}
+    - {text: "Awarding points for each page that he reads", whyWrong: "The assessment showed that an incentive does not close his gap in skill."}
+  rationale: "Escape is motivated by a reading deficit and not by the subject. Audio removes that difficulty while the missing skill is taught."
 - id: bcba-h2-q12
   level: apply
-  stem: "An analyst finds no treatment studies involving her client’s rare genetic syndrome. Medical causes are ruled out, and his aggression is clearly maintained by attention. What is the best course?"
+  stem: "An analyst finds no treatment studies involving her client’s rare genetic syndrome. Medical causes are ruled out, and his aggression is maintained by attention. Which research is the best guide to treatment?"
   options:
-    - {text: "Use the approach most praised in the syndrome’s parent forum", whyWrong: "Shared diagnosis does not turn testimonials into evidence."}
-    - {text: "Design a new procedure around the syndrome’s typical traits", whyWrong: "This sets aside both his own assessment and a large relevant literature."}
-    - {text: "Adapt a treatment supported for that function and track its effect", correct: true}
-    - {text: "Limit services to crisis management until studies appear", whyWrong: "Useful evidence exists for his behavior’s function, so withholding treatment is unwarranted."}
-  rationale: "Evidence-based practice uses the best available evidence. Research on the same behavioral function applies, and the client’s data test the choice."
+    - {text: "Experiments on aggression reinforced by escape, in a closely related disorder", whyWrong: "The form and diagnosis are close, but a treatment for escape would miss his reinforcer."}
+    - {text: "Group trials on aggression of unassessed function, in clients of his age", whyWrong: "Without a known function, there is no telling whether those results apply to him."}
+    - {text: "Experiments on screaming maintained by attention, in people with other diagnoses", correct: true}
+    - {text: "Descriptive surveys of aggression, in people who have the same syndrome", whyWrong: "These show how common the behavior is and test no treatment."}
+  rationale: "Evidence-based practice uses the best available evidence. A shared function matters more than a shared topography or diagnosis."
 - id: bcba-h2-q13
   level: apply
-  vignette: "Odessa, an accountant, seeks help with staying on task. The analyst suggests check-ins from her manager, which have slightly stronger research support than self-monitoring. Odessa says that she does not want anyone at work to know that she is getting help."
-  stem: "What should the analyst recommend?"
+  vignette: "Odessa, an accountant, seeks help with staying on task. Check-ins from a manager have slightly stronger research support than self-monitoring. She does not want anyone at work to know that she is getting help, so the analyst recommends self-monitoring."
+  stem: "Is this recommendation evidence-based practice?"
   options:
-    - {text: "Self-monitoring on her phone", correct: true}
-    - {text: "Manager check-ins for a short trial", whyWrong: "Even a short trial requires the disclosure that she has declined."}
-    - {text: "Check-ins from a trusted coworker", whyWrong: "A coworker is still someone at work who would know."}
-    - {text: "Sessions on accepting disclosure", whyWrong: "This treats a reasonable preference as a problem when a supported option respects it."}
+    - {text: "Yes, since what clients want is part of that process", correct: true}
+    - {text: "Yes, but not until her own data show that it works", whyWrong: "Her data will test the choice, but the term describes how the decision is made."}
+    - {text: "No, but her confidentiality rightly takes priority", whyWrong: "This treats client values as an exception to the process, when they belong to it."}
+    - {text: "No, but the less restrictive option rightly comes first", whyWrong: "The process does not require the single best-studied treatment, so there is no departure to excuse."}
   rationale: "Client values are part of evidence-based practice. A small edge in the literature does not outweigh her stated wish for privacy."
 - id: bcba-h2-q14
   level: apply
   stem: "Before finalizing a plan for a group home, an analyst wants to assess its contextual fit. Which step does that?"
   options:
-    - {text: "Asking staff which steps they could carry out on a usual shift", correct: true}
-    - {text: "Checking that the plan matches the functional analysis", whyWrong: "This establishes technical soundness, which a plan can have while being unworkable."}
-    - {text: "Running the plan herself in a quiet therapy room", whyWrong: "Success for an expert in ideal conditions says little about the home."}
-    - {text: "Counting the published studies that support each step", whyWrong: "This weighs the evidence and tells nothing about these staff or their resources."}
+    - {text: "Asking staff how its steps sit with their values and workload", correct: true}
+    - {text: "Recording the contexts in which the behavior occurs", whyWrong: "That is descriptive assessment of the client’s behavior, and says nothing about the implementers."}
+    - {text: "Checking that it fits the behavior’s function in that home", whyWrong: "This establishes technical soundness, which a plan can have while being unworkable."}
+    - {text: "Confirming that its supporting studies used similar residents", whyWrong: "This weighs the relevance of the evidence and tells nothing about these staff or their resources."}
   rationale: "Contextual fit concerns the skills, values, time and resources of those who will implement the plan where it will be used."
 - id: bcba-h2-q15
   level: analyze

@@ -50,13 +50,13 @@
   rationale: "Difficulty is what makes the task aversive. A request for help removes that feature and keeps her learning."
 - id: bcba-h3-q06
   level: apply
-  stem: "A teenager chews pen caps into sharp pieces. The chewing persists when he is alone and appears to be maintained by oral stimulation. Which alternative is the best match?"
+  stem: "A teenager chews pen caps into sharp pieces. The chewing persists when he is alone and appears to be maintained by oral stimulation. Which alternative is functionally equivalent?"
   options:
-    - {text: "Squeezing a foam ball under his desk", whyWrong: "This stimulates his hands and leaves the oral reinforcer unmatched."}
+    - {text: "Squeezing a sensory ball under his desk", whyWrong: "This stimulates his hands and leaves the oral reinforcer unmatched."}
     - {text: "Taking a piece of gum from his pocket", correct: true}
-    - {text: "Asking a classmate to chat for a minute", whyWrong: "The chewing does not depend on social consequences."}
-    - {text: "Biting on a brightly colored teething ring", whyWrong: "The sensation matches, but an infant’s item could stigmatize a teenager."}
-  rationale: "The alternative should give similar stimulation, be safe and suit his age and setting."
+    - {text: "Asking for a short movement break", whyWrong: "A break provides escape and activity, and neither is what the chewing produces."}
+    - {text: "Keeping his lips closed to earn points", whyWrong: "This is incompatible with chewing, but it earns an unrelated reinforcer."}
+  rationale: "An equivalent alternative gives similar stimulation. Gum does so safely, in a form that suits his age."
 - id: bcba-h3-q07
   level: analyze
   vignette: "Kiran bangs his head within seconds of losing a toy. He echoes words on about a third of attempts, and he accepts hand guidance readily. The analyst wants to keep the time without the toy as short as possible in early teaching."
@@ -70,12 +70,12 @@
 - id: bcba-h3-q08
   level: apply
   vignette: "An analyst plans to teach Min-seo to say “Leave me alone” in place of pushing relatives who crowd her. Her parents say that this would be deeply rude to her grandparents, who would scold her and stay put. They agree that she needs a way to get space."
-  stem: "What should the analyst do?"
+  stem: "The family would accept each of these. Which is the best replacement?"
   options:
-    - {text: "Choose a phrase for space that the family would honor", correct: true}
-    - {text: "Keep the phrase and explain its purpose to the grandparents", whyWrong: "Nothing about the function requires these words, so there is no reason to press an offensive form."}
-    - {text: "Keep the phrase but teach it just for use at the clinic", whyWrong: "The pushing occurs with relatives, where she would still have no alternative."}
-    - {text: "Teach her to greet her grandparents politely instead", whyWrong: "A greeting is acceptable but does not get her any space."}
+    - {text: "“Excuse me, please,” which gets relatives to take a step back", correct: true}
+    - {text: "“I feel upset,” after which a parent comes to comfort her", whyWrong: "This produces more closeness, when what pushing gets her is distance."}
+    - {text: "A respectful greeting, after which relatives praise her", whyWrong: "A greeting suits the family but does not get her any space."}
+    - {text: "Ten calm minutes, after which she may go to her room", whyWrong: "The reinforcer is right, but a push would produce it far sooner."}
   rationale: "The form of a replacement should fit the culture of its listeners, who must reinforce it. The function stays the same."
 - id: bcba-h3-q09
   level: apply
@@ -99,13 +99,13 @@
 - id: bcba-h3-q11
   level: apply
   vignette: "Delphine, 15, was given a large red card to hold up when she needs to leave class. Teachers honor it at once, and she uses it perfectly in private practice. In class she walks out without it, saying that everyone stares at the card."
-  stem: "What is the best next step?"
+  stem: "Delphine is willing to try any of these. Which is most likely to replace walking out unannounced?"
   options:
-    - {text: "Add more practice with the card", whyWrong: "She already performs the response perfectly."}
-    - {text: "Award points for using the card", whyWrong: "This pays her to endure embarrassment that a different form would avoid."}
-    - {text: "Have teachers remind her aloud", whyWrong: "Public reminders would draw even more stares."}
-    - {text: "Have her pick a discreet signal", correct: true}
-  rationale: "The response works but is unacceptable to the person who must use it. The client’s own view is central to social validity."
+    - {text: "A tap on her wrist that brings a quiet check-in", whyWrong: "It is discreet, but it produces attention when her reinforcer is leaving."}
+    - {text: "A private note of her reasons that lets her step out", whyWrong: "Writing an explanation takes far more effort and time than walking out."}
+    - {text: "A tap on her wrist that lets her step out later", whyWrong: "Walking out would still get her away much sooner."}
+    - {text: "A tug on her ear that lets her leave class", correct: true}
+  rationale: "The card failed on social validity. Its successor must be discreet while still producing the same reinforcer quickly and with little effort."
 - id: bcba-h3-q12
   level: analyze
   stem: "A child who screams to get snacks is taught to fold his hands, which earns stickers. He now folds his hands often and screams as much as before. What is the flaw in the chosen alternative?"
@@ -119,10 +119,10 @@
   level: apply
   stem: "A learner acquires picture exchange and a speech device equally fast, and her family is happy with either. How should the analyst choose which to use as her replacement response?"
   options:
-    - {text: "Make both available and see which she uses", correct: true}
-    - {text: "Choose the one that most of her classmates use", whyWrong: "Classmates’ systems say nothing about which she would rather use."}
-    - {text: "Choose the one with more published studies", whyWrong: "Her own data already show that both work for her."}
-    - {text: "Require each of them on alternating days", whyWrong: "Imposed alternation gives her no choice and makes each form fail half of the time."}
+    - {text: "Keep the two within reach, honor them alike and count her uses", correct: true}
+    - {text: "Alternate both forms across sessions and compare trials to mastery", whyWrong: "That measures speed of learning, which is already known to be equal."}
+    - {text: "Put out both forms, with richer reinforcement for the more portable", whyWrong: "Her choices would then follow the payoff and hide which form she prefers."}
+    - {text: "Have her teachers rate the social validity of both forms", whyWrong: "Others’ ratings leave out the view of the person who must use it."}
   rationale: "When forms are equally effective and acceptable to others, the learner’s preference should decide. Concurrent availability reveals it."
 - id: bcba-h3-q14
   level: analyze
@@ -146,10 +146,10 @@
 - id: bcba-h3-q16
   level: analyze
   vignette: "Rune uses a tablet to ask to leave noisy places, and his bolting has stopped at school and at home. It continues at the swimming pool, where the tablet stays in a locker. Pool staff are glad to let him step out when he needs to."
-  stem: "What does the plan need?"
+  stem: "Which addition gives him a replacement behavior at the pool?"
   options:
-    - {text: "A gesture that serves the same purpose", correct: true}
-    - {text: "More tablet practice in the locker room", whyWrong: "He would still be without the tablet in the water, where he needs it."}
-    - {text: "A reward for staying through the swim", whyWrong: "This leaves him with no acceptable way to get away from the noise."}
-    - {text: "A new functional analysis at the pool", whyWrong: "The missing device explains the difference without supposing a new function."}
+    - {text: "A hand signal that gets him a few minutes in the lobby", correct: true}
+    - {text: "Swimming earplugs that staff fit before he goes in", whyWrong: "This antecedent change may help, but it gives him no response to make when the noise is too much."}
+    - {text: "A waterproof card that brings staff to reassure him", whyWrong: "The card would be available, but it produces attention and leaves him in the noise."}
+    - {text: "A timer that sends him to the lobby every ten minutes", whyWrong: "Breaks by the clock are noncontingent escape and involve no behavior of his."}
   rationale: "An alternative can compete only where it is available. An unaided backup response covers settings where the device cannot go."

@@ -20,13 +20,13 @@
   rationale: "Bursts are less likely when another response produces the same reinforcer."
 - id: bcba-h4-q03
   level: analyze
-  vignette: "Severin strikes his head against hard edges, and caregivers respond with attention. One more forceful blow could detach his retina. He lives at home, where one adult is present at a time."
-  stem: "Which starting plan best manages the risk of side effects?"
+  vignette: "Severin strikes his head several times an hour, and caregivers respond with attention. One unusually forceful blow could detach his retina. Protective measures are in place, but they cannot stop every blow."
+  stem: "Which starting procedure carries the least risk of a dangerous side effect?"
   options:
-    - {text: "Planned ignoring, with a warning to caregivers about bursts", whyWrong: "A warning prepares the adults but does nothing to make a harder blow safe."}
-    - {text: "Near-continuous free attention, with protective blocking", correct: true}
-    - {text: "Planned ignoring, with attention for the hardest blows", whyWrong: "This would selectively reinforce the most dangerous responses."}
-    - {text: "Attention after each full hour that passes with no blows", whyWrong: "So lean a schedule leaves him deprived of attention and likely to escalate."}
+    - {text: "Extinction, with caregivers coached on bursts", whyWrong: "Coaching prepares the adults but does nothing to make a harder blow safe."}
+    - {text: "Attention on a dense fixed-time schedule", correct: true}
+    - {text: "Attention on a resetting one-hour DRO", whyWrong: "So lean a schedule leaves him deprived of attention and likely to escalate."}
+    - {text: "Extinction for mild blows, comfort for hard ones", whyWrong: "This would selectively reinforce the most dangerous responses."}
   rationale: "When even a brief burst could cause permanent harm, the plan should remove the motivation and protect him, and should not depend on extinction."
 - id: bcba-h4-q04
   level: apply
@@ -70,12 +70,12 @@
   rationale: "The responses form a hierarchy with one function. When a milder member stops working, the next and more severe member is likely to rise."
 - id: bcba-h4-q08
   level: apply
-  stem: "After fines for blurting out answers begin, a student stops blurting and also stops raising her hand and speaking in groups. What should be added to the plan?"
+  stem: "After fines for blurting out answers begin, a student stops blurting and also stops raising her hand and speaking in groups. Which addition best addresses this side effect?"
   options:
-    - {text: "A second fine for failing to take part in groups", whyWrong: "More punishment is likely to deepen her withdrawal."}
-    - {text: "Frequent reinforcement for speaking at the right times", correct: true}
-    - {text: "A reward for each class period with no blurting", whyWrong: "Total silence would earn this reward too."}
-    - {text: "The same fines for blurting in her other classes", whyWrong: "This could spread the suppression to more settings."}
+    - {text: "Differential reinforcement of other behavior", whyWrong: "A reward for periods with no blurting would be earned by total silence too."}
+    - {text: "Differential reinforcement of alternative behavior", correct: true}
+    - {text: "Differential reinforcement of diminishing rates", whyWrong: "Paying for ever fewer call-outs pushes further in the direction of saying nothing."}
+    - {text: "Noncontingent reinforcement", whyWrong: "Free reinforcers may make class pleasanter, but they do not strengthen hand raising."}
   rationale: "Punishment has suppressed similar, appropriate behavior. Reinforcing those responses restores them and sharpens the discrimination."
 - id: bcba-h4-q09
   level: analyze
@@ -108,13 +108,13 @@
   rationale: "Reinforcing the end of a problem behavior made starting it the only route to the toy. The reinforcer should be available without the drop."
 - id: bcba-h4-q12
   level: apply
-  stem: "A boy whose parents scold him loudly for spills begins scolding his little sister in the same words and tone. Which side effect of punishment is this?"
+  stem: "A boy’s shouting for the remote now brings a scolding from his father, and it declines. Which later observation shows covariation within a response class?"
   options:
-    - {text: "Aggression elicited by the punisher", whyWrong: "An elicited reaction would come right after being scolded and would not copy the wording."}
-    - {text: "Avoidance of the punishing agent", whyWrong: "Nothing suggests that he is staying away from his parents."}
-    - {text: "Imitation of the punishing agent", correct: true}
-    - {text: "Contrast in an unpunished setting", whyWrong: "That would be more spilling somewhere else."}
-  rationale: "The matching words and tone show that the parents’ behavior served as a model."
+    - {text: "He shouts for the remote more often at his aunt’s", whyWrong: "The same response rising in an unchanged setting is behavioral contrast."}
+    - {text: "He scolds his sister in the tone that his father uses", whyWrong: "That is imitation of the punishing agent, and it does not get him the remote."}
+    - {text: "He snatches the remote more often than he used to", correct: true}
+    - {text: "He leaves the room more often when his father enters", whyWrong: "That is avoidance of the punishing agent, which has a different function from shouting."}
+  rationale: "Snatching and shouting produce the same reinforcer. Suppressing one member of a response class can raise another."
 - id: bcba-h4-q13
   level: apply
   stem: "Four clients’ tantrums will be placed on extinction. Whose caregivers most need to be prepared for a slow decline?"
@@ -127,23 +127,23 @@
 - id: bcba-h4-q14
   level: apply
   vignette: "Vashti earns a chocolate for each correct response, about 60 a day, and is learning quickly. Her father reports that she no longer eats dinner. She also works well for music and spinning tops."
-  stem: "What should the analyst do?"
+  stem: "Which change best removes the side effect while protecting her learning?"
   options:
-    - {text: "Cut the number of teaching trials in half", whyWrong: "This gives up learning and still supplies 30 chocolates a day."}
-    - {text: "Shift to the leisure items and thin the schedule", correct: true}
-    - {text: "Offer chocolate for each bite of her dinner", whyWrong: "This adds more of the item that is displacing meals."}
-    - {text: "Drop programmed reinforcers from her sessions", whyWrong: "Abrupt removal would put new skills on extinction when good substitutes exist."}
+    - {text: "Provide the leisure items on a timer throughout each session", whyWrong: "Time-based delivery would leave correct responses with no consequence."}
+    - {text: "Follow a correct response with brief music or a spinning top", correct: true}
+    - {text: "Give one chocolate for every 30 correct responses from now on", whyWrong: "So abrupt a jump in the requirement invites ratio strain."}
+    - {text: "Give a long turn with the leisure items after each day’s good work", whyWrong: "One delayed reinforcer is unlikely to strengthen skills that are still being acquired."}
   rationale: "Heavy use of food can affect appetite and health. Other effective reinforcers keep the gains without that cost."
 - id: bcba-h4-q15
   level: analyze
   vignette: "A resident takes food from housemates’ shelves between meals, when no other snacks are available. One staff member fines him for it. Taking food has dropped to zero during her shifts and continues at its old rate whenever she is out of the building."
-  stem: "Which change is most likely to reduce the behavior at all times?"
+  stem: "What does this pattern show about the fines?"
   options:
-    - {text: "Increase the size of her fines", whyWrong: "The behavior is already at zero when she is there, and fines do not occur when she is not."}
-    - {text: "Have her fine him on an intermittent schedule", whyWrong: "Her absence would still signal that no fine is coming."}
-    - {text: "Have her review the rule before she leaves", whyWrong: "A reminder changes neither his hunger nor the consequences after she goes."}
-    - {text: "Give him a snack shelf of his own", correct: true}
-  rationale: "Punishment has come under the control of one person’s presence. An acceptable way to get the same reinforcer works whether or not anyone is watching."
+    - {text: "They have produced behavioral contrast", whyWrong: "Taking food would have risen above its old rate when she was away."}
+    - {text: "Their effect is undone by spontaneous recovery", whyWrong: "That follows extinction and time away, and taking food has always produced food."}
+    - {text: "They have produced generalized suppression", whyWrong: "That would be a drop in acceptable behavior too, such as eating at meals."}
+    - {text: "Their effect is under stimulus control", correct: true}
+  rationale: "Suppression occurs just in the presence of the person who punishes. An acceptable way to get snacks would work whether or not anyone was watching."
 - id: bcba-h4-q16
   level: analyze
   stem: "A teacher has ignored a student’s wisecracks perfectly for six weeks, while classmates go on laughing. Wisecracks have risen slowly throughout. She calls it an extinction burst. What is the better interpretation?"

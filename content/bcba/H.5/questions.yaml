@@ -62,12 +62,12 @@
 - id: bcba-h5-q07
   level: apply
   vignette: "Calla asks for attention with a speech device and has not scratched anyone in months, with two exceptions. Both came on days when the device’s battery died. Staff now charge it nightly, but other failures are possible."
-  stem: "Which addition best prepares for those occasions?"
+  stem: "Which analysis and plan fit the two episodes?"
   options:
-    - {text: "Practice with the device in more rooms", whyWrong: "Varied contexts guard against renewal and would not help when the device is dead."}
-    - {text: "Teach her to wave for attention as well", correct: true}
-    - {text: "Give longer attention for device requests", whyWrong: "A richer payoff would make the loss greater when the device fails."}
-    - {text: "Add more words and phrases to the device", whyWrong: "All of them would be lost together in a failure."}
+    - {text: "Renewal; practice with a backup in more rooms", whyWrong: "Renewal occurs while the contingencies stay intact, and her requests had stopped working."}
+    - {text: "Resurgence; teach her to wave as well", correct: true}
+    - {text: "Reinstatement; keep a spare device charged", whyWrong: "That follows free delivery of the old reinforcer, and on those days she got less attention."}
+    - {text: "Spontaneous recovery; stay the course", whyWrong: "That follows time away from treatment, and both episodes followed a specific failure."}
   rationale: "Scratching resurges when her one alternative stops working. A second response that needs no equipment can still contact reinforcement."
 - id: bcba-h5-q08
   level: analyze
@@ -91,14 +91,14 @@
   rationale: "The theory ties persistence to all reinforcement obtained in a context. Adding reinforcers can lower a behavior’s rate while raising its resistance to extinction."
 - id: bcba-h5-q10
   level: apply
-  vignette: "Since a new baby arrived, Linus’s parents respond to about one in ten of his polite requests, down from nearly all. They still never give in to tantrums. His tantrums have returned after five months at zero."
+  vignette: "Linus learned to ask politely for toys, and his tantrums stayed at zero for five months, including the first month with a new baby. His tired parents now respond to about one request in ten, down from nearly all. They never give in to tantrums, but tantrums have returned."
   stem: "What should the analyst work on first?"
   options:
-    - {text: "Stricter use of extinction for tantrums", whyWrong: "The parents already never give in."}
-    - {text: "Reteaching the words of the polite request", whyWrong: "He is still making the request; it has stopped paying."}
-    - {text: "A brief time-out following each tantrum", whyWrong: "Punishment would leave him with no effective way to get what he needs."}
-    - {text: "A sustainable way to honor more requests", correct: true}
-  rationale: "Tantrums resurged when reinforcement for the alternative dropped sharply. The repair is to restore it at a level that the family can sustain."
+    - {text: "Daily one-to-one time away from the baby", whyWrong: "This supplies attention, and what he has lost is a way to get toys."}
+    - {text: "Rehearsal of the plan with the baby present", whyWrong: "That targets renewal, but he did well for a month after the baby came."}
+    - {text: "Booster teaching of the polite request", whyWrong: "He is still making the request; it has stopped paying."}
+    - {text: "Signaled times when asking for toys reliably works", correct: true}
+  rationale: "Tantrums resurged when reinforcement for the alternative dropped sharply. Signaled periods restore it at a level that the family can sustain."
 - id: bcba-h5-q11
   level: apply
   stem: "A client has had no aggression for a month under ideal conditions. Which step before discharge would tell the most about his risk of resurgence?"
@@ -110,23 +110,23 @@
   rationale: "Resurgence is triggered by a loss of reinforcement for the alternative, so a safe, planned challenge should sample that condition."
 - id: bcba-h5-q12
   level: analyze
-  stem: "Four clients are leaving a clinic after successful communication training. Whose risk of relapse is greatest?"
+  stem: "Four clients have completed communication training at a clinic. Who faces the triggers of both renewal and resurgence?"
   options:
-    - {text: "One going home, where requests will be honored as before", whyWrong: "This client faces a change of context but no loss of reinforcement."}
-    - {text: "One going to a new school, where requests will be honored", whyWrong: "Renewal is possible here, but nothing sets up resurgence."}
-    - {text: "One going home, where busy parents will often miss requests", correct: true}
-    - {text: "One going to a class where the plan is already running well", whyWrong: "The destination is already a treatment context with intact contingencies."}
-  rationale: "A return to the original context together with poorer reinforcement for the alternative combines the triggers of renewal and resurgence."
+    - {text: "One going home, where requests will be honored and free treats are common", whyWrong: "A new context with free reinforcers sets up renewal and reinstatement."}
+    - {text: "One staying at the clinic, where requests will be honored less often", whyWrong: "Poorer reinforcement invites resurgence, but the context is unchanged."}
+    - {text: "One moving in with an aunt, who will be slow and brief in answering requests", correct: true}
+    - {text: "One starting school after a long break, with requests honored as before", whyWrong: "A new place and time away set up renewal and spontaneous recovery."}
+  rationale: "A change of context triggers renewal, and a later or smaller reinforcer for the alternative can trigger resurgence."
 - id: bcba-h5-q13
   level: apply
-  vignette: "In the clinic, a green or red wristband tells Nasrin whether requests will be honored, and her problem behavior is near zero under both. She starts at a summer camp next week. The counselors have been trained on the same schedule."
-  stem: "Which step is most likely to prevent relapse on her first day?"
+  vignette: "Nasrin’s problem behavior developed at home. In the clinic, a green or red wristband tells her whether requests will be honored, and the behavior is near zero under both. She starts at a new camp tomorrow, where trained counselors will run the same schedule. Her analyst sends the wristbands along."
+  stem: "What is sending the wristbands chiefly meant to prevent?"
   options:
-    - {text: "Have the camp counselors use the same wristbands", correct: true}
-    - {text: "Fade out the wristbands before camp begins", whyWrong: "This discards the cue that could carry treatment effects into the new place."}
-    - {text: "Create new signals that suit the camp’s theme", whyWrong: "New signals have no history and would make the contexts less alike."}
-    - {text: "Lengthen the red periods on the day she arrives", whyWrong: "This adds a drop in reinforcement to the change in setting."}
-  rationale: "Stimuli that already control behavior in treatment can be carried into a new context to reduce renewal."
+    - {text: "ABC renewal", correct: true}
+    - {text: "ABA renewal", whyWrong: "That would be a return of the behavior at home, where it was learned."}
+    - {text: "AAB renewal", whyWrong: "The behavior would have had to be learned and treated in the same place."}
+    - {text: "Reinstatement", whyWrong: "That follows free deliveries of the old reinforcer, which a signal does not stop."}
+  rationale: "Camp is a third context, after home and the clinic. Carrying treatment cues into it reduces renewal."
 - id: bcba-h5-q14
   level: apply
   stem: "Services are ending for a man whose property destruction has stayed at one minor episode a month or fewer. Which instruction belongs in his family’s relapse plan?"

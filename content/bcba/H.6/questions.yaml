@@ -116,19 +116,19 @@
   vignette: "A technician has scored 100% in three integrity observations of Saskia’s plan. Saskia did not bolt during any of them, so the five steps for responding to bolting were marked not applicable. She bolts about twice a month."
   stem: "What should the analyst do about those five steps?"
   options:
-    - {text: "Count them as mastered", whyWrong: "The perfect scores include no instance of those steps."}
-    - {text: "Score them as omissions", whyWrong: "A step cannot be omitted when there was no occasion for it."}
-    - {text: "Remove them from the checklist", whyWrong: "Bolting still occurs, and the response to it is a safety matter."}
-    - {text: "Check them in a staged role-play", correct: true}
+    - {text: "Score them from an oral quiz on the protocol", whyWrong: "Describing the steps is a different repertoire from performing them."}
+    - {text: "Score them from her written account of the next episode", whyWrong: "Self-reports tend to overestimate integrity."}
+    - {text: "Leave them unscored until a visit catches an episode", whyWrong: "At two episodes a month, a safety procedure could go unchecked for a very long time."}
+    - {text: "Score them while a colleague acts out bolting", correct: true}
   rationale: "Integrity is unknown for steps that had no opportunity. Simulation lets rare, important steps be assessed safely."
 - id: bcba-h6-q13
   level: apply
   stem: "A teacher’s self-completed checklists show 100% integrity, but the student is not improving and the token supply looks untouched. What should the analyst do next?"
   options:
-    - {text: "Replace the tokens with a stronger reinforcer", whyWrong: "It is not yet known whether the tokens have been delivered at all."}
-    - {text: "Watch the teacher run the plan during a lesson", correct: true}
-    - {text: "Have the teacher fill in the checklist twice a day", whyWrong: "More self-report would share the same bias."}
-    - {text: "Tell the principal that the records are false", whyWrong: "The supply is a clue and not proof; tokens may be reused, or a step misunderstood."}
+    - {text: "Give the teacher behavioral skills training", whyWrong: "Nothing yet shows which steps are missed, or that skill is what is lacking."}
+    - {text: "Score the teacher’s steps during a lesson", correct: true}
+    - {text: "Reassess the student’s preferences for backups", whyWrong: "It is not yet known whether the tokens have been delivered at all."}
+    - {text: "Check observer agreement on the student’s data", whyWrong: "Agreement about the student’s behavior says nothing about whether the plan is run."}
   rationale: "Self-report tends to overestimate integrity. When other evidence conflicts with it, direct observation settles the question."
 - id: bcba-h6-q14
   level: apply
@@ -156,8 +156,8 @@
   figure: {type: table, title: "One month of teaching", alt: "Ines ran 400 trials with 96 percent integrity and 12 targets were mastered. Jory ran 390 with 94 percent and 11 were mastered. Kofi ran 410 with 55 percent and 3 were mastered.", columns: ["Staff", "Trials", "Integrity", "Mastered"], rows: [["Ines", "400", "96%", "12"], ["Jory", "390", "94%", "11"], ["Kofi", "410", "55%", "3"]]}
   stem: "Which action do the data best support?"
   options:
-    - {text: "Have Kofi run more trials each day", whyWrong: "He already runs the most, and more inaccurate trials would not help."}
-    - {text: "Hold a refresher for the three of them", whyWrong: "Ines and Jory are accurate and getting results."}
-    - {text: "Change Barnaby’s prompting procedure", whyWrong: "He learns well from the two people who follow it."}
-    - {text: "Find out which steps Kofi gets wrong", correct: true}
-  rationale: "Learning tracks integrity, and the problem lies with one implementer. His errors should be identified so that support can be targeted."
+    - {text: "Track Kofi’s global integrity for longer", whyWrong: "A month of overall scores has shown the problem, and more will not show which steps fail."}
+    - {text: "Give Kofi a bonus for mastered targets", whyWrong: "This assumes a motivation problem before anyone knows what he does wrong or why."}
+    - {text: "Change the prompts in Kofi’s sessions", whyWrong: "Barnaby learns well from the two people who follow the present procedure."}
+    - {text: "Examine Kofi’s component integrity", correct: true}
+  rationale: "Learning tracks integrity, and the problem lies with one implementer. Scoring each of his steps separately shows where support is needed."

@@ -97,13 +97,13 @@
   rationale: "Twelve in four hours and six in two hours are both three per hour. There is no evidence yet of an effect."
 - id: bcba-h7-q10
   level: apply
-  vignette: "Leander’s aggression has been at zero or one episode a day for six weeks. On Tuesday he had nine episodes and was found to have an ear infection. After it was treated, he had none on Thursday or Friday."
+  vignette: "Leander’s aggression has been at zero or one episode a day for six weeks, with high integrity throughout. On Tuesday he had nine episodes and was found to have an ear infection. After it was treated, he had none on Thursday or Friday."
   stem: "What should the analyst do with the behavior plan?"
   options:
-    - {text: "Add a consequence for high-rate days", whyWrong: "This would penalize behavior that was probably occasioned by pain."}
-    - {text: "Leave it in place, noting the infection", correct: true}
-    - {text: "Return to its densest reinforcement schedule", whyWrong: "He has already recovered on the current schedule."}
-    - {text: "Suspend it pending a new functional analysis", whyWrong: "One explained spike does not cast doubt on six weeks of success."}
+    - {text: "Add a component for pain-related aggression", whyWrong: "One resolved episode of illness is too little to justify a new treatment component."}
+    - {text: "Annotate the graph and run it as written", correct: true}
+    - {text: "Step back to a denser schedule for a week", whyWrong: "He has already recovered on the current schedule."}
+    - {text: "Draw a phase line and take a new baseline", whyWrong: "One explained spike does not cast doubt on six weeks of success."}
   rationale: "A single outlier with a known, resolved cause is annotated on the graph. Decisions rest on the pattern."
 - id: bcba-h7-q11
   level: analyze
@@ -121,19 +121,19 @@
   figure: {type: table, title: "Daily averages", alt: "From baseline to now, hits went from 14 to 0, tasks presented from 20 to 1, tasks completed from 5 to 1, and break requests stayed at 0.", columns: ["Measure", "Baseline", "Now"], rows: [["Hits", "14", "0"], ["Tasks presented", "20", "1"], ["Tasks completed", "5", "1"], ["Break requests", "0", "0"]]}
   stem: "What most likely accounts for the drop in hitting?"
   options:
-    - {text: "The replacement response has taken over", whyWrong: "She has made no break requests."}
-    - {text: "She has learned to tolerate her routine", whyWrong: "She completes fewer tasks than she did in baseline."}
-    - {text: "Staff have nearly stopped presenting tasks", correct: true}
+    - {text: "The replacement response has become more efficient", whyWrong: "She has made no break requests."}
+    - {text: "Task completion is being differentially reinforced", whyWrong: "She completes fewer tasks than she did in baseline."}
+    - {text: "The establishing operation is seldom present", correct: true}
     - {text: "Hitting has undergone escape extinction", whyWrong: "Extinction requires that demands continue, and they have almost vanished."}
-  rationale: "The establishing operation has been removed and no skill has been gained. Effectiveness is judged on all of a plan’s goals."
+  rationale: "Staff have nearly stopped presenting tasks, so there is little to escape and no skill has been gained. Effectiveness is judged on all of a plan’s goals."
 - id: bcba-h7-q13
   level: apply
   stem: "A low-risk teaching program has stalled despite good integrity. The team suggests a new prompt, a new reinforcer and shorter sessions, and wants to learn what helps. How should the analyst proceed?"
   options:
-    - {text: "Introduce the three changes on the same day", whyWrong: "Any improvement could not be traced to a particular change."}
-    - {text: "Let each technician choose a change each day", whyWrong: "Changes would be confounded with people and applied unsystematically."}
-    - {text: "Add one more change in each of the next sessions", whyWrong: "A single session per change is too little to reveal a trend."}
-    - {text: "Try the likeliest change alone for several sessions", correct: true}
+    - {text: "Start a new phase with the three as a package", whyWrong: "Any improvement could not be traced to a particular change."}
+    - {text: "Give each technician one change and compare their data", whyWrong: "Each change would be confounded with the person who ran it."}
+    - {text: "Add one change per session, marking each on the graph", whyWrong: "A single session per change is too little to reveal a trend."}
+    - {text: "Run the likeliest of the suggestions by itself for a few weeks", correct: true}
   rationale: "When there is no urgency, changing one variable and watching several sessions shows whether that change matters."
 - id: bcba-h7-q14
   level: apply
@@ -160,8 +160,8 @@
   vignette: "For a year, attention-based treatment kept Matteus’s yelling near zero. Since he began a demanding job, yelling has climbed for five weeks, almost entirely during tasks, and he is often sent to sit down. The plan is run accurately and he is in good health."
   stem: "What should the analyst do next?"
   options:
-    - {text: "Deliver attention on a denser schedule", whyWrong: "This assumes the old function, although yelling now occurs with tasks and ends them."}
-    - {text: "Retrain his job coaches on the plan", whyWrong: "The plan is already being run accurately."}
-    - {text: "Wait for the renewal effect to pass", whyWrong: "Renewal under an intact plan fades, and this has grown for five weeks."}
-    - {text: "Reassess what now maintains his yelling", correct: true}
+    - {text: "Bring the old treatment cues to the job", whyWrong: "That targets renewal, which fades under an intact plan, and this has grown for five weeks."}
+    - {text: "Teach him to recruit his job coach’s praise", whyWrong: "This assumes the old function, although yelling now occurs with tasks and ends them."}
+    - {text: "Run a component analysis", whyWrong: "That would show which parts of an attention-based plan matter, when the reinforcer itself seems to have changed."}
+    - {text: "Repeat the functional assessment of yelling", correct: true}
   rationale: "A new pattern of antecedents and consequences suggests that yelling has acquired an escape function. The plan should be modified after reassessment."

@@ -13,10 +13,10 @@
   vignette: "Since a dose increase, Mr. Szabo has been falling asleep during his day program. His guardian has authorized communication with his psychiatrist, who will see him this week."
   stem: "What should the analyst send to the psychiatrist?"
   options:
-    - {text: "A recommendation to go back to the earlier dose", whyWrong: "Choosing a dose is outside an analyst’s scope of practice."}
-    - {text: "A complete set of the raw data sheets from this year", whyWrong: "The relevant pattern would be buried, along with more information than is needed."}
-    - {text: "A graph of daytime sleep with the dose change marked", correct: true}
-    - {text: "A review of studies on less sedating medications", whyWrong: "This advises on drug selection and omits the client’s own data."}
+    - {text: "A graph of daytime sleep with a suggested lower dose", whyWrong: "Choosing a dose is outside an analyst’s scope of practice."}
+    - {text: "A report of a functional relation between dose and sleep", whyWrong: "One before-and-after change shows a correlation and cannot establish a cause."}
+    - {text: "A chart of his daily naps with a line at the increase", correct: true}
+    - {text: "A summary of staff ratings of his drowsiness since the increase", whyWrong: "Impressions with no earlier comparison are weaker than a direct measure across the change."}
   rationale: "The analyst’s contribution is clear, objective data related to the medication change. The prescriber decides what to do about it."
 - id: bcba-h8-q03
   level: apply
@@ -32,11 +32,11 @@
   vignette: "A teacher believes that a wobble cushion keeps Amaru on task, and the analyst doubts it. The cushion is safe, but the team must decide whether to rely on it or begin a reinforcement plan. Published findings are mixed."
   stem: "What is the most useful proposal?"
   options:
-    - {text: "Start the cushion and the reinforcement plan together", whyWrong: "Any improvement could be credited to either, so the disagreement would remain."}
-    - {text: "Circulate the studies that found no effect of cushions", whyWrong: "Selecting one side of a mixed literature does not show what happens for this student."}
-    - {text: "Use the cushion for a month, then ask for impressions", whyWrong: "With no comparison or direct measure, each person is likely to see what he or she expected."}
-    - {text: "Measure work on days with and without the cushion", correct: true}
-  rationale: "A simple comparison with an agreed measure lets the client’s data resolve a professional disagreement."
+    - {text: "Measure his work for two weeks before and after adding the cushion", whyWrong: "A single before-and-after comparison leaves other changes over time as explanations."}
+    - {text: "Measure his work on days when he does and does not choose the cushion", whyWrong: "Whatever leads him to choose it could also affect his work."}
+    - {text: "Measure his work against that of classmates with no cushion", whyWrong: "Students differ in many ways besides their seats."}
+    - {text: "Measure his work with the cushion assigned to random days", correct: true}
+  rationale: "Alternating the conditions by plan, with an agreed measure, lets the client’s data resolve a professional disagreement."
 - id: bcba-h8-q05
   level: apply
   vignette: "Ms. Oyelaran ran her son’s morning routine plan perfectly in training and said that she liked it. Three weeks later she mentions, with embarrassment, that she has used it twice."
@@ -49,23 +49,23 @@
   rationale: "Low adherence has causes in the caregiver’s environment. Identifying them comes before choosing a remedy."
 - id: bcba-h8-q06
   level: apply
-  stem: "A client’s new private speech therapist, from another agency, phones to ask for the behavior plan so that their work will match. The file has no release for her. What should the analyst do first?"
+  stem: "A child’s new speech therapist, from another agency, asks for the behavior plan so that their work will match. The file holds just the consent to services that was signed at intake. What should the analyst do first?"
   options:
-    - {text: "Send the plan with the name removed", whyWrong: "The therapist knows whose plan it is, so removing the name protects nothing."}
-    - {text: "Summarize the plan over the phone", whyWrong: "A spoken disclosure is still a disclosure."}
-    - {text: "Get the guardian’s written permission", correct: true}
-    - {text: "Verify the therapist’s state license", whyWrong: "Being licensed does not entitle her to a client’s records."}
-  rationale: "Coordination with an outside provider is valuable, but sharing confidential information requires consent."
+    - {text: "Get a signed confidentiality pledge from the therapist", whyWrong: "Her promise cannot stand in for the guardian’s permission."}
+    - {text: "Send just the sections on communication", whyWrong: "Limiting a disclosure is good practice, but even a part needs consent."}
+    - {text: "Get a further signature from the guardian", correct: true}
+    - {text: "Get the child’s assent and record the disclosure", whyWrong: "Assent matters, but a child cannot authorize the release of records."}
+  rationale: "Consent to services is not consent to disclosure. Sharing a plan with an outside provider needs the guardian’s permission."
 - id: bcba-h8-q07
   level: analyze
-  vignette: "An analyst has been teaching Elspeth to sign for a break. She learns that the school’s speech-language pathologist is teaching a device button for the same message, and that each setting honors just its own form. Elspeth is using neither, and releases are on file."
-  stem: "What is the best next step?"
+  vignette: "An analyst has been teaching Elspeth to sign for a break, while the school’s speech-language pathologist has separately been teaching a device button. Elspeth uses neither. With releases on file, the two now agree on one form and on shared goals. Each will go on delivering her own services."
+  stem: "How has their way of working changed?"
   options:
-    - {text: "Ask the parents which professional to follow", whyWrong: "Their input matters, but this leaves them to referee a conflict that the professionals have not discussed."}
-    - {text: "Send the school a protocol for teaching the sign", whyWrong: "This assumes that the analyst’s form should win and ignores the colleague’s expertise."}
-    - {text: "Add cues to show which form works in each place", whyWrong: "This makes a struggling learner carry the burden of the adults’ inconsistency."}
-    - {text: "Work out one approach with the pathologist", correct: true}
-  rationale: "Conflicting procedures should be resolved directly between the providers, with the learner’s performance and the family’s preferences as the guide."
+    - {text: "From interdisciplinary to multidisciplinary", whyWrong: "This is reversed: working separately came first, and joint planning second."}
+    - {text: "From multidisciplinary to transdisciplinary", whyWrong: "One of them would have to hand part of her role to the other."}
+    - {text: "From interdisciplinary to transdisciplinary", whyWrong: "They had no shared plan at the start, and neither is releasing her role now."}
+    - {text: "From multidisciplinary to interdisciplinary", correct: true}
+  rationale: "Separate treatment is multidisciplinary and can produce conflicting procedures. Planning together while keeping one’s own role is interdisciplinary."
 - id: bcba-h8-q08
   level: apply
   stem: "An analyst is explaining an escape function to a grandfather with no training in behavior analysis. Which wording is both accurate and accessible?"
@@ -96,59 +96,59 @@
   rationale: "A safe activity that does not interfere with treatment or replace it gives the analyst nothing to challenge."
 - id: bcba-h8-q11
   level: analyze
-  vignette: "At a team meeting, a consultant suggests wrapping a small child tightly in a heavy blanket, face covered, until tantrums end. Staff plan to start that afternoon. The analyst has worked hard to build a good relationship with this consultant."
-  stem: "What should the analyst do?"
+  vignette: "A consultant on a child’s team suggests adding ten minutes a day of a listening program next term. The analyst has never heard of the program and knows nothing about it beyond having confirmed that it is safe."
+  stem: "What should the analyst do next?"
   options:
-    - {text: "Propose a one-week trial with data", whyWrong: "A trial suits safe procedures, and this one could suffocate the child."}
-    - {text: "Discuss it privately later in the week", whyWrong: "Tact would come too late, as staff begin that afternoon."}
-    - {text: "Review the literature before commenting", whyWrong: "The danger is evident now and does not depend on evidence of efficacy."}
-    - {text: "State an objection before the meeting ends", correct: true}
-  rationale: "Safety is the first question about any proposal. An imminent risk is raised at once, whatever the cost to harmony."
+    - {text: "Propose an experiment comparing it with the current plan", whyWrong: "A test may come later, but she does not yet know what the program claims or whether anything is in dispute."}
+    - {text: "Advise the family that it is not evidence-based", whyWrong: "Being unfamiliar to her does not show that it lacks support."}
+    - {text: "Defer to the consultant, as it is outside her scope", whyWrong: "She need not deliver the program in order to judge how it bears on her client’s progress."}
+    - {text: "Read about the program and restate it in behavioral terms", correct: true}
+  rationale: "Safety is the first question about a nonbehavioral recommendation. The next step is to understand it, before judging whether it interferes or needs a test."
 - id: bcba-h8-q12
   level: apply
-  vignette: "An analyst’s assessment points to labeling and matching as Idunn’s next targets. Her parents say that what they need most is to get her into a car seat without a 30-minute struggle. There are hours for just two programs."
+  vignette: "An analyst’s assessment points to labeling and matching as Idunn’s next targets. Her parents ask for help with a daily 30-minute struggle over the car seat, for which medical and seating causes have been ruled out. There are hours for just two programs."
   stem: "How should the analyst proceed?"
   options:
-    - {text: "Explain why the assessed skills come first", whyWrong: "Neither skill is a prerequisite for riding safely, and the family’s need is pressing."}
-    - {text: "Make the car seat one of the programs", correct: true}
-    - {text: "Use pictures of cars in the labeling program", whyWrong: "This nods to their concern and does nothing about the struggle."}
-    - {text: "Offer to revisit travel at the six-month review", whyWrong: "A daily safety problem would go unaddressed for half a year."}
+    - {text: "Teach matching first, to prepare for a pictured car routine", whyWrong: "Riding safely can be taught without pictures, and the family’s need is pressing."}
+    - {text: "Drop one assessed target to make room for the car seat struggle", correct: true}
+    - {text: "Refer the car routine to an occupational therapist", whyWrong: "Seating causes have been ruled out, and the behavior is within the analyst’s own scope."}
+    - {text: "Keep both targets and share written tips on the car routine", whyWrong: "General tips with no assessment or coaching leave a daily safety problem to the parents."}
   rationale: "Caregivers share in choosing goals. A priority that affects safety and daily life belongs in the plan."
 - id: bcba-h8-q13
   level: apply
-  stem: "A school team agrees warmly on next steps at each monthly meeting, but by the next one, members each thought that someone else was handling them. What should the analyst suggest?"
+  stem: "Which event on a school team is an example of role release?"
   options:
-    - {text: "Meeting every two weeks instead", whyWrong: "More meetings would produce more tasks that belong to no one."}
-    - {text: "Voting formally on each decision", whyWrong: "The team already agrees on what should be done."}
-    - {text: "Naming one person to own each task", correct: true}
-    - {text: "Reviewing the rationale for the plan", whyWrong: "Members support the plan and are just unsure who is to act."}
-  rationale: "The failure is one of unclear responsibility. Each action needs a named person and a date."
+    - {text: "The analyst refers a swallowing concern to a speech-language pathologist", whyWrong: "A referral sends a problem to the profession that already owns it."}
+    - {text: "The analyst leaves the team after handing her cases to another analyst", whyWrong: "That is a transfer within one profession, with no sharing across fields."}
+    - {text: "A speech-language pathologist coaches the analyst to run her device lessons", correct: true}
+    - {text: "A parent signs a form that lets the analyst share records with a tutor", whyWrong: "That is a release of information, and each provider keeps the same tasks."}
+  rationale: "In role release, a professional hands some of her own tasks to a teammate from another field, with training and continued support."
 - id: bcba-h8-q14
   level: apply
-  vignette: "A team meets to choose a job placement goal for Lucan, 23, who makes his own legal decisions and communicates by typing. His mother favors a library, and his job coach favors a warehouse. Lucan was not invited."
+  vignette: "A team meets to choose a job placement goal for Lucan, 23, who has no guardian and converses by typing. His mother favors a library, and his job coach favors a warehouse. They and the analyst are the ones present."
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Following his mother’s preference", whyWrong: "She knows him well, but the decision is his."}
-    - {text: "Comparing his work rate at both sites", whyWrong: "Productivity does not reveal what he wants, which may be neither."}
-    - {text: "Agreeing on a site for him to approve", whyWrong: "Signing off on others’ choice is not taking part in making it."}
-    - {text: "Meeting again with Lucan taking part", correct: true}
+    - {text: "Running a preference assessment with tasks from both sites", whyWrong: "This limits him to other people’s two ideas, when he can say what he wants."}
+    - {text: "Choosing a site now and seeking his assent", whyWrong: "The decision is his to make, and signing off on others’ choice is not making it."}
+    - {text: "Comparing his indices of happiness on trial shifts", whyWrong: "Such indices serve people who cannot report a preference, and he can."}
+    - {text: "Putting off the choice until he can join them", correct: true}
   rationale: "The client is the central member of the team. An adult who can state his preferences should help to set his own goals."
 - id: bcba-h8-q15
   level: analyze
-  vignette: "Zubin’s parents follow his mealtime plan, but his grandmother, who feeds him every weekday, gives him sweets when he cries. She lives in the home and is its respected authority on child care. She has never been part of a planning meeting."
+  vignette: "Zubin’s parents follow the mealtime plan that they wrote with the analyst. His grandmother, the home’s authority on child care, feeds him every weekday and gives him sweets when he cries. She can explain the plan and has demonstrated it correctly, but calls it unkind."
   stem: "Which step is most likely to improve consistency?"
   options:
-    - {text: "Coaching the parents to correct her mistakes", whyWrong: "This sets them against the family’s authority over a plan that she had no voice in."}
-    - {text: "Leaving her a simplified copy of the plan", whyWrong: "A handout assumes that she agrees and merely lacks information."}
-    - {text: "Reworking mealtimes with the grandmother", correct: true}
-    - {text: "Running the plan at weekend meals alone", whyWrong: "Crying would still be reinforced five days a week."}
+    - {text: "Giving her behavioral skills training", whyWrong: "She has shown the skill, so more rehearsal would miss her objection."}
+    - {text: "Showing her graphs of how sweets affect his crying", whyWrong: "She already understands the plan; her objection is to how it treats him."}
+    - {text: "Reopening the design of the plan with her", correct: true}
+    - {text: "Having the parents give her supportive feedback", whyWrong: "This sets them to monitor the family’s authority on a plan that she had no voice in."}
   rationale: "People who carry out or influence a routine need a part in designing it. Her concerns and her standing both affect whether the plan is used."
 - id: bcba-h8-q16
   level: apply
   stem: "A child will move from a clinic to a public kindergarten in two months, and her parents have consented to full coordination. Which step will best carry her supports over?"
   options:
-    - {text: "Trying out the plan with her new teacher beforehand", correct: true}
-    - {text: "Mailing a detailed discharge report on her last day", whyWrong: "A report gives the school no time to practice or adapt anything."}
-    - {text: "Asking the school to adopt the clinic’s protocol unchanged", whyWrong: "A one-to-one protocol may be unworkable in a classroom."}
-    - {text: "Offering to consult if problems appear in the fall", whyWrong: "This waits for a relapse that planning could prevent."}
+    - {text: "Having kindergarten staff alter and rehearse the plan now", correct: true}
+    - {text: "Presenting the finished plan to the school team in her first week", whyWrong: "This informs the team but gives it no time to practice or adapt anything."}
+    - {text: "Training her new teacher to run the one-to-one protocol exactly", whyWrong: "A protocol built for one-to-one staffing is unlikely to last in a classroom."}
+    - {text: "Sending a step-by-step protocol with all her graphs", whyWrong: "Even a clear document supplies no practice and no check on fit."}
   rationale: "Working with the receiving team before the move lets them learn the plan and fit it to their setting."
