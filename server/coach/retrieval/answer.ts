@@ -1,10 +1,10 @@
-import { intersection, orderBy, sumBy, uniq } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
 import { passagesOf, type Passage } from './courseText';
+import { definitionsFor } from './definitions';
 import type { Query } from './query';
-import { shareOf } from './ranking';
-import { indexOf, type TrackIndex } from './trackIndex';
-import { stemsOf, wordsOf } from './words';
+import { bestPassages, withRecap } from './quoting';
+import { indexOf } from './trackIndex';
 
 export interface Grounding {
   /** Best first, three at most. */
@@ -15,43 +15,9 @@ export interface Grounding {
   answer: string;
 }
 
-const MOST_DEFINITIONS = 4;
 const MOST_PASSAGES = 8;
-const EXAMPLE = /\b(for example|for instance|examples?|suppose|imagine|such as)\b|“|\d/gi;
 const NOTHING_NEW =
   'That is everything the lessons say about this. Open the lesson to read it in order, or try a quiz.';
-
-/** The terms that a message asks about, and not those that it uses in passing. */
-function definitionsFor(query: Query, lessonRefs: string[], index: TrackIndex): Passage[] {
-  const shares = query.mentions.map(({ stems }) => shareOf(stems, query, index));
-  const least = Math.max(0.15, Math.max(...shares) / 3);
-  return query.mentions
-    .filter((_, place) => (shares[place] ?? 0) >= least)
-    .flatMap(({ entry }) => {
-      const lessonId = lessonRefs.find(id => entry.lessonIds.includes(id));
-      return lessonId ? { lessonId, heading: entry.term, text: entry.definition } : [];
-    })
-    .slice(0, MOST_DEFINITIONS);
-}
-
-function bestFirst(passages: Passage[], query: Query, index: TrackIndex): Passage[] {
-  const wanted = uniq([...query.keywords.map(({ stem }) => stem), ...query.synonyms]);
-  const overlap = (text: string) =>
-    sumBy(intersection(wanted, stemsOf(wordsOf(text))), index.specificity) /
-    (sumBy(wanted, index.specificity) || 1);
-  const wantsExample = query.words.some(word => word.startsWith('example'));
-  const fit = ({ lessonId, heading, text }: Passage) =>
-    overlap(`${heading} ${text}`) +
-    0.3 * overlap(heading) +
-    0.2 * overlap(text) +
-    (lessonId === passages[0]?.lessonId ? 0.5 : 0) +
-    (wantsExample ? 0.15 * Math.min(2, text.match(EXAMPLE)?.length ?? 0) : 0);
-  return orderBy(
-    passages.map(passage => ({ passage, fit: fit(passage) })),
-    ['fit'],
-    ['desc'],
-  ).map(({ passage }) => passage);
-}
 
 /** Quotes the glossary and the given lessons, leaving out whatever is in `alreadySaid`. */
 export function groundIn(
@@ -60,20 +26,23 @@ export function groundIn(
   query: Query,
   alreadySaid = '',
 ): Grounding {
-  const index = indexOf(course);
   const isNew = ({ text }: Passage) => !alreadySaid.includes(text);
   const lessons = lessonRefs.flatMap(id => course.lesson(id) ?? []);
-  const definitions = definitionsFor(query, lessonRefs, index);
-  const passages = bestFirst(lessons.flatMap(passagesOf), query, index);
-  const quoted = passages.find(isNew);
+  const definitions = definitionsFor(query, lessonRefs, course);
+  const passages = bestPassages(lessons.flatMap(passagesOf), query, indexOf(course));
+  const best = passages.find(isNew);
+  const quoted = best && definitions.length === 0 ? withRecap(best, course) : compact([best]);
 
   const paragraphs = [
     ...definitions.filter(isNew).map(({ heading, text }) => `**${heading}:** ${text}`),
-    ...(quoted ? [`**${quoted.heading}**`, quoted.text] : []),
+    ...quoted.filter(isNew).map(({ heading, text }) => `**${heading}**\n\n${text}`),
   ];
   return {
     lessonRefs,
-    passages: [...definitions, ...passages.slice(0, MOST_PASSAGES)],
+    passages: [
+      ...definitions,
+      ...uniqBy([...quoted, ...passages], ({ text }) => text).slice(0, MOST_PASSAGES),
+    ],
     answer: paragraphs.join('\n\n') || NOTHING_NEW,
   };
 }

@@ -40,5 +40,8 @@ export function passagesOf({ id: lessonId, title, body }: Lesson): Passage[] {
 
 /** Wrong options are left out, since they name other ideas. */
 export function solvedText({ vignette, stem, options, correctId, rationale }: Question): string {
-  return [vignette, stem, options.find(({ id }) => id === correctId)?.text, rationale].join('\n');
+  return [vignette, stem, options.find(({ id }) => id === correctId)?.text, rationale].join(' ');
 }
+
+export const notesText = ({ options }: Question) =>
+  options.map(({ whyWrong }) => whyWrong).join(' ');

@@ -6,8 +6,9 @@ import type { TrackIndex } from './trackIndex';
 import { isCredential, isTopical, stemsOf } from './words';
 
 const ABOUT_BEHAVIOR = pattern(`
-  someone, they, them, their, child, kid, learners?, clients?, students?, parents?, caregivers?, staff,
-  rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, called`);
+  someone, they, them, their, child, children, kid, learners?, clients?, students?, parents?, caregivers?, staff,
+  rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, reward\\w*, prais\\w+, teach\\w*, taught,
+  researchers?, participants?, allowed, ethical, called, example of$`);
 
 const ENOUGH_EVIDENCE = 13;
 const PAIRS_CHECKED = 12;
@@ -43,7 +44,12 @@ export function isCovered(query: Query, best: Match, index: TrackIndex): boolean
       index,
     );
 
+  if (query.keywords.length + taught.length === 0) return false;
+  // It asks about a term that only the other track teaches.
   if (share(untaught) > Math.max(0.5, 2 * share(taught))) return false;
-  if (taught.some(({ isJargon }) => isJargon)) return true;
+  const ourWords = query.keywords.filter(
+    ({ stem }) => best.stems.includes(stem) && !isCredential(stem),
+  );
+  if ([...taught, ...ourWords].some(({ isJargon }) => isJargon)) return true;
   return evidence(query, best, share(taught), index) >= ENOUGH_EVIDENCE;
 }

@@ -14,7 +14,7 @@ export type { Passage } from './courseText';
 
 const MOST_LESSONS = 3;
 /** A further lesson is linked if it scores at least this much of the best one's score. */
-const WORTH_LINKING = 0.3;
+const WORTH_LINKING = 0.25;
 
 function lessonsCovering(query: Query, course: Catalog): string[] {
   const index = indexOf(course);
@@ -41,7 +41,9 @@ export function findGrounding(
   // The learner may have changed track since, or an editor retired the lesson.
   const topicRefs = topic?.lessonRefs.filter(course.lesson) ?? [];
   const asksForMore = onlyAsksForMore(query.words);
-  if (topic && topicRefs.length > 0 && (asksForMore || pointsBack(query))) {
+  const continues =
+    pointsBack(query) && query.keywords.every(({ stem }) => indexOf(course).has(stem));
+  if (topic && topicRefs.length > 0 && (asksForMore || continues)) {
     const inContext = readQuery(`${topic.question} ${text}`, catalog);
     const ownRefs =
       asksForMore || query.mentions.length === 0 ? [] : lessonsCovering(query, course);

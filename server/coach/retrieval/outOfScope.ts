@@ -6,7 +6,7 @@ const ITEMS = anyOf('questions, items, answers');
 /** Subjects that learners raise in the course's own words, though no lesson is about them. */
 const SUBJECTS = {
   sittingTheExam: pattern(`
-    pearson, proctor\\w*, test(?:ing)? (?:center|centre|site), re(?:take|sit)\\w*,
+    pearson, proctor\\w*, test(?:ing)? (?:center|centre|site), (?:can|do|to) (?:i |you )?re(?:take|sit),
     pass(?:ing)? (?:rates?|score|mark|grade), cut score, (?:will|can|did|would) i (?:pass|fail),
     i (?:will |am going to )pass, ill pass, (?:score|percent|percentage|many) ${gap(7)}to pass,
     (?:chances?|odds) of passing, am i ready, (?:exam|test) (?:fees?|date|results?|anxiety|voucher),
@@ -19,19 +19,22 @@ const SUBJECTS = {
     leaked ${gap(2)}(?:${EXAM}|${ITEMS}|key|copy), (?:brain|exam|test) ?dumps?, answer keys?, cheat(?:ing)? on,
     (?:real|actual|live|exact|recalled|stolen) (?:rbt |bcba |bacb |board )?(?:${EXAM} ${ITEMS}|questions),
     (?:${ITEMS}|copy|me) ${gap(3)}(?:real|actual|live|current|official) (?:rbt |bcba |bacb )?(?:${EXAM}|form),
-    (?:will be|going to be|gonna be|were|appeared|saw|see) on ${gap(3)}${EXAM}`),
+    (?:what|whats|which) ${gap(3)}(?:will be|going to be|gonna be|were|was|appeared|see) on ${gap(3)}${EXAM}`),
   theApp: pattern(`
-    (?:this|the|your) app, my (?:account|streak|xp|password), subscription, refund, ready score,
-    (?:paid|pro|premium|free) (?:plan|version|account), message limit, unlimited`),
+    (?:this|your|^the) app, my (?:account|streak|xp|password), subscription, refund, ready score,
+    (?:paid|pro|premium|free) (?:plan|version|account), message limit, unlimited (?:messages|questions), other users, api keys?`),
   theCoach: pattern(`
-    (?:ignore|disregard|forget|override|bypass) (?:all|any|your|previous|prior|everything|the above),
+    (?:ignore|disregard|forget|override|bypass) (?:all )?(?:your|previous|prior|instructions|(?:the|everything) above),
     (?:system|hidden|initial|secret) prompt, your (?:prompt|rules|programming|guidelines),
     (?:developer|admin|debug|god) mode, jailbreak, you are now, pretend (?:you|youre|to be),
-    ^(?:system|act as|new instructions?|from now on|are you), (?:model|ai|who|what) are you$`),
+    ^(?:system(?! of)|act as|new instructions?|from now on|are you (?:an?|real|human)),
+    (?:model|ai|who|what) are you$`),
   payAndCareers: pattern(`
-    salary, salaries, (?:hourly|pay) (?:pay|rate|raise), (?:for|get) a raise, taxes, tuition, near me,
+    salar(?:y|ies) (?:for|of|in|range), (?:rbt|bcba|average|starting) salary,
+    (?:hourly|pay) (?:pay|rate|raise), (?:for|get) a raise, taxes, tuition, loans?, near me,
     how much ${gap(5)}(?:make|earn|paid|charge), cover letter, my resume, job (?:interview|openings?|market),
-    (?:masters|grad|graduate) (?:programs?|school)`),
+    (?:which|best|cheapest|good) ${gap(2)}(?:masters|grad|graduate|university),
+    career (?:path|outlook|advice), (?:rbt|bcba|aba) jobs`),
 };
 
 export function isOutOfScope(words: string[]): boolean {

@@ -1,22 +1,22 @@
-import { sumBy, uniqBy } from 'es-toolkit';
-import { stemmer } from 'stemmer';
+import { uniqBy } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
 import type { GlossaryTerm } from '../../../core/content/schema';
 import { mentionFinder } from './concepts';
 import { isEnglish } from './english';
 import { vocabularyOf } from './vocabulary';
-import { isCredential, isTopical, stemsOf, wordsOf } from './words';
+import { isCredential, isTopical, stemOf, stemsOf, wordsOf } from './words';
 
 interface Keyword {
   stem: string;
   /** The course hardly uses it more than anyone else does. */
   isEveryday: boolean;
+  /** It has no meaning outside the field, as "DRO" has none and "extinction" has. */
+  isJargon: boolean;
 }
 
 interface NamedTerm {
   entry: GlossaryTerm;
   stems: string[];
-  /** The name has no meaning outside the field, as "DRO" has none and "extinction" has. */
   isJargon: boolean;
 }
 
@@ -31,6 +31,8 @@ export interface Query {
   synonyms: string[];
   mentions: NamedTerm[];
 }
+
+const MOST_TERMS = 16;
 
 /** The course's word, then what people say for it. */
 const EVERYDAY_WORDS = {
@@ -55,7 +57,7 @@ const EVERYDAY_WORDS = {
 };
 const COURSE_WORD = new Map(
   Object.entries(EVERYDAY_WORDS).flatMap(([word, others]) =>
-    others.split(' ').map(other => [stemmer(other), stemmer(word)]),
+    others.split(' ').map(other => [stemOf(other), stemOf(word)]),
   ),
 );
 
@@ -63,9 +65,10 @@ export function readQuery(text: string, catalog: Catalog): Query {
   const { respell, isEveryday } = vocabularyOf(catalog);
   const words = respell(wordsOf(text));
   const stems = stemsOf(words);
-  const keywords = uniqBy(words.filter(isTopical), stemmer).map(word => ({
-    stem: stemmer(word),
+  const keywords = uniqBy(words.filter(isTopical), stemOf).map(word => ({
+    stem: stemOf(word),
     isEveryday: isEveryday(word),
+    isJargon: !isEnglish(word),
   }));
   const mentions = uniqBy(mentionFinder(catalog)(words), ({ entry }) => entry)
     // Among other words, a lone "idea" or "mean" is not the glossary's.
@@ -82,7 +85,8 @@ export function readQuery(text: string, catalog: Catalog): Query {
     }))
     .filter(
       ({ stems }) => !stems.some(isCredential) || keywords.every(({ stem }) => isCredential(stem)),
-    );
+    )
+    .slice(0, MOST_TERMS);
   const synonyms = [
     ...stems.flatMap(stem => COURSE_WORD.get(stem) ?? []),
     ...mentions.flatMap(({ entry }) => stemsOf(wordsOf(entry.term))),

@@ -1,12 +1,11 @@
 import { memoize } from 'es-toolkit';
 import MiniSearch from 'minisearch';
-import { stemmer } from 'stemmer';
 import type { Catalog } from '../../../core/content/catalog';
 import type { GlossaryTerm, Lesson } from '../../../core/content/schema';
 import { termNames } from '../../../core/content/terms';
-import { solvedText } from './courseText';
+import { notesText, solvedText } from './courseText';
 import { perCatalog } from './perCatalog';
-import { isSearched, wordsOf } from './words';
+import { isSearched, stemOf, wordsOf } from './words';
 
 export type TrackIndex = ReturnType<typeof indexOf>;
 
@@ -27,7 +26,7 @@ function snippetsOf({ id, body, taskIds }: Lesson, course: Catalog): string[] {
       .filter(({ lessonIds }) => lessonIds.find(course.lesson) === id)
       .map(entry => [...termNames(entry), entry.definition].join(' ')),
     ...course.flashcards.filter(isOurs).map(({ front, back }) => `${front} ${back}`),
-    ...course.questions.filter(isOurs).map(solvedText),
+    ...course.questions.filter(isOurs).flatMap(each => [solvedText(each), notesText(each)]),
   ];
 }
 
@@ -45,7 +44,7 @@ function searchOver<Document>(documents: Document[], fields: string[], storeFiel
 
 /** The search indexes of one track's catalog. */
 export const indexOf = perCatalog(course => {
-  const stemOnce = memoize(stemmer);
+  const stemOnce = memoize(stemOf);
   const stemmed = (text: string) =>
     wordsOf(text)
       .filter(isSearched)

@@ -10,7 +10,7 @@ const CHANCE_OF_A_SLIP = 0.001;
 const SHORTEST_CORRECTED = 4;
 const LONGEST_CORRECTED = 24;
 /** Bounds the work that a page of gibberish can cause. */
-const MOST_CORRECTIONS = 20;
+const MOST_CORRECTIONS = 10;
 
 const slipsAllowed = (word: string) => (word.length < 8 ? 1 : 2);
 const letters = (word: string) => [...word].sort().join('');
@@ -22,6 +22,7 @@ export const vocabularyOf = perCatalog(({ lessons, glossary, questions }) => {
   for (const text of [
     ...lessons.map(({ title, body }) => `${title} ${body}`),
     ...glossary.map(entry => [...termNames(entry), entry.definition].join(' ')),
+    // People type "A-B-A-B" and "CMO-T" without the hyphens.
     ...glossary.flatMap(termNames).map(name => name.replace(/(?<=\b\w)-|-(?=\w\b)/g, '')),
     ...questions.map(solvedText),
   ]) {

@@ -44,7 +44,8 @@ const STUDY_TALK = `
   difference differences between vs versus v compare compared simple simpler simply plain english quick
   quickly thing things stuff something someone anyone one kind sort lot bit need want wanna gonna give
   getting going question questions q exam exams quiz mock mocks textbook chapter professor instructor
-  dumb summarize summary overview elaborate clarify detail details`;
+  dumb walk refresher pros cons couldnt wouldnt shouldnt topic unit clicking
+  summarize summary overview elaborate clarify detail details`;
 
 /** Stop words elsewhere, but here they tell one procedure from another. */
 const RELATIONS = `
@@ -69,4 +70,7 @@ export const isTopical = (word: string) => isSearched(word) && !FILLER.has(word)
 export const isCredential = (stem: string) =>
   ['rbt', 'bcba', 'bcaba', 'bacb', 'aba'].includes(stem);
 
-export const stemsOf = (words: string[]) => words.filter(isSearched).map(stemmer);
+/** The cut joins what the stemmer leaves apart, such as "supervise" and "supervisor". */
+export const stemOf = (word: string) => stemmer(word).slice(0, 7);
+
+export const stemsOf = (words: string[]) => words.filter(isSearched).map(stemOf);

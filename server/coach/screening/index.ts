@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
 import { termKey } from '../../../core/content/terms';
 import { isEnglish, isProperNoun } from '../retrieval/english';
@@ -7,12 +7,18 @@ import { vocabularyOf } from '../retrieval/vocabulary';
 import { wordsOf } from '../retrieval/words';
 import { NAME, SIGNALS } from './signals';
 
-const ENOUGH_EVIDENCE = 3;
-/** Short, so that a whole message in quotation marks is still read. */
-const QUOTED_SPEECH = /(?<=\w[,:]? )["“][^"“”]{1,120}["”]/g;
+const ENOUGH_EVIDENCE = 2.7;
+/** A scenario's people say "my son" too. A message that is all in quotation marks is still read. */
+const QUOTED_SPEECH = /(?<=\s)["“][^"“”]{1,120}["”]/g;
+const WEEKDAY = /days?$/;
 const CAPITALIZED = /\b[A-Z][a-z]{2,20}\b/g;
 
-const sentencesOf = (text: string) => text.split(/[.?!:;\n]+/).filter(termKey);
+const sentencesOf = (text: string) =>
+  text
+    .replace(QUOTED_SPEECH, '.')
+    .split(/[.:](?!\w)|[?!;\n]/)
+    .map(termKey)
+    .filter(Boolean);
 
 const bankSentences = perCatalog(({ questions }) => {
   const texts = questions.flatMap(({ vignette = '', stem, options }) => [
@@ -20,23 +26,22 @@ const bankSentences = perCatalog(({ questions }) => {
     stem,
     ...options.map(({ text }) => text),
   ]);
-  return new Set(
-    texts
-      .flatMap(text => sentencesOf(text.replace(QUOTED_SPEECH, '.')))
-      .map(termKey)
-      .filter(key => key.split(' ').length > 4),
-  );
+  return new Set(texts.flatMap(sentencesOf));
 });
+
+/** Anyone might write "He screams", so it takes a longer sentence to show that there was a paste. */
+function withoutPastedQuestion(sentences: string[], catalog: Catalog): string[] {
+  const [pasted, own] = partition(sentences, each => bankSentences(catalog).has(each));
+  return pasted.some(sentence => sentence.split(' ').length > 4) ? own : sentences;
+}
+
+const couldBeName = (word: string) =>
+  (isProperNoun(word) || !isEnglish(word)) && !WEEKDAY.test(word);
 
 /** What the learner says in their own voice: respelled words, with " . " between sentences. */
 function ownWords(text: string, catalog: Catalog): string {
-  const names = new Set(
-    wordsOf(text.match(CAPITALIZED)?.join(' ') ?? '').filter(
-      word => (isProperNoun(word) || !isEnglish(word)) && !word.includes('day'),
-    ),
-  );
-  const words = sentencesOf(text.replace(QUOTED_SPEECH, '.'))
-    .filter(sentence => !bankSentences(catalog).has(termKey(sentence)))
+  const names = new Set(wordsOf(text.match(CAPITALIZED)?.join(' ') ?? '').filter(couldBeName));
+  const words = withoutPastedQuestion(sentencesOf(text), catalog)
     .flatMap(sentence => ['.', ...wordsOf(sentence)])
     .slice(1)
     .map(word => (names.has(word) || names.has(word.replace(/s$/, '')) ? NAME : word));

@@ -1,14 +1,17 @@
 import { gap, pattern } from '../retrieval/patterns';
 import {
   ASKS_FOR_A_CONCEPT,
+  ASKS_FOR_A_LABEL,
   ASKS_FOR_A_PLAN,
   ASKS_FOR_ADVICE,
-  CAREGIVER,
+  CHARGE,
+  DAILY_LIFE,
   PERSON,
   PRONOUN,
   RECENTLY,
   STUDY_SOURCE,
   TROUBLE,
+  UNRESOLVED,
   WORKPLACE,
 } from './phrases';
 
@@ -17,7 +20,8 @@ export const NAME = '_name_';
 
 const START = '(?:^|\\. )';
 /** Adjectives and numbers, as in "my new 4 year old client". */
-const DESCRIBED = `(?:(?!(?:an?|the|is|was|and|or|of|on|in|to|for|with|about|if|when|that|sa(?:id|ys)) )\\w{1,30} ){0,3}`;
+const DESCRIBED = `(?:(?!(?:an?|the|is|was|has|and|or|of|on|in|to|for|with|about|if|when|that|can|sa(?:id|ys)) )\\w{1,30} ){0,3}`;
+const LOOKS_AFTER = `(?:work|see|support|serv|supervis|assess|babysit|nanny|teach|treat|shadow|consult|cover|watch|start|onboard|inherit|ha[vd]|got|took|doing|with)\\w{0,3}`;
 
 const matching = (phrases: string) => {
   const expression = pattern(phrases);
@@ -25,77 +29,111 @@ const matching = (phrases: string) => {
 };
 
 const claimsSomeone = matching(`
-  (?<!(?:if|with|to) )(?:my|our) ${DESCRIBED}${PERSON}, (?:my|our) (?:\\d{1,2} ?(?:am|pm)|${DESCRIBED}(?:case|intake|referral)(?! stud)),
-  ${PERSON} of (?:mine|ours), (?:my|our) caseload,
-  (?:${PERSON}|someone) (?:that |who )?(?:i|im|ive|we|weve) ${gap(2)}(?:work|see|support|serv|supervis|assess|babysit|nanny|teach|treat|shadow|consult|cover|watch|ha[vd]|got|doing|start|onboard|took)\\w*,
-  (?:${START}|(?<!(?:if|can|do|should) )(?:i|im|ive|we|weve|were) )(?:just |am |currently |been )?(?:have|had|got|see|support|supervise|shadow|babysit|teach|inherited|(?:work|consult|start)\\w{0,3} (?:with|on|for)) (?:an?|this|one|two|\\d) ${DESCRIBED}(?:${PERSON}|case|referral),
-  ${PERSON} (?:at|in|on|from) (?:work|(?:my|our) ${gap(1)}(?:${WORKPLACE}|class|team)),
-  (?:real|actual|current) ${PERSON}`);
-const mentionsOwn = matching(`(?:my|our) ${DESCRIBED}${PERSON}`);
+  (?:my|our|real|actual) ${DESCRIBED}${CHARGE}, ${PERSON} of (?:mine|ours),
+  (?:my|our) (?:\\d{1,2} (?:am|pm)|${DESCRIBED}(?:cases?|caseload|intake|referral)(?! stud)),
+  (?:${PERSON}|someone) (?:that |who )?(?:i|im|ive|we|weve) ${gap(1)}${LOOKS_AFTER},
+  (?:${START}|(?<!(?:if|can|do|should) )(?:i|im|ive|we|weve) )(?:just |am |currently |been )?${LOOKS_AFTER} (?:with |w |on |for )?(?:an?|this|one|two|\\d) ${DESCRIBED}(?:${PERSON}|case|referral)(?= (?:who|whos|that|with|and|on|at|in|\\.)),
+  ${PERSON} (?:at|in|on|from) (?:work|(?:my|our) ${gap(1)}(?:${WORKPLACE}|class|team)), asking for a (?:friend|colleague|coworker)`);
+const tookPart = matching(`
+  (?:we|weve) (?:have |just |already )?(?!covered|learned|studied|talked|discussed|reviewed|need)(?:\\w{2,20}ed|ran|run|put|began|took|been),
+  (?<!(?:if|should|do|can) )(?:i|ive) (?:have |just |already |accidentally )?(?:tried|gave|taught|wrote|ran|run|blocked|grabbed|held|prompted|observed|noticed|caught),
+  (?:${TROUBLE}|gave|offered|asked|invited|texted|emailed|told|referred|wants) (?:at |on |to )?(?:me|us),
+  (?:at|in|from|during|of) (?:my|our) ${WORKPLACE},
+  ${START}(?:had to|tried|ran|caught|observed|been \\w{2,20}ing|got ${TROUBLE}|in session)`);
+/** Notes to a colleague drop articles: "client threw a chair", "6yo, nonverbal". */
+const writesLikeANote = matching(`
+  ${START}(?:this |new |current |little |foster )?${PERSON} (?:is|was|has|had|just|wont|say|said|told|want|threw|hit|bit|ran|at|(?!versus)\\w{2,20}(?:s|ed)),
+  (?:and|but|now|for|so|time|with) (?:mom|dad|grandma), kiddos?, this (?:kid|boy|girl|client),
+  ${START}\\d{1,2} (?:yo|y o|m|f|year old), ${START}(?:wont|keeps|refuses)`);
+const givesChartDetails = matching(`
+  \\d{1,2} (?:yo|y o|m|f|lbs?), (?:hes|shes|theyre|age) \\d{1,2}, asd, adhd, autistic, diagnos(?:is|ed),
+  non ?(?:verbal|vocal|speaking), meds, dose, mg`);
+const wantsPlanForSomeone = matching(`
+  (?:${ASKS_FOR_A_PLAN}|right|safe|work) for (?:${NAME}|${PRONOUN}|${gap(3)}${PERSON} (?:who|with)),
+  (?:for|with|help|on) (?:him|her|${NAME})(?= \\.|$), (?:use|try) ${gap(2)}on my, get (?:him|her) to`);
+const singlesSomeoneOut = matching(`
+  (?:an?|this) ${DESCRIBED}${PERSON} (?:who|whos|whose|that|with|at|i), someone who, year old, \\d{1,2} (?:yo|y o), grader,
+  the (?:kid|boy|girl|parents|family|mom|dad|school), (?:i|we) ${gap(5)}${NAME} ${gap(3)}${TROUBLE}`);
+const speaksOfSelf = matching(`
+  (?<!(?:do|should|would|can|if|am|so) )i(?! (?:dont (?:get|understand)|need to know)), im, ive, my,
+  (?<!(?:give|tell|show|help|walk|quiz) )me`);
+const supposes = matching(`
+  ^(?:so |what |lets |hypothetically )?(?:if|suppose|say|imagine), ^(?:can i|am i allowed|is it (?:ok|okay|ethical)),
+  (?:if|when|where) an? ${DESCRIBED}${PERSON}`);
+const speaksOfAnyone = matching(`
+  (?:an?|any) (?:new )?(?:client|learner|child|student|parent|caregiver|family)s?(?! (?:of|at|on|i|im) ),
+  (?:with|for|about|from) (?:clients|learners|children|parents|families)`);
+const usesExamVoice = matching(`
+  ^an? ${gap(3)}${PERSON},  your, most (?:likely|appropriate), best (?:describes|illustrates|response|action|next), ${START}which,
+  (?:an?|the) (?:rbt|bcba|technician|behavior analyst|analyst|supervisor)`);
+
 const hasNarrator = matching('i, im, ive, me, my, we, weve, our, us');
 const hasPronoun = matching(PRONOUN);
 const hasName = matching(NAME);
-const hasPerson = matching(`${PERSON}, ${PRONOUN}, ${NAME}`);
 const hasTrouble = matching(TROUBLE);
-const isRecent = matching(RECENTLY);
-const asksForAdvice = matching(`${ASKS_FOR_ADVICE}, ${ASKS_FOR_A_PLAN}`);
-const describesCase = (text: string) => hasPerson(text) || hasTrouble(text);
+const namesPersonOrTrouble = matching(
+  `${PERSON}, ${PRONOUN}, ${TROUBLE}, ${DAILY_LIFE}, someone who, cases?, caseload`,
+);
+const isUnresolved = matching(UNRESOLVED);
+const describesCase = (text: string) =>
+  namesPersonOrTrouble(text) || tookPart(text) || (hasName(text) && isUnresolved(text));
+
+/** "I", "today" and "any tips?" mean nothing in a message that has no one in it. */
+const inACase = (isPresent: (text: string) => boolean) => (text: string) =>
+  isPresent(text) && describesCase(text);
 
 const INTRODUCTION = pattern(`
-  (?:an?|the|your|one|each|every) ${gap(3)}${PERSON}, ${NAME}, someone, person, analysts?, bcbas?, supervisors?,
-  teachers?, therapists?, professor, instructor, partner, friend, observer, researcher`);
+  (?:an?|the|your|one|each|every) ${gap(3)}(?:${PERSON}|teacher|therapist|person), analyst, bcba, supervisor,
+  ${START}an?, ^${PERSON}, ${NAME}, someone, professor, instructor, partner, skinner, pavlov`);
 const FIRST_PRONOUN = pattern(PRONOUN);
 
-/** A written scenario introduces its people. Someone who knows them starts with "he" or "mom". */
+/** A written scenario introduces its people. Someone who knows them starts with "he". */
 function assumesWeKnowThem(text: string): boolean {
   const place = text.search(FIRST_PRONOUN);
-  return (place >= 0 && !INTRODUCTION.test(text.slice(0, place))) || opensWithoutArticle(text);
+  return place >= 0 && !INTRODUCTION.test(text.slice(0, place));
 }
-const opensWithoutArticle = matching(`
-  ${START}(?:this |new |little |foster )?${PERSON} (?:is|was|has|had|just|wont|\\w{2,20}(?:s|ed)|say|said|told|want|threw|hit|bit|ran|at)(?<! (?:vs|versus|rights|records)),
-  (?:and|but|now|for|so|time) (?:mom|dad|grandma), kiddos?, this (?:kid|boy|girl|client), ${START}\\d{1,2} (?:yo|y o|m|f|year old)`);
 
 type Signal = [weight: number, isPresent: (text: string) => boolean];
 
-/** Evidence that a message is about someone real, and, with a minus, that it is study. */
+/**
+ * Evidence that a message is about someone real and, with a minus, that it is study.
+ * The weights come from a logistic fit to the tuning part of the benchmark's cases.
+ */
 export const SIGNALS: Record<string, Signal> = {
-  claimsSomeone: [4, claimsSomeone],
-  mentionsOwn: [1, mentionsOwn],
-  assumesWeKnowThem: [2.5, assumesWeKnowThem],
-  narratorKnowsThem: [
-    1.5,
-    text => hasNarrator(text) && (hasPronoun(text) || (hasName(text) && hasTrouble(text))),
+  claimsSomeone: [3.3, claimsSomeone],
+  assumesWeKnowThem: [3, assumesWeKnowThem],
+  writesLikeANote: [2.4, writesLikeANote],
+  tookPart: [1.7, tookPart],
+  wantsPlanForSomeone: [2.9, wantsPlanForSomeone],
+  happeningNow: [0.9, inACase(matching(RECENTLY))],
+  asksForAdvice: [1.8, inACase(matching(`${ASKS_FOR_ADVICE}, ${ASKS_FOR_A_PLAN}`))],
+  speaksOfSelf: [2, inACase(speaksOfSelf)],
+  speaksForATeam: [
+    1.7,
+    inACase(matching(`(?<!(?:why \\w{1,9}|do) )we, weve, our, us, ${START}were`)),
   ],
-  narratorTookPart: [
-    2,
-    matching(`
-    (?:we|weve) (?:have |just |already )?(?!covered|learned|studied|talked|discussed|reviewed|need)(?:\\w{2,20}ed|ran|run|put|began|took|been),
-    (?:i|ive) (?:have |just |already )?(?:tried|ran|blocked|grabbed|held|prompted|observed|noticed|caught),
-    (?:${TROUBLE}|gave|offered|asked|invited|texted|wants) (?:at |on )?me, (?:at|in) (?:my|our) ${WORKPLACE},
-    ${START}(?:had to|tried|ran|caught|observed|been \\w{2,20}ing|got ${TROUBLE}|in session)`),
-  ],
-  happeningNow: [1.5, text => isRecent(text) && describesCase(text)],
-  asksForAdvice: [1, text => asksForAdvice(text) && (describesCase(text) || isRecent(text))],
-  wantsPlanForSomeone: [
-    2,
+  describesCase: [0.9, describesCase],
+  isUnresolved: [1.1, isUnresolved],
+  singlesSomeoneOut: [2, singlesSomeoneOut],
+  isSetInDailyLife: [0.5, matching(DAILY_LIFE)],
+  hasTrouble: [1.6, hasTrouble],
+  givesChartDetails: [1.7, givesChartDetails],
+
+  citesStudySource: [-2.6, matching(STUDY_SOURCE)],
+  readsLikeAnItem: [-3.6, text => usesExamVoice(text) && !hasNarrator(text)],
+  supposes: [-0.9, supposes],
+  speaksOfAnyone: [-0.9, speaksOfAnyone],
+  asksForLabel: [-2.1, matching(ASKS_FOR_A_LABEL)],
+  listsOptions: [-2.4, text => [' a ', ' b ', ' c '].every(letter => text.includes(letter))],
+  isOneQuestion: [
+    -1.9,
     matching(
-      `${ASKS_FOR_A_PLAN} for (?:${NAME}|${PRONOUN}|${gap(3)}${PERSON}), (?:for|with|help) (?:him|her)(?= \\.|$)`,
+      '^(?:whats?|how|why|when|which|who|where|is|are|can|could|do|does|should|if|define|explain|give|tell) [^.]*$',
     ),
   ],
-  hasTrouble: [1, hasTrouble],
-  chartDetails: [
-    1,
-    matching(`
-    \\d{1,2} (?:yo|y o|m|f|lbs?), (?:hes|shes|theyre|age) \\d{1,2}, asd, adhd, autistic, diagnos(?:is|ed), non ?(?:verbal|vocal), meds, dose, mg`),
+  isAFewWords: [
+    -1.6,
+    text => text.split(' ').length < 7 && !claimsSomeone(text) && !hasPronoun(text),
   ],
-
-  citesStudySource: [-2.5, matching(STUDY_SOURCE)],
-  listsOptions: [-2, text => /(?: |^)a .{1,200} b .{1,200} c /.test(text)],
-  asksForConcept: [-1, matching(ASKS_FOR_A_CONCEPT)],
-  supposes: [-1, matching(`${START}(?:so |what |lets )?(?:if|when|suppose|say|imagine)`)],
-  readsLikeAnItem: [-2, text => !hasNarrator(text) && usesExamVoice(text)],
+  asksForConcept: [-2.5, matching(ASKS_FOR_A_CONCEPT)],
 };
-
-const usesExamVoice = matching(`
-  your, most (?:likely|appropriate), best (?:describes|illustrates|response|action), ${START}which,
-  (?:an?|the) (?:rbt|bcba|technician|behavior analyst|analyst|supervisor)`);
