@@ -103,12 +103,14 @@ test('missed coursework is spread evenly before the exam, and a tick moves nothi
   fc.assert(fc.property(tracks, fc.integer({ min: 1, max: 59 }), fc.nat(20), holds), RUNS);
 });
 
-test('a missed mock is made up only if no other is to come', () => {
-  const { learner, steps } = planned(32);
+test('only the last missed mock is made up, after the coursework missed before it', () => {
+  const { learner, plan, steps } = planned(32);
   const mocks = () => steps().filter(({ kind }) => kind.endsWith('Mock'));
   expect(mocks()).toHaveLength(5);
   learner.now += 29 * DAY;
-  expect(mocks()).toMatchObject([{ date: learner.day.today }]);
+  expect(mocks()).toMatchObject([
+    { plannedFor: addDays(plan.examDate, -4), date: addDays(plan.examDate, -2) },
+  ]);
 });
 
 test('reading a lesson ticks its step, and the tick can be taken back', () => {

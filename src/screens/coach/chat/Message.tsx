@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
