@@ -1,13 +1,12 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
-import fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
+import fastify, { LogController, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import { MINUTE } from '../core/time/dates';
 import { LIMITS } from '../core/wire/limits';
 import { api } from './api';
 import { keepHouse } from './housekeeping';
 import { sendError } from './http/errors';
-import { logSerializers } from './http/logging';
+import { logRequest, logSerializers } from './http/logging';
 import { securityHeaders } from './http/securityHeaders';
 import type { Services } from './services';
 
@@ -18,13 +17,15 @@ export function buildServer(
 ): FastifyInstance {
   const app = fastify({
     logger: { ...log, serializers: logSerializers },
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.settings.TRUST_PROXY,
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 2 * MINUTE,
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
-  app.register(helmet, securityHeaders(services));
+  app.addHook('onRequest', securityHeaders(services));
+  app.addHook('onResponse', logRequest);
   app.register(cookie);
   app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.register(api, { services });

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** A calendar date as YYYY-MM-DD. It has no zone, and sorts as text. */
 export type LocalDate = string;
 
@@ -8,7 +10,9 @@ export const DAY = 24 * HOUR;
 
 /** Days since 1970-01-01. Dates are counted, never hours, so daylight saving cannot shift them. */
 export const dayNumber = (date: LocalDate) => Date.parse(date) / DAY;
-export const dateOfDay = (day: number): LocalDate => new Date(day * DAY).toISOString().slice(0, 10);
+export const dateOfDay = memoize((day: number): LocalDate =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
 export const addDays = (date: LocalDate, days: number) => dateOfDay(dayNumber(date) + days);
 export const daysBetween = (from: LocalDate, to: LocalDate) => dayNumber(to) - dayNumber(from);
 export const monthOf = (date: LocalDate) => date.slice(0, 7);

@@ -24,6 +24,8 @@ const OPENINGS = {
 export function connect(connectionString: string): Database {
   const pool = new Pool({
     connectionString,
+    // Statements that do not wait for each other's results share a round trip.
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -33,6 +35,8 @@ export function connect(connectionString: string): Database {
   return drizzle({ client: pool, casing });
 }
 
+const wrappers = new WeakMap<PoolClient, Transaction>();
+
 export async function transact<Result>(
   database: Database,
   opening: keyof typeof OPENINGS,
@@ -40,11 +44,17 @@ export async function transact<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    await client.query(OPENINGS[opening]);
-    const result = await work(drizzle({ client, casing }));
+    const transaction = wrappers.get(client) ?? drizzle({ client, casing });
+    wrappers.set(client, transaction);
+    const [opened, worked] = await Promise.allSettled([
+      client.query(OPENINGS[opening]),
+      work(transaction),
+    ]);
+    if (opened.status === 'rejected') throw opened.reason;
+    if (worked.status === 'rejected') throw worked.reason;
     await client.query('commit');
     client.release();
-    return result;
+    return worked.value;
   } catch (error) {
     await client.query('rollback').then(() => client.release(), client.release);
     throw error;

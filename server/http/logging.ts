@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, onResponseHookHandler } from 'fastify';
 
 /** Reports the root cause alone: the errors wrapped around it quote a query's values. */
 export function describeError(thrown: unknown): {
@@ -25,4 +25,9 @@ export const logSerializers = {
     url: request.routeOptions.url ?? '(page)',
   }),
   err: describeError,
+};
+
+export const logRequest: onResponseHookHandler = (req, { statusCode, elapsedTime }, done) => {
+  req.log.info({ req, statusCode, ms: Math.round(elapsedTime) }, 'request');
+  done();
 };

@@ -1,13 +1,15 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 import { APPLE_ISSUER, appleWebClientId } from '../auth/apple';
 import type { World } from '../services';
 
 const APPLE_SCRIPTS = 'https://appleid.cdn-apple.com';
 
-export function securityHeaders(world: World): FastifyHelmetOptions {
+/** Helmet is set up once here; its Fastify plugin would parse the policy for every request. */
+export function securityHeaders(world: World): onRequestHookHandler {
   const secure = world.settings.PUBLIC_URL.startsWith('https:');
   const apple = appleWebClientId(world) ? [APPLE_SCRIPTS, APPLE_ISSUER] : [];
-  return {
+  const addHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         defaultSrc: ["'self'", ...apple],
@@ -22,5 +24,6 @@ export function securityHeaders(world: World): FastifyHelmetOptions {
     // Apple's web flow answers from a pop-up.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     strictTransportSecurity: secure,
-  };
+  });
+  return (request, reply, done) => addHeaders(request.raw, reply.raw, () => done());
 }

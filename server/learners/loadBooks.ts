@@ -1,3 +1,4 @@
+import { clamp, union } from 'es-toolkit';
 import type { Books, DayTally, Standing } from '../../core/ledger/books';
 import { post } from '../../core/ledger/post';
 import type { DeviceFloors } from '../../core/ledger/settle';
@@ -25,10 +26,7 @@ const LOCK_LEARNER = `
   from learners where id = $1 for no key update`;
 
 /** One learner's changes take turns, across instances too. That is what holds the quotas. */
-export async function lockLearner(
-  { $client }: Transaction,
-  learnerId: string,
-): Promise<LockedLearner> {
+async function lockLearner({ $client }: Transaction, learnerId: string): Promise<LockedLearner> {
   const {
     rows: [learner],
   } = await $client.query<LockedLearner>({
@@ -68,13 +66,12 @@ interface BooksRow {
   stored: (LogRecord | null)[] | null;
 }
 
-async function wantedMockIds(
+async function mockIdsOf(
   { $client }: Transaction,
   learner: LockedLearner,
-  { mocks, mockIds = [] }: Needs,
+  which: Needs['mocks'],
 ): Promise<string[]> {
-  if (mocks !== 'all')
-    return [...new Set(mocks === 'open' ? [...mockIds, ...learner.openMockIds] : mockIds)];
+  if (which === 'open') return learner.openMockIds;
   const { rows } = await $client.query<{ id: string }>(
     'select distinct mock_id as id from records where learner_id = $1 and mock_id is not null',
     [learner.standing.userId],
@@ -82,30 +79,35 @@ async function wantedMockIds(
   return rows.map(row => row.id);
 }
 
-export async function loadBooks(
+export async function lockBooks(
   transaction: Transaction,
-  learner: LockedLearner,
+  learnerId: string,
   needs: Needs,
   now: number,
-): Promise<{ books: Books; stored: LogRecord[] }> {
-  const { standing, createdAt } = learner;
-  const since = Math.min(now, Math.max(needs.since ?? now, createdAt.getTime()));
+): Promise<{ learner: LockedLearner; books: Books; stored: LogRecord[] }> {
+  const { since = now, mockIds = [], mocks, recordIds = [] } = needs;
+  const locking = lockLearner(transaction, learnerId);
+  const moreMockIds = mocks ? await mockIdsOf(transaction, await locking, mocks) : [];
   // No zone is more than a date behind UTC.
-  const firstDate = dateOfDay(Math.floor(since / DAY) - 1);
-  const values = [
-    standing.userId,
-    firstDate,
-    await wantedMockIds(transaction, learner, needs),
-    needs.recordIds ?? [],
-  ];
-  const {
-    rows: [row],
-  } = await transaction.$client.query<BooksRow>({ name: 'load-books', text: LOAD_BOOKS, values });
+  const firstDate = dateOfDay(Math.floor(clamp(since, 0, now) / DAY) - 1);
+  const values = [learnerId, firstDate, union(mockIds, moreMockIds), recordIds];
+  // Sent together, but run in order: the books are read once the lock is held.
+  const [
+    learner,
+    {
+      rows: [row],
+    },
+  ] = await Promise.all([
+    locking,
+    transaction.$client.query<BooksRow>({ name: 'load-books', text: LOAD_BOOKS, values }),
+  ]);
+  const { standing } = learner;
 
   // The totals already include these records, so they are replayed on a copy for the mocks alone.
   const replay: Books = { standing: { ...standing }, days: new Map(), mocks: new Map() };
   for (const record of row?.mocks?.flatMap(mock => mock ?? []) ?? []) post(replay, record);
   return {
+    learner,
     books: { standing, days: new Map(Object.entries(row?.days ?? {})), mocks: replay.mocks },
     stored: row?.stored?.filter(record => record !== null) ?? [],
   };

@@ -3,7 +3,7 @@ import type { Journal } from '../../core/ledger/journal';
 import type { LogRecord } from '../../core/wire/records';
 import { transact, type Transaction } from '../database/database';
 import type { Services } from '../services';
-import { loadBooks, lockLearner, type LockedLearner, type Needs } from './loadBooks';
+import { lockBooks, type LockedLearner, type Needs } from './loadBooks';
 import { saveJournal } from './saveJournal';
 
 interface Held {
@@ -22,10 +22,14 @@ export function withJournal<Result>(
   work: (journal: Journal, held: Held) => Result | Promise<Result>,
 ): Promise<Result> {
   return transact(services.database, 'readingCourse', async transaction => {
-    const learner = await lockLearner(transaction, learnerId);
+    const { learner, books, stored } = await lockBooks(
+      transaction,
+      learnerId,
+      needs,
+      services.now(),
+    );
     const now = services.now();
     const { catalog } = await services.course.atLeast(learner.courseRevision, transaction);
-    const { books, stored } = await loadBooks(transaction, learner, needs, now);
     const daysBefore = new Map(books.days);
     const floorsBefore = learner.deviceFloors;
 
