@@ -79,10 +79,10 @@
   vignette: "A client types fluent answers only when an assistant supports his wrist. In tests, his answers are correct when the assistant has seen the question and wrong when she has not."
   stem: "Which explanation is the most parsimonious one that fits all of the facts?"
   options:
-    - {text: "The client is typing at random", whyWrong: "This is simple, but it cannot account for the correct answers."}
-    - {text: "The client loses his skills whenever he senses doubt", whyWrong: "This adds a hidden skill and a hidden reaction to explain the same data."}
-    - {text: "The client is composing the answers", whyWrong: "This leaves unexplained why accuracy depends on what the assistant saw."}
-    - {text: "The assistant is guiding his hand without noticing it", correct: true}
+    - {text: "His correct answers are due to chance", whyWrong: "This is simple, but chance would not put the correct answers on just the questions that she saw."}
+    - {text: "He senses her doubt and loses confidence", whyWrong: "This fits the data by adding a hidden skill and a hidden reaction."}
+    - {text: "His skill has not generalized to testing", whyWrong: "Both kinds of trial occur in the same tests, and he succeeds on one kind."}
+    - {text: "His keystrokes are being cued by her touch", correct: true}
   rationale: "One familiar process accounts for both the successes and the failures, with no extra assumptions."
 - id: bcba-a2-q10
   level: recall

@@ -67,11 +67,11 @@
   rationale: "Functional classes are defined by a shared effect on behavior, in this case reinforcement."
 - id: bcba-b2-q08
   level: analyze
-  vignette: "Dov is learning to find exits. He now walks toward red EXIT signs of several sizes and typefaces. His analyst has time to teach just one more sign directly and will rely on generalization for the rest."
-  stem: "Which sign most needs the direct teaching?"
+  vignette: "Dov is learning to find exits. He now walks toward red EXIT signs of several sizes and typefaces, including ones that he has never seen. His new workplace marks its exits with a green picture of a running figure."
+  stem: "What should his analyst expect of the new sign?"
   options:
-    - {text: "A red EXIT sign hung from a chain", whyWrong: "The mounting is new, but the color and letters are the trained features."}
-    - {text: "An orange EXIT sign with narrow letters", whyWrong: "It keeps the same word, and he already responds across typefaces."}
-    - {text: "A green picture of a running figure", correct: true}
-    - {text: "A faded EXIT painted on a door", whyWrong: "It is dimmer, but it still shares the letters of the trained signs."}
+    - {text: "It will need teaching, as the signs form a feature class", whyWrong: "Members of a feature class look alike, and the picture shares neither color nor letters with the rest."}
+    - {text: "It will work untaught, as the signs form a response class", whyWrong: "A response class groups behaviors, and signs are stimuli."}
+    - {text: "It will need teaching, as the signs form an arbitrary class", correct: true}
+    - {text: "It will work untaught, as the signs form a functional class", whyWrong: "They serve one purpose for other people, but the picture has acquired no function for Dov."}
   rationale: "The pictogram shares no defining feature with the trained signs. It is related to them only by convention, so resemblance will not carry the response."

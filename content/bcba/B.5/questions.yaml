@@ -57,7 +57,7 @@
     - {text: "Abolishing operation", whyWrong: "The swimmers still head for the slide on that shift, so its value is intact."}
     - {text: "Generalized conditioned punisher", whyWrong: "A punisher would have to follow running, and this lifeguard is in view beforehand."}
     - {text: "Conditioned stimulus", whyWrong: "That elicits a reflex, and walking to the slide is operant."}
-  rationale: "Running has been punished in that lifeguard’s presence alone, making her a discriminative stimulus for punishment."
+  rationale: "Running has been punished in the first lifeguard’s presence alone, which makes that sight a discriminative stimulus for punishment."
 - id: bcba-b5-q07
   level: analyze
   vignette: "A two-minute sit-out nearly eliminated Wren’s pushing at recess, which she loves. The same sit-out, used just as promptly and consistently, has not reduced pushing during cleanup, when she gets little attention and has nothing she enjoys."

@@ -23,10 +23,10 @@
   vignette: "Four-year-old Zosia is beginning to use single words. Her preschool uses English. Her grandparents, who care for her every afternoon, speak only Polish. Her parents ask which language her requests should be taught in."
   stem: "What should the BCBA recommend?"
   options:
-    - {text: "Both, each with the listeners who will respond to it", correct: true}
-    - {text: "English first, adding Polish once she is using phrases", whyWrong: "She would have no way to ask her daily caregivers for things, and two languages are not known to hinder learning."}
-    - {text: "Polish first, leaving English until she starts kindergarten", whyWrong: "Her requests would go unreinforced at preschool now."}
-    - {text: "Neither, using pictures so as to prevent confusion", whyWrong: "Pictures can help some learners, but avoiding bilingualism is no reason to set aside emerging speech."}
+    - {text: "Polish at home and English at preschool from the start", correct: true}
+    - {text: "English everywhere, adding Polish once she uses phrases", whyWrong: "She would have no way to ask her daily caregivers for things, and two languages are not known to hinder learning."}
+    - {text: "English for requesting and Polish for listener skills", whyWrong: "She could follow her grandparents’ directions but could not ask them for anything."}
+    - {text: "Whichever language an assessment shows to be stronger", whyWrong: "Either result would leave her requests unreinforced for half of each day."}
   rationale: "Communication should work in each of the child’s verbal communities, and bilingual exposure has not been shown to harm language development."
 - id: bcba-e10-q04
   level: apply
@@ -42,29 +42,29 @@
   vignette: "Idris, 17, has chosen to fast from dawn to sunset during Ramadan, with the support of his family and physician. His afternoon vocational program uses snacks as reinforcers."
   stem: "How should the BCBA prepare for the month?"
   options:
-    - {text: "Put the program on hold until the fast has ended", whyWrong: "He would lose a month of teaching when a simple change would do."}
-    - {text: "Ask the family about an exemption for therapy", whyWrong: "This asks the client to bend his observance to suit a replaceable procedure."}
-    - {text: "Assess his preferences for nonfood reinforcers", correct: true}
-    - {text: "Switch to praise alone and watch for any decline", whyWrong: "Praise has not been shown to work for him, and alternatives can be identified in advance."}
+    - {text: "Give tokens that he trades for snacks when the month ends", whyWrong: "This puts weeks between the work and a backup reinforcer that used to come at once."}
+    - {text: "Run maintenance targets, which need no reinforcers", whyWrong: "Mastered skills still need reinforcement, and he would lose a month of new teaching."}
+    - {text: "Run a preference assessment with leisure items", correct: true}
+    - {text: "Switch to praise, as it is the more natural reinforcer", whyWrong: "Praise has not been shown to work for him, and alternatives can be identified in advance."}
   rationale: "The active ingredient is reinforcement, not food. Finding other reinforcers respects his observance and keeps the program effective."
 - id: bcba-e10-q06
   level: apply
   stem: "A BCBA is reviewing assessment results with a father through an interpreter. Which practice is recommended?"
   options:
-    - {text: "Facing the interpreter so that technical terms are heard clearly", whyWrong: "This sidelines the father, and the terms should be put plainly anyway."}
-    - {text: "Presenting everything first and having it summarized afterward", whyWrong: "A summary drops details and gives him no chance to ask as they go."}
-    - {text: "Inviting the interpreter to soften any upsetting findings", whyWrong: "The father is entitled to the same complete information as any other parent."}
-    - {text: "Addressing the father directly, a few sentences at a time", correct: true}
+    - {text: "Facing the interpreter and saying, “Please tell him that…”", whyWrong: "Speaking about the father in the third person sidelines him in his own meeting."}
+    - {text: "Finishing each section and having its main points relayed", whyWrong: "A summary drops details and gives him no chance to ask as they go."}
+    - {text: "Having the interpreter adapt the findings to his culture", whyWrong: "The interpreter’s job is to render what was said, and the father is entitled to all of it."}
+    - {text: "Facing the father and saying, “Your son scored…”", correct: true}
   rationale: "The conversation is with the parent. Short, plain segments let the interpreter render everything accurately."
 - id: bcba-e10-q07
   level: analyze
   vignette: "Rowan, an autistic adult, asks for help with job interviews. They say that eye contact is painful and makes it hard to listen. The agency’s interview curriculum begins with sustained eye contact."
   stem: "What is the most responsive plan?"
   options:
-    - {text: "Teach other ways of showing attention that Rowan finds workable", correct: true}
-    - {text: "Shape eye contact in very small steps with Rowan’s chosen reinforcers", whyWrong: "A gentler method still pursues a target that the client has said is painful."}
-    - {text: "Move eye contact to the end of the curriculum, after rapport is built", whyWrong: "Postponing the target does not respond to the objection."}
-    - {text: "Replace interview training with a search for jobs that need none", whyWrong: "This abandons the goal that Rowan asked for."}
+    - {text: "Teach nodding and brief replies in place of the first lesson", correct: true}
+    - {text: "Shape brief glances, with Rowan’s assent checked at each step", whyWrong: "A gentler method still pursues a target that the client has said is painful."}
+    - {text: "Teach Rowan to request breaks during the first lesson", whyWrong: "Breaks make a painful target easier to leave, but it would still keep Rowan from listening."}
+    - {text: "Pair with Rowan first and move that lesson to the end", whyWrong: "Postponing the target does not respond to the objection."}
   rationale: "The purpose, showing interest to an interviewer, can be met by other responses. Inclusive practice keeps the client’s goal and changes the form."
 - id: bcba-e10-q08
   level: apply
@@ -79,13 +79,13 @@
 - id: bcba-e10-q09
   level: analyze
   vignette: "A BCBA adapted a sleep plan so that a child could stay in the parents’ room, as the family wished. After six weeks the parents rate the plan highly and carry it out on 95% of nights. Night wakings are unchanged from baseline."
-  stem: "What should the BCBA conclude?"
+  stem: "What do these results show about the adapted plan?"
   options:
-    - {text: "The plan is a success, given its strong social validity", whyWrong: "Acceptability does not replace change in the target behavior."}
-    - {text: "The plan fits the family but needs revising to be effective", correct: true}
-    - {text: "The plan cannot work unless the child sleeps in another room", whyWrong: "One ineffective version does not show that room sharing is the cause."}
-    - {text: "The plan is sound but the parents need further training", whyWrong: "They already implement it on nearly every night."}
-  rationale: "An adapted intervention must be both acceptable and effective. The next step is to revise it with the family, within their values."
+    - {text: "It has effectiveness but lacks maintenance", whyWrong: "Maintenance concerns a gain that fades, and wakings never improved."}
+    - {text: "It has contextual fit but lacks effectiveness", correct: true}
+    - {text: "It has social validity but lacks procedural integrity", whyWrong: "The parents carry it out on nearly every night."}
+    - {text: "It has procedural integrity but lacks contextual fit", whyWrong: "Poor fit would show as low ratings or as steps that the family could not keep up."}
+  rationale: "High ratings and steady use show that the plan suits the family, but the target behavior has not changed. The next step is to revise it with them, within their values."
 - id: bcba-e10-q10
   level: apply
   stem: "A BCBA has never worked with a family headed by two fathers and fears making missteps. Their child’s needs are well within her skills, and she has an opening. What does the code expect of her?"

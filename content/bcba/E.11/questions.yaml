@@ -71,10 +71,10 @@
   vignette: "A BCBA receives two referrals for adults who lost dressing skills after similar strokes. Their assessment results are nearly identical, and both want to dress themselves. He writes a teaching plan for the 45-year-old and recommends staff assistance for the 81-year-old."
   stem: "Which question would best help him check this decision for bias?"
   options:
-    - {text: "“Do the staff find my recommendation easy to carry out?”", whyWrong: "Staff may welcome a plan that rests on the same low expectation."}
-    - {text: "“Would I recommend the same if their ages were swapped?”", correct: true}
-    - {text: "“Is this what most providers recommend for older clients?”", whyWrong: "Common practice can share the bias that he is trying to detect."}
-    - {text: "“Did I have this client’s best interests at heart?”", whyWrong: "Good intentions are compatible with biased decisions."}
+    - {text: "“Does each plan have good contextual fit with the staff?”", whyWrong: "Staff may welcome a plan that rests on the same low expectation."}
+    - {text: "“Would I write these plans if the two files were swapped?”", correct: true}
+    - {text: "“Does each plan match the usual care for that age group?”", whyWrong: "Common practice can share the bias that he is trying to detect."}
+    - {text: "“Do I hold any negative feelings toward older people?”", whyWrong: "Bias can operate with no ill feeling, so looking inward may find nothing."}
   rationale: "The cases differ only in age. Imagining that feature reversed tests whether something irrelevant controlled the decision."
 - id: bcba-e11-q09
   level: analyze
@@ -109,8 +109,8 @@
   vignette: "A clinical director notices that the applicants she hires after informal chats nearly all attended her university and share her hobbies. She wants her next round of hiring to be less biased."
   stem: "Which change is most likely to work?"
   options:
-    - {text: "Reminding herself of the pattern before each conversation", whyWrong: "Awareness alone does little while the unstructured format remains."}
-    - {text: "Scoring the same job tasks for each applicant with a rubric", correct: true}
-    - {text: "Lengthening the chats to get to know each applicant better", whyWrong: "More informal talk gives similarity more room to operate."}
-    - {text: "Asking recent hires to rate each applicant’s team fit", whyWrong: "People chosen for resembling her are likely to reproduce the preference."}
+    - {text: "Taking an implicit bias test before the chats", whyWrong: "Awareness alone does little while the unstructured format remains."}
+    - {text: "Replacing the chats with a scored work sample", correct: true}
+    - {text: "Hiding applicants’ names when she screens résumés", whyWrong: "Her preference arises from schools and hobbies, which would still come up in the chats."}
+    - {text: "Having a panel of recent hires rate team fit", whyWrong: "People chosen for resembling her are likely to reproduce the preference."}
   rationale: "Structure puts the decision under the control of job-relevant performance and leaves less room for affinity bias."

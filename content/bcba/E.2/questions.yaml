@@ -51,10 +51,10 @@
   level: apply
   stem: "For 14 months an analyst keeps a preschooler on a pleasant program that the data show is not working. The child is never hurt or upset, and a grant covers the fees. What is the main harm to the child?"
   options:
-    - {text: "Time lost for learning through effective teaching", correct: true}
-    - {text: "Dependence on prompts that will be hard to fade", whyWrong: "Nothing in the case describes prompting; the known fact is that no learning occurred."}
-    - {text: "A conditioned aversion to teaching settings", whyWrong: "The program was pleasant and the child showed no distress."}
-    - {text: "Reduced public confidence in early intervention", whyWrong: "That would be a cost to the field, not to this child."}
+    - {text: "Opportunity cost", correct: true}
+    - {text: "Prompt dependence", whyWrong: "Nothing in the case describes prompting; the known fact is that no learning occurred."}
+    - {text: "Client abandonment", whyWrong: "That is ending needed services with no transition, and these services went on."}
+    - {text: "Financial exploitation", whyWrong: "The family paid nothing, and the child’s loss is not money."}
   rationale: "Ineffective treatment carries an opportunity cost: the months could have gone to something that worked."
 - id: bcba-e2-q07
   level: analyze

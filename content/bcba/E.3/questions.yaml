@@ -41,10 +41,10 @@
   vignette: "A BCBA has read the main studies on trial-based functional analysis and can describe each step. In her first role-play she mistimes the segments and delivers the wrong consequence twice. She hopes to use the method in a classroom next month."
   stem: "Which activity best addresses her need?"
   options:
-    - {text: "Attending an advanced conference lecture on the method", whyWrong: "A lecture adds knowledge, and she can already describe the procedure."}
-    - {text: "Rehearsing while an experienced analyst gives feedback", correct: true}
-    - {text: "Rereading the method sections and writing a summary", whyWrong: "More reading strengthens talking about the steps, not performing them."}
-    - {text: "Discussing the studies with peers at a monthly journal club", whyWrong: "Discussion keeps her current but gives no practice in timing or delivery."}
+    - {text: "Earning continuing education units on the method", whyWrong: "A course adds knowledge, and she can already describe the procedure."}
+    - {text: "Running more mock trials with an expert’s comments", correct: true}
+    - {text: "Shadowing an expert who runs it in a classroom", whyWrong: "Watching supplies a model but leaves her own timing unpracticed and unchecked."}
+    - {text: "Drilling the written steps until she is fluent", whyWrong: "Faster recall strengthens talking about the steps, not performing them."}
   rationale: "Her gap is in performance, not knowledge, so she needs practice with feedback from someone competent."
 - id: bcba-e3-q06
   level: analyze
@@ -79,10 +79,10 @@
   level: apply
   stem: "A BCBA has full journal access and intends to keep up with research, but urgent tasks win out every week. Which plan is most likely to keep her reading?"
   options:
-    - {text: "A standing meeting at which peers take turns presenting articles", correct: true}
-    - {text: "A yearly goal of fifty articles, written in her development plan", whyWrong: "A distant goal supplies no near-term consequence to compete with urgent work."}
-    - {text: "A subscription to two more journals in her practice area", whyWrong: "Access is not her barrier."}
-    - {text: "A folder of saved articles to open when her schedule allows", whyWrong: "This leaves reading in the same competition that it already loses."}
+    - {text: "Agreeing to present an article to peers every other Friday", correct: true}
+    - {text: "Promising herself a trip for reading fifty articles this year", whyWrong: "A distant reward supplies no near-term consequence to compete with urgent work."}
+    - {text: "Setting up email alerts for new articles in her practice area", whyWrong: "Alerts show what there is to read, but nothing follows from reading or skipping it."}
+    - {text: "Keeping printed articles on her desk for gaps between tasks", whyWrong: "This lowers the effort a little and leaves reading in the competition that it already loses."}
   rationale: "A scheduled journal club adds a cue, a deadline and social consequences, which help reading compete with other tasks."
 - id: bcba-e3-q10
   level: analyze

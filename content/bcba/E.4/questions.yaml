@@ -70,10 +70,10 @@
   level: analyze
   stem: "For a local workshop, an analyst describes “J., a 9-year-old triplet who uses a wheelchair and whose father is our town’s fire chief.” No consent was obtained. Which change would best protect confidentiality?"
   options:
-    - {text: "Dropping the personal details that the teaching point does not need", correct: true}
-    - {text: "Replacing the initial with an invented first name", whyWrong: "The family details would identify the child under any name."}
-    - {text: "Asking the audience to keep the case confidential", whyWrong: "The disclosure would already have been made to people with no right to it."}
-    - {text: "Presenting the case aloud, with no slides or handouts to take away", whyWrong: "Spoken disclosures are covered just as written ones are."}
+    - {text: "Calling him “a school-age child” and saying no more", correct: true}
+    - {text: "Replacing his initial and age with invented ones", whyWrong: "The family details would identify the child under any name or age."}
+    - {text: "Having attendees sign a confidentiality agreement", whyWrong: "The disclosure would still be made to people with no right to it."}
+    - {text: "Limiting attendance to certificants bound by the code", whyWrong: "Holding a credential gives nobody a right to another analyst’s client information."}
   rationale: "Information is de-identified only when the remaining details cannot reasonably point to the person."
 - id: bcba-e4-q09
   level: apply

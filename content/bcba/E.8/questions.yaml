@@ -70,10 +70,10 @@
   vignette: "A mother tells the BCBA that the speech therapist wants to replace her son’s picture cards with a speech-generating device. The BCBA worries about losing the requests that he has just mastered. Releases allow the two providers to talk."
   stem: "What should the BCBA do first?"
   options:
-    - {text: "Call the therapist to hear the reasoning", correct: true}
-    - {text: "Give the mother data to take to the therapist", whyWrong: "This makes the parent a messenger between professionals who can speak directly."}
-    - {text: "Request a full team meeting to settle the issue", whyWrong: "A formal meeting is premature before the two have spoken."}
-    - {text: "Keep cards in her sessions and the device in speech", whyWrong: "Running two systems with no discussion leaves the child with inconsistent teaching."}
+    - {text: "Phone the therapist about the proposal", correct: true}
+    - {text: "Send the therapist studies on picture exchange", whyWrong: "This argues against a proposal whose reasons she has not yet heard."}
+    - {text: "Invite the therapist to a full team meeting", whyWrong: "A formal meeting is premature before the two have spoken."}
+    - {text: "Compare the two systems and share the data", whyWrong: "A test may help later, but one designed alone answers a plan that she knows only secondhand."}
   rationale: "Collaboration starts with a direct conversation to understand the colleague’s proposal, which so far she knows only secondhand."
 - id: bcba-e8-q09
   level: analyze

@@ -3,17 +3,17 @@
   vignette: "During a home visit, a BCBA learns that 6-year-old Minh shares a bed with his grandmother. Everyone sleeps well, and the family has raised no concern. The BCBA feels uneasy and begins drafting a goal for sleeping alone."
   stem: "Which step best reflects cultural humility?"
   options:
-    - {text: "Introducing the goal gradually so that the family can adjust", whyWrong: "A gentle pace still imposes a goal that the family did not seek."}
-    - {text: "Examining whether the goal comes from her own upbringing", correct: true}
-    - {text: "Sharing developmental norms so that the family can decide", whyWrong: "This presents her own group’s custom as a standard when no problem exists."}
-    - {text: "Collecting baseline sleep data before proposing the goal", whyWrong: "Measurement cannot tell her whether the arrangement ought to change."}
+    - {text: "Asking the family how they would like the goal taught", whyWrong: "A say in the method still imposes a goal that the family did not seek."}
+    - {text: "Working out where her unease comes from", correct: true}
+    - {text: "Sharing sleep guidelines so that the family can decide", whyWrong: "This presents her own group’s custom as a standard when no problem exists."}
+    - {text: "Adapting the goal to what she reads about their culture", whyWrong: "Knowledge about a group leaves her own assumption, that a goal is needed, unexamined."}
   rationale: "With no harm and no family concern, her unease is information about her own values. Humility starts with examining it."
 - id: bcba-e9-q02
   level: analyze
-  vignette: "A BCBA grew up in a Punjabi Sikh household and is assigned a Punjabi Sikh family. To save them time, she skips the intake questions on diet, religious practice and family roles and fills in the answers herself."
+  vignette: "A BCBA grew up in a Punjabi Sikh household and is assigned a Punjabi Sikh family. She skips the intake questions on diet, religious practice and family roles and fills in the answers herself, saying, “I know how Sikh families live.”"
   stem: "Which concept best describes her error?"
   options:
-    - {text: "Affinity bias", whyWrong: "That would be favoring this family over others because they resemble her."}
+    - {text: "Cultural relativism", whyWrong: "That is understanding a practice by its own culture’s standards, and she never learned this family’s practices."}
     - {text: "Ethnocentrism", whyWrong: "That would be judging another group’s customs by her own, and she passed no judgment."}
     - {text: "Multiple relationship", whyWrong: "Belonging to the same broad community does not create a second role."}
     - {text: "Stereotype", correct: true}

@@ -14,20 +14,20 @@
   vignette: "A 4-year-old who does not speak began hitting the right side of her head ten days ago. It happens across activities and wakes her at night. Her records show five ear infections in two years and no medical visit since the hitting began."
   stem: "What should the BCBA recommend first?"
   options:
-    - {text: "A functional analysis with an alone condition", whyWrong: "Evoking self-injury is not justified while a likely painful cause is unchecked."}
-    - {text: "Two weeks of ABC recording at home", whyWrong: "Data can be gathered meanwhile, but they should not delay care for possible pain."}
-    - {text: "An examination by her pediatrician", correct: true}
-    - {text: "An assessment of competing sensory items", whyWrong: "This assumes automatic reinforcement before illness has been ruled out."}
-  rationale: "Sudden onset, a specific site, night waking and her history all point to a possible medical cause."
+    - {text: "A brief screening for automatic reinforcement", whyWrong: "Watching her hit herself alone is not justified while a likely painful cause is unchecked."}
+    - {text: "An indirect assessment with her parents", whyWrong: "Interviews can go on meanwhile, but they should not delay care for possible pain."}
+    - {text: "A referral outside behavior analysis", correct: true}
+    - {text: "A competing stimulus assessment", whyWrong: "This assumes a sensory reinforcer before illness has been ruled out."}
+  rationale: "Sudden onset, a specific site, night waking and her history all point to a possible medical cause, so her pediatrician should see her first."
 - id: bcba-f1-q03
   level: analyze
   vignette: "A 15-year-old’s file contains a well-conducted functional analysis from age 9, which showed that his aggression was maintained by attention at home. He is now referred for aggression at a vocational site."
   stem: "How should the BCBA use the earlier result?"
   options:
-    - {text: "As the basis for an attention-based treatment", whyWrong: "Function can change over six years and across settings."}
-    - {text: "As grounds for omitting an escape condition", whyWrong: "An old result cannot rule out a function at a site full of new demands."}
-    - {text: "As outdated material to leave out of the assessment", whyWrong: "History still suggests what to look for."}
-    - {text: "As a hypothesis to test in the new setting", correct: true}
+    - {text: "As grounds for starting attention-based FCT", whyWrong: "Function can change over six years and across settings."}
+    - {text: "As grounds for testing attention alone against a control", whyWrong: "An old result cannot rule out escape at a site full of new demands."}
+    - {text: "As the baseline for judging the next treatment", whyWrong: "Rates from test sessions six years ago say nothing about his present level."}
+    - {text: "As one hypothesis among several to test", correct: true}
   rationale: "Records inform a current assessment but do not replace it."
 - id: bcba-f1-q04
   level: analyze
@@ -92,9 +92,9 @@
   stem: "Which entry in a client’s file is most useful for planning an assessment?"
   options:
     - {text: "“Left the room in 8 of 10 math lessons last month.”", correct: true}
-    - {text: "“Is manipulative and seeks control over adults.”", whyWrong: "This is an inference that names no behavior."}
-    - {text: "“Elopes frequently as a result of his autism.”", whyWrong: "A diagnosis is not a function, and frequently is not a measure."}
-    - {text: "“Has had a long history of serious noncompliance.”", whyWrong: "This gives no definition, setting or amount."}
+    - {text: "“Displays escape-maintained behavior at a high rate.”", whyWrong: "This asserts a function while naming no behavior, setting or count."}
+    - {text: "“Elopes frequently, secondary to autism, level 2.”", whyWrong: "A diagnosis is not a function, and frequently is not a measure."}
+    - {text: "“Was dysregulated on 14 occasions this school year.”", whyWrong: "The count looks precise, but what was counted and where are both unknown."}
   rationale: "Recent, observable, quantified information tied to a context deserves the most weight."
 - id: bcba-f1-q11
   level: apply
@@ -121,20 +121,20 @@
   vignette: "A student’s last three IEPs contain the same goal of identifying coins, with the same worksheet-based method. Progress notes show about 30% correct each year. His attendance, hearing and vision are good."
   stem: "What does this history most strongly suggest that the BCBA assess?"
   options:
-    - {text: "Whether he has reached the limit of his ability", whyWrong: "Failure under one unchanged method does not show an inability to learn."}
-    - {text: "Whether more daily time on the worksheets is feasible", whyWrong: "Three flat years give no reason to expect more of the same to work."}
-    - {text: "His prerequisite skills and how the lessons are taught", correct: true}
-    - {text: "His eligibility for a different diagnostic category", whyWrong: "A new label would not show what to change in teaching."}
-  rationale: "A goal repeated without progress signals a problem in the instruction or a missing component skill."
+    - {text: "Whether the skill generalizes to a store", whyWrong: "At 30% correct there is no acquired skill to generalize."}
+    - {text: "Whether he can tolerate longer lessons", whyWrong: "Three flat years give no reason to expect more of the same to work."}
+    - {text: "Whether he can match identical coins", correct: true}
+    - {text: "Whether the skill is lost over the summer", whyWrong: "A maintenance problem would show as gains followed by drops, and he has made no gains."}
+  rationale: "A goal repeated without progress signals a problem in the instruction or a missing component skill. Telling coins apart, as in matching, comes before identifying them."
 - id: bcba-f1-q14
   level: apply
   vignette: "A father brings his daughter for intake and offers to sign the consent forms. In the file, the BCBA finds a reference to a recent custody order that assigns health care decisions to one parent. It does not say which."
   stem: "What should the BCBA do before assessing?"
   options:
-    - {text: "Obtain a copy of the order", correct: true}
-    - {text: "Accept the signature of the parent who is present", whyWrong: "The file gives specific reason to doubt that either parent can sign."}
-    - {text: "Get consent from whichever parent holds the insurance", whyWrong: "Paying for coverage does not confer decision-making authority."}
-    - {text: "Proceed on the strength of the child’s assent", whyWrong: "Assent does not substitute for legal consent."}
+    - {text: "Require a copy of the court’s decision", correct: true}
+    - {text: "Have the father attest to his authority in writing", whyWrong: "His word does not settle a doubt that a court document can."}
+    - {text: "Confirm that the father is the insurance policyholder", whyWrong: "Paying for coverage does not confer decision-making authority."}
+    - {text: "Obtain the child’s assent along with his consent", whyWrong: "Assent cannot make up for a consent that may not be legally his to give."}
   rationale: "Records can show who has authority to consent. When they raise a doubt, the analyst verifies it."
 - id: bcba-f1-q15
   level: analyze

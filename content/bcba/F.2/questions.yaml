@@ -14,20 +14,20 @@
   vignette: "On an adaptive checklist, 7-year-old Selam gets no credit for using a knife and fork. Her family eats with their hands, using flatbread, and she does so as neatly as her siblings. She brings the same food to school."
   stem: "How should the BCBA treat this item in the report?"
   options:
-    - {text: "As a fine motor delay that needs further testing", whyWrong: "Her neat eating gives no sign of a motor problem."}
-    - {text: "As a skill that her daily life has not called for", correct: true}
-    - {text: "As a self-care deficit to target in the first plan", whyWrong: "She already eats independently in the way that her settings expect."}
-    - {text: "As passed, since she would probably be able to do it", whyWrong: "Crediting an unobserved skill makes the record inaccurate."}
+    - {text: "As not passed, owing to a performance deficit", whyWrong: "That would mean that she has the skill and lacks motivation, and neither has been shown."}
+    - {text: "As not passed, for lack of opportunity", correct: true}
+    - {text: "As a self-care target, to be taught at school", whyWrong: "She already eats independently in the way that her settings expect."}
+    - {text: "As passed, on the strength of her motor skills", whyWrong: "Crediting an unobserved skill makes the record inaccurate."}
   rationale: "A missed item can reflect lack of opportunity or relevance. The report should say so instead of labeling it a deficit."
 - id: bcba-f2-q03
   level: analyze
   vignette: "A boy’s parents report daily tantrums when they give him instructions, which they do in Arabic. A functional analysis run in English by clinic staff, using tabletop tasks, produces no tantrums in any condition."
   stem: "What is the best next step?"
   options:
-    - {text: "Lengthen the sessions and keep the conditions the same", whyWrong: "More exposure to the wrong antecedents is unlikely to evoke the behavior."}
-    - {text: "Conclude that the tantrums are automatically reinforced", whyWrong: "That pattern involves persistent behavior, and here there was none."}
-    - {text: "Test again with his parents’ usual instructions in Arabic", correct: true}
-    - {text: "Use harder tabletop tasks in the demand condition", whyWrong: "This guesses at difficulty while ignoring the known differences from home."}
+    - {text: "Extend the same conditions until a pattern emerges", whyWrong: "More exposure to the wrong antecedents is unlikely to evoke the behavior."}
+    - {text: "Run a series of alone sessions, as results are undifferentiated", whyWrong: "That follows behavior that persists across conditions, and here there was none."}
+    - {text: "Have his parents run the demand condition their way", correct: true}
+    - {text: "Strengthen the establishing operation with harder tasks", whyWrong: "This guesses at difficulty while ignoring the known differences from home."}
   rationale: "Test conditions should reproduce the language, people and demands under which the behavior occurs."
 - id: bcba-f2-q04
   level: apply
@@ -53,31 +53,31 @@
   vignette: "During a tact assessment, a BCBA notices that the interpreter says much more than she did and sometimes gives the first sound of the answer. The child scores far higher than his parents expected."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Keep the scores and note that an interpreter helped", whyWrong: "The scores would still present prompted responses as a baseline."}
-    - {text: "Repeat the probes after briefing the interpreter", correct: true}
-    - {text: "Repeat the probes in English with no interpreter", whyWrong: "That would measure his English instead of his tacts."}
-    - {text: "Have a parent take over the interpreting", whyWrong: "A parent is at least as likely to give hints."}
+    - {text: "Rescore the hinted answers as echoics", whyWrong: "A first sound is a partial prompt, and relabeling those trials leaves his tacts unmeasured."}
+    - {text: "Brief the interpreter and start the probes over", correct: true}
+    - {text: "Repeat the probes herself, with the standard English script", whyWrong: "That would measure his English instead of his tacts."}
+    - {text: "Check interobserver agreement on the scores", whyWrong: "Two observers could agree perfectly on answers that were prompted."}
   rationale: "Interpreters need to know that added cues are prompts. Uncontaminated probes are required for a true baseline."
 - id: bcba-f2-q07
   level: apply
   vignette: "A mother attends intake alone. She mentions that her mother-in-law looks after the child all day and that the family makes no decisions about him without her. The mother is the legal guardian."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Ask the mother about including the grandmother", correct: true}
-    - {text: "Telephone the grandmother to arrange an interview", whyWrong: "Contacting her requires the guardian’s permission first."}
-    - {text: "Have the grandmother sign the consent forms", whyWrong: "Influence in the family is not legal authority."}
-    - {text: "Limit the interviews to the legal guardian", whyWrong: "This omits the person who sees the most and shapes decisions."}
+    - {text: "Get the mother’s permission to interview the grandmother", correct: true}
+    - {text: "Contact the grandmother directly, as she is a stakeholder", whyWrong: "Being a stakeholder does not remove the need for the guardian’s permission."}
+    - {text: "Obtain informed consent from the grandmother as well", whyWrong: "Influence in the family is not legal authority."}
+    - {text: "Assess with the mother, and train the grandmother afterward", whyWrong: "This leaves out of the assessment the person who sees the most and shapes decisions."}
   rationale: "Assessment should include key caregivers and decision makers, with the guardian’s agreement."
 - id: bcba-f2-q08
   level: analyze
   vignette: "A teacher refers a 10-year-old for “defiance” because he looks down and stays silent when she reprimands him. He then does what she asked. His parents say that he has been taught to show respect in exactly this way."
   stem: "What should the BCBA conclude?"
   options:
-    - {text: "The behavior is a cultural difference to explain to the teacher", correct: true}
-    - {text: "The behavior is a social skill deficit to target at school", whyWrong: "He complies and harms nobody; the trouble is how the response is read."}
-    - {text: "The behavior is maintained by escape from the teacher’s demands", whyWrong: "He completes the requests, so he escapes nothing."}
-    - {text: "The behavior needs a functional analysis before any decision", whyWrong: "An analysis is not warranted for behavior that is not a problem."}
-  rationale: "A response that is taught in the child’s community and causes no harm is not a treatment target."
+    - {text: "No goal is needed for the student", correct: true}
+    - {text: "He needs discrimination training for home and school", whyWrong: "That would change a harmless response when the trouble is how the teacher reads it."}
+    - {text: "He needs a more acceptable way to escape demands", whyWrong: "He completes the requests, so he escapes nothing."}
+    - {text: "No decision is possible until the function is known", whyWrong: "An analysis is not warranted for behavior that is not a problem."}
+  rationale: "A response that is taught in the child’s community and causes no harm is not a treatment target. The analyst explains it to the teacher."
 - id: bcba-f2-q09
   level: apply
   stem: "A BCBA is assembling items for an edible preference assessment in the home of a family that she has just met. What should she do first?"

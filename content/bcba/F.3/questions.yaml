@@ -142,11 +142,11 @@
   vignette: "In a two-picture test of listener skills, Oksana scores 50%. The correct picture was on each side equally often. The trial record shows that she chose the left picture on all 20 trials."
   stem: "What does the score show?"
   options:
-    - {text: "Mastery of about half of the words that were tested", whyWrong: "Her correct trials were just those on which the answer lay on the left."}
-    - {text: "An emerging skill that needs a little more practice", whyWrong: "Fifty percent is chance with two pictures."}
-    - {text: "A preference for about half of the pictures", whyWrong: "Her choices followed position, whichever picture was there."}
-    - {text: "No evidence that the spoken words control her choices", correct: true}
-  rationale: "Chance-level accuracy with a complete side bias reflects control by position."
+    - {text: "Partial acquisition of the words", whyWrong: "Her correct trials were just those on which the answer lay on the left, and 50% is chance."}
+    - {text: "Dependence on a positional prompt", whyWrong: "That needs placement to signal the answer, and the answer was on each side equally often."}
+    - {text: "Overgeneralization of the words", whyWrong: "That would be picking pictures that resemble the right one, whichever side they were on."}
+    - {text: "Faulty stimulus control", correct: true}
+  rationale: "Chance-level accuracy with a complete side bias shows that position, and not the spoken word, controls her choices."
 - id: bcba-f3-q16
   level: apply
   vignette: "After six weeks, Lennart has made no progress in following a picture schedule. He walks to the shelves willingly and can do every activity on them, but he brings back items unrelated to the picture."

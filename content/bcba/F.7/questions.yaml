@@ -65,10 +65,10 @@
   vignette: "A 15-year-old receiving services for homework refusal tells the analyst that he has been thinking about killing himself and has saved up pills. In the past, dramatic complaints have gotten him out of assignments."
   stem: "What should the analyst do?"
   options:
-    - {text: "Respond neutrally and keep the homework demand in place", whyWrong: "Treating a disclosure with a plan and means as escape behavior could be fatal."}
-    - {text: "Give his parents a list of therapists to call this week", whyWrong: "A routine referral is too slow when he has the means at hand."}
-    - {text: "Write a safety contract and reinforce coping", whyWrong: "A contract does not replace evaluation by someone qualified in suicide risk."}
-    - {text: "Stay with him and get an emergency risk evaluation", correct: true}
+    - {text: "Notify his parents and assess the statement’s function", whyWrong: "Whatever its function, a disclosure with a plan and means cannot wait for a behavioral assessment."}
+    - {text: "Have the pills locked up and refer him to a therapist", whyWrong: "Securing the pills helps, but a routine referral leaves his present risk unevaluated."}
+    - {text: "Screen his level of risk and write a safety plan with him", whyWrong: "Judging suicide risk takes someone qualified to do so."}
+    - {text: "Keep him in sight and call for emergency help", correct: true}
   rationale: "Suicidal thoughts with access to means require immediate action and qualified evaluation, whatever the suspected function."
 - id: bcba-f7-q08
   level: apply
@@ -151,10 +151,10 @@
   level: apply
   stem: "At reassessment, a client has met all goals, gains have held for six months of faded sessions, and neither he nor his parents name new concerns. Funding remains. What should the analyst recommend?"
   options:
-    - {text: "Continued sessions until the funding runs out", whyWrong: "An unused authorization is not a clinical need."}
-    - {text: "New goals from the next curriculum level", whyWrong: "Unscored curriculum items are not in themselves socially significant."}
-    - {text: "Transfer to another analyst, for a fresh look", whyWrong: "There is no unmet need for a different provider to take on."}
-    - {text: "A planned end to services that leaves a way back", correct: true}
+    - {text: "A maintenance phase through the authorization period", whyWrong: "Maintenance has been shown for six months, and an unused authorization is not a clinical need."}
+    - {text: "New goals from the next level of his curriculum", whyWrong: "Unscored curriculum items are not in themselves socially significant."}
+    - {text: "A transfer, to ensure continuity of services", whyWrong: "There is no unmet need for a different provider to take on."}
+    - {text: "Discharge, with criteria for coming back", correct: true}
   rationale: "Assessment data can show that services are no longer needed, and then they should end in an orderly way."
 - id: bcba-f7-q17
   level: apply

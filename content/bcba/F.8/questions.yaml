@@ -62,10 +62,10 @@
   vignette: "Fenella, 27, has a mild intellectual disability and is her own guardian. She wants to learn to use dating apps safely. Her parents, who pay for services, want the time spent on housekeeping. Her apartment is untidy but sanitary."
   stem: "Which goal should lead the plan?"
   options:
-    - {text: "Online dating safety, as Fenella herself asked", correct: true}
-    - {text: "Housekeeping, as the people who pay prefer", whyWrong: "Payment does not transfer a competent adult’s right to set her goals."}
-    - {text: "Housekeeping, with lessons on dating as the reward", whyWrong: "This makes her earn her own priority by meeting someone else’s."}
-    - {text: "Group friendship skills, as a lower-risk option", whyWrong: "This substitutes a goal that nobody chose and leaves her to date untaught."}
+    - {text: "Dating apps, with housekeeping left out for now", correct: true}
+    - {text: "Housekeeping, as a prerequisite for independent living", whyWrong: "Her home is sanitary, and payment does not transfer a competent adult’s right to set her goals."}
+    - {text: "Whichever goal she and her parents can agree on", whyWrong: "Requiring consensus gives her parents a veto that they do not hold."}
+    - {text: "Friendship skills, as a behavioral cusp for dating", whyWrong: "This substitutes a goal that nobody chose and leaves her to date untaught."}
   rationale: "The client’s informed priority governs, and it also bears on her safety. The untidiness poses no risk."
 - id: bcba-f8-q08
   level: analyze
@@ -76,7 +76,7 @@
     - {text: "Guided compliance after thorough caregiver training", whyWrong: "Training cannot make physical guidance safe for a frail adult."}
     - {text: "A brief room time-out following each aggressive act", whyWrong: "Time-out delivers escape, and she could not enforce it."}
     - {text: "Better breaks for requests than for aggression", correct: true}
-  rationale: "Differential reinforcement without extinction matches the function and uses what this caregiver can really control."
+  rationale: "Aggression will still produce escape, but a request can produce escape with snacks and games. Differential reinforcement without extinction matches the function and uses what this caregiver can really control."
 - id: bcba-f8-q09
   level: apply
   vignette: "Nayeli is beginning mand training. She spends most of her waking hours with grandparents who speak only Spanish, and attends an English-speaking preschool two mornings a week. Her parents want her to be understood in both places."

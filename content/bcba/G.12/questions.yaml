@@ -70,10 +70,10 @@
   vignette: "Whenever Caspian throws his cup, his grandmother says “Pick it up,” and when he does, she hugs and praises him. She is otherwise busy during meals. He now throws the cup and picks it up, unasked, many times a meal, and gets a hug each time."
   stem: "Which change is most likely to break this sequence?"
   options:
-    - {text: "Hug him just for the pickups that he does unasked", whyWrong: "His pickups are already unasked, so the throw and pickup would keep paying."}
-    - {text: "Have him wipe the floor as well before he gets the hug", whyWrong: "This adds a link while keeping the reinforcer at the end of a chain that starts with throwing."}
-    - {text: "Explain why cups stay on the table before each hug", whyWrong: "The explanation is still more attention that follows a throw."}
-    - {text: "Move the hugs to times when he is eating calmly", correct: true}
+    - {text: "Hug him for unprompted pickups alone", whyWrong: "His pickups are already unprompted, so the throw and pickup would keep paying."}
+    - {text: "Add wiping the floor before the hug", whyWrong: "This adds a link while keeping the reinforcer at the end of a chain that starts with throwing."}
+    - {text: "Thin the hugs to every third pickup or so", whyWrong: "Intermittent reinforcement would keep the chain going and could mean more throws per hug."}
+    - {text: "Hug him for eating and not for pickups", correct: true}
   rationale: "Attention at the end maintains the entire chain, including the throw that starts it. The reinforcer should be moved to behavior that does not begin with throwing."
 - id: bcba-g12-q09
   level: apply

@@ -52,11 +52,11 @@
   vignette: "A teacher proposes giving the class a party if Wilhelmina scores 80% on Friday’s fractions test. Wilhelmina works hard, has never scored above 35%, and has few friends. The teacher hopes that the plan will raise her standing."
   stem: "What is the analyst’s main concern?"
   options:
-    - {text: "Classmates will blame her for a skill deficit", correct: true}
-    - {text: "Classmates will ease off on their own test preparation", whyWrong: "Their own grades still apply, and any such effect is minor beside the risk to her."}
-    - {text: "The party is too delayed to affect her effort", whyWrong: "She already works hard; effort is not what limits her score."}
-    - {text: "She will come to rely on peer attention to study", whyWrong: "That assumes that she succeeds and is praised, which her scores make unlikely."}
-  rationale: "A dependent contingency requires a criterion that the target student can meet. Public failure is likely here and could worsen her standing."
+    - {text: "A dependent contingency is being applied to a skill deficit", correct: true}
+    - {text: "A dependent contingency is being applied to a performance deficit", whyWrong: "She works hard and has never come close, so motivation is not what limits her score."}
+    - {text: "An interdependent contingency is being applied to a skill deficit", whyWrong: "That type counts the whole group’s performance, and here one student’s score decides."}
+    - {text: "An independent contingency is being applied to a performance deficit", whyWrong: "Classmates would each earn their own reward, and she would have to have shown the skill before."}
+  rationale: "When one student earns for all, the criterion must be one that she can meet. She lacks the skill, so public failure and her classmates’ blame are likely."
 - id: bcba-g14-q07
   level: apply
   vignette: "Teams win afternoon free time by staying under six marks for the whole school day. Behavior is good until a team gets its sixth mark, often by midmorning, with the marks spread evenly among its members. That team is then more disruptive than in baseline."

@@ -42,10 +42,10 @@
   level: apply
   stem: "An analyst wants to know whether a new bathing routine distresses a man with advanced dementia who no longer speaks. Which method is best?"
   options:
-    - {text: "Have aides rate his overall mood at the end of each week", whyWrong: "A delayed, global impression cannot be tied to the bath."}
-    - {text: "Compare the steps completed under both routines", whyWrong: "A person can get through every step while distressed."}
-    - {text: "Count incident reports filed under the new routine", whyWrong: "Reports capture only extreme events, and there is no comparison."}
-    - {text: "Count his own typical signs of upset under both routines", correct: true}
+    - {text: "Have aides rate the social validity of both routines", whyWrong: "That measures the aides’ approval and not his reaction during the bath."}
+    - {text: "Compare the steps that he completes under both routines", whyWrong: "A person can get through every step while distressed."}
+    - {text: "Track his indices of unhappiness across each whole day", whyWrong: "All-day totals with no comparison cannot be tied to the new routine."}
+    - {text: "Count his grimaces and moans under both routines", correct: true}
   rationale: "Emotional effects are evaluated with individually defined, observable indices, measured during the procedure and compared with a baseline."
 - id: bcba-g18-q06
   level: apply

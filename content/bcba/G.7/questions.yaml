@@ -62,10 +62,10 @@
   level: apply
   stem: "Jericho reads well but repeats spoken prompts whole, answering “How old are you?” with “Say nine.” Which prompt is best for teaching him to answer questions aloud?"
   options:
-    - {text: "The same spoken prompt given more slowly", whyWrong: "He would be likely to echo the slower phrase whole as well."}
-    - {text: "A card with the answer printed on it", correct: true}
-    - {text: "A light touch on the chin after the question", whyWrong: "Touch cannot tell him which words to say."}
-    - {text: "The question repeated with an expectant look", whyWrong: "Repeating the question supplies no answer and invites him to echo it."}
+    - {text: "Echoic prompt", whyWrong: "A spoken model is what he already repeats whole."}
+    - {text: "Textual prompt", correct: true}
+    - {text: "Physical prompt", whyWrong: "Touch cannot tell him which words to say."}
+    - {text: "Positional prompt", whyWrong: "Moving an item closer helps with a selection, and a spoken answer has no array."}
   rationale: "A prompt should use a skill the learner has. Text evokes the exact answer and gives him no extra speech to repeat."
 - id: bcba-g7-q08
   level: apply

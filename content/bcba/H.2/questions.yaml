@@ -43,11 +43,11 @@
   vignette: "Hamish, who has no history of self-injury, began hitting the left side of his jaw nine days ago. It occurs across all activities and wakes him at night. He has also stopped eating crunchy food."
   stem: "What should the analyst recommend first?"
   options:
-    - {text: "A multielement functional analysis", whyWrong: "Evoking self-injury is not justified while an untreated source of pain is likely."}
-    - {text: "A dental and medical examination", correct: true}
+    - {text: "A latency-based functional analysis, to limit risk", whyWrong: "Evoking even a little self-injury is not justified while an untreated source of pain is likely."}
+    - {text: "A referral, ahead of any behavioral testing", correct: true}
     - {text: "A competing stimulus assessment", whyWrong: "This presumes a sensory reinforcer and could mask a symptom."}
-    - {text: "Two weeks of scatterplot data", whyWrong: "Waiting for a pattern would delay care for what looks like pain."}
-  rationale: "Sudden onset, one location, night waking and a change in eating all suggest a physical cause, which is addressed before behavioral treatment."
+    - {text: "A scatterplot, ahead of any treatment", whyWrong: "Waiting for a pattern would delay care for what looks like pain."}
+  rationale: "Sudden onset, one location, night waking and a change in eating all suggest a physical cause. A dental and medical examination comes before behavioral treatment."
 - id: bcba-h2-q06
   level: analyze
   vignette: "Zephyrine screams until she is given a tablet. Her mother has received an eviction warning over noise and says that she will have to hand it over whenever screaming gets loud. She is eager to try teaching a request."

@@ -102,8 +102,8 @@
   stem: "Delphine is willing to try any of these. Which is most likely to replace walking out unannounced?"
   options:
     - {text: "A tap on her wrist that brings a quiet check-in", whyWrong: "It is discreet, but it produces attention when her reinforcer is leaving."}
-    - {text: "A private note of her reasons that lets her step out", whyWrong: "Writing an explanation takes far more effort and time than walking out."}
-    - {text: "A tap on her wrist that lets her step out later", whyWrong: "Walking out would still get her away much sooner."}
+    - {text: "The same card, with bonus points for each use", whyWrong: "The card already gets her out at once, and points would leave the staring that punishes its use."}
+    - {text: "A tap on her wrist that earns a break after class", whyWrong: "Walking out would still get her away much sooner."}
     - {text: "A tug on her ear that lets her leave class", correct: true}
   rationale: "The card failed on social validity. Its successor must be discreet while still producing the same reinforcer quickly and with little effort."
 - id: bcba-h3-q12
@@ -129,19 +129,19 @@
   vignette: "A manager asks an analyst to replace the gentle rocking of Ptolemy, an autistic data clerk, with sitting still. His work is excellent and coworkers have not complained. Ptolemy says that rocking helps him concentrate and that he does not want to stop."
   stem: "What should the analyst recommend?"
   options:
-    - {text: "Teaching a less visible movement", whyWrong: "Even a matched alternative imposes a change that he does not want and that gains him nothing."}
-    - {text: "Limiting rocking to scheduled breaks", whyWrong: "This removes it from the times when he finds it useful."}
-    - {text: "Running a functional analysis first", whyWrong: "Knowing the function would not create a reason to reduce a harmless behavior."}
-    - {text: "Leaving the rocking untargeted", correct: true}
+    - {text: "Teaching a functionally equivalent movement", whyWrong: "Even a matched alternative imposes a change that he does not want and that gains him nothing."}
+    - {text: "Signaling times when he is free to rock", whyWrong: "This removes it from other times when he finds it useful."}
+    - {text: "Confirming the function before deciding", whyWrong: "Knowing the function would not create a reason to reduce a harmless behavior."}
+    - {text: "Writing no plan for the rocking", correct: true}
   rationale: "A replacement is warranted when change benefits the client. This behavior is harmless, and the client values it."
 - id: bcba-h3-q15
   level: apply
   stem: "A man who does not speak slaps staff to end grooming. Before slapping, he sometimes does each of the following. Which is the best one to strengthen as his way of saying “stop”?"
   options:
-    - {text: "Shaking his fist at the staff member", whyWrong: "It is milder than a slap, but a threat will not be acceptable to others."}
+    - {text: "Raising an open hand as if about to strike", whyWrong: "It is clear and comes reliably before slaps, but a threat will not be acceptable to others."}
     - {text: "Setting the towel down on the counter", correct: true}
-    - {text: "Tensing the muscles of his jaw", whyWrong: "Staff would often miss so subtle a response."}
-    - {text: "Biting lightly on his own wrist", whyWrong: "Reinforcing this would strengthen a form of self-injury."}
+    - {text: "Glancing briefly toward the door", whyWrong: "It is safe and easy, but busy staff would often miss it."}
+    - {text: "Shoving the staff member’s arm away", whyWrong: "It is milder than a slap, but reinforcing it would strengthen another form of aggression."}
   rationale: "An existing response makes a good alternative if it is safe, acceptable and easy for others to notice."
 - id: bcba-h3-q16
   level: analyze

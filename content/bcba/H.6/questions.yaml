@@ -87,10 +87,10 @@
   figure: {type: bar, alt: "Integrity by hour: 3 p.m. 95 percent, 4 p.m. 92, 5 p.m. 35, 6 p.m. 94, 7 p.m. 96.", xLabel: "Hour", yLabel: "Percent of deliveries made", yMax: 100, bars: [{label: "3 p.m.", value: 95}, {label: "4 p.m.", value: 92}, {label: "5 p.m.", value: 35}, {label: "6 p.m.", value: 94}, {label: "7 p.m.", value: 96}]}
   stem: "What should the analyst propose?"
   options:
-    - {text: "Retraining her on the attention schedule", whyWrong: "She runs it accurately for four hours out of five."}
-    - {text: "Rearranging duties during the cooking hour", correct: true}
-    - {text: "Giving her a rest break late in the shift", whyWrong: "Her last two hours are among her best, so fatigue is not indicated."}
-    - {text: "Posting her daily integrity scores", whyWrong: "Feedback cannot put her in two rooms at once."}
+    - {text: "Giving her booster training", whyWrong: "She runs the schedule accurately for four hours out of five."}
+    - {text: "Reassigning one of her tasks", correct: true}
+    - {text: "Having her wear a vibrating timer", whyWrong: "A cue helps someone who forgets, and at 5 p.m. she is occupied in another room."}
+    - {text: "Giving her hourly graphed feedback", whyWrong: "Feedback cannot put her in two rooms at once."}
   rationale: "Errors confined to the hour with a competing task point to a barrier in the environment."
 - id: bcba-h6-q10
   level: analyze
@@ -98,9 +98,9 @@
   stem: "What is the most reasonable decision?"
   options:
     - {text: "Propose dropping the note from the plan", correct: true}
-    - {text: "Give feedback until the note is sent daily", whyWrong: "This spends effort on a step that the outcome has not needed."}
-    - {text: "Score the note as completed from now on", whyWrong: "The record would then misstate what is being done."}
-    - {text: "Discard the outcome data and start again", whyWrong: "The student’s data are valid; they reflect a two-part treatment."}
+    - {text: "Coach the teacher until integrity reaches 100%", whyWrong: "This spends effort on a step that the outcome has not needed."}
+    - {text: "Start the note now to program for maintenance", whyWrong: "The gains have already lasted three months without it."}
+    - {text: "Treat the outcome data as invalid", whyWrong: "The student’s data are valid; they reflect a two-part treatment."}
   rationale: "Lasting success without a component suggests that it is unnecessary. The written plan should be revised, with the team, to match what works."
 - id: bcba-h6-q11
   level: analyze

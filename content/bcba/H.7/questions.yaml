@@ -48,10 +48,10 @@
   figure: {type: line, alt: "Percent correct over twelve sessions: 90, 95, 35, 90, 30, 40, 95, 90, 35, 95, 30 and 90.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [90, 95, 35, 90, 30, 40, 95, 90, 35, 95, 30, 90]}]}]}
   stem: "What is the best next step?"
   options:
-    - {text: "Step back to teach a prerequisite skill", whyWrong: "Seven sessions at 90% or above show that he has the prerequisites."}
-    - {text: "Compare what precedes high and low days", correct: true}
-    - {text: "Graph weekly means to reveal the trend", whyWrong: "Averaging would hide the two distinct levels that need explaining."}
-    - {text: "Return to full prompts in every session", whyWrong: "He needs no prompts on most days, and the cause of the others would stay unknown."}
+    - {text: "Probe for a missing prerequisite", whyWrong: "Seven sessions at 90% or above show that he has the prerequisites."}
+    - {text: "Search for an extraneous variable", correct: true}
+    - {text: "Retrain to correct observer drift", whyWrong: "Agreement is high, and drift is a gradual shift that would not jump between two levels."}
+    - {text: "Return to errorless teaching", whyWrong: "He needs no prompts on most days, and the cause of the others would stay unknown."}
   rationale: "Data that jump between two levels suggest an uncontrolled variable, such as sleep or meals. Identify it before changing the teaching."
 - id: bcba-h7-q06
   level: apply

@@ -89,10 +89,10 @@
   vignette: "Parents mention that their daughter Thessaly attends a Saturday music group run by a music therapist. She loves it, it takes no time from other services, and they see it as recreation. She is progressing on all of her goals."
   stem: "How should the analyst respond?"
   options:
-    - {text: "Support her continued attendance at the group", correct: true}
+    - {text: "Take no action about the group", correct: true}
     - {text: "Review the evidence on music therapy with them", whyWrong: "They are making no treatment claim that needs correcting."}
-    - {text: "Suggest pausing the group to test its effect", whyWrong: "No decision depends on the result, and she would lose something that she loves."}
-    - {text: "Ask the therapist to adopt the behavior plan", whyWrong: "No problem in the group has been reported."}
+    - {text: "Offer to measure the group’s effect on her goals", whyWrong: "It is not meant to serve her goals, and no decision depends on the result."}
+    - {text: "Seek a release to align the two treatment plans", whyWrong: "The group is a pastime with no treatment plan, and no problem there has been reported."}
   rationale: "A safe activity that does not interfere with treatment or replace it gives the analyst nothing to challenge."
 - id: bcba-h8-q11
   level: analyze

@@ -81,10 +81,10 @@
   vignette: "Whenever a trainee meets a clinical problem, her supervisor promptly tells her exactly what to do. Her clients do well. After she is certified and takes a job elsewhere, she calls him several times a week for decisions."
   stem: "Which potential benefit of supervision did she miss?"
   options:
-    - {text: "A problem-solving repertoire of her own", correct: true}
-    - {text: "Accurate implementation of written procedures", whyWrong: "She carried out his directions well enough for clients to progress."}
-    - {text: "A supportive relationship with a mentor", whyWrong: "She has one, and she relies on it heavily."}
-    - {text: "Protection of clients while she was learning", whyWrong: "Her clients did well throughout fieldwork."}
+    - {text: "Clinical problem solving", correct: true}
+    - {text: "Procedural integrity", whyWrong: "She carried out his directions well enough for clients to progress."}
+    - {text: "A habit of seeking consultation", whyWrong: "She consults readily; what she cannot do is reach a decision herself."}
+    - {text: "Maintenance of trained skills", whyWrong: "No skill has faded, since deciding was never taught."}
   rationale: "Supplying answers reinforced asking. Effective supervision also teaches the supervisee to analyze problems and decide."
 - id: bcba-i1-q10
   level: apply

@@ -166,8 +166,8 @@
   vignette: "A once talkative trainee has been brief and guarded since her supervisor corrected her sharply in front of a parent. She has rescheduled two meetings. The correction was accurate, and her clinical work remains good."
   stem: "What should the supervisor do first?"
   options:
-    - {text: "Acknowledge to her that the correction was badly delivered", correct: true}
-    - {text: "Review the contract’s attendance terms with her", whyWrong: "This treats the avoidance as her failing and ignores what evoked it."}
-    - {text: "Give her space and let the relationship recover", whyWrong: "Waiting lets avoidance become the pattern."}
-    - {text: "Explain why the correction was clinically necessary", whyWrong: "Its accuracy is not the issue; the public, sharp delivery is."}
+    - {text: "Apologize for how she gave the correction", correct: true}
+    - {text: "Restate the contract’s expectations in private", whyWrong: "This treats the avoidance as the trainee’s failing and ignores what evoked it."}
+    - {text: "Suspend corrections while she rebuilds rapport", whyWrong: "This withholds teaching and leaves the incident unacknowledged."}
+    - {text: "Set a shared goal for receiving feedback", whyWrong: "This places the problem in the trainee, when it lay in the sharp, public delivery."}
   rationale: "Avoidance after an aversive interaction signals a damaged relationship. The supervisor starts the repair by owning that part."

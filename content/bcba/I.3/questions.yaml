@@ -77,7 +77,7 @@
     - {text: "Give her the case with a partner for the hard parts", whyWrong: "Help that she did not request takes away the experience that she wanted."}
     - {text: "Offer her the case on the usual terms", correct: true}
     - {text: "Ask about her child care before assigning the case", whyWrong: "This sets her a test that other trainees do not face."}
-  rationale: "Protective assumptions restrict opportunity. A qualified supervisee should get the information and make her own decision."
+  rationale: "Protective assumptions restrict opportunity. A qualified supervisee should get the same offer as anyone else and make her own decision."
 - id: bcba-i3-q09
   level: apply
   stem: "Which evaluation item is least open to rater bias?"
@@ -93,10 +93,10 @@
   figure: {type: bar, alt: "Hours observed last month: Yusra 12, Piet 7, Marisol 7, Kenji 7.", xLabel: "Technician", yLabel: "Hours observed", yMax: 14, bars: [{label: "Yusra", value: 12}, {label: "Piet", value: 7}, {label: "Marisol", value: 7}, {label: "Kenji", value: 7}]}
   stem: "How should the supervisor interpret the difference?"
   options:
-    - {text: "As favoritism, because one person got more time", whyWrong: "Favoritism rests on something irrelevant, and her scores are relevant."}
-    - {text: "As equitable, because it follows a measured need", correct: true}
-    - {text: "As excess scrutiny of the newest employee", whyWrong: "Closer support for low integrity protects clients and helps her learn."}
-    - {text: "As acceptable only if the others are repaid the hours", whyWrong: "Fairness does not require identical totals when everyone’s needs are met."}
+    - {text: "As inequitable, showing affinity bias", whyWrong: "That would be favoring someone who resembles the supervisor, and the extra time follows her scores."}
+    - {text: "As equitable, though unequal", correct: true}
+    - {text: "As inequitable, showing excess scrutiny", whyWrong: "Closer support for low integrity protects clients and helps her learn."}
+    - {text: "As equitable, once the hours even out", whyWrong: "Fairness does not require identical totals when everyone’s needs are met."}
   rationale: "Unequal support is fair when it is based on performance data and nobody else is shortchanged."
 - id: bcba-i3-q11
   level: apply

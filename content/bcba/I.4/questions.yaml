@@ -73,10 +73,10 @@
   vignette: "A trainee needs experience with functional assessment. Her placement is a tutoring program where no learner shows problem behavior. She has done well in readings and role-plays on the topic."
   stem: "What should her supervisor do?"
   options:
-    - {text: "Arrange supervised assessment work at a second site", correct: true}
-    - {text: "Count the role-plays as mastery of the skill", whyWrong: "Simulation does not show that she can assess real behavior."}
-    - {text: "Replace the goal with one that the placement supports", whyWrong: "She will need this core skill wherever she later works."}
-    - {text: "Have her assess one of the current learners for practice", whyWrong: "Assessing a client who has no need serves the trainee at the client’s expense."}
+    - {text: "Add a second fieldwork site for this goal", correct: true}
+    - {text: "Sign off on the skill after a novel role-play", whyWrong: "Simulation does not show that she can assess real behavior."}
+    - {text: "Substitute a goal with better contextual fit", whyWrong: "She will need this core skill wherever she later works."}
+    - {text: "Get consent for her to assess a current learner", whyWrong: "Even with consent, assessing a client who has no need serves the trainee at the client’s expense."}
   rationale: "When the environment offers no opportunity for a necessary skill, the supervisor arranges one."
 - id: bcba-i4-q09
   level: analyze
@@ -123,10 +123,10 @@
   vignette: "A technician completes about 20% of her session notes on the day of service. The standard is 95%. Her last supervisor set 95% as a weekly goal, with praise for meeting it; she never did, and she stopped trying."
   stem: "What is the best first goal?"
   options:
-    - {text: "About 40%, raised each time she meets it", correct: true}
-    - {text: "95% again, with a larger reward attached", whyWrong: "A bigger reward has no effect if she never contacts it."}
-    - {text: "20%, held until her confidence returns", whyWrong: "A goal at baseline asks for no improvement."}
-    - {text: "Doing her best, with no number attached", whyWrong: "Vague goals produce less change than specific ones."}
+    - {text: "40%, with praise for meeting it", correct: true}
+    - {text: "95%, with a reward that she chooses", whyWrong: "A better reward has no effect if she never contacts it."}
+    - {text: "80%, with daily graphed feedback", whyWrong: "Four times her present level is still too far off for her to contact success."}
+    - {text: "20%, with praise to build momentum", whyWrong: "A goal at baseline asks for no improvement."}
   rationale: "Attainable subgoals let improvement contact reinforcement on the way to the full standard."
 - id: bcba-i4-q14
   level: apply
@@ -151,10 +151,10 @@
   vignette: "A trainee scores 100% when asked to define and identify extinction and differential reinforcement. She follows written plans accurately. Given a new case with a clear assessment result, she cannot say which procedure she would choose or why."
   stem: "Which goal fits this pattern?"
   options:
-    - {text: "Defining the procedures faster in timed drills", whyWrong: "Her definitions are accurate, and speed will not teach selection."}
-    - {text: "Implementing written plans with higher integrity", whyWrong: "She already follows plans accurately."}
-    - {text: "Conducting functional assessments without assistance", whyWrong: "The assessment result was supplied; she was stuck on the next step."}
-    - {text: "Selecting and justifying treatments for unfamiliar cases", correct: true}
+    - {text: "Stating each procedure’s definition to a fluency aim", whyWrong: "Her definitions are accurate, and speed will not teach selection."}
+    - {text: "Generalizing her plan implementation to new clients", whyWrong: "Following more plans would still leave the choice of procedure to someone else."}
+    - {text: "Identifying functions from new assessment data", whyWrong: "The assessment result was clear; she was stuck on the next step."}
+    - {text: "Matching treatments to functions in novel cases", correct: true}
   rationale: "Defining, implementing and deciding are separate repertoires. The gap is in clinical decision making."
 - id: bcba-i4-q17
   level: analyze

@@ -84,10 +84,10 @@
   figure: {type: line, alt: "Baseline: 35, 40, 32, 38 percent. Retraining: 40, 36, 41, 37 percent. Supplies moved into the room: 82, 90, 94, 92, 95 percent.", xLabel: "Days", yLabel: "Percent of tasks completed", yMax: 100, panels: [{phases: [{label: "Baseline", values: [35, 40, 32, 38]}, {label: "Retraining", values: [40, 36, 41, 37]}, {label: "Supplies moved", values: [82, 90, 94, 92, 95]}]}]}
   stem: "Which account of the original problem fits the data best?"
   options:
-    - {text: "The employee had never learned the tasks", whyWrong: "Retraining changed nothing, and performance rose with no further teaching."}
-    - {text: "Materials were too hard to get", correct: true}
-    - {text: "The supervisor gave too little praise", whyWrong: "Performance improved with no change in praise."}
-    - {text: "The expectations had not been explained", whyWrong: "Retraining would have conveyed the expectations, and it had no effect."}
+    - {text: "A skill deficit", whyWrong: "Retraining changed nothing, and performance rose with no further teaching."}
+    - {text: "Excessive response effort", correct: true}
+    - {text: "Insufficient performance feedback", whyWrong: "Performance improved with no change in what the supervisor said about it."}
+    - {text: "Poor task clarification", whyWrong: "Retraining would have conveyed the expectations, and it had no effect."}
   rationale: "Performance changed only when supplies were relocated, which suggests a barrier of access and effort."
 - id: bcba-i6-q10
   level: analyze

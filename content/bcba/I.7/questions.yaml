@@ -23,10 +23,10 @@
   vignette: "A supervisor’s trainees give her anonymous ratings averaging 4.9 out of 5. Meetings are mostly relaxed discussion. Over six months, their scores on observed clinical skills have stayed near 60%."
   stem: "What should she conclude?"
   options:
-    - {text: "Her supervision is well liked but needs more active teaching", correct: true}
-    - {text: "Her supervision is effective and the skill criteria are too strict", whyWrong: "Nothing suggests faulty criteria, and the scores have not moved at all."}
-    - {text: "Her ratings are inflated by the power she holds over the trainees", whyWrong: "The ratings were anonymous, and pleasant meetings can truly be liked."}
-    - {text: "Her trainees lack the motivation to improve", whyWrong: "When every trainee is flat, the shared supervision is the likelier cause."}
+    - {text: "Her supervision is acceptable to trainees but not effective", correct: true}
+    - {text: "Her supervision is effective, but its gains have not generalized", whyWrong: "No gain has been shown in any setting, so there is nothing to generalize."}
+    - {text: "Her trainees’ skill scores are limited by a ceiling effect", whyWrong: "Scores near 60% leave plenty of room to rise."}
+    - {text: "Her trainees’ stable scores show good maintenance", whyWrong: "Maintenance is the survival of a learned gain, and these skills never reached mastery."}
   rationale: "Satisfaction and effectiveness are separate outcomes. Flat performance calls for a change in method."
 - id: bcba-i7-q04
   level: analyze
@@ -65,11 +65,11 @@
   vignette: "A supervisor hands each trainee a satisfaction form to fill in and sign while she completes their monthly verification paperwork. Every rating for two years has been a 5."
   stem: "Which change would most improve the validity of these data?"
   options:
-    - {text: "Expanding the scale from five points to ten", whyWrong: "Trainees under the same pressure would circle 10."}
-    - {text: "Giving out the form weekly instead of monthly", whyWrong: "More frequent ratings would carry the same bias."}
-    - {text: "Having a third party collect unsigned forms", correct: true}
-    - {text: "Adding a line that urges trainees to be honest", whyWrong: "An instruction does not remove the risk of criticizing an evaluator."}
-  rationale: "Signed ratings given to someone who controls one’s hours are under the control of that power. Anonymity makes candor safer."
+    - {text: "Anchoring each scale point to a behavior", whyWrong: "Clearer items would not make it any safer to give her a low score."}
+    - {text: "Sampling weekly instead of once a month", whyWrong: "More frequent ratings would carry the same bias."}
+    - {text: "Having the office gather and pool the forms", correct: true}
+    - {text: "Adding a written promise of no retaliation", whyWrong: "A promise does not remove the risk of criticizing an evaluator by name."}
+  rationale: "Signed ratings given to someone who controls one’s hours are under the control of that power. Results pooled by a third party hide who said what, which makes candor safer."
 - id: bcba-i7-q08
   level: analyze
   vignette: "A supervisor’s rule is to thin extra observations after three consecutive checks at 90% or higher. The last five checks for four technicians are shown, oldest first."
@@ -107,10 +107,10 @@
   vignette: "A BCBA designed a coaching program, delivered it and scored all of the sessions herself. Her scores show a rise from 60% to 95%. Several items on her checklist call for judgment."
   stem: "Which step would most increase confidence in the result?"
   options:
-    - {text: "Rescoring the videos herself a month later", whyWrong: "She would still know which sessions came after coaching."}
-    - {text: "Scoring five more sessions herself in the coaching phase", whyWrong: "More scores from the same observer carry the same bias."}
-    - {text: "Having a colleague score the videos in scrambled order", correct: true}
-    - {text: "Asking the staff whether they feel that they have improved", whyWrong: "Self-reports do not verify her measurements."}
+    - {text: "Rescoring the videos herself to check reliability", whyWrong: "She could repeat her own bias consistently, since she knows which sessions came after coaching."}
+    - {text: "Replicating the result herself with new staff", whyWrong: "More scores from the same observer carry the same bias."}
+    - {text: "Having a colleague score undated videos", correct: true}
+    - {text: "Having a colleague review her completed checklists", whyWrong: "The colleague would see her judgments and not the performance that she judged."}
   rationale: "An independent observer who does not know the phase controls for the designer’s expectations."
 - id: bcba-i7-q12
   level: analyze

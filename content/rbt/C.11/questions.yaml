@@ -55,10 +55,10 @@
 
 - id: rbt-c11-q06
   level: analyze
-  vignette: "At a group home, Cornelius can spend chore points on video game time. The console is also in the lounge, where anyone may use it at any hour. He plays daily and earns almost no points."
+  vignette: "At a group home, Cornelius can spend chore points on video game time. The console is also in the lounge, where anyone may use it at any hour. He is as eager to play at bedtime as he is at breakfast, yet he has earned almost no points since the system began."
   stem: "Why is the system failing?"
   options:
-    - {text: "He is satiated on the backup", whyWrong: "He still chooses to play each day, so the game has kept its value."}
+    - {text: "He is satiated on the backup", whyWrong: "Satiation would show as fading interest in the game, and he stays eager all day."}
     - {text: "The system relies on response cost", whyWrong: "No fines are described, and he has hardly any points to lose."}
     - {text: "Access to the backup is not contingent", correct: true}
     - {text: "The price has produced ratio strain", whyWrong: "No price was raised, and even a low one would not compete with free play."}

@@ -137,13 +137,13 @@
 - id: rbt-d1-q15
   level: apply
   vignette: "Lucian makes animal noises in class. His teacher never reacts and he still completes every assignment, but the students near him giggle. On days when he works in a room by himself, he makes no noises."
-  stem: "What most likely reinforces the noises?"
+  stem: "Which contingency most likely maintains the noises?"
   options:
-    - {text: "Attention from peers", correct: true}
-    - {text: "Attention from the teacher", whyWrong: "The teacher gives no reaction that could strengthen them."}
-    - {text: "Escape from assignments", whyWrong: "Lucian ends up doing all of his work anyway."}
-    - {text: "Sensory feedback", whyWrong: "The sounds would be just as available in the room by himself, where he makes none."}
-  rationale: "The noises produce giggles and vanish without an audience. Attention can come from anyone present."
+    - {text: "Social positive reinforcement", correct: true}
+    - {text: "Automatic negative reinforcement", whyWrong: "Noises that relieved some discomfort would continue when he is by himself."}
+    - {text: "Social negative reinforcement", whyWrong: "Lucian ends up doing all of his work, so he escapes nothing."}
+    - {text: "Automatic positive reinforcement", whyWrong: "The sounds would be just as available in the room by himself, where he makes none."}
+  rationale: "The noises produce giggles and vanish without an audience. Attention is something added by other people, and it can come from peers as well as adults."
 - id: rbt-d1-q16
   level: recall
   stem: "What do attention, tangible and escape-from-demand functions have in common?"

@@ -177,8 +177,8 @@
   vignette: "Obinna earns a token for every two minutes without hitting. Hitting has dropped. However, he is often spitting when the timer rings and the token arrives, and spitting is on the rise."
   stem: "What should the technician point out to the supervisor?"
   options:
-    - {text: "The tokens may have lost their value", whyWrong: "Hitting has fallen, which suggests that the tokens are effective."}
-    - {text: "The interval may be too long for him", whyWrong: "He is meeting the two-minute requirement and earning tokens."}
-    - {text: "The hitting may be in an extinction burst", whyWrong: "A burst would be a rise in hitting, and hitting is down."}
-    - {text: "The tokens may be strengthening spitting", correct: true}
+    - {text: "The DRA may be reinforcing spitting", whyWrong: "A DRA requires a particular alternative behavior, and these tokens require just the absence of hitting."}
+    - {text: "The spitting may be an extinction burst", whyWrong: "A burst is a brief rise in the behavior that stopped paying off, and spitting is being followed by tokens."}
+    - {text: "The spitting may be spontaneous recovery", whyWrong: "That is the return of a behavior that had faded under extinction, which spitting never did."}
+    - {text: "The DRO may be reinforcing spitting", correct: true}
   rationale: "DRO delivers the reinforcer whatever else is happening, so another unwanted behavior can be reinforced by accident."

@@ -147,10 +147,10 @@
   vignette: "Marguerite’s plan uses planned ignoring for whining and attention for appropriate talk. She whines for two minutes, pauses, and then says in an ordinary voice, “Look at my drawing.”"
   stem: "How should the technician respond?"
   options:
-    - {text: "Stay silent for two more minutes", whyWrong: "That would put her appropriate bid on extinction along with the whining."}
-    - {text: "Talk with her about the picture", correct: true}
-    - {text: "Explain why she was being ignored", whyWrong: "A talk about whining gives that behavior attention after all."}
-    - {text: "Ask for an apology first", whyWrong: "This adds a requirement that is not in the plan and delays reinforcement."}
+    - {text: "Wait for two quiet minutes, then look", whyWrong: "That would put her appropriate bid on extinction along with the whining."}
+    - {text: "Turn to her and admire the picture", correct: true}
+    - {text: "Remind her not to whine, then look", whyWrong: "A talk about whining gives that behavior attention after all."}
+    - {text: "Redirect her neutrally to a task", whyWrong: "Her appropriate talk would earn a demand in place of the attention that the plan calls for."}
   rationale: "Planned ignoring applies to the behavior, not the person. Appropriate talk should get attention promptly."
 - id: rbt-d4-q17
   level: recall

@@ -121,10 +121,10 @@
   vignette: "Henrietta’s plan says to honor every request for help. Her technician notices that he missed several requests today while setting up materials. Her desk kicking, absent for weeks, has reappeared."
   stem: "Besides noting this for the supervisor, what should he do?"
   options:
-    - {text: "Give help as soon as she kicks", whyWrong: "That would restore kicking as the response that works."}
-    - {text: "Teach her a different way to request", whyWrong: "Her request is fine; the listener was the part that failed."}
-    - {text: "Withhold help for the rest of the task", whyWrong: "That keeps the replacement on extinction, which caused the problem."}
-    - {text: "Help her each time that she asks", correct: true}
+    - {text: "Prompt a request after each kick, then help", whyWrong: "Kicking would become the first step in a chain that gets help."}
+    - {text: "Reteach the request with errorless prompting", whyWrong: "Her request is fine; the listener was the part that failed."}
+    - {text: "Keep requests on an intermittent schedule", whyWrong: "Thinning is the supervisor’s decision, and unplanned thinning is what brought the kicking back."}
+    - {text: "Go back to continuous reinforcement of requests", correct: true}
   rationale: "The kicking resurged because requests went unreinforced, so the fix is to run the plan as written."
 - id: rbt-d6-q14
   level: analyze
@@ -179,8 +179,8 @@
   vignette: "A plan uses a brief reprimand for calling out. Calling out has dropped to zero. The technician notices that Sabeen has also stopped raising her hand and no longer talks during group work."
   stem: "How should the technician describe this to the supervisor?"
   options:
-    - {text: "The target behavior fell with no unwanted effects", whyWrong: "Losing hand raising and group talk is an unwanted effect."}
-    - {text: "The target behavior has shifted to another setting", whyWrong: "Nothing shows Sabeen calling out more anywhere else."}
-    - {text: "Appropriate talking fell along with the target behavior", correct: true}
-    - {text: "Appropriate talking has replaced the target behavior", whyWrong: "A replacement would increase, and her participation has vanished."}
+    - {text: "The punishment has produced behavioral contrast", whyWrong: "That would be more calling out in a setting with no reprimands."}
+    - {text: "Her participation has been placed on extinction", whyWrong: "Nobody stopped responding to her raised hand or her talk in groups."}
+    - {text: "The punishment’s effect has spread to other responses", correct: true}
+    - {text: "Her silence is serving as a replacement behavior", whyWrong: "A replacement is an active response that earns the same reinforcer, and her participation has vanished."}
   rationale: "Punishment can suppress desirable behavior that resembles the target. The supervisor needs to hear that, not just the success."

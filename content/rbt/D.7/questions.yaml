@@ -51,10 +51,10 @@
   vignette: "Two trained staff members are using an approved emergency hold with Marcellus. He gasps, “I can’t breathe.” He has sometimes made untrue statements to get out of tasks."
   stem: "What should they do?"
   options:
-    - {text: "Hold until he has been calm briefly", whyWrong: "A calmness criterion does not apply once there is a sign of medical distress."}
-    - {text: "Let go of him immediately", correct: true}
-    - {text: "Watch his color for another minute", whyWrong: "A minute of restricted breathing can be fatal, and being able to speak does not show that he is safe."}
-    - {text: "Ask a supervisor whether to let go", whyWrong: "Ending a hold for a breathing complaint needs nobody’s approval."}
+    - {text: "Loosen the hold and check his breathing", whyWrong: "A looser hold may still restrict his chest, and he can be checked once he is free."}
+    - {text: "Let go of him completely", correct: true}
+    - {text: "Monitor him, as speaking shows an open airway", whyWrong: "Being able to speak does not show that he is getting enough air."}
+    - {text: "Move him into another approved position", whyWrong: "Any hold can hinder breathing, so changing it does not remove the danger."}
   rationale: "Any sign of breathing trouble ends a hold at once, whatever the person’s history. He then needs to be checked."
 - id: rbt-d7-q07
   level: apply

@@ -99,10 +99,10 @@
   vignette: "Last week an RBT sent her supervisor a secure message saying that Mr. Vasquez wanted a call about mealtimes. Today he mentions that nobody has called. The message is still marked unread."
   stem: "What should the RBT do?"
   options:
-    - {text: "Give the supervisor another week", whyWrong: "An unread message is not likely to be read through more waiting."}
-    - {text: "Try reaching the supervisor by phone", correct: true}
-    - {text: "File a complaint about the supervisor", whyWrong: "One missed message calls for a follow-up before anything formal."}
-    - {text: "Offer mealtime tips in the supervisor’s place", whyWrong: "A delay does not make clinical advice part of the RBT’s role."}
+    - {text: "Resend the message and log the attempt", whyWrong: "A second message is likely to sit unread beside the first."}
+    - {text: "Phone the supervisor today", correct: true}
+    - {text: "Report the lapse to the clinical director", whyWrong: "One missed message calls for another try at the supervisor before going above her."}
+    - {text: "Take mealtime data for the next visit", whyWrong: "Data that nobody requested would not get him the call that he has waited a week for."}
   rationale: "Relaying is not finished until the message is received, so she follows up through another approved channel."
 - id: rbt-e1-q12
   level: apply
@@ -196,9 +196,9 @@
   stem: "A teacher’s non-urgent suggestion includes details of a client’s toileting. The supervisor is off site. How should the RBT send it?"
   options:
     - {text: "By personal text, using the client’s initials", whyWrong: "Initials do not make an unapproved channel secure."}
-    - {text: "Through a coworker who will see the supervisor", whyWrong: "The coworker has no need to know, and the message may get garbled."}
-    - {text: "Through the agency’s messaging system", correct: true}
-    - {text: "In the agency’s all-staff chat", whyWrong: "Staff who are not on the case would read it."}
+    - {text: "By personal email, with the name left out", whyWrong: "The details could still identify the client, and the account is not an approved channel."}
+    - {text: "By the agency’s app, with the details in full", correct: true}
+    - {text: "By word of mouth, through a trusted coworker", whyWrong: "The coworker has no need to know, and the message may get garbled."}
   rationale: "Team input travels directly to the supervisor through an approved, private channel."
 - id: rbt-e1-q22
   level: apply

@@ -32,10 +32,10 @@
   vignette: "A client’s aggression has become much more intense this morning, though nobody is hurt and he is now calm. The RBT needs guidance before an afternoon outing. Her supervisor’s voicemail says that he is away until next week."
   stem: "Whom should she contact?"
   options:
-    - {text: "Her supervisor, by email", whyWrong: "He is away, and the answer is needed within hours."}
-    - {text: "The most senior RBT on the case", whyWrong: "Experience does not authorize a technician to give clinical direction."}
-    - {text: "The on-call supervisor", correct: true}
-    - {text: "The local emergency number", whyWrong: "The client is calm and nobody is in danger now."}
+    - {text: "Her own supervisor, by a message marked urgent", whyWrong: "He is away, and the answer is needed within hours."}
+    - {text: "The lead RBT who knows the client best", whyWrong: "Experience does not authorize a technician to give clinical direction."}
+    - {text: "A covering BCBA who has never met the client", correct: true}
+    - {text: "The parent who consented to the behavior plan", whyWrong: "The family should hear about the morning, but clinical direction comes from a supervisor."}
   rationale: "When a question cannot wait and the supervisor is unavailable, the chain of command leads to the designated backup."
 - id: rbt-e2-q05
   level: apply
@@ -49,10 +49,10 @@
 - id: rbt-e2-q06
   level: analyze
   vignette: "Rereading a program, an RBT sees that it calls for a 5-second wait before prompting. For two weeks he has been prompting after 1 second. He switches to 5 seconds at once."
-  stem: "What should he tell the supervisor?"
+  stem: "He reports the error. What else should he tell the supervisor?"
   options:
     - {text: "Which dates were run with the shorter delay", correct: true}
-    - {text: "That he has now corrected a prompting error", whyWrong: "That is true, but it leaves the supervisor unable to tell which data to doubt."}
+    - {text: "What the scores would have been at 5 seconds", whyWrong: "Those trials were never run, so any such figures would be guesses."}
     - {text: "That he has taken the two weeks off the graph", whyWrong: "The data stay in the record, and what to do about them is the supervisor’s call."}
     - {text: "That the client has become prompt dependent", whyWrong: "The client had almost no chance to respond independently, so nothing shows that."}
   rationale: "The supervisor needs to know exactly which data were affected in order to interpret them."
@@ -80,11 +80,11 @@
   vignette: "Page 1 of Ngozi’s new plan says to give a break when she drops her pencil. Page 3 says to keep the task in place when she drops it. Her first session under the plan is tomorrow."
   stem: "How should the RBT settle which to follow?"
   options:
-    - {text: "Go by the behavior’s likely function", whyWrong: "Choosing a procedure from a guess about function is a clinical decision."}
-    - {text: "Try each one and compare the data", whyWrong: "Alternating would reinforce pencil dropping intermittently."}
-    - {text: "Ask the supervising BCBA today", correct: true}
-    - {text: "Match what the other RBT does", whyWrong: "The other RBT has the same contradictory document."}
-  rationale: "A plan that contradicts itself cannot be run as written, so direction is needed before the session."
+    - {text: "Follow the page that matches the function", whyWrong: "Choosing a procedure from a view about function is a clinical decision."}
+    - {text: "Use the less restrictive page and report it", whyWrong: "She would be picking a procedure herself when there is still time to ask."}
+    - {text: "Get a ruling from the plan’s author today", correct: true}
+    - {text: "Ask the lead RBT which page the team uses", whyWrong: "Another technician has the same contradictory document and no authority to settle it."}
+  rationale: "A plan that contradicts itself cannot be run as written, so direction from the supervisor who wrote it is needed before the session."
 - id: rbt-e2-q10
   level: analyze
   figure: {type: line, alt: "Percent correct over 12 sessions: 30, 35, 30, 25, 35, 30, 30, 35, 25, 30, 35, 30.", xLabel: "Sessions", yLabel: "Percent correct", yMax: 100, panels: [{phases: [{label: "Teaching", values: [30, 35, 30, 25, 35, 30, 30, 35, 25, 30, 35, 30]}]}]}
@@ -157,10 +157,10 @@
   vignette: "Midway through a session, an RBT finds that the instructions for a new sorting program stop in the middle of a sentence. She messages her supervisor, who is in a meeting for two hours. The client has six other programs."
   stem: "What should she do in the meantime?"
   options:
-    - {text: "Have the supervisor called out", whyWrong: "An incomplete sorting program poses no risk that justifies the interruption."}
-    - {text: "Borrow another client’s sorting steps", whyWrong: "Those were written for a different learner."}
-    - {text: "Work on the rest of his programs", correct: true}
-    - {text: "End the session and reschedule it", whyWrong: "One blocked program is no reason to lose the other six."}
+    - {text: "Run sorting as far as the steps go", whyWrong: "Half of a procedure may teach errors, and its data would not reflect the program."}
+    - {text: "Run sorting with standard prompts and note it", whyWrong: "A note does not authorize steps that she chose herself."}
+    - {text: "Skip sorting and carry on", correct: true}
+    - {text: "Phone the clinical director for the steps", whyWrong: "An incomplete sorting program poses no risk that justifies going above her supervisor."}
   rationale: "A non-urgent question puts only the affected program on hold."
 - id: rbt-e2-q18
   level: analyze
@@ -176,10 +176,10 @@
   level: apply
   stem: "By phone, a supervisor quickly describes a three-part change to a prompting procedure. What should the RBT do before hanging up?"
   options:
-    - {text: "Ask for the research behind it", whyWrong: "Articles may be interesting, but they will not show whether he heard the steps correctly."}
-    - {text: "Agree to work out the details later", whyWrong: "Filling gaps afterward means guessing at the procedure."}
+    - {text: "Ask her for the rationale behind it", whyWrong: "Knowing why will not show whether he heard the steps correctly."}
+    - {text: "Promise to send her the first day’s data", whyWrong: "By then a misheard step would have been run all day."}
     - {text: "Say the steps back to her", correct: true}
-    - {text: "Offer to train the other staff", whyWrong: "He has not yet confirmed his own understanding, and training is her job."}
+    - {text: "Log the call as a supervision contact", whyWrong: "A phone call is not a face-to-face contact, and logging it checks nothing that he heard."}
   rationale: "Repeating direction back catches misunderstandings while the supervisor is still there to correct them."
 - id: rbt-e2-q20
   level: analyze

@@ -52,10 +52,10 @@
   level: apply
   stem: "A client slept for three hours last night and scores far below normal today. What should happen to today’s data?"
   options:
-    - {text: "Leave them off the graph as unrepresentative", whyWrong: "Dropping bad days hides how sleep relates to his performance."}
-    - {text: "Graph them with a note about his sleep", correct: true}
-    - {text: "Replace them with his weekly average", whyWrong: "That enters numbers that were never observed."}
-    - {text: "Hold them until the supervisor approves", whyWrong: "Accurate data need no approval to be entered."}
+    - {text: "Report them but omit them as an outlier", whyWrong: "Dropping bad days from the graph hides how sleep relates to his performance."}
+    - {text: "Graph them as usual, with a note", correct: true}
+    - {text: "Graph them after a phase change line", whyWrong: "That line marks a change in the program’s conditions, not one poor night."}
+    - {text: "Replace them with a retest once he is rested", whyWrong: "Another day’s scores are a new data point and do not cancel these."}
   rationale: "The scores are real and stay in the record. The note lets others interpret them."
 - id: rbt-e3-q07
   level: analyze
@@ -148,10 +148,10 @@
   level: apply
   stem: "A client’s speech device has a dead battery all session. She makes no requests with it, and her screaming triples. Which note gives the supervisor what is needed?"
   options:
-    - {text: "“Requesting has regressed; 0 requests; 18 screams.”", whyWrong: "She had no way to request, so nothing shows that the skill is lost."}
+    - {text: "“Requesting regressed without device; 18 screams.”", whyWrong: "She had no way to request, so nothing shows that the skill is lost."}
     - {text: "“Device had no power; 0 requests; 18 screams.”", correct: true}
-    - {text: "“Ran all programs; 0 requests; 18 screams.”", whyWrong: "The numbers are misleading when the dead battery is left out."}
-    - {text: "“Very frustrated; 0 requests; 18 screams.”", whyWrong: "This names a feeling and omits the change in her environment."}
+    - {text: "“Equipment issue; 0 requests; screaming increased.”", whyWrong: "A reader cannot tell what failed or how much screaming there was."}
+    - {text: "“Frustrated by dead device; 0 requests; 18 screams.”", whyWrong: "This presents a guess about her feelings as the cause."}
   rationale: "Missing or broken equipment is a variable that changes what the data mean."
 - id: rbt-e3-q17
   level: apply
@@ -205,10 +205,10 @@
   level: apply
   stem: "A client arrives with a scraped knee. He and his mother both say that he fell off his scooter, and there are no other concerns. What should the RBT do?"
   options:
-    - {text: "Report the scrape to child protective services", whyWrong: "A typical injury with a consistent explanation gives no reasonable suspicion."}
-    - {text: "Ask the supervisor to interview the mother", whyWrong: "Nothing here needs investigating, and supervisors are not investigators."}
-    - {text: "Omit it, since it happened at home", whyWrong: "A sore knee may affect the session, and the record should show that he arrived with it."}
-    - {text: "Note the injury and what they said about it", correct: true}
+    - {text: "Report the scrape, as a mandated reporter", whyWrong: "A typical injury with a consistent explanation gives no reasonable suspicion."}
+    - {text: "Confirm the account with the client alone", whyWrong: "Nothing here needs investigating, and technicians are not investigators."}
+    - {text: "Record “injured in a scooter fall” as observed", whyWrong: "The RBT saw the scrape and not the fall, so the cause needs its source."}
+    - {text: "Note the scrape and quote their account", correct: true}
   rationale: "Injuries seen on arrival are documented factually, with the explanation attributed to its source."
 - id: rbt-e3-q23
   level: apply

@@ -150,7 +150,7 @@
     - {text: "The last score, marked as carried over", whyWrong: "Carrying a score forward invents a measurement."}
     - {text: "No score for today’s session", correct: true}
     - {text: "A score from miming the steps", whyWrong: "Pretend brushing is a different task from the one in the program."}
-  rationale: "Departures from the plan are stated plainly, so that a gap is not mistaken for performance."
+  rationale: "A program that was not run yields no data. Leaving it unscored keeps the gap from being mistaken for performance."
 - id: rbt-e4-q17
   level: apply
   stem: "Which statement is outside what an RBT should write in a session note?"
@@ -193,10 +193,10 @@
   vignette: "Amias hit his RBT seven times today and also tied his shoes alone for the first time. His parents read each note and have been discouraged lately."
   stem: "What should the note report?"
   options:
-    - {text: "The shoe tying and “a few rough moments”", whyWrong: "A euphemism hides both the behavior and its count."}
-    - {text: "The shoe tying, with hits told to the BCBA", whyWrong: "A spoken report leaves the written record incomplete."}
-    - {text: "The shoe tying and all seven of the hits", correct: true}
-    - {text: "The hits, with the shoes left until mastery", whyWrong: "A first independent success is a fact of this session too."}
+    - {text: "“Tied shoes unaided; some aggression occurred.”", whyWrong: "A vague label hides both what he did and how often."}
+    - {text: "“Tied shoes unaided; behavior discussed with BCBA.”", whyWrong: "A spoken report leaves the written record incomplete."}
+    - {text: "“Tied shoes unaided; hit RBT 7 times.”", correct: true}
+    - {text: "“Mastered shoe tying; hit 7 times.”", whyWrong: "One independent success does not show that a mastery criterion was met."}
   rationale: "Notes are complete and accurate regardless of how a reader may feel."
 - id: rbt-e4-q22
   level: analyze

@@ -22,10 +22,10 @@
   vignette: "Augustin, 45, is dressing for a walk in mild weather. He picks a striped shirt and plaid shorts. His goal is to dress independently, and his RBT thinks that the clothes clash."
   stem: "Which response best supports self-determination?"
   options:
-    - {text: "Offering him two outfits that match", whyWrong: "This looks like a choice but overrides the one that he just made."}
-    - {text: "Asking his sister what she prefers", whyWrong: "His clothes are his own decision."}
-    - {text: "Suggesting a matching goal to the BCBA", whyWrong: "This turns the RBT’s taste into a treatment target."}
-    - {text: "Going for the walk in what he picked", correct: true}
+    - {text: "Offering him a choice of two matching outfits", whyWrong: "This looks like a choice but overrides the one that he just made."}
+    - {text: "Asking for his assent to swap the shirt", whyWrong: "Agreeing to the RBT’s preference is not the same as acting on his own."}
+    - {text: "Praising him and suggesting a matching goal", whyWrong: "This turns the RBT’s taste into a treatment target."}
+    - {text: "Setting out with no comment on the clothes", correct: true}
   rationale: "People are entitled to make harmless choices that others would not make."
 - id: rbt-f1-q04
   level: analyze

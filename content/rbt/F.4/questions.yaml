@@ -61,10 +61,10 @@
   vignette: "Barnaby’s supervisor is coming to observe for an hour. Most of his client’s programs go smoothly, but the shoe-tying program often ends in errors. It is normally run during that hour."
   stem: "How should Barnaby handle shoe tying during the visit?"
   options:
-    - {text: "Run it the way that he ordinarily does", correct: true}
-    - {text: "Describe it to his supervisor instead", whyWrong: "He cannot describe errors that he does not know he is making."}
-    - {text: "Add prompts to help it go smoothly", whyWrong: "The supervisor would then be seeing a different procedure."}
-    - {text: "Save it until he has improved at it", whyWrong: "Improvement is least likely with no feedback."}
+    - {text: "Run it as usual, errors and all", correct: true}
+    - {text: "Run it errorlessly, with extra prompts", whyWrong: "The supervisor would then be seeing a different procedure from the written one."}
+    - {text: "Review its data with her in place of running it", whyWrong: "Scores cannot show mistakes that he does not know he is making."}
+    - {text: "Rehearse it with the client just before she comes", whyWrong: "A warm-up would hide the typical performance that she needs to see."}
   rationale: "Observation helps only if the supervisor sees typical performance, especially on difficult programs."
 - id: rbt-f4-q08
   level: recall
@@ -78,12 +78,12 @@
 - id: rbt-f4-q09
   level: apply
   vignette: "A supervisor watches a session on March 3 and takes careful notes. On April 14 she meets privately with the RBT, names two things that he did well and shows him exactly how to fix one prompting error."
-  stem: "What would most improve this feedback?"
+  stem: "Which quality of effective feedback was missing?"
   options:
-    - {text: "Making it more specific", whyWrong: "She already named particular behaviors and demonstrated the fix."}
-    - {text: "Adding more praise to it", whyWrong: "She gave two positives for one correction."}
-    - {text: "Delivering it much sooner", correct: true}
-    - {text: "Sharing it at a team meeting", whyWrong: "Corrections are better given in private, as she did."}
+    - {text: "Specificity", whyWrong: "She named particular behaviors and demonstrated the fix."}
+    - {text: "Balance", whyWrong: "She gave two positives along with one correction."}
+    - {text: "Immediacy", correct: true}
+    - {text: "Objectivity", whyWrong: "Her comments came from notes on what she had watched."}
   rationale: "The RBT practiced the error for six more weeks. Feedback works best soon after the performance."
 - id: rbt-f4-q10
   level: apply

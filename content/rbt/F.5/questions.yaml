@@ -3,10 +3,10 @@
   vignette: "An RBT learns that her cousin’s son has started at her clinic with a different team. She opens his file to see how he is doing. She changes nothing and tells no one."
   stem: "Has she violated his privacy?"
   options:
-    - {text: "No, she did not disclose what she read", whyWrong: "Improper access is a violation even with no disclosure."}
-    - {text: "No, her login gave her access to the file", whyWrong: "Being able to open a record is not the same as being authorized to."}
-    - {text: "Yes, unless she tells her supervisor later", whyWrong: "Reporting it is right, but that does not undo the violation."}
-    - {text: "Yes, she had no professional reason to look", correct: true}
+    - {text: "No, privacy is breached by disclosure", whyWrong: "Improper access is a violation even with no disclosure."}
+    - {text: "No, clinic staff share one duty of confidentiality", whyWrong: "Working for the same clinic does not authorize her to read another team’s records."}
+    - {text: "Yes, she needed her cousin’s spoken permission", whyWrong: "A relative’s say-so would not give her a role on the case or a right to use the clinic’s records."}
+    - {text: "Yes, she had no work reason to look", correct: true}
   rationale: "Client information may be used only as needed for one’s own work."
 - id: rbt-f5-q02
   level: apply
@@ -23,19 +23,19 @@
   vignette: "A client collapses during an outing. A paramedic asks the RBT about his medical conditions and medications. The RBT knows both, and no release names emergency services."
   stem: "What should the RBT do?"
   options:
-    - {text: "Phone the guardian for consent first", whyWrong: "Emergency care does not have to wait for permission."}
-    - {text: "Refer the paramedic to the supervisor", whyWrong: "That delays facts that the RBT has and the paramedic needs now."}
-    - {text: "Answer both of the questions at once", correct: true}
-    - {text: "Give his name and age but nothing else", whyWrong: "Conditions and medications are exactly what is necessary for his treatment."}
+    - {text: "Get the guardian’s verbal consent, then answer", whyWrong: "Emergency care does not have to wait for permission."}
+    - {text: "Put the supervisor on the phone to answer", whyWrong: "That delays facts that the RBT has and the paramedic needs now."}
+    - {text: "Answer both questions in full", correct: true}
+    - {text: "Name the conditions alone, as the minimum necessary", whyWrong: "His medications are just as necessary for treating him safely."}
   rationale: "Information needed for emergency treatment may be shared without a release."
 - id: rbt-f5-q04
   level: apply
   stem: "On Friday evening, an RBT realizes that she left a folder of named data sheets on a bus. The transit lost-and-found opens on Monday. When should she tell her agency?"
   options:
-    - {text: "On the evening that she finds out", correct: true}
-    - {text: "After checking with the lost-and-found", whyWrong: "The records are exposed all weekend, whether or not they turn up."}
-    - {text: "After apologizing to the family", whyWrong: "The agency needs to know first and will direct how families are notified."}
-    - {text: "At her next supervision meeting", whyWrong: "Legal deadlines may be running in the meantime."}
+    - {text: "That evening, before the loss is confirmed", correct: true}
+    - {text: "On Monday, if the folder has not turned up", whyWrong: "The records are exposed all weekend, whether or not they turn up."}
+    - {text: "As soon as she has notified the families", whyWrong: "The agency needs to know first and will direct how families are notified."}
+    - {text: "Within the 30 days allowed for self-reports", whyWrong: "That period concerns reports to the board, and the agency has to act on a breach at once."}
   rationale: "A possible breach is reported as soon as it is discovered."
 - id: rbt-f5-q05
   level: analyze

@@ -12,10 +12,10 @@
   vignette: "Ysolde’s parents cannot find a sitter who understands her needs. They ask her RBT to babysit on Saturday night. The area has several respite agencies."
   stem: "Which reply is best?"
   options:
-    - {text: "“I can’t take payment, but I could do it as a favor to you.”", whyWrong: "An unpaid favor is still a second role."}
-    - {text: "“I can, if we agree that I won’t run any programs.”", whyWrong: "Leaving out therapy is what makes it a separate, personal role."}
-    - {text: "“I’m busy this Saturday, but ask me another time.”", whyWrong: "An excuse sets no boundary and invites the next request."}
-    - {text: "“I can’t, but my supervisor may know of other options.”", correct: true}
+    - {text: "“I can as a favor, since being paid would be a conflict.”", whyWrong: "An unpaid favor is still a second role."}
+    - {text: "“I can, once my supervisor has put limits in writing.”", whyWrong: "Written limits are for overlaps that cannot be avoided, and respite care is available."}
+    - {text: "“I can’t, but her other RBT may be free that night.”", whyWrong: "That hands the same multiple relationship to a coworker."}
+    - {text: "“I can’t, but my supervisor may know of someone.”", correct: true}
   rationale: "Babysitting is an avoidable multiple relationship. The RBT declines clearly and helps the family toward a proper source."
 - id: rbt-f7-q03
   level: apply
