@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '../../core/time/dates';
 import type { TestServer } from '../support/testServer';
-import { button } from './support/account';
+import { button, heading, rowsOf } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { heading, letPass, logged, openMock, rowsOf } from './support/mocks';
+import { letPass, logged, openMock } from './support/mocks';
 
 async function hideFor(page: Page, server: TestServer, time: number) {
   const become = (state: string) =>

@@ -1,7 +1,7 @@
 import { SECOND } from '../../core/time/dates';
-import { button } from './support/account';
+import { button, heading, rowsOf } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { heading, letPass, logged, openMock, rowsOf, submit } from './support/mocks';
+import { letPass, logged, openMock, submit } from './support/mocks';
 
 test('Acceptance check 3: with the month’s full mock used, the quota message appears and a quick mock still starts', async ({
   page,

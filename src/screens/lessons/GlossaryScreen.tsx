@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { GlossaryTerm } from '../../../core/content/schema';
@@ -11,7 +11,6 @@ import { Header } from '../../components/Header';
 import { Page } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { announce } from '../../hooks/announce';
 import { useCourse } from '../../hooks/useStudyDay';
 import { radius, space } from '../../theme';
 import { SearchedList } from './SearchedList';
@@ -30,10 +29,6 @@ export default function GlossaryScreen() {
   const [opened, setOpened] = useState<GlossaryTerm>();
   const everything = useMemo(() => alphabetical(glossary), [glossary]);
   const terms = matches ?? everything;
-
-  useEffect(() => {
-    if (matches) announce(t('lessons.glossary.count', { count: matches.length }));
-  }, [matches, t]);
 
   return (
     <Page

@@ -1,5 +1,5 @@
 import BookA from 'lucide-react-native/icons/book-a';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Domain, Lesson } from '../../../core/content/schema';
@@ -12,7 +12,6 @@ import { Page } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { announce } from '../../hooks/announce';
 import { useStudyDay } from '../../hooks/useStudyDay';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
@@ -23,10 +22,6 @@ import { useSearch } from './useSearch';
 export default function LessonsScreen({ navigation }: ScreenProps<'Lessons'>) {
   const { t } = useTranslation();
   const { field, query, matches, indexing } = useSearch(lessonSearch);
-
-  useEffect(() => {
-    if (matches) announce(t('lessons.found', { count: matches.length }));
-  }, [matches, t]);
 
   return (
     <Page

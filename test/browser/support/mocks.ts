@@ -4,13 +4,8 @@ import { optionOrder } from '../../../core/study/practice';
 import type { MockKind } from '../../../core/wire/fields';
 import type { StartedMock } from '../../../core/wire/mocks';
 import type { TestLearner, TestServer } from '../../support/testServer';
-import { button } from './account';
+import { button } from './find';
 import { expect } from './fixtures';
-
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-export const rowsOf = (page: Page, name: string) =>
-  page.getByRole('list', { name }).getByRole('listitem');
 
 export async function letPass(page: Page, server: TestServer, time: number) {
   server.clock.advance(time);

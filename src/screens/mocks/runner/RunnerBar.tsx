@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { memo, useLayoutEffect, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -11,25 +12,34 @@ import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { space } from '../../../theme';
 
-interface RunnerBarProps {
+interface Place {
   first: boolean;
   last: boolean;
   flagged: boolean;
+}
+
+interface Handlers {
   onPrevious: () => void;
   onFlag: () => void;
   onGrid: () => void;
   onNext: () => void;
 }
 
-export function RunnerBar({
+/** The handlers change with each question, but the bar rarely does, so they reach it by ref. */
+export function RunnerBar({ first, last, flagged, ...latest }: Place & Handlers) {
+  const handlers = useRef(latest);
+  useLayoutEffect(() => {
+    handlers.current = latest;
+  });
+  return <Bar first={first} last={last} flagged={flagged} handlers={handlers} />;
+}
+
+const Bar = memo(function Bar({
   first,
   last,
   flagged,
-  onPrevious,
-  onFlag,
-  onGrid,
-  onNext,
-}: RunnerBarProps) {
+  handlers,
+}: Place & { handlers: RefObject<Handlers> }) {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
@@ -37,7 +47,7 @@ export function RunnerBar({
         icon={ArrowLeft}
         label={t('mocks.runner.previous')}
         disabled={first}
-        onPress={onPrevious}
+        onPress={() => handlers.current.onPrevious()}
       />
       <Tool
         icon={Flag}
@@ -45,18 +55,22 @@ export function RunnerBar({
         role="checkbox"
         aria-checked={flagged}
         lit={flagged}
-        onPress={onFlag}
+        onPress={() => handlers.current.onFlag()}
       />
-      <Tool icon={LayoutGrid} label={t('mocks.runner.questions')} onPress={onGrid} />
+      <Tool
+        icon={LayoutGrid}
+        label={t('mocks.runner.questions')}
+        onPress={() => handlers.current.onGrid()}
+      />
       <Button
         guarded
         label={t(last ? 'mocks.runner.finish' : 'mocks.runner.next')}
-        onPress={onNext}
+        onPress={() => handlers.current.onNext()}
         style={styles.next}
       />
     </Row>
   );
-}
+});
 
 interface ToolProps extends TouchableProps {
   icon: LucideIcon;
