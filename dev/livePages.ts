@@ -12,8 +12,8 @@ export async function serveLivePages(app: FastifyInstance): Promise<void> {
       server: { middlewareMode: true, hmr: { server: app.server } },
     });
   const apps = {
-    web: await start('web', 'dev/web/vite.config.ts'),
-    admin: await start('admin', 'admin/vite.config.ts'),
+    web: await start('web', 'dev/web/vite.config.mts'),
+    admin: await start('admin', 'admin/vite.config.mts'),
   };
 
   app.addHook('preClose', () => Promise.all([apps.web.close(), apps.admin.close()]));

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const CONFIGS = { web: 'dev/web/vite.config.ts', admin: 'admin/vite.config.ts' };
+const CONFIGS = { web: 'dev/web/vite.config.mts', admin: 'admin/vite.config.mts' };
 
 /** Builds the pages as for release, but from the dev entry, which hands in the local store. Set PAGES to reuse a build. */
 export default function buildPages() {

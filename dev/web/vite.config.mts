@@ -1,5 +1,5 @@
 import { defineConfig } from 'vite';
-import webConfig from '../../web/vite.config';
+import webConfig from '../../web/vite.config.mts';
 
 export default defineConfig(env => ({
   ...webConfig(env),

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, mergeConfig } from 'vite';
-import { baseConfig } from '../web/vite.config';
+import { baseConfig } from '../web/vite.config.mts';
 
 export default defineConfig(({ mode }) =>
   mergeConfig(baseConfig(mode), {

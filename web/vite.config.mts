@@ -2,8 +2,6 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { API_PATH } from '../core/wire/paths';
-import { palettes } from '../src/theme/palette';
 
 const SOURCES = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...SOURCES.map(extension => `.web${extension}`), ...SOURCES, '.json'];
@@ -24,6 +22,9 @@ export const baseConfig = (mode: string): UserConfig => ({
   build: { emptyOutDir: true, rolldownOptions: bundling },
 });
 
+/** The header band of the light theme. */
+const BAND = '#FFF176';
+
 const installable = () =>
   VitePWA({
     injectRegister: false,
@@ -31,8 +32,8 @@ const installable = () =>
       name: 'Celerate',
       short_name: 'Celerate',
       description: 'RBT and BCBA exam prep',
-      theme_color: palettes.light.band,
-      background_color: palettes.light.band,
+      theme_color: BAND,
+      background_color: BAND,
       icons: [
         { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
         { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
@@ -41,7 +42,7 @@ const installable = () =>
     },
     workbox: {
       globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
-      navigateFallbackDenylist: [API_PATH, /^\/(admin|dev|\.well-known)\b/],
+      navigateFallbackDenylist: [/^\/(admin|dev|health|\.well-known)\b/],
       clientsClaim: true,
     },
   });
