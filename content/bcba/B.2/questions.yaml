@@ -68,10 +68,10 @@
 - id: bcba-b2-q08
   level: analyze
   vignette: "Dov is learning to find exits. He now walks toward red EXIT signs of several sizes and typefaces, including ones that he has never seen. His new workplace marks its exits with a green picture of a running figure."
-  stem: "What should his analyst expect of the new sign?"
+  stem: "What should his analyst expect of the green sign?"
   options:
-    - {text: "It will need teaching, as the signs form a feature class", whyWrong: "Members of a feature class look alike, and the picture shares neither color nor letters with the rest."}
-    - {text: "It will work untaught, as the signs form a response class", whyWrong: "A response class groups behaviors, and signs are stimuli."}
-    - {text: "It will need teaching, as the signs form an arbitrary class", correct: true}
-    - {text: "It will work untaught, as the signs form a functional class", whyWrong: "They serve one purpose for other people, but the picture has acquired no function for Dov."}
+    - {text: "It will need teaching, as it is in a feature class with the red ones", whyWrong: "The red signs form a feature class among themselves, but the picture shares neither their color nor their letters."}
+    - {text: "It will work untaught, as it is in a response class with the red ones", whyWrong: "A response class groups behaviors, and signs are stimuli."}
+    - {text: "It will need teaching, as it is in an arbitrary class with the red ones", correct: true}
+    - {text: "It will work untaught, as it is in a functional class with the red ones", whyWrong: "They serve one purpose for other people, but the picture has acquired no function for Dov."}
   rationale: "The pictogram shares no defining feature with the trained signs. It is related to them only by convention, so resemblance will not carry the response."

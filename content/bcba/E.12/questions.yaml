@@ -1,9 +1,9 @@
 - id: bcba-e12-q01
   level: analyze
-  vignette: "A BCBA is certified and holds a license in the state where she lives. A client’s family moves permanently to another state that also licenses behavior analysts. They ask her to continue parent coaching by video, and their insurer is willing to pay."
+  vignette: "A BCBA is certified and holds a license in the state where she lives, which allows telehealth. A client’s family moves permanently to another state that also licenses behavior analysts. They ask her to continue parent coaching by video, and their insurer is willing to pay."
   stem: "What must she establish before continuing?"
   options:
-    - {text: "That her own state’s license permits services by video", whyWrong: "Her home license does not govern practice with a client located elsewhere."}
+    - {text: "That her own state’s license permits services by video", whyWrong: "Her own state already allows telehealth, and its license cannot authorize practice in another state."}
     - {text: "That the insurer’s approval has been confirmed in writing", whyWrong: "Willingness to pay is not legal permission to practice."}
     - {text: "That she is authorized to practice in the family’s new state", correct: true}
     - {text: "That her national certification is in good standing", whyWrong: "Certification does not replace a license where one is required."}

@@ -3,7 +3,7 @@
 - {term: "Telehealth", aliases: [], definition: "Delivery of clinical services at a distance by video or other communication technology."}
 - {term: "Jurisprudence", aliases: [], definition: "In licensing, knowledge of the laws and rules that govern practice in a particular state."}
 - {term: "Credentialing", aliases: [], definition: "A funder’s process of verifying a provider’s qualifications and approving them to serve its members."}
-- {term: "Self-reporting", aliases: [], definition: "A certificant’s duty to tell the board about critical events, such as criminal charges or professional discipline, within 30 days."}
+- {term: "Self-reporting", aliases: [], definition: "A certificant’s duty to tell the board about critical events, such as certain criminal charges or professional discipline, within 30 days."}
 - {term: "Mandated reporter", aliases: [], definition: "A person required by law to tell the authorities of a reasonable suspicion of abuse or neglect."}
 - {term: "Medical necessity", aliases: [], definition: "A funder’s standard that a service be needed to treat a diagnosed condition and be suitable in type and amount."}
 - {term: "Prior authorization", aliases: ["Preauthorization"], definition: "A funder’s advance approval of a specified amount of service for a specified period."}

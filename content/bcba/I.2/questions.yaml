@@ -41,7 +41,7 @@
   level: apply
   stem: "A BCBA whose whole career has been in early intervention is asked to supervise a trainee whose fieldwork will be a factory safety program. What is the best response?"
   options:
-    - {text: "Decline, as fieldwork must serve clients with disabilities", whyWrong: "Fieldwork may involve any people for whom behavior-analytic services are appropriate, including employees."}
+    - {text: "Decline, as fieldwork must serve clients with disabilities", whyWrong: "Fieldwork clients need not have a disability, so a factory’s employees can qualify."}
     - {text: "Accept, as the same principles apply in every setting", whyWrong: "The principles are general, but she could not judge methods and risks that she has never met."}
     - {text: "Accept, as long as the contract discloses her background", whyWrong: "Disclosure does not create supervisory competence."}
     - {text: "Decline, as she lacks experience in that kind of work", correct: true}

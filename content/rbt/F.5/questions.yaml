@@ -26,7 +26,7 @@
     - {text: "Get the guardian’s verbal consent, then answer", whyWrong: "Emergency care does not have to wait for permission."}
     - {text: "Put the supervisor on the phone to answer", whyWrong: "That delays facts that the RBT has and the paramedic needs now."}
     - {text: "Answer both questions in full", correct: true}
-    - {text: "Name the conditions alone, as the minimum necessary", whyWrong: "His medications are just as necessary for treating him safely."}
+    - {text: "Name the conditions alone, as the minimum necessary", whyWrong: "HIPAA’s minimum necessary standard does not limit what a treating provider is told, and his medications matter for safe care."}
   rationale: "Information needed for emergency treatment may be shared without a release."
 - id: rbt-f5-q04
   level: apply

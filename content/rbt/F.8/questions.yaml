@@ -83,7 +83,7 @@
     - {text: "Accidental reinforcement", whyWrong: "The rule is about professional judgment, not about effects on target behavior."}
     - {text: "Multiple relationships", correct: true}
     - {text: "Billing fraud", whyWrong: "A gift involves no false claim to a funder."}
-  rationale: "Gifts can lead to conflicts of interest and multiple relationships."
+  rationale: "A gift can add a personal tie to the professional one. The code names that risk, along with conflicts of interest."
 - id: rbt-f8-q10
   level: apply
   stem: "A new client’s family mentions that they always honor teachers with generous presents at Lunar New Year, three months away. When is it best for the RBT to explain her gift rules?"
