@@ -56,7 +56,8 @@ export function createHttpSession({ baseUrl, tokens, cookie }: HttpOptions) {
 
   function sendAs(userId: string): Send {
     return async (request, reply) => {
-      function sendWith(held: Tokens | null) {
+      // Another learner's session is renewed like an expired one: a second tab may have signed in since.
+      async function sendWith(held: Tokens | null) {
         if (held?.userId !== userId) throw new Refusal(401, 'unauthorized', 'Sign in to continue.');
         return send(
           {
