@@ -1,10 +1,12 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { streakAt } from '../../core/account/streak';
+import { mockItems } from '../../core/mocks/items';
 import { buildDailySet } from '../../core/study/dailyTen';
 import { dateAt } from '../../core/time/calendar';
-import { DAY, HOUR, MINUTE } from '../../core/time/dates';
+import { DAY, HOUR, MINUTE, SECOND } from '../../core/time/dates';
 import { CourseCopy } from '../../src/services/course/CourseCopy';
 import { documentsIn } from '../../src/services/storage/documents';
+import { Replica } from '../../src/services/sync/Replica';
 import { attemptAt } from '../support/entries';
 import { memoryStorage } from '../support/memoryStorage';
 import { startTestServer } from '../support/testServer';
@@ -167,6 +169,25 @@ test('a wrong clock is corrected, and setting it back reaches no earlier day’s
   expect((await phone.sync()).notCounted).toEqual([id]);
 });
 
+test('a slow reply does not set the clock back, so a changed mock answer stays changed', async () => {
+  const learner = await server.learner();
+  const { body: mock } = await learner.call('POST /mocks', { kind: 'quick' });
+  const phone = await device(server, learner);
+  const { id: questionId, options } = catalog.question(mock.questionIds[0]);
+  const choose = ({ id }) =>
+    phone.enter('mockSteps', { mockId: mock.id, questionId, chosenId: id });
+  phone.clockError = 10 * SECOND;
+  await phone.syncOver(async send => {
+    const reply = await send();
+    server.clock.advance(20 * SECOND);
+    choose(options[0]);
+    server.clock.advance(30 * SECOND);
+    return reply;
+  });
+  choose(options[1]);
+  expect(mockItems(phone.ledger.mocks.get(mock.id))[0].chosenId).toBe(options[1].id);
+});
+
 test('a mock that expired on one device is scored again when another’s answers arrive', async () => {
   const learner = await server.learner();
   const { body: mock } = await learner.call('POST /mocks', { kind: 'quick' });
@@ -216,6 +237,27 @@ describe.each(['{"start":0,"reco', '{"start":0,"since":"0","remaining":0,"record
     });
   },
 );
+
+test('a cache that storage refuses to read is fetched again without touching the outbox', async () => {
+  const learner = await server.learner({ days: 3 });
+  const phone = await device(server, learner);
+  phone.rate(flashcards[0]);
+  await phone.restart();
+  const getMany = (keys: string[]) =>
+    keys.some(key => key.startsWith('cache/'))
+      ? Promise.reject(new Error('Failed to read large IndexedDB value'))
+      : phone.storage.getMany(keys);
+
+  const replica = await Replica.open({
+    userId: learner.userId,
+    storage: { ...phone.storage, getMany },
+    clock: { now: server.clock.now, timezone: () => phone.zone },
+    backend: phone.backend.as(learner.userId),
+  });
+  expect(replica.view.unsent).toHaveLength(1);
+  await replica.sync();
+  expect(replica.view.ledger.standing.xp).toBe(phone.ledger.standing.xp);
+});
 
 test('the course download shows progress, and resumes after the last stored piece', async () => {
   const learner = await server.learner();

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import { LOG_START, positionAfter } from '../../../core/ledger/cursor';
 import { emptyLedger, withRecords, type Ledger } from '../../../core/ledger/ledger';
 import type { LogRecord } from '../../../core/wire/records';
@@ -45,9 +45,8 @@ export class LogCache {
   has = (id: string) => this.ids.has(id);
 
   async load(): Promise<void> {
-    const pages = await this.documents.readFolder<Page>(this.folder);
-    const [damage] = attempt(() => {
-      const { start, records } = joinPages(pages);
+    const [damage] = await attemptAsync(async () => {
+      const { start, records } = joinPages(await this.documents.readFolder<Page>(this.folder));
       this.append(records);
       this.tail = { start, records: records.slice(start) };
       this.savedEnd = this.end;

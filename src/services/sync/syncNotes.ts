@@ -1,4 +1,5 @@
 import { v4 as newId } from 'uuid';
+import { SECOND } from '../../../core/time/dates';
 import type { Entry } from '../../../core/wire/entries';
 
 export interface RefusedEntry {
@@ -26,6 +27,9 @@ export const newSyncNotes = (): SyncNotes => ({
   refused: [],
 });
 
+/** More, and an answer could be dated before the one that it changes. */
+const MAX_OVERCORRECTION = SECOND;
+
 /**
  * The server read its clock somewhere in the round trip, so a slow reply alone moves nothing.
  * A correction errs toward the past, since the server believes no time in the future.
@@ -37,6 +41,8 @@ export function withServerTime(
   receivedAt: number,
 ): SyncNotes {
   const onDeviceClock = serverTime - notes.clockOffset;
-  const agrees = sentAt <= onDeviceClock && onDeviceClock <= receivedAt;
-  return agrees ? notes : { ...notes, clockOffset: serverTime - receivedAt };
+  const isAhead = onDeviceClock < sentAt;
+  if (!isAhead && onDeviceClock <= receivedAt) return notes;
+  const readAt = isAhead ? Math.min(receivedAt, sentAt + MAX_OVERCORRECTION) : receivedAt;
+  return { ...notes, clockOffset: serverTime - readAt };
 }
