@@ -6,6 +6,7 @@ import { LIMITS } from '../core/wire/limits';
 import { api } from './api';
 import { keepHouse } from './housekeeping';
 import { sendError } from './http/errors';
+import { allowEmptyJson } from './http/jsonBodies';
 import { logRequest, logSerializers } from './http/logging';
 import { securityHeaders } from './http/securityHeaders';
 import type { Services } from './services';
@@ -24,6 +25,7 @@ export function buildServer(
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
+  allowEmptyJson(app);
   app.addHook('onRequest', securityHeaders(services));
   app.addHook('onResponse', logRequest);
   app.register(cookie);

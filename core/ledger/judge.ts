@@ -3,7 +3,7 @@ import { ALLOWANCES } from '../account/allowances';
 import { planOf, wasPaidAt } from '../account/entitlement';
 import type { Catalog } from '../content/catalog';
 import type { Question } from '../content/schema';
-import { deadlineOf, mockIn } from '../mocks/mock';
+import { deadlineOf, mockIn, mockServing } from '../mocks/mock';
 import { scoreMock } from '../mocks/scoring';
 import { Refusal } from '../refusal';
 import { dailyQuestion } from '../study/dailyQuestion';
@@ -81,16 +81,12 @@ function believedSource(
 function judgeAttempt(item: EntryItem<'attempts'>, context: Context): LogRecord | null {
   const { books, catalog, now } = context;
   const { id, questionId, chosenId, answeredAt } = item;
-  if (item.source === 'mock') {
-    const mock = [...books.mocks.values()].find(
-      each => !each.result && each.questionIds.includes(questionId),
-    );
-    if (mock)
-      return judgeMockStep({ id, mockId: mock.id, questionId, chosenId, answeredAt }, context);
-  }
+  const at = boundedTime(answeredAt, context);
+  const mock = item.source === 'mock' && mockServing(books, questionId, at);
+  if (mock)
+    return judgeMockStep({ id, mockId: mock.id, questionId, chosenId, answeredAt }, context);
   const question = questionWithOption(catalog, questionId, chosenId);
   const { calendar, paidPeriods } = books.standing;
-  const at = boundedTime(answeredAt, context);
   const date = dateAt(calendar, at);
   const origin = believedSource(item, question, date, context);
   const plan = wasPaidAt(paidPeriods, at) ? 'pro' : planOf(paidPeriods, now);

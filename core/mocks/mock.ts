@@ -42,6 +42,17 @@ export const openMockOf = (books: Books, kind: MockKind, track: Track) =>
     mock => !mock.result && mock.kind === kind && mock.track === track,
   );
 
+/** The mock that was asking a question at that time or, failing that, an open one that holds it. */
+export function mockServing(books: Books, questionId: string, at: number): Mock | undefined {
+  const latestFirst = [...books.mocks.values()]
+    .filter(mock => mock.questionIds.includes(questionId))
+    .sort((a, b) => b.startedAt - a.startedAt);
+  return (
+    latestFirst.find(mock => mock.startedAt <= at && at <= deadlineOf(mock)) ??
+    latestFirst.find(mock => !mock.result)
+  );
+}
+
 /** By question; one that was never touched has no row. For each of its fields the latest step wins. */
 export function answerSheet(mock: Mock): Map<string, SheetRow> {
   const sheet = new Map<string, SheetRow>();

@@ -9,13 +9,14 @@ import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 
 function needsOf(entries: Entry[]): Needs {
+  // The app sends a mock's answers as steps. Sent as attempts, they do not name their mock.
   const claimsMock = entries.some(
     entry => entry.part === 'attempts' && entry.item.source === 'mock',
   );
   return {
     since: Math.min(...entries.map(entry => answeredAtOf(entry) ?? Infinity)),
     mockIds: entries.flatMap(({ item }) => ('mockId' in item ? item.mockId : [])),
-    mocks: claimsMock ? 'open' : undefined,
+    mocks: claimsMock ? 'all' : undefined,
     recordIds: entries.map(({ item }) => item.id),
   };
 }

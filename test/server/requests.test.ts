@@ -89,6 +89,15 @@ test('bad items are rejected one by one, and a learner’s text is kept as typed
   expect([body.accepted.length, body.profile.xp, body.records.at(-1).note]).toEqual([2, 10, note]);
 });
 
+test('nothing is dated before the account existed, so a past date holds no spare quota', async () => {
+  const attempts = catalog.questions
+    .slice(0, 21)
+    .map((question, days) => attemptAt(server.clock.now() - (days + 1) * DAY, question));
+  const { body } = await (await server.account()).call('POST /sync', { attempts });
+  expect(body.notCounted).toHaveLength(1);
+  expect(isoTime(body.records[0].at)).toBe(body.profile.createdAt);
+});
+
 test('a mock submitted over the API is scored once, with late answers left out', async () => {
   const inTime = mock.questionIds.slice(0, 17);
   const answeredAt = Object.fromEntries(inTime.map(id => [id, mock.startedAt]));
@@ -105,6 +114,42 @@ test('a mock submitted over the API is scored once, with late answers left out',
     profile: { xp: 170 },
     counters: { questionsUsed: 0 },
   });
+});
+
+test('a mock’s answers sent as attempts after it closed are neither doubled nor charged', async () => {
+  const sitter = await server.learner();
+  const start = async kind => (await sitter.call('POST /mocks', { kind })).body;
+  const sendAsAttempts = async ({ questionIds }, time) => {
+    const attempts = questionIds.map(id =>
+      attemptAt(time, catalog.question(id), { source: 'mock' }),
+    );
+    return (await sitter.call('POST /sync', { attempts })).body;
+  };
+  const [submitted, expired] = [await start('quick'), await start('starter')];
+  await sitter.call(`POST /mocks/${submitted.id}/submit`, {
+    answers: keysFor(submitted.questionIds),
+  });
+  server.clock.advance(HOUR);
+  await sitter.call(`POST /mocks/${expired.id}/submit`, {});
+
+  expect(await sendAsAttempts(submitted, submitted.startedAt)).toMatchObject({
+    profile: { xp: 250 },
+    notCounted: [],
+  });
+  const late = await sendAsAttempts(expired, expired.startedAt);
+  expect([late.profile.xp, late.records.at(-1).score]).toEqual([500, 100]);
+  // Given after the mock, they are practice.
+  expect((await sendAsAttempts(expired, server.clock.now())).notCounted).toHaveLength(5);
+});
+
+test('a client that labels every request as JSON needs no body where none is asked for', async () => {
+  const { sessionToken } = await (await server.account()).session();
+  const headers = { authorization: `Bearer ${sessionToken}`, 'content-type': 'application/json' };
+  expect((await server.call('POST /mocks', undefined, headers)).status).toBe(400);
+  const broken = await server.app.inject({ method: 'POST', url: '/sync', headers, body: '{' });
+  expect(broken.statusCode).toBe(400);
+  expect((await server.call('DELETE /account', undefined, headers)).status).toBe(204);
+  expect((await server.call('POST /auth/sign-out', undefined, headers)).status).toBe(204);
 });
 
 test('a receipt unlocks one account, and none where no verifier is installed', async () => {
