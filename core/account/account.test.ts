@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { catalog as wholeCourse } from '../../test/support/course';
 import { attemptAt } from '../../test/support/entries';
 import { ledgerLearner } from '../../test/support/ledgers';
 import { append } from '../ledger/journal';
@@ -118,6 +119,30 @@ describe('quota and XP', () => {
       counted: false,
       at: learner.now,
     });
+  });
+
+  test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    'a move to %s that is reported late leaves a day already charged as it is',
+    timezone => {
+      const learner = ledgerLearner();
+      learner.now = Date.parse('2027-03-05T10:30:00Z');
+      learner.day.catalog.questions.slice(0, 20).forEach(question => learner.answer(question));
+      learner.enter('profileChanges', { timezone, updatedAt: isoTime(march(2)) });
+      expect(learner.day.today).toBe('2027-03-05');
+      expect(quotasAt(learner.ledger, learner.now).questions).toBe(0);
+    },
+  );
+
+  test('a switch of track keeps both histories, and shares XP, streak and quota', () => {
+    const { learner } = spent();
+    const { xp } = learner.ledger.standing;
+    const [question] = wholeCourse.forTrack('BCBA').questions;
+    learner.enter('profileChanges', { track: 'BCBA', updatedAt: isoTime(learner.now) });
+    expect(learner.answer(question)).toMatchObject({ counted: false });
+    learner.now += DAY;
+    learner.answer(question);
+    expect([learner.ledger.standing.xp, learner.ledger.answers.size]).toEqual([xp + 10, 21]);
+    expect(streakOn(learner, 2).streak).toBe(1);
   });
 
   test.each(['mock', 'coach'])('a claimed source of %s is charged as practice', source => {

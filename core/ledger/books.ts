@@ -10,8 +10,8 @@ export interface Standing {
   preferences: Preferences;
   changedAt: Partial<Record<keyof Preferences, number>>;
   calendar: Calendar;
-  /** Whether any date has been charged or credited yet. */
-  active: boolean;
+  /** The latest time for which a date has been charged or credited; 0 before the first. */
+  activeAt: number;
   paidPeriods: readonly PaidPeriod[];
   xp: number;
   /** The day numbers that extend the streak, ascending. */
@@ -44,7 +44,7 @@ export const newStanding = (userId: string): Standing => ({
   preferences: { track: null, examDate: null, timezone: 'UTC', notifyHour: null },
   changedAt: {},
   calendar: calendarIn('UTC'),
-  active: false,
+  activeAt: 0,
   paidPeriods: [],
   xp: 0,
   studyDays: [],

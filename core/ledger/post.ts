@@ -21,7 +21,7 @@ interface Activity {
 
 function postActivity(
   books: Books,
-  date: LocalDate,
+  { at, date }: { at: number; date: LocalDate },
   { questionsUsed = 0, coachUsed = 0, itemsAnswered = 0, dailyTenId }: Activity,
 ): void {
   const { standing } = books;
@@ -37,7 +37,7 @@ function postActivity(
     dailyTenIds: fillsSlot ? [...before.dailyTenIds, dailyTenId] : before.dailyTenIds,
   };
   books.days.set(date, after);
-  standing.active = true;
+  standing.activeAt = Math.max(standing.activeAt, at);
 
   if (fillsSlot && after.dailyTenIds.length === DAILY_GOAL) standing.xp += XP.dailyTen;
   const [metBefore, metNow] = [before, after].map(
@@ -52,13 +52,11 @@ function postActivity(
   }
 }
 
-function postAttempt(
-  books: Books,
-  { questionId, source, date, correct, counted, reminderDate }: RecordOf<'attempt'>,
-): void {
+function postAttempt(books: Books, attempt: RecordOf<'attempt'>): void {
+  const { questionId, source, correct, counted, reminderDate } = attempt;
   const { standing } = books;
   // An answer past the quota earns nothing, but keeps its place in the Daily 10.
-  postActivity(books, date, {
+  postActivity(books, attempt, {
     questionsUsed: Number(counted && usesQuota(source)),
     itemsAnswered: Number(counted),
     dailyTenId: source === 'daily' ? questionId : undefined,
@@ -79,9 +77,10 @@ function postMockResult(books: Books, result: RecordOf<'mockResult'>): void {
   const mock = books.mocks.get(result.mockId);
   if (!mock) return;
   const alreadyEarned = new Map(mock.result?.answers.map(({ questionId, xp }) => [questionId, xp]));
-  for (const { questionId, xp, date } of result.answers) {
+  for (const answer of result.answers) {
+    const { questionId, xp } = answer;
     books.standing.xp += xp - (alreadyEarned.get(questionId) ?? 0);
-    if (!alreadyEarned.delete(questionId)) postActivity(books, date, { itemsAnswered: 1 });
+    if (!alreadyEarned.delete(questionId)) postActivity(books, answer, { itemsAnswered: 1 });
   }
   for (const xp of alreadyEarned.values()) books.standing.xp -= xp;
   books.mocks.set(mock.id, { ...mock, result });
@@ -95,8 +94,9 @@ function postProfile(standing: Standing, { changes, at }: RecordOf<'profile'>): 
     standing.changedAt = { ...standing.changedAt, [field]: at };
     if (field === 'timezone') {
       const { timezone } = standing.preferences;
-      standing.calendar = standing.active
-        ? moveToZone(standing.calendar, timezone, at)
+      // A move that is reported late must not redate a day that has been charged since.
+      standing.calendar = standing.activeAt
+        ? moveToZone(standing.calendar, timezone, Math.max(at, standing.activeAt))
         : calendarIn(timezone);
     }
   }
@@ -110,7 +110,7 @@ export function post(books: Books, record: LogRecord): void {
       return postAttempt(books, record);
     case 'rating':
       standing.xp += XP.card;
-      return postActivity(books, record.date, {
+      return postActivity(books, record, {
         itemsAnswered: 1,
         dailyTenId: record.source === 'daily' ? record.cardId : undefined,
       });
@@ -119,11 +119,11 @@ export function post(books: Books, record: LogRecord): void {
         standing.openQuizIds = [...standing.openQuizIds, record.quizQuestionId].slice(
           -MAX_OPEN_QUIZZES,
         );
-      return postActivity(books, record.date, { coachUsed: 1 });
+      return postActivity(books, record, { coachUsed: 1 });
     case 'mockStart': {
       const { id, kind, track, questionIds, durationSec, at, date } = record;
       mocks.set(id, { id, kind, track, questionIds, durationSec, startedAt: at, steps: [] });
-      standing.active = true;
+      standing.activeAt = Math.max(standing.activeAt, at);
       if (kind === 'full') {
         const month = monthOf(date);
         standing.fullMocks = {
