@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 import { MINUTE } from '../../core/time/dates';
-import { LINK_LIFE } from '../../core/wire/auth';
+import { LINK_LIFE } from '../../core/wire/limits';
 import type { Mail } from './mailer';
 
 export function signInMail(to: string, link: string, code: string | null): Mail {

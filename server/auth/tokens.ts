@@ -12,7 +12,6 @@ export const REFRESH_LIFE = 180 * DAY;
 /** Covers a lost reply that is retried, and two tabs that refresh together. */
 const ROTATION_GRACE = 2 * MINUTE;
 
-type Token = typeof tokens.$inferSelect;
 export type Session = Required<SessionReply>;
 export type Identity = Pick<typeof learners.$inferSelect, 'id' | 'email'>;
 
@@ -29,14 +28,10 @@ const accountOf = ({ settings }: World, { id, email }: Identity): Account => ({
 export async function openSession(
   world: World,
   learner: Identity,
-  replaced?: Pick<Token, 'hash' | 'family'>,
+  family: string = randomUUID(),
 ): Promise<Session> {
   const [sessionToken, refreshToken] = [newSecret(), newSecret()];
-  const common = {
-    learnerId: learner.id,
-    family: replaced?.family ?? randomUUID(),
-    replaces: replaced?.hash,
-  };
+  const common = { learnerId: learner.id, family };
   await world.database.insert(tokens).values([
     {
       ...common,
@@ -54,37 +49,21 @@ export async function openSession(
   return { sessionToken, refreshToken, account: accountOf(world, learner) };
 }
 
-/** A new token's first use shows that the reply which carried it arrived. */
-async function confirmReceipt(
-  { database }: World,
-  { family, replaces }: Pick<Token, 'family' | 'replaces'>,
-): Promise<void> {
-  if (!replaces) return;
-  await database
-    .update(tokens)
-    .set({ replaces: null })
-    .where(and(eq(tokens.family, family), eq(tokens.replaces, replaces)));
-}
-
 // Every request runs this, so it is prepared SQL.
 const FIND_SESSION = `
-  select learners.id, email, family, replaces
-  from tokens left join learners on learners.id = learner_id
+  select learners.id, email from tokens left join learners on learners.id = learner_id
   where hash = $1 and kind = 'session' and expires_at > to_timestamp($2 / 1000.0)`;
-
-type FoundSession = Pick<Token, 'family' | 'replaces'> & Record<keyof Identity, string | null>;
 
 export async function authenticate(world: World, sessionToken: string): Promise<Account> {
   const {
     rows: [found],
-  } = await world.database.$client.query<FoundSession>({
+  } = await world.database.$client.query<{ id: string | null; email: string | null }>({
     name: 'find-session',
     text: FIND_SESSION,
     values: [hashOf(sessionToken), world.now()],
   });
   if (!found) throw signedOut();
   if (!found.id) throw accountDeleted();
-  await confirmReceipt(world, found);
   return accountOf(world, { id: found.id, email: found.email });
 }
 
@@ -99,20 +78,8 @@ export async function revokeFamily({ database }: World, token: string): Promise<
     .where(and(inArray(tokens.family, family), isNotNull(tokens.learnerId)));
 }
 
-// On a poor signal the retry may come days later. One statement, so that tabs can race through it.
-const UNDO_LOST_ROTATION = `
-  with lost as (
-    delete from tokens unused using tokens traded
-    where traded.hash = $1 and traded.rotated_at < $2
-      and unused.family = traded.family and unused.replaces = traded.hash
-    returning 1
-  )
-  update tokens set rotated_at = null where hash = $1 and exists (select from lost)`;
-
 export async function rotateSession(world: World, refreshToken: string): Promise<Session> {
   const now = new Date(world.now());
-  const graceStart = new Date(now.getTime() - ROTATION_GRACE);
-  await world.database.$client.query(UNDO_LOST_ROTATION, [hashOf(refreshToken), graceStart]);
   const [token] = await world.database
     .update(tokens)
     .set({ rotatedAt: sql`coalesce(rotated_at, ${now})` })
@@ -133,11 +100,10 @@ export async function rotateSession(world: World, refreshToken: string): Promise
         .where(eq(learners.id, token.learnerId))
     : [];
   if (!learner) throw accountDeleted();
-  if ((token.rotatedAt ?? now) < graceStart) {
+  if (now.getTime() - (token.rotatedAt ?? now).getTime() > ROTATION_GRACE) {
     // Someone else may hold a copy of the token.
     await revokeFamily(world, refreshToken);
     throw signedOut();
   }
-  await confirmReceipt(world, token);
-  return openSession(world, learner, token);
+  return openSession(world, learner, token.family);
 }

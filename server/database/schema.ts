@@ -122,8 +122,6 @@ export const tokens = pgTable(
     family: uuid().notNull(),
     expiresAt: time().notNull(),
     rotatedAt: time(),
-    /** The hash of the refresh token traded for this one, until the device is known to have had a reply. */
-    replaces: text(),
   },
   table => [
     index('tokens_by_learner').on(table.learnerId),
