@@ -2,6 +2,7 @@ import { countBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { catalog } from '../../test/support/course';
 import { ledgerLearner } from '../../test/support/ledgers';
+import { startMock } from '../mocks/sitting';
 import { GRADES } from '../review/sm2';
 import { DAY, isoTime } from '../time/dates';
 import { buildDailySet, dailyTenProgress, dailyTenRemaining } from './dailyTen';
@@ -106,4 +107,11 @@ test('an answer that is not counted never undoes a finished Daily 10', () => {
   play(learner, set);
   expect(dailyTenRemaining(learner.day, 0)).toEqual([]);
   expect(learner.ledger.standing.xp).toBe(200 + set.filter(ref => ref.type === 'card').length + 50);
+});
+
+test('a new set holds back the questions of a mock under way', () => {
+  const learner = ledgerLearner();
+  const { questionIds } = learner.journal(journal => startMock(journal, 'quick', () => undefined));
+  learner.answer(catalog.question(questionIds[0]), { right: false });
+  expect(idsOf(buildDailySet(learner.day))).not.toContain(questionIds[0]);
 });

@@ -9,6 +9,7 @@ import { GRADES } from '../review/sm2';
 import { dayNumber } from '../time/dates';
 import type { ItemRef } from '../wire/fields';
 import { spreadAcrossTopics } from './freshness';
+import { practiceQuestions } from './practice';
 import type { StudyDay } from './studyDay';
 
 const RESERVED = { card: 2, standard: 2, scenario: 1 };
@@ -29,9 +30,10 @@ const refOf = ({ id, kind }: Candidate): ItemRef => ({
   id,
 });
 
-function candidatesOf({ ledger, catalog }: StudyDay): Candidate[] {
+function candidatesOf(day: StudyDay): Candidate[] {
+  const { ledger, catalog } = day;
   return [
-    ...catalog.questions.map(({ id, taskId, kind }) => {
+    ...practiceQuestions(day).map(({ id, taskId, kind }) => {
       const answers = ledger.answers.get(id);
       const last = answers?.at(-1);
       return {
