@@ -41,7 +41,7 @@ export default defineConfig(
   },
   { files: ['App.tsx', '{src,admin,web,core}/**'], rules: { 'no-console': 'error' } },
   {
-    files: ['*.config.js', 'test/**/*.js'],
+    files: ['*.config.js', '.prettierrc.js', 'test/**/*.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', process: 'readonly', jest: 'readonly' },

@@ -12,8 +12,6 @@ const UNCOMPILED = [
   'stemmer',
   'stringify-entities',
   'character-entities',
-  'stringify-entities',
-  'character-entities',
   'uuid',
 ];
 
