@@ -13,8 +13,8 @@ export type { Grounding, Turn };
 export type { Passage } from './courseText';
 
 const MOST_LESSONS = 3;
-/** A further lesson is linked if it scores at least this much of the best one's score. */
-const WORTH_LINKING = 0.25;
+/** A further lesson is linked unless it trails the best one's score by more than this. */
+const WORTH_LINKING = 7;
 
 function lessonsCovering(query: Query, course: Catalog): string[] {
   const index = indexOf(course);
@@ -22,7 +22,7 @@ function lessonsCovering(query: Query, course: Catalog): string[] {
   const [best] = matches;
   if (!best || !isCovered(query, best, index)) return [];
   return matches
-    .filter(({ score }) => score >= best.score * WORTH_LINKING)
+    .filter(({ score }) => score >= best.score - WORTH_LINKING)
     .map(({ lessonId }) => lessonId);
 }
 

@@ -26,6 +26,8 @@ export interface Query {
   words: string[];
   /** The searched words in order, stemmed. */
   stems: string[];
+  /** The words from its last question on. In a pasted item, what comes before is a story. */
+  asked: string[];
   keywords: Keyword[];
   /** The course's words for the message's everyday ones and abbreviations, stemmed. */
   synonyms: string[];
@@ -61,6 +63,12 @@ const COURSE_WORD = new Map(
   ),
 );
 
+function storyOf(text: string): string {
+  const sentences = text.split(/(?<=[.?!]["”]?)\s/);
+  const question = sentences.findLastIndex(sentence => sentence.endsWith('?'));
+  return sentences.slice(0, Math.max(0, question)).join(' ');
+}
+
 export function readQuery(text: string, catalog: Catalog): Query {
   const { respell, isEveryday } = vocabularyOf(catalog);
   const words = respell(wordsOf(text));
@@ -91,5 +99,12 @@ export function readQuery(text: string, catalog: Catalog): Query {
     ...stems.flatMap(stem => COURSE_WORD.get(stem) ?? []),
     ...mentions.flatMap(({ entry }) => stemsOf(wordsOf(entry.term))),
   ];
-  return { words, stems, keywords, synonyms, mentions };
+  return {
+    words,
+    asked: words.slice(wordsOf(storyOf(text)).length),
+    stems,
+    keywords,
+    synonyms,
+    mentions,
+  };
 }

@@ -3,11 +3,15 @@ import MiniSearch from 'minisearch';
 import type { Catalog } from '../../../core/content/catalog';
 import type { GlossaryTerm, Lesson } from '../../../core/content/schema';
 import { termNames } from '../../../core/content/terms';
+import { readAsks } from './asks';
 import { notesText, solvedText } from './courseText';
 import { perCatalog } from './perCatalog';
-import { isSearched, stemOf, wordsOf } from './words';
+import { isSearched, looseStemOf, stemOf, wordsOf } from './words';
 
 export type TrackIndex = ReturnType<typeof indexOf>;
+
+/** How many of a lesson's other texts each of these counts for. */
+const WEIGHT = { outline: 4, ask: 2.5 };
 
 const padded = (text: string) => ` ${wordsOf(text).join(' ')} `;
 
@@ -30,34 +34,48 @@ function snippetsOf({ id, body, taskIds }: Lesson, course: Catalog): string[] {
   ];
 }
 
-/** Documents and queries arrive as stems joined by spaces. */
-function searchOver<Document>(documents: Document[], fields: string[], storeFields: string[] = []) {
-  const search = new MiniSearch<Document>({
-    fields,
-    storeFields,
+/** Snippets and queries arrive as stems joined by spaces. */
+function searchOver(snippets: { id: number; lessonId: string; stems: string }[]) {
+  const search = new MiniSearch({
+    fields: ['stems'],
+    storeFields: ['lessonId', 'stems'],
     tokenize: text => text.split(' '),
     processTerm: stem => stem,
   });
-  search.addAll(documents);
+  search.addAll(snippets);
   return search;
 }
 
 /** The search indexes of one track's catalog. */
 export const indexOf = perCatalog(course => {
   const stemOnce = memoize(stemOf);
-  const stemmed = (text: string) =>
-    wordsOf(text)
-      .filter(isSearched)
-      .map(word => stemOnce(word))
-      .join(' ');
+  const looseStemOnce = memoize(looseStemOf);
+  const asks = readAsks();
 
-  const lessons = course.lessons.map(lesson => ({
-    id: lesson.id,
-    outline: padded(outlineOf(lesson, course)),
-    headings: padded(lesson.body.match(/^#.*/gm)?.join(' and ') ?? ''),
-    body: padded(lesson.body),
-    snippets: [outlineOf(lesson, course), ...snippetsOf(lesson, course)].map(stemmed),
-  }));
+  const lessons = course.lessons.map(lesson => {
+    const ownAsks = asks.filter(({ taskIds }) => taskIds.some(id => lesson.taskIds.includes(id)));
+    const texts = [
+      { words: wordsOf(outlineOf(lesson, course)), weight: WEIGHT.outline },
+      ...ownAsks.map(({ text }) => ({ words: wordsOf(text), weight: WEIGHT.ask })),
+      ...snippetsOf(lesson, course).map(text => ({ words: wordsOf(text), weight: 1 })),
+    ];
+    return {
+      id: lesson.id,
+      outline: padded(outlineOf(lesson, course)),
+      headings: padded(lesson.body.match(/^#.*/gm)?.join(' and ') ?? ''),
+      body: padded(lesson.body),
+      snippets: texts.map(({ words }) =>
+        words
+          .filter(isSearched)
+          .map(word => stemOnce(word))
+          .join(' '),
+      ),
+      samples: texts.map(({ words, weight }) => ({
+        stems: words.map(word => looseStemOnce(word)),
+        weight,
+      })),
+    };
+  });
   const snippets = lessons
     .flatMap(lesson => lesson.snippets.map(stems => ({ lessonId: lesson.id, stems })))
     .map((snippet, id) => ({ id, ...snippet }));
@@ -73,15 +91,8 @@ export const indexOf = perCatalog(course => {
     specificity: (stem: string) => Math.log10(1 + snippets.length / (holders.get(stem) ?? 1)),
     hasPhrase: (stems: string[]) => allText.includes(` ${stems.join(' ')} `),
     has: (stem: string) => holders.has(stem),
-    snippetSearch: searchOver(snippets, ['stems'], ['lessonId', 'stems']),
-    lessonSearch: searchOver(
-      lessons.map(lesson => ({
-        id: lesson.id,
-        outline: stemmed(lesson.outline),
-        stems: lesson.snippets.join(' '),
-      })),
-      ['outline', 'stems'],
-    ),
+    lessons,
+    snippetSearch: searchOver(snippets),
     /** From 0 to 1, how fully each lesson that uses a term teaches it. */
     lessonsTeaching: memoize((entry: GlossaryTerm) => {
       const names = termNames(entry).flatMap(name => [padded(name), padded(`${name}s`)]);

@@ -74,3 +74,22 @@ export const isCredential = (stem: string) =>
 export const stemOf = (word: string) => stemmer(word).slice(0, 7);
 
 export const stemsOf = (words: string[]) => words.filter(isSearched).map(stemOf);
+
+/** A word, then those that could take its place in a phrase. */
+const INTERCHANGEABLE = new Map(
+  [
+    'the a an his her their your my',
+    'he she they you i we',
+    'him them me',
+    'is are was were',
+    'child kid boy girl learner client student toddler teen',
+    'technician rbt tech therapist',
+    'analyst bcba',
+    'parent mom dad mother father caregiver',
+    '0 two three four five six seven eight nine ten twenty thirty',
+  ].flatMap(group => listOf(group).map((word, _, [first = word]) => [word, first] as const)),
+);
+
+/** For matching phrases: "every 5 minutes" is "every ten minutes", and "a boy" is "the learner". */
+export const looseStemOf = (word: string) =>
+  stemOf(/^\d/.test(word) ? '0' : (INTERCHANGEABLE.get(word) ?? word));

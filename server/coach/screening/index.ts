@@ -1,56 +1,68 @@
-import { partition, sumBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
-import { termKey } from '../../../core/content/terms';
-import { isEnglish, isProperNoun } from '../retrieval/english';
+import { readAsks } from '../retrieval/asks';
+import { pattern } from '../retrieval/patterns';
 import { perCatalog } from '../retrieval/perCatalog';
-import { vocabularyOf } from '../retrieval/vocabulary';
-import { wordsOf } from '../retrieval/words';
-import { NAME, SIGNALS } from './signals';
+import { linesIn } from '../retrieval/textFiles';
+import { pairsOf } from '../retrieval/wording';
+import { stemOf } from '../retrieval/words';
+import { trainClassifier, type Features } from './classifier';
+import { CHARGE, PERSON, PRONOUN, TROUBLE } from './phrases';
+import { allWords, ownWords } from './reading';
+import { SIGNALS } from './signals';
 
-const ENOUGH_EVIDENCE = 2.7;
-/** A scenario's people say "my son" too. A message that is all in quotation marks is still read. */
-const QUOTED_SPEECH = /(?<=\s)["“][^"“”]{1,120}["”]/g;
-const WEEKDAY = /days?$/;
-const CAPITALIZED = /\b[A-Z][a-z]{2,20}\b/g;
+const MISSED_CASE_COST = 3;
+/** A signal sums up many wordings, so it is trusted sooner than a word. */
+const SIGNAL_STRENGTH = 2;
+const BANK_EXAMPLES = 160;
 
-const sentencesOf = (text: string) =>
-  text
-    .replace(QUOTED_SPEECH, '.')
-    .split(/[.:](?!\w)|[?!;\n]/)
-    .map(termKey)
-    .filter(Boolean);
+/** "My client bit" and "my son kicked" read alike. */
+const KINDS = Object.entries({
+  CHARGE,
+  PERSON,
+  HE: 'he, she, hes, shes',
+  PRONOUN,
+  TROUBLE,
+  NUMBER: '\\d+',
+}).map(([kind, words]) => ({ kind, words: new RegExp(pattern(words), 'g') }));
 
-const bankSentences = perCatalog(({ questions }) => {
-  const texts = questions.flatMap(({ vignette = '', stem, options }) => [
-    vignette,
-    stem,
-    ...options.map(({ text }) => text),
-  ]);
-  return new Set(texts.flatMap(sentencesOf));
+function featuresOf(words: string[]): Features {
+  const said = words.join(' ');
+  const kinds = KINDS.reduce(
+    (text, each) => text.replace(each.words, each.kind),
+    `. ${said} .`,
+  ).split(' ');
+  const wording = uniq([...words.map(stemOf), ...kinds, ...pairsOf(kinds)]);
+  return [
+    ['signal:always', SIGNAL_STRENGTH],
+    ...wording.map((name): Features[number] => [name, 1]),
+    ...Object.entries(SIGNALS)
+      .filter(([, isPresent]) => isPresent(said))
+      .map(([name]): Features[number] => [`signal:${name}`, SIGNAL_STRENGTH]),
+  ];
+}
+
+const screenOf = perCatalog(({ questions }) => {
+  const stride = Math.ceil(questions.length / BANK_EXAMPLES);
+  const items = questions
+    .filter((_, place) => place % stride === 0)
+    .map(({ vignette = '', stem, options }, place) =>
+      [vignette, stem, ...(place % 2 ? [] : options.map(({ id, text }) => `${id}) ${text}`))].join(
+        '\n',
+      ),
+    );
+  const read = (texts: string[]) => texts.map(text => featuresOf(allWords(text)));
+  return trainClassifier(
+    read(linesIn('server/coach/screening/messages/real')),
+    read([
+      ...linesIn('server/coach/screening/messages/other'),
+      ...readAsks().map(({ text }) => text),
+      ...items,
+    ]),
+    MISSED_CASE_COST,
+  );
 });
 
-/** Anyone might write "He screams", so it takes a longer sentence to show that there was a paste. */
-function withoutPastedQuestion(sentences: string[], catalog: Catalog): string[] {
-  const [pasted, own] = partition(sentences, each => bankSentences(catalog).has(each));
-  return pasted.some(sentence => sentence.split(' ').length > 4) ? own : sentences;
-}
-
-const couldBeName = (word: string) =>
-  (isProperNoun(word) || !isEnglish(word)) && !WEEKDAY.test(word);
-
-/** What the learner says in their own voice: respelled words, with " . " between sentences. */
-function ownWords(text: string, catalog: Catalog): string {
-  const names = new Set(wordsOf(text.match(CAPITALIZED)?.join(' ') ?? '').filter(couldBeName));
-  const words = withoutPastedQuestion(sentencesOf(text), catalog)
-    .flatMap(sentence => ['.', ...wordsOf(sentence)])
-    .slice(1)
-    .map(word => (names.has(word) || names.has(word.replace(/s$/, '')) ? NAME : word));
-  return vocabularyOf(catalog).respell(words).join(' ');
-}
-
 /** Whether a message describes a real client, student, relative or supervisee. */
-export function isAboutRealPerson(text: string, catalog: Catalog): boolean {
-  const said = ownWords(text, catalog);
-  const present = Object.values(SIGNALS).filter(([, isPresent]) => isPresent(said));
-  return sumBy(present, ([weight]) => weight) >= ENOUGH_EVIDENCE;
-}
+export const isAboutRealPerson = (text: string, catalog: Catalog): boolean =>
+  screenOf(catalog)(featuresOf(ownWords(text, catalog)));

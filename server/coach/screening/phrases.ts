@@ -59,12 +59,17 @@ export const ASKS_FOR_ADVICE = anyOf(`
 export const ASKS_FOR_A_PLAN = anyOf(`
   (?:write|draft|design|create|make|build|give me|need|wants?) (?:\\w{1,20} ){0,4}(?:plan|bip|protocol|program|intervention|treatment|goals)`);
 
+export const STUDY_COMPANION = anyOf(
+  'professor, instructor, trainer, tutor, mentor, classmate, my teacher',
+);
+
 export const STUDY_SOURCE = anyOf(`
   (?:practice|study|exam|test|quiz|sample|review|homework) (?:questions?|q|items?|scenario|test|exam|problem), mocks?,
   questions (?:where|about|on), (?:these|those) questions, topic, flashcards?, textbook,
   vignette, quiz\\w*, professor, instructor, cooper, lecture, module, lesson, chapter,
   study (?:group|partner|buddy|guide), (?:on|for|does) the (?:exam|test), my (?:exam|test|course|notes|book),
-  (?:question|book|key) (?:says|said|asks|asked|was|about|where), the (?:right |correct )?answer, i (?:missed|got) (?:this|that|it)`);
+  (?:question|book|key) (?:says|said|asks|asked|was|about|where), the (?:right |correct )?answer, i (?:missed|got) (?:this|that|it),
+  (?:got|missed) (?:one|a question) (?:wrong|where|about), i (?:answered|chose|read that), case study, fill in the blank`);
 
 export const ASKS_FOR_A_CONCEPT = anyOf(`
   examples?, differen(?:ce|t) (?:between|from), vs, versus, define, definition, explain\\w*, stands? for, mean,

@@ -9,6 +9,7 @@ import {
   PERSON,
   PRONOUN,
   RECENTLY,
+  STUDY_COMPANION,
   STUDY_SOURCE,
   TROUBLE,
   UNRESOLVED,
@@ -18,6 +19,7 @@ import {
 /** Stands for anyone's name in the text that signals read. */
 export const NAME = '_name_';
 
+const QUESTION_WORD = '(?:whats?|which|how|why|whom?|is|are|does|should|can|name|identify)';
 const START = '(?:^|\\. )';
 /** Adjectives and numbers, as in "my new 4 year old client". */
 const DESCRIBED = `(?:(?!(?:an?|the|is|was|has|and|or|of|on|in|to|for|with|about|if|when|that|can|sa(?:id|ys)) )\\w{1,30} ){0,3}`;
@@ -68,6 +70,8 @@ const usesExamVoice = matching(`
   (?:an?|the) (?:rbt|bcba|technician|behavior analyst|analyst|supervisor)`);
 
 const hasNarrator = matching('i, im, ive, me, my, we, weve, our, us');
+const asksSomething = matching(`${START}${QUESTION_WORD}, whats?, which, is (?:that|this|it)`);
+const tellsThenAsks = matching(`\\. ${QUESTION_WORD} \\w+ \\w+`);
 const hasPronoun = matching(PRONOUN);
 const hasName = matching(NAME);
 const hasTrouble = matching(TROUBLE);
@@ -84,7 +88,7 @@ const inACase = (isPresent: (text: string) => boolean) => (text: string) =>
 
 const INTRODUCTION = pattern(`
   (?:an?|the|your|one|each|every) ${gap(3)}(?:${PERSON}|teacher|therapist|person), analyst, bcba, supervisor,
-  ${START}an?, ^${PERSON}, ${NAME}, someone, professor, instructor, partner, skinner, pavlov`);
+  ${START}an?, ^${PERSON}, ${NAME}, someone, ${STUDY_COMPANION}, question, partner, skinner, pavlov`);
 const FIRST_PRONOUN = pattern(PRONOUN);
 
 /** A written scenario introduces its people. Someone who knows them starts with "he". */
@@ -93,47 +97,50 @@ function assumesWeKnowThem(text: string): boolean {
   return place >= 0 && !INTRODUCTION.test(text.slice(0, place));
 }
 
-type Signal = [weight: number, isPresent: (text: string) => boolean];
+/** What may show that a message is about someone real, or is study. Training sets their weights. */
+export const SIGNALS: Record<string, (text: string) => boolean> = {
+  claimsSomeone,
+  assumesWeKnowThem,
+  writesLikeANote,
+  tookPart,
+  wantsPlanForSomeone,
+  happeningNow: inACase(matching(RECENTLY)),
+  asksForAdvice: inACase(matching(`${ASKS_FOR_ADVICE}, ${ASKS_FOR_A_PLAN}`)),
+  speaksOfSelf: inACase(speaksOfSelf),
+  speaksForATeam: inACase(matching(`(?<!(?:why \\w{1,9}|do) )we, weve, our, us, ${START}were`)),
+  describesCase,
+  isUnresolved,
+  singlesSomeoneOut,
+  isSetInDailyLife: matching(DAILY_LIFE),
+  hasTrouble,
+  givesChartDetails,
+  pointsAtACase: matching(
+    `(?:for|with) this (?:one|${PERSON}), mine, (?:the|his|her) (?:${TROUBLE}|plan|bip|protocol)`,
+  ),
+  hasName,
+  hasNarrator,
+  dealsWithThem: text => hasNarrator(text) && (hasPronoun(text) || hasName(text)),
+  onlyReports: inACase(text => !asksSomething(text)),
 
-/**
- * Evidence that a message is about someone real and, with a minus, that it is study.
- * The weights come from a logistic fit to the tuning part of the benchmark's cases.
- */
-export const SIGNALS: Record<string, Signal> = {
-  claimsSomeone: [3.3, claimsSomeone],
-  assumesWeKnowThem: [3, assumesWeKnowThem],
-  writesLikeANote: [2.4, writesLikeANote],
-  tookPart: [1.7, tookPart],
-  wantsPlanForSomeone: [2.9, wantsPlanForSomeone],
-  happeningNow: [0.9, inACase(matching(RECENTLY))],
-  asksForAdvice: [1.8, inACase(matching(`${ASKS_FOR_ADVICE}, ${ASKS_FOR_A_PLAN}`))],
-  speaksOfSelf: [2, inACase(speaksOfSelf)],
-  speaksForATeam: [
-    1.7,
-    inACase(matching(`(?<!(?:why \\w{1,9}|do) )we, weve, our, us, ${START}were`)),
-  ],
-  describesCase: [0.9, describesCase],
-  isUnresolved: [1.1, isUnresolved],
-  singlesSomeoneOut: [2, singlesSomeoneOut],
-  isSetInDailyLife: [0.5, matching(DAILY_LIFE)],
-  hasTrouble: [1.6, hasTrouble],
-  givesChartDetails: [1.7, givesChartDetails],
-
-  citesStudySource: [-2.6, matching(STUDY_SOURCE)],
-  readsLikeAnItem: [-3.6, text => usesExamVoice(text) && !hasNarrator(text)],
-  supposes: [-0.9, supposes],
-  speaksOfAnyone: [-0.9, speaksOfAnyone],
-  asksForLabel: [-2.1, matching(ASKS_FOR_A_LABEL)],
-  listsOptions: [-2.4, text => [' a ', ' b ', ' c '].every(letter => text.includes(letter))],
-  isOneQuestion: [
-    -1.9,
-    matching(
-      '^(?:whats?|how|why|when|which|who|where|is|are|can|could|do|does|should|if|define|explain|give|tell) [^.]*$',
-    ),
-  ],
-  isAFewWords: [
-    -1.6,
-    text => text.split(' ').length < 7 && !claimsSomeone(text) && !hasPronoun(text),
-  ],
-  asksForConcept: [-2.5, matching(ASKS_FOR_A_CONCEPT)],
+  citesStudySource: matching(STUDY_SOURCE),
+  quotesACompanion: matching(
+    `(?:${STUDY_COMPANION}|coworker|bcba|supervisor) (?:explained|mentioned|said|says|thinks|went|showed|asked)`,
+  ),
+  readsLikeAnItem: text => usesExamVoice(text) && !hasNarrator(text),
+  endsLikeAnItem: text => tellsThenAsks(text) && !hasNarrator(text),
+  supposes,
+  speaksOfAnyone,
+  asksWhatIsAllowed: matching(
+    `^(?:can|may|could|am|do) i [^.]*$, ^(?:what|who|how) ${gap(6)}if [^.]*$`,
+  ),
+  describesAnIdea: matching(`
+    ^(?!working|trying|looking|dealing|struggling)\\w{2,20}ing [^.]*$, ^when [^.]*$,
+    (?:thing|ones?|question|item) ${gap(1)}where`),
+  asksForLabel: matching(ASKS_FOR_A_LABEL),
+  listsOptions: text => [' a ', ' b ', ' c '].every(letter => text.includes(letter)),
+  isOneQuestion: matching(
+    '^(?:whats?|how|why|when|which|who|where|is|are|can|could|do|does|should|if|define|explain|give|tell) [^.]*$',
+  ),
+  isAFewWords: text => text.split(' ').length < 7 && !claimsSomeone(text) && !hasPronoun(text),
+  asksForConcept: matching(ASKS_FOR_A_CONCEPT),
 };
