@@ -14,6 +14,7 @@ import { readCourse } from './readCourse';
 import {
   guessableCues,
   guessableEthics,
+  repeatedCards,
   repeatedNotes,
   shortfalls,
   TRACK_CHECKS,
@@ -117,6 +118,11 @@ describe('a bad sample fails', () => {
 
   test.each([
     ['Lessons of bcba-a1', shortfalls, sample => (sample.lessons = [])],
+    [
+      'The same front',
+      repeatedCards,
+      ({ flashcards }) => flashcards.push({ ...flashcards.at(-1), id: 'bcba-copy' }),
+    ],
     ['Cards of bcba-a1', shortfalls, sample => (sample.flashcards = [])],
     ['Questions of bcba-i:', shortfalls, ({ questions }) => questions.splice(-30)],
     [

@@ -94,4 +94,15 @@ export function repeatedNotes(whole: Catalog, track: Track): string[] {
     : [`${repeated.length} of ${notes.length} notes are repeated`];
 }
 
-export const TRACK_CHECKS = [shortfalls, guessableCues, guessableEthics, repeatedNotes];
+export function repeatedCards(whole: Catalog, track: Track): string[] {
+  const groups = repeats(whole.forTrack(track).flashcards, card => termKey(card.front));
+  return groups.map(group => `The same front: ${group.map(card => card.id).join(', ')}`);
+}
+
+export const TRACK_CHECKS = [
+  repeatedCards,
+  shortfalls,
+  guessableCues,
+  guessableEthics,
+  repeatedNotes,
+];

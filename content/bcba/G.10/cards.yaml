@@ -3,5 +3,5 @@
 - {id: bcba-g10-c03, front: "Following a rule for the natural result it describes", back: "Tracking"}
 - {id: bcba-g10-c04, front: "Reinforcing a match between saying and doing", back: "Correspondence training"}
 - {id: bcba-g10-c05, front: "A reminder just before the situation where errors usually occur", back: "Precorrection"}
-- {id: bcba-g10-c06, front: "Outcomes that make a rule hard to follow", back: "Small and cumulative, or improbable"}
+- {id: bcba-g10-c06, front: "Rule following that happens only while the rule giver watches suggests this", back: "Pliance, not tracking"}
 - {id: bcba-g10-c07, front: "A drawback of teaching by rule when conditions later change", back: "Insensitivity to the new contingency"}

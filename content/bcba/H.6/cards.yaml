@@ -2,7 +2,7 @@
 - {id: bcba-h6-c02, front: "An implementer delivers the reinforcer after problem behavior", back: "Commission error"}
 - {id: bcba-h6-c03, front: "Decision when integrity is high and progress is poor", back: "Change the plan"}
 - {id: bcba-h6-c04, front: "Decision when integrity is low and progress is poor", back: "Fix implementation first"}
-- {id: bcba-h6-c05, front: "What a high overall integrity score can hide", back: "A critical step that is always missed"}
+- {id: bcba-h6-c05, front: "Integrity scored separately for each step of a plan", back: "Component integrity"}
 - {id: bcba-h6-c06, front: "What to suspect when all staff miss the same step", back: "The protocol or its training"}
 - {id: bcba-h6-c07, front: "Implementation slowly departs from the written plan", back: "Treatment drift"}
-- {id: bcba-h6-c08, front: "How to score an integrity step that had no opportunity", back: "Leave it out of the calculation"}
+- {id: bcba-h6-c08, front: "Remedy when trained staff forget a rarely needed step", back: "A job aid"}
