@@ -11,3 +11,6 @@ export class Refusal extends Error {
 
 export const isRefusal = (error: unknown, ...codes: string[]): error is Refusal =>
   error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+
+export const unreachable = () =>
+  new Refusal(0, 'unreachable', 'Celerate cannot be reached. Check your connection and try again.');

@@ -1,8 +1,7 @@
-import { createHttpBackend } from '../src/services/backend/httpBackend';
-import { tokensInMemory } from '../src/services/backend/TokenStore';
 import { deviceBasics } from '../src/services/deviceBasics';
 import type { Environment } from '../src/services/environment';
 import { appleWebSignIn } from './appleWebSignIn';
+import { deferredBackend } from './deferredBackend';
 
 async function download(name: string, json: string): Promise<void> {
   const link = document.createElement('a');
@@ -12,12 +11,10 @@ async function download(name: string, json: string): Promise<void> {
 }
 
 export function webEnvironment(): Environment {
-  const baseUrl = location.origin;
-  const backend = createHttpBackend({ baseUrl, tokens: tokensInMemory(), cookie: true });
   return {
-    ...deviceBasics(baseUrl),
-    backend,
+    ...deviceBasics(location.origin),
+    backend: deferredBackend,
     saveFile: download,
-    appleSignIn: appleWebSignIn(backend),
+    appleSignIn: appleWebSignIn(deferredBackend),
   };
 }

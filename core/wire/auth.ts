@@ -1,7 +1,4 @@
 import * as z from 'zod';
-import { MINUTE } from '../time/dates';
-
-export const LINK_LIFE = 15 * MINUTE;
 
 /** Crockford's base 32, which has no I, L, O or U to misread. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -1,3 +1,7 @@
+import { MINUTE } from '../time/dates';
+
+export const LINK_LIFE = 15 * MINUTE;
+
 export const LIMITS = {
   requestBytes: 1_048_576,
   /** Of all kinds together, in one `POST /sync`. */

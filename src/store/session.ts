@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { create } from 'zustand';
-import { codeSchema, emailSchema, LINK_LIFE, type Account } from '../../core/wire/auth';
-import type { SignInProof } from '../services/backend/Backend';
+import type { Account } from '../../core/wire/auth';
+import { LINK_LIFE } from '../../core/wire/limits';
 import { ALL_CACHES, COURSES, KEYS } from '../services/storage/keys';
 import { documents, environment } from './environment';
 
@@ -32,7 +32,7 @@ export const useSession = create<SessionState>(() => ({
 export const dismissLink = () => useSession.setState({ linkToken: null });
 
 /** Drops the caches of older formats, and the logs of whoever used this device before. */
-async function dropStaleCaches(account: Account | null): Promise<void> {
+export async function dropStaleCaches(account: Account | null): Promise<void> {
   const kept = account ? [COURSES, KEYS.log(account.userId)] : [COURSES];
   const keys = await documents().keysIn(ALL_CACHES);
   await documents().remove(keys.filter(key => !kept.some(folder => key.startsWith(folder))));
@@ -58,34 +58,6 @@ export async function restoreMailedLink(): Promise<void> {
   if (!mailed) return;
   if (environment().clock.now() - mailed.at < LINK_LIFE) useSession.setState({ mailed });
   else documents().remove([KEYS.mailedLink]).catch(noop);
-}
-
-export async function requestLink(typed: string): Promise<void> {
-  const email = emailSchema.parse(typed);
-  await environment().backend.requestLink(email);
-  const mailed = { email, at: environment().clock.now() };
-  await documents().write(KEYS.mailedLink, mailed);
-  useSession.setState({ mailed });
-}
-
-export async function signIn(proof: SignInProof): Promise<void> {
-  await deliverSignOut();
-  const account = await environment().backend.signIn(proof);
-  await dropStaleCaches(account);
-  await documents().write(KEYS.account, account);
-  await documents().remove([KEYS.mailedLink]);
-  useSession.setState({ account, linkToken: null, mailed: null, lastEnd: null });
-}
-
-export async function signInWithCode(email: string, typed: string): Promise<void> {
-  await signIn({ by: 'code', email, code: codeSchema.parse(typed) });
-}
-
-export const offersApple = async () => (await environment().appleSignIn?.isAvailable()) ?? false;
-
-export async function signInWithApple(): Promise<void> {
-  const credential = await environment().appleSignIn?.signIn();
-  if (credential) await signIn({ by: 'apple', ...credential });
 }
 
 /** The learner's replica must be closed first. */

@@ -6,7 +6,7 @@ import { InlineError } from '../../components/InlineError';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../store/connection';
-import { offersApple, signInWithApple } from '../../store/session';
+import { offersApple, signInWithApple } from '../../store/signIn';
 import { AppleButton } from './AppleButton';
 import { useSubmission } from './useSubmission';
 

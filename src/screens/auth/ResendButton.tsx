@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { notify } from '../../components/Notices/notify';
 import { environment } from '../../store/environment';
-import { requestLink, type MailedLink } from '../../store/session';
+import type { MailedLink } from '../../store/session';
+import { requestLink } from '../../store/signIn';
 import { useSubmission } from './useSubmission';
 
 /** Time for a mail to arrive, so that impatience does not use up the address's few links. */

@@ -1,16 +1,13 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
-import { Refusal } from '../../../core/refusal';
+import { Refusal, unreachable } from '../../../core/refusal';
 import { SECOND } from '../../../core/time/dates';
 import { errorSchema } from '../../../core/wire/fields';
 
 export type Send = <Reply>(request: AxiosRequestConfig, reply: z.ZodType<Reply>) => Promise<Reply>;
 
 /** A reply that is not ours, such as a Wi-Fi login page or a proxy's error, counts as no reply. */
-const unreachable = () =>
-  new Refusal(0, 'unreachable', 'Celerate cannot be reached. Check your connection and try again.');
-
 function asRefusal(error: unknown): never {
   const response = isAxiosError(error) ? error.response : undefined;
   const { data: refusal } = errorSchema.safeParse(response?.data);
