@@ -1,17 +1,18 @@
 import './src/i18n';
-import { lazy, Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KeyboardProvider } from './src/components/Keyboard';
 import { NoticeHost } from './src/components/Notices';
+import { onDemand } from './src/navigation/onDemand';
 import { Opening } from './src/navigation/Opening';
 import type { Environment } from './src/services/environment';
 import { launch, useLaunch } from './src/store/launch';
 import { useSession } from './src/store/session';
 import { ThemeProvider } from './src/theme';
 
-const SignInFlow = lazy(() => import('./src/navigation/SignInFlow'));
-const LearnerApp = lazy(() => import('./src/navigation/LearnerApp'));
+const SignInFlow = onDemand(() => import('./src/navigation/SignInFlow'));
+const LearnerApp = onDemand(() => import('./src/navigation/LearnerApp'));
 
 interface AppProps {
   environment: Environment;
@@ -23,9 +24,7 @@ export function App({ environment }: AppProps) {
       <ThemeProvider>
         <ErrorBoundary>
           <KeyboardProvider>
-            <Suspense fallback={<Opening />}>
-              <Stage environment={environment} />
-            </Suspense>
+            <Stage environment={environment} />
             <NoticeHost />
           </KeyboardProvider>
         </ErrorBoundary>

@@ -13,7 +13,7 @@ import { followReminderTaps } from './reminderTaps';
 import { watchSyncNews } from './syncNotices';
 
 export default function LearnerApp({ userId }: { userId: string }) {
-  const [started, setStarted] = useState(false);
+  const [started, setStarted] = useState<LearnerSession>();
 
   useEffect(() => {
     let wanted = true;
@@ -25,7 +25,7 @@ export default function LearnerApp({ userId }: { userId: string }) {
         running = session;
         LearnerSession.start(session);
         stops.push(watchSyncNews(), watchPurchases(), watchReminders(), followReminderTaps());
-        setStarted(true);
+        setStarted(session);
       })
       .catch(failure => useLaunch.setState({ failure }));
     return () => {
@@ -34,6 +34,12 @@ export default function LearnerApp({ userId }: { userId: string }) {
       running?.close();
     };
   }, [userId]);
+
+  useEffect(() => {
+    // The first screen needs only what is stored, so it is drawn first.
+    const timer = setTimeout(() => started?.wake());
+    return () => clearTimeout(timer);
+  }, [started]);
 
   if (!started) return <Opening />;
   return (

@@ -1,5 +1,6 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
+import { onDemand } from './onDemand';
 import type { LearnerParams, ScreenProps, TabParams } from './routes';
 
 type Screens<Names extends keyof (LearnerParams & TabParams)> = {
@@ -8,34 +9,34 @@ type Screens<Names extends keyof (LearnerParams & TabParams)> = {
 
 export const TAB_SCREENS: Screens<keyof TabParams> = {
   Home: HomeScreen,
-  Lessons: lazy(() => import('../screens/lessons/LessonsScreen')),
-  Study: lazy(() => import('../screens/study/StudyScreen')),
-  Coach: lazy(() => import('../screens/coach/CoachScreen')),
-  Progress: lazy(() => import('../screens/readiness/ProgressScreen')),
+  Lessons: onDemand(() => import('../screens/lessons/LessonsScreen')),
+  Study: onDemand(() => import('../screens/study/StudyScreen')),
+  Coach: onDemand(() => import('../screens/coach/CoachScreen')),
+  Progress: onDemand(() => import('../screens/readiness/ProgressScreen')),
 };
 
 export const DETAIL_SCREENS: Screens<Exclude<keyof LearnerParams, 'Tabs'>> = {
-  Onboarding: lazy(() => import('../screens/onboarding/OnboardingScreen')),
-  StarterResult: lazy(() => import('../screens/onboarding/StarterResultScreen')),
-  DailyTen: lazy(() => import('../screens/study/DailyTenScreen')),
-  Lesson: lazy(() => import('../screens/lessons/LessonScreen')),
-  Glossary: lazy(() => import('../screens/lessons/GlossaryScreen')),
-  PracticePicker: lazy(() => import('../screens/study/PracticePickerScreen')),
-  Practice: lazy(() => import('../screens/study/PracticeScreen')),
-  Flashcards: lazy(() => import('../screens/study/FlashcardsScreen')),
-  CardReview: lazy(() => import('../screens/study/CardReviewScreen')),
-  Sprint: lazy(() => import('../screens/study/SprintScreen')),
-  MockHub: lazy(() => import('../screens/mocks/MockHubScreen')),
-  MockRunner: lazy(() => import('../screens/mocks/MockRunnerScreen')),
-  MockResult: lazy(() => import('../screens/mocks/MockResultScreen')),
-  MockReview: lazy(() => import('../screens/mocks/MockReviewScreen')),
-  MasteryMap: lazy(() => import('../screens/readiness/MasteryMapScreen')),
-  Readiness: lazy(() => import('../screens/readiness/ReadinessScreen')),
-  ReviewHub: lazy(() => import('../screens/study/ReviewHubScreen')),
-  ReviewRun: lazy(() => import('../screens/study/ReviewRunScreen')),
-  MixUps: lazy(() => import('../screens/study/MixUpsScreen')),
-  MixUpDrill: lazy(() => import('../screens/study/MixUpDrillScreen')),
-  StudyPlan: lazy(() => import('../screens/coach/StudyPlanScreen')),
-  Settings: lazy(() => import('../screens/settings/SettingsScreen')),
-  SyncStatus: lazy(() => import('../screens/settings/SyncStatusScreen')),
+  Onboarding: onDemand(() => import('../screens/onboarding/OnboardingScreen')),
+  StarterResult: onDemand(() => import('../screens/onboarding/StarterResultScreen')),
+  DailyTen: onDemand(() => import('../screens/study/DailyTenScreen')),
+  Lesson: onDemand(() => import('../screens/lessons/LessonScreen')),
+  Glossary: onDemand(() => import('../screens/lessons/GlossaryScreen')),
+  PracticePicker: onDemand(() => import('../screens/study/PracticePickerScreen')),
+  Practice: onDemand(() => import('../screens/study/PracticeScreen')),
+  Flashcards: onDemand(() => import('../screens/study/FlashcardsScreen')),
+  CardReview: onDemand(() => import('../screens/study/CardReviewScreen')),
+  Sprint: onDemand(() => import('../screens/study/SprintScreen')),
+  MockHub: onDemand(() => import('../screens/mocks/MockHubScreen')),
+  MockRunner: onDemand(() => import('../screens/mocks/MockRunnerScreen')),
+  MockResult: onDemand(() => import('../screens/mocks/MockResultScreen')),
+  MockReview: onDemand(() => import('../screens/mocks/MockReviewScreen')),
+  MasteryMap: onDemand(() => import('../screens/readiness/MasteryMapScreen')),
+  Readiness: onDemand(() => import('../screens/readiness/ReadinessScreen')),
+  ReviewHub: onDemand(() => import('../screens/study/ReviewHubScreen')),
+  ReviewRun: onDemand(() => import('../screens/study/ReviewRunScreen')),
+  MixUps: onDemand(() => import('../screens/study/MixUpsScreen')),
+  MixUpDrill: onDemand(() => import('../screens/study/MixUpDrillScreen')),
+  StudyPlan: onDemand(() => import('../screens/coach/StudyPlanScreen')),
+  Settings: onDemand(() => import('../screens/settings/SettingsScreen')),
+  SyncStatus: onDemand(() => import('../screens/settings/SyncStatusScreen')),
 };

@@ -42,29 +42,31 @@ export class LearnerSession {
     private readonly replica: Replica,
   ) {}
 
-  /** Reads the device's storage; nothing shows or syncs until `start`. */
+  /** Reads the device's storage; nothing shows until `start`, or syncs until `wake`. */
   static async load(userId: string): Promise<LearnerSession> {
     const { storage, clock } = environment();
     const backend = environment().backend.as(userId);
-    return new LearnerSession(
-      userId,
-      backend,
-      await Replica.open({ userId, backend, storage, clock }),
-    );
+    const replica = await Replica.open({ userId, backend, storage, clock });
+    const session = new LearnerSession(userId, backend, replica);
+    session.followTrack();
+    await session.course?.loaded;
+    return session;
   }
 
   static start(session: LearnerSession): void {
     current = session;
     useLearner.setState(useLearner.getInitialState());
     const tick = setInterval(() => session.publish(), CLOCK_TICK);
-    const wake = () => {
-      session.replica.checkZone();
-      session.publish();
-      session.syncQuietly();
-    };
+    const wake = () => session.wake();
     session.replica.onChange = () => session.publish();
     session.stops = [() => clearInterval(tick), onForeground(wake), onReconnect(wake)];
-    wake();
+    session.publish({ syncing: true });
+  }
+
+  /** Catches up with the device's zone, the date and the server. */
+  wake(): void {
+    this.replica.checkZone();
+    this.syncQuietly();
   }
 
   now(): number {
@@ -122,15 +124,16 @@ export class LearnerSession {
     if (isRefusal(error, 'unauthorized')) await this.end('expired');
   }
 
-  private publish(change: Partial<LearnerState> = {}): void {
-    if (this.closed) return;
-    const {
-      preferences: { track },
-      calendar,
-      paidPeriods,
-    } = this.replica.view.ledger.standing;
+  private followTrack(): void {
+    const { track } = this.replica.view.ledger.standing.preferences;
     if (track && track !== this.course?.track)
       this.course = new CourseCopy(track, documents(), () => this.publish());
+  }
+
+  private publish(change: Partial<LearnerState> = {}): void {
+    if (this.closed || current !== this) return;
+    this.followTrack();
+    const { calendar, paidPeriods } = this.replica.view.ledger.standing;
     useLearner.setState({
       ...this.replica.view,
       ...(this.course && { course: this.course.view }),
