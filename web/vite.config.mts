@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { zonesOfOurTime } from './zonesOfOurTime.mts';
 
 const SOURCES = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...SOURCES.map(extension => `.web${extension}`), ...SOURCES, '.json'];
@@ -50,7 +51,7 @@ const installable = () =>
 export default defineConfig(({ mode }) =>
   mergeConfig(baseConfig(mode), {
     root: fileURLToPath(new URL('.', import.meta.url)),
-    plugins: [installable()],
+    plugins: [zonesOfOurTime(), installable()],
     build: { outDir: '../dist/web' },
   }),
 );
