@@ -53,7 +53,9 @@ export function copyHistory(history: Partial<History> = {}): History {
 /** Answers arrive in any order, and a mock that is scored again replaces its own. */
 function addAnswer({ answers }: History, answer: Answer): void {
   const list = answers.get(answer.questionId)?.filter(other => other.id !== answer.id) ?? [];
-  list.splice(list.findLastIndex(other => other.at <= answer.at) + 1, 0, answer);
+  const isLate = answer.at < (list.at(-1)?.at ?? 0);
+  list.push(answer);
+  if (isLate) list.sort((a, b) => a.at - b.at);
   answers.set(answer.questionId, list);
 }
 

@@ -3,7 +3,7 @@ import { calendarIn, moveToZone } from '../time/calendar';
 import { dayNumber, monthOf, type LocalDate } from '../time/dates';
 import type { Preferences } from '../wire/fields';
 import type { LogRecord, RecordOf } from '../wire/records';
-import { tallyOn, type Books, type Standing } from './books';
+import { tallyOn, type Books, type DayTally, type Standing } from './books';
 
 export const DAILY_GOAL = 10;
 const MAX_OPEN_QUIZZES = 40;
@@ -11,6 +11,9 @@ const REMINDER_DATES_KEPT = 30;
 
 export const usesQuota = (source: RecordOf<'attempt'>['source']) =>
   source === 'daily' || source === 'practice';
+
+const meetsGoal = (tally: DayTally) =>
+  Math.max(tally.itemsAnswered, tally.dailyTenIds.length) >= DAILY_GOAL;
 
 interface Activity {
   questionsUsed?: number;
@@ -40,10 +43,7 @@ function postActivity(
   standing.activeAt = Math.max(standing.activeAt, at);
 
   if (fillsSlot && after.dailyTenIds.length === DAILY_GOAL) standing.xp += XP.dailyTen;
-  const [metBefore, metNow] = [before, after].map(
-    tally => Math.max(tally.itemsAnswered, tally.dailyTenIds.length) >= DAILY_GOAL,
-  );
-  if (metNow && !metBefore) {
+  if (meetsGoal(after) && !meetsGoal(before)) {
     const day = dayNumber(date);
     const place = standing.studyDays.findLastIndex(other => other < day) + 1;
     standing.studyDays = standing.studyDays

@@ -4,11 +4,19 @@ export interface Belief {
   covariance: number[][];
 }
 
-const dot = (a: readonly number[], b: readonly number[]) =>
-  a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
+// Plain loops: these run some 15,000 times before Home is drawn.
+function dot(a: readonly number[], b: readonly number[]): number {
+  let total = 0;
+  for (let index = 0; index < a.length; index++) total += (a[index] ?? 0) * (b[index] ?? 0);
+  return total;
+}
 
-const plusTimes = (a: readonly number[], factor: number, b: readonly number[]) =>
-  a.map((value, index) => value + factor * (b[index] ?? 0));
+function plusTimes(a: readonly number[], factor: number, b: readonly number[]): number[] {
+  const sum = a.slice();
+  for (let index = 0; index < b.length; index++)
+    sum[index] = (a[index] ?? 0) + factor * (b[index] ?? 0);
+  return sum;
+}
 
 export const logistic = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
 

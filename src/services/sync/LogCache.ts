@@ -29,6 +29,8 @@ export class LogCache {
   ledger: Ledger;
   end = LOG_START;
   private readonly ids = new Set<string>();
+  /** Their ids are indexed when first asked for, which an open with an empty outbox never does. */
+  private unindexed: LogRecord[][] = [];
   /** The last stored page, and everything after it. */
   private tail: Page = { start: 0, records: [] };
   private savedEnd = LOG_START;
@@ -42,7 +44,11 @@ export class LogCache {
     this.ledger = emptyLedger(userId);
   }
 
-  has = (id: string) => this.ids.has(id);
+  has = (id: string) => {
+    for (const records of this.unindexed.splice(0))
+      for (const record of records) this.ids.add(record.id);
+    return this.ids.has(id);
+  };
 
   async load(): Promise<void> {
     const [damage] = await attemptAsync(async () => {
@@ -59,13 +65,14 @@ export class LogCache {
     this.ledger = withRecords(this.ledger, records);
     this.end = positionAfter(this.end, records);
     this.tail.records = this.tail.records.concat(records);
-    for (const { id } of records) this.ids.add(id);
+    this.unindexed.push(records);
   }
 
   startOver(): void {
     this.ledger = emptyLedger(this.userId);
     this.end = LOG_START;
     this.ids.clear();
+    this.unindexed = [];
     this.tail = { start: 0, records: [] };
     this.storedPagesAreStale = true;
   }
