@@ -7,8 +7,8 @@ import { useSession } from './session';
  */
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always' },
-    mutations: { networkMode: 'always' },
+    queries: { retry: false, networkMode: 'always', gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 

@@ -18,10 +18,6 @@ export function loadPhone(os) {
   const { App } = load('../../App');
   const { learnerNavigation } = load('../../src/navigation/menu');
   const { notifeeReminders } = load('../../src/platform/reminders/notifeeReminders');
-  const { queryClient } = load('../../src/store/queryClient');
-  // Or its timers would keep Jest from exiting.
-  queryClient.setDefaultOptions(
-    mapValues(queryClient.getDefaultOptions(), options => ({ ...options, gcTime: Infinity })),
   );
   ui.configure({ asyncUtilTimeout: 60_000 });
 

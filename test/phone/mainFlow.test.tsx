@@ -14,13 +14,9 @@ import { createMemoryBackend } from '../../dev/memoryBackend';
 import { learnerNavigation } from '../../src/navigation/menu';
 import { DETAIL_SCREENS, TAB_SCREENS } from '../../src/navigation/screens';
 import { learnerSession } from '../../src/store/LearnerSession';
-import { queryClient } from '../../src/store/queryClient';
 import { memoryStorage } from '../support/memoryStorage';
 
 configure({ asyncUtilTimeout: 120_000 });
-// Or its timers would keep Jest from exiting.
-queryClient.setQueryDefaults([], { gcTime: Infinity });
-queryClient.setMutationDefaults([], { gcTime: Infinity });
 afterAll(cleanupAsync);
 
 const EMAIL = 'learner@celerate.test';
