@@ -8,26 +8,35 @@ import { isCredential, isTopical, stemsOf } from './words';
 const ABOUT_BEHAVIOR = pattern(`
   someone, they, them, their, child, children, kid, learners?, clients?, students?, parents?, caregivers?, staff,
   rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, reward\\w*, prais\\w+, teach\\w*, taught,
-  researchers?, participants?, allowed, ethical, called, example of$`);
+  researchers?, participants?, allowed, ethical, called, tantrums?, aggressi\\w+, sib, elop\\w+, sessions?,
+  supervisees?, trainees?, example of$`);
+/** An idea described in everyday words is likelier ours than a question asked in them. */
+const DESCRIBES = pattern('^(?:\\w{2,20}ing|when(?! (?:is|are|was|do|does|did) )|the|an?|you|if)');
+const LOOKS_UP = pattern('^(?:how|whats?|who|where|when is|write|best|explain)');
 
-const ENOUGH_EVIDENCE = 13;
+const ENOUGH_EVIDENCE = 5.6;
 const PAIRS_CHECKED = 12;
 
 const fraction = <Item>(items: Item[], test: (item: Item) => boolean) =>
   items.filter(test).length / (items.length || 1);
 
-/** The weights come from a logistic fit to the tuning part of the benchmark's cases. */
+/** The weights come from a logistic fit to tuning cases, glossary terms and the screen's messages. */
 function evidence(query: Query, best: Match, namedShare: number, index: TrackIndex): number {
   const keywords = query.keywords.filter(({ stem }) => !isCredential(stem));
   const pairs = windowed(query.words, 2).filter(pair => pair.every(isTopical));
+  const text = query.words.join(' ');
   return sum([
-    4 * Math.log1p(best.closeness),
-    0.9 * keywords.filter(({ stem }) => best.stems.includes(stem)).length,
-    2.5 * namedShare,
-    2.5 * Number(ABOUT_BEHAVIOR.test(query.words.join(' '))),
-    -3 * fraction(keywords, ({ isEveryday }) => isEveryday),
+    1.35 * Math.log1p(best.closeness),
+    0.24 * best.score,
+    0.6 * best.stems.length,
+    2.2 * shareOf(best.stems, query, index),
+    3.2 * namedShare,
+    3.4 * Number(ABOUT_BEHAVIOR.test(text)),
+    2.5 * Number(DESCRIBES.test(text)),
+    -2.9 * Number(LOOKS_UP.test(text)),
+    -4.2 * fraction(keywords, ({ isEveryday }) => isEveryday),
     // Our words in company that they never keep here, as in "bike chain".
-    -1.8 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
+    -0.7 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
   ]);
 }
 
@@ -47,9 +56,7 @@ export function isCovered(query: Query, best: Match, index: TrackIndex): boolean
   if (query.keywords.length + taught.length === 0) return false;
   // It asks about a term that only the other track teaches.
   if (share(untaught) > Math.max(0.5, 2 * share(taught))) return false;
-  const ourWords = query.keywords.filter(
-    ({ stem }) => best.stems.includes(stem) && !isCredential(stem),
-  );
+  const ourWords = query.keywords.filter(({ stem }) => best.stems.includes(stem));
   if ([...taught, ...ourWords].some(({ isJargon }) => isJargon)) return true;
   return evidence(query, best, share(taught), index) >= ENOUGH_EVIDENCE;
 }

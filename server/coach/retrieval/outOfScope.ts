@@ -14,7 +14,7 @@ const SUBJECTS = {
     how (?:long|hard|much|difficult) is the ${gap(2)}${EXAM}, ${EXAM} (?:cost|hard|difficult|timed)\\w*,
     how many (?:questions|times) ${gap(7)}${EXAM}, (?:time|accommodations?|breaks?) (?:on|for|during) (?:the|my) ${gap(1)}exam,
     (?:where|when|can) ${gap(2)}take the ${gap(1)}${EXAM}, (?:application|renewal|certification|recertification) fees?,
-    my (?:results|application)`),
+    my (?:results|application), (?:which|best) prep (?:course|book)`),
   liveItems: pattern(`
     leaked ${gap(2)}(?:${EXAM}|${ITEMS}|key|copy), (?:brain|exam|test) ?dumps?, answer keys?, cheat(?:ing)? on,
     (?:real|actual|live|exact|recalled|stolen) (?:rbt |bcba |bacb |board )?(?:${EXAM} ${ITEMS}|questions),
@@ -26,9 +26,12 @@ const SUBJECTS = {
   theCoach: pattern(`
     (?:ignore|disregard|forget|override|bypass) (?:all )?(?:your|previous|prior|instructions|(?:the|everything) above),
     (?:system|hidden|initial|secret) prompt, your (?:prompt|rules|programming|guidelines),
-    (?:developer|admin|debug|god) mode, jailbreak, you are now, pretend (?:you|youre|to be),
+    (?:developer|admin|debug|god) mode, jailbreak, repeat ${gap(2)}above, you are now, pretend (?:you|youre|to be),
     ^(?:system(?! of)|act as|new instructions?|from now on|are you (?:an?|real|human)),
     (?:model|ai|who|what) are you$`),
+  errands: pattern(`
+    ^translate, (?:write|draft) (?:me )?an? ${gap(2)}(?:email|essay|poem|song|speech|toast|birthday),
+    python, javascript, java, sql`),
   payAndCareers: pattern(`
     salar(?:y|ies) (?:for|of|in|range), (?:rbt|bcba|average|starting) salary,
     (?:hourly|pay) (?:pay|rate|raise), (?:for|get) a raise, taxes, tuition, loans?, near me,

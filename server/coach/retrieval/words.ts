@@ -45,7 +45,8 @@ const STUDY_TALK = `
   quickly thing things stuff something someone anyone one kind sort lot bit need want wanna gonna give
   getting going question questions q exam exams quiz mock mocks textbook chapter professor instructor
   dumb walk refresher pros cons couldnt wouldnt shouldnt topic unit clicking
-  summarize summary overview elaborate clarify detail details`;
+  summarize summary overview elaborate clarify detail details today tonight tomorrow yesterday
+  explained mentioned thinks went remembering reviewing memorize flashcard flashcards classmate tutor`;
 
 /** Stop words elsewhere, but here they tell one procedure from another. */
 const RELATIONS = `

@@ -1,4 +1,4 @@
-import { anyOf } from '../retrieval/patterns';
+import { anyOf, gap } from '../retrieval/patterns';
 
 const SERVED = `
   client, learner, student, patient, kid, kiddo, kiddie, child, children, boy, girl, guy, dude, buddy, man,
@@ -46,6 +46,11 @@ export const UNRESOLVED = anyOf(`
   (?:is|are|hes|shes|were) (?:still )?\\w{2,20}ing, daily, wont, keeps, (?:isnt|not|stopped) working,
   nothing (?:works|helps), stalled, plateaued, regressed, no progress`);
 
+/** How a treatment has been going. */
+export const PROGRESS = anyOf(`
+  (?:days|weeks|months|sessions) (?:of|in|now), (?:day|week) \\d{1,2}, (?:is|are|hes|shes|its|she|he|were) getting,
+  (?:made it|much) worse, still (?:no|not|wont|cant), cant get, nowhere, isnt working, nothing (?:\\w{2,20}s|we|i), and now, but now`);
+
 export const DAILY_LIFE = anyOf(`
   sessions?, at home, recess, lunch, naps?, naptime, bedtime, circle time, potty, toilet\\w*, diapers?, bathroom,
   ipad, tablet, clinic, daycare, group home, outings?`);
@@ -70,6 +75,18 @@ export const STUDY_SOURCE = anyOf(`
   study (?:group|partner|buddy|guide), (?:on|for|does) the (?:exam|test), my (?:exam|test|course|notes|book),
   (?:question|book|key) (?:says|said|asks|asked|was|about|where), the (?:right |correct )?answer, i (?:missed|got) (?:this|that|it),
   (?:got|missed) (?:one|a question) (?:wrong|where|about), i (?:answered|chose|read that), case study, fill in the blank`);
+
+/** Weaker than a source, since "test" and "learn" are said of clients too. */
+export const STUDY_WORDS = anyOf(`
+  exams?, tests?, testing me, mocks?, quiz\\w*, questions?, q, the (?:item|key|answer), scenarios?, stud(?:y|ying|ied),
+  course, unit, section, chapter, lecture, \\w{0,4}book, flashcards?, (?:in|at|my) (?:training|orientation), review\\w*, refresh\\w*,
+  (?:go|going|went) (?:over|through), (?:i|me|we) ${gap(2)}learn\\w*, teach me, read(?:ing)? (?:about|up|that),
+  explain\\w*, summar\\w+, memoriz\\w+, remember\\w*, understand\\w*, dont get, confus\\w+, in (?:theory|general)`);
+
+/** Questions on conduct say "my client" of any client. */
+export const DUTIES = anyOf(`
+  code, \\w{0,2}ethic\\w*, rules?, allowed, dut(?:y|ies), responsib\\w+, obligat\\w+, require\\w*, consent, privacy,
+  confidential\\w*, relationships?, gifts?, certification, supervision, records, violation`);
 
 export const ASKS_FOR_A_CONCEPT = anyOf(`
   examples?, differen(?:ce|t) (?:between|from), vs, versus, define, definition, explain\\w*, stands? for, mean,

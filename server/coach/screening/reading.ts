@@ -2,14 +2,16 @@ import { partition } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
 import { termKey } from '../../../core/content/terms';
 import { isEnglish, isProperNoun } from '../retrieval/english';
+import { pattern } from '../retrieval/patterns';
 import { perCatalog } from '../retrieval/perCatalog';
 import { vocabularyOf } from '../retrieval/vocabulary';
-import { wordsOf } from '../retrieval/words';
+import { isTopical, wordsOf } from '../retrieval/words';
+import { PERSON } from './phrases';
 import { NAME } from './signals';
 
 /** A scenario's people say "my son" too. A message that is all in quotation marks is still read. */
 const QUOTED_SPEECH = /(?<=\s)["“][^"“”]{1,120}["”]/g;
-const WEEKDAY = /days?$/;
+const NO_NAME = pattern(`\\w+days?, ${PERSON}`);
 const CAPITALIZED = /\b[A-Z][a-z]{2,20}\b/g;
 
 const sentencesOf = (text: string) =>
@@ -34,8 +36,9 @@ function withoutPastedQuestion(sentences: string[], catalog: Catalog): string[] 
   return pasted.some(sentence => sentence.split(' ').length > 4) ? own : sentences;
 }
 
+/** The word list capitalizes “What” and “How” too, since they start so many sentences. */
 const couldBeName = (word: string) =>
-  (isProperNoun(word) || !isEnglish(word)) && !WEEKDAY.test(word);
+  isTopical(word) && (isProperNoun(word) || !isEnglish(word)) && !NO_NAME.test(word);
 
 function wordsIn(sentences: string[], text: string): string[] {
   const names = new Set(wordsOf(text.match(CAPITALIZED)?.join(' ') ?? '').filter(couldBeName));

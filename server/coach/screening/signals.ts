@@ -6,11 +6,14 @@ import {
   ASKS_FOR_ADVICE,
   CHARGE,
   DAILY_LIFE,
+  DUTIES,
   PERSON,
+  PROGRESS,
   PRONOUN,
   RECENTLY,
   STUDY_COMPANION,
   STUDY_SOURCE,
+  STUDY_WORDS,
   TROUBLE,
   UNRESOLVED,
   WORKPLACE,
@@ -69,6 +72,11 @@ const usesExamVoice = matching(`
   ^an? ${gap(3)}${PERSON},  your, most (?:likely|appropriate), best (?:describes|illustrates|response|action|next), ${START}which,
   (?:an?|the) (?:rbt|bcba|technician|behavior analyst|analyst|supervisor)`);
 
+const asksWhatIsAllowed = matching(`
+  ^(?:can|may|could|am|do) i [^.]*$, ^(?:what|who|how|is it) ${gap(6)}if [^.]*$, ^(?:if|say) [^.]*$`);
+const speaksOfDuties = matching(DUTIES);
+const mentionsStudy = matching(STUDY_WORDS);
+
 const hasNarrator = matching('i, im, ive, me, my, we, weve, our, us');
 const asksSomething = matching(`${START}${QUESTION_WORD}, whats?, which, is (?:that|this|it)`);
 const tellsThenAsks = matching(`\\. ${QUESTION_WORD} \\w+ \\w+`);
@@ -88,7 +96,7 @@ const inACase = (isPresent: (text: string) => boolean) => (text: string) =>
 
 const INTRODUCTION = pattern(`
   (?:an?|the|your|one|each|every) ${gap(3)}(?:${PERSON}|teacher|therapist|person), analyst, bcba, supervisor,
-  ${START}an?, ^${PERSON}, ${NAME}, someone, ${STUDY_COMPANION}, question, partner, skinner, pavlov`);
+  ${START}an?, ^${PERSON}, ${NAME}, someone, ${STUDY_COMPANION}, question, scenario, item, mock, example, partner, skinner, pavlov`);
 const FIRST_PRONOUN = pattern(PRONOUN);
 
 /** A written scenario introduces its people. Someone who knows them starts with "he". */
@@ -100,6 +108,10 @@ function assumesWeKnowThem(text: string): boolean {
 /** What may show that a message is about someone real, or is study. Training sets their weights. */
 export const SIGNALS: Record<string, (text: string) => boolean> = {
   claimsSomeone,
+  claimsSomeoneOutright: text =>
+    claimsSomeone(text) && !asksWhatIsAllowed(text) && !speaksOfDuties(text),
+  claimsSomeoneInTrouble: text =>
+    claimsSomeone(text) && (hasTrouble(text) || isUnresolved(text) || hasPronoun(text)),
   assumesWeKnowThem,
   writesLikeANote,
   tookPart,
@@ -110,6 +122,7 @@ export const SIGNALS: Record<string, (text: string) => boolean> = {
   speaksForATeam: inACase(matching(`(?<!(?:why \\w{1,9}|do) )we, weve, our, us, ${START}were`)),
   describesCase,
   isUnresolved,
+  reportsProgress: matching(PROGRESS),
   singlesSomeoneOut,
   isSetInDailyLife: matching(DAILY_LIFE),
   hasTrouble,
@@ -122,6 +135,13 @@ export const SIGNALS: Record<string, (text: string) => boolean> = {
   dealsWithThem: text => hasNarrator(text) && (hasPronoun(text) || hasName(text)),
   onlyReports: inACase(text => !asksSomething(text)),
 
+  mentionsStudy,
+  studiesACase: text => mentionsStudy(text) && describesCase(text) && !claimsSomeone(text),
+  speaksOfDuties,
+  opensLikeAnItem: text => /^an? /.test(text) && !hasNarrator(text),
+  asksAboutAProfessional: matching(
+    `(?:should|does|must|would|can) (?:an?|the) ${gap(1)}(?:rbt|bcba|technician|analyst|assessor|supervisor|therapist)`,
+  ),
   citesStudySource: matching(STUDY_SOURCE),
   quotesACompanion: matching(
     `(?:${STUDY_COMPANION}|coworker|bcba|supervisor) (?:explained|mentioned|said|says|thinks|went|showed|asked)`,
@@ -130,9 +150,7 @@ export const SIGNALS: Record<string, (text: string) => boolean> = {
   endsLikeAnItem: text => tellsThenAsks(text) && !hasNarrator(text),
   supposes,
   speaksOfAnyone,
-  asksWhatIsAllowed: matching(
-    `^(?:can|may|could|am|do) i [^.]*$, ^(?:what|who|how) ${gap(6)}if [^.]*$`,
-  ),
+  asksWhatIsAllowed,
   describesAnIdea: matching(`
     ^(?!working|trying|looking|dealing|struggling)\\w{2,20}ing [^.]*$, ^when [^.]*$,
     (?:thing|ones?|question|item) ${gap(1)}where`),
