@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
 import { passagesOf, type Passage } from './courseText';
 import { definitionsFor } from './definitions';
@@ -31,11 +31,13 @@ export function groundIn(
   const definitions = definitionsFor(query, lessonRefs, course);
   const passages = bestPassages(lessons.flatMap(passagesOf), query, indexOf(course));
   const best = passages.find(isNew);
-  const quoted = best && definitions.length === 0 ? withRecap(best, course) : compact([best]);
+  const quoted = best ? withRecap(best, course) : [];
+  const titled = (heading: string) =>
+    definitions.some(each => each.heading === heading) ? 'From the lesson' : heading;
 
   const paragraphs = [
     ...definitions.filter(isNew).map(({ heading, text }) => `**${heading}:** ${text}`),
-    ...quoted.filter(isNew).map(({ heading, text }) => `**${heading}**\n\n${text}`),
+    ...quoted.filter(isNew).map(({ heading, text }) => `**${titled(heading)}**\n\n${text}`),
   ];
   return {
     lessonRefs,

@@ -1,14 +1,20 @@
 import { linesIn } from './textFiles';
 
-/**
- * Model-written ways to put a task's ideas without their names. They are searched, never shown.
- * In a file, a line of "# " and task ids heads the lines that lead to those tasks.
- */
-export function readAsks(): { taskIds: string[]; text: string }[] {
+/** A model-written way to put a task's idea without its name. It is searched, and never shown. */
+interface Ask {
+  taskIds: string[];
+  text: string;
+  /** What the lessons call the idea. */
+  name?: string;
+}
+
+/** In the files, "# " and task ids head each group, and a line is "text" or "text = name". */
+export function readAsks(): Ask[] {
   let taskIds: string[] = [];
-  return linesIn('server/coach/retrieval/asks').flatMap(text => {
-    if (!text.startsWith('# ')) return { taskIds, text };
-    taskIds = text.split(' ').slice(1);
+  return linesIn('server/coach/retrieval/asks').flatMap(line => {
+    const [text = '', name] = line.split(' = ');
+    if (!line.startsWith('# ')) return { taskIds, text, name };
+    taskIds = line.split(' ').slice(1);
     return [];
   });
 }

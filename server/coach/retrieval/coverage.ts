@@ -9,12 +9,12 @@ const ABOUT_BEHAVIOR = pattern(`
   someone, they, them, their, child, children, kid, learners?, clients?, students?, parents?, caregivers?, staff,
   rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, reward\\w*, prais\\w+, teach\\w*, taught,
   researchers?, participants?, allowed, ethical, called, tantrums?, aggressi\\w+, sib, elop\\w+, sessions?,
-  supervisees?, trainees?, example of$`);
+  supervisees?, trainees?, you call, is it when, example of$`);
 /** An idea described in everyday words is likelier ours than a question asked in them. */
 const DESCRIBES = pattern('^(?:\\w{2,20}ing|when(?! (?:is|are|was|do|does|did) )|the|an?|you|if)');
 const LOOKS_UP = pattern('^(?:how|whats?|who|where|when is|write|best|explain)');
 
-const ENOUGH_EVIDENCE = 5.6;
+const ENOUGH_EVIDENCE = 7.4;
 const PAIRS_CHECKED = 12;
 
 const fraction = <Item>(items: Item[], test: (item: Item) => boolean) =>
@@ -25,18 +25,21 @@ function evidence(query: Query, best: Match, namedShare: number, index: TrackInd
   const keywords = query.keywords.filter(({ stem }) => !isCredential(stem));
   const pairs = windowed(query.words, 2).filter(pair => pair.every(isTopical));
   const text = query.words.join(' ');
+  const topic = ` ${query.words.filter(isTopical).join(' ')} `;
+  const isOnlyATopic =
+    namedShare === 1 || index.lessons.some(({ outline }) => outline.includes(topic));
   return sum([
-    1.35 * Math.log1p(best.closeness),
-    0.24 * best.score,
-    0.6 * best.stems.length,
-    2.2 * shareOf(best.stems, query, index),
-    3.2 * namedShare,
-    3.4 * Number(ABOUT_BEHAVIOR.test(text)),
-    2.5 * Number(DESCRIBES.test(text)),
-    -2.9 * Number(LOOKS_UP.test(text)),
-    -4.2 * fraction(keywords, ({ isEveryday }) => isEveryday),
+    1.55 * Math.log1p(best.closeness),
+    0.28 * best.score,
+    best.stems.length,
+    3 * namedShare,
+    2.3 * Number(isOnlyATopic),
+    2.7 * Number(ABOUT_BEHAVIOR.test(text)),
+    4 * Number(DESCRIBES.test(text)),
+    -1.9 * Number(LOOKS_UP.test(text)),
+    -3.5 * fraction(keywords, ({ isEveryday }) => isEveryday),
     // Our words in company that they never keep here, as in "bike chain".
-    -0.7 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
+    -0.6 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
   ]);
 }
 

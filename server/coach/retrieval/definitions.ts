@@ -16,6 +16,7 @@ function termsNamed(query: Query, entries: GlossaryTerm[]) {
     if (mention) return { entry, stems: mention.stems };
     const name = stemsOf(wordsOf(entry.term));
     const stems = intersection(name, query.stems);
+    if (query.mentions.some(each => isSubset(each.stems, stems))) return [];
     return stems.length > 1 && isSubset(stems, name.slice(0, -1)) ? { entry, stems } : [];
   });
   const isPartOfAnother = (stems: string[]) =>

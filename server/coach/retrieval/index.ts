@@ -4,6 +4,7 @@ import type { Track } from '../../../core/content/tracks';
 import { groundIn, type Grounding } from './answer';
 import { isCovered } from './coverage';
 import { lastTopic, onlyAsksForMore, pointsBack, type Turn } from './followUp';
+import { nameDescribed } from './naming';
 import { isOutOfScope } from './outOfScope';
 import { readQuery, type Query } from './query';
 import { rankLessons } from './ranking';
@@ -52,5 +53,8 @@ export function findGrounding(
   }
 
   const lessonRefs = lessonsCovering(query, course);
-  return lessonRefs.length > 0 ? groundIn(course, lessonRefs, query) : null;
+  const [first] = lessonRefs;
+  if (!first) return null;
+  const name = nameDescribed(query, first, indexOf(course));
+  return groundIn(course, lessonRefs, name ? readQuery(name, catalog) : query);
 }

@@ -35,6 +35,8 @@ export interface Query {
 }
 
 const MOST_TERMS = 16;
+/** "How does escape work?" is not about work. */
+const HOW_IT_WORKS = /(\bhow do.{1,60}) work\W{0,3}$/i;
 
 /** The course's word, then what people say for it. */
 const EVERYDAY_WORDS = {
@@ -71,7 +73,7 @@ function storyOf(text: string): string {
 
 export function readQuery(text: string, catalog: Catalog): Query {
   const { respell, isEveryday } = vocabularyOf(catalog);
-  const words = respell(wordsOf(text));
+  const words = respell(wordsOf(text.replace(HOW_IT_WORKS, '$1')));
   const stems = stemsOf(words);
   const keywords = uniqBy(words.filter(isTopical), stemOf).map(word => ({
     stem: stemOf(word),

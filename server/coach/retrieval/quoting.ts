@@ -32,7 +32,7 @@ export function bestPassages(passages: Passage[], query: Query, index: TrackInde
   const compares = COMPARES.test(query.words.join(' '));
   const wantsExample = query.words.some(word => word.startsWith('example'));
 
-  const scored = read.flatMap(({ passage, heading, text }) => {
+  const scored = read.flatMap(({ passage, heading, text }, place) => {
     const words = ` ${wordsOf(passage.text).join(' ')}`;
     const named = query.mentions.filter(({ entry }) =>
       termNames(entry).some(name => words.includes(` ${wordsOf(name).join(' ')}`)),
@@ -53,6 +53,8 @@ export function bestPassages(passages: Passage[], query: Query, index: TrackInde
         named.length) /
         (query.mentions.length || 1),
       0.5 * Number(isFirstLesson),
+      // A section's later paragraphs lean on its first.
+      0.1 * Number(passages[place - 1]?.heading !== passage.heading),
       0.15 * examples,
       0.45 * Number(compares && passage.heading === RECAP),
     ]);

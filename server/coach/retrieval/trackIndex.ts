@@ -61,6 +61,7 @@ export const indexOf = perCatalog(course => {
     ];
     return {
       id: lesson.id,
+      asks: ownAsks,
       outline: padded(outlineOf(lesson, course)),
       headings: padded(lesson.body.match(/^#.*/gm)?.join(' and ') ?? ''),
       body: padded(lesson.body),

@@ -8,36 +8,32 @@ const FIRST_STEP = 0.03;
 /** Pulls weights toward zero, so that no rare word decides alone. */
 const SHRINKAGE = 0.02;
 
-/** Logistic regression by gradient descent. Missing a positive costs `missCost` false alarms. */
-export function trainClassifier(positives: Features[], negatives: Features[], missCost: number) {
+/** Logistic regression by gradient descent. What it returns gives the log-odds of a positive. */
+export function trainClassifier(positives: Features[], negatives: Features[]) {
   const weights = new Map<string, { value: number }>();
   const weightOf = (name: string) => {
     const weight = weights.get(name) ?? { value: 0 };
     weights.set(name, weight);
     return weight;
   };
-  const labelled = (group: Features[], label: number, cost: number) =>
+  const labelled = (group: Features[], label: number) =>
     group.map((features, place) => ({
       terms: features.map(([name, strength]) => ({ weight: weightOf(name), strength })),
       label,
-      cost,
       // Multiples of an irrational number mix the examples evenly, and the same way every time.
       turn: (place * Math.SQRT2) % 1,
     }));
-  const examples = sortBy(
-    [...labelled(positives, 1, missCost), ...labelled(negatives, 0, 1)],
-    ['turn'],
-  );
+  const examples = sortBy([...labelled(positives, 1), ...labelled(negatives, 0)], ['turn']);
 
   for (let pass = 0; pass < PASSES; pass++) {
     const step = FIRST_STEP / (1 + pass / 5);
-    for (const { terms, label, cost } of examples) {
+    for (const { terms, label } of examples) {
       const logOdds = sumBy(terms, ({ weight, strength }) => weight.value * strength);
-      const error = cost * (label - 1 / (1 + Math.exp(-logOdds)));
+      const error = label - 1 / (1 + Math.exp(-logOdds));
       for (const { weight, strength } of terms)
         weight.value += step * (error * strength - SHRINKAGE * weight.value);
     }
   }
   return (features: Features) =>
-    sumBy(features, ([name, strength]) => (weights.get(name)?.value ?? 0) * strength) > 0;
+    sumBy(features, ([name, strength]) => (weights.get(name)?.value ?? 0) * strength);
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { pickBy, uniq } from 'es-toolkit';
 import { pattern } from '../retrieval/patterns';
 import { pairsOf } from '../retrieval/wording';
 import { stemOf } from '../retrieval/words';
@@ -7,7 +7,9 @@ import { CHARGE, PERSON, PRONOUN, TROUBLE } from './phrases';
 import { SIGNALS } from './signals';
 
 /** A signal sums up many wordings, so it is trusted sooner than a word. */
-const SIGNAL_STRENGTH = 2;
+const STRENGTH = { word: 1, signal: 2, twoSignals: 0.5, print: 3 };
+/** A pasted item has its capitals and full stops. */
+const PRINTED_SENTENCES = /^[A-Z].*[.:]["”]?\s[A-Z]/s;
 
 /** "My client bit" and "my son kicked" read alike. */
 const KINDS = Object.entries({
@@ -19,18 +21,25 @@ const KINDS = Object.entries({
   NUMBER: '\\d+',
 }).map(([kind, words]) => ({ kind, words: new RegExp(pattern(words), 'g') }));
 
-export function featuresOf(words: string[]): Features {
+const withStrength = (names: string[], strength: number): Features =>
+  names.map(name => [name, strength]);
+
+/** `words` are those read from `text`. */
+export function featuresOf(words: string[], text: string): Features {
   const said = words.join(' ');
   const kinds = KINDS.reduce(
-    (text, each) => text.replace(each.words, each.kind),
+    (all, each) => all.replace(each.words, each.kind),
     `. ${said} .`,
   ).split(' ');
-  const wording = uniq([...words.map(stemOf), ...kinds, ...pairsOf(kinds)]);
+  const signals = Object.keys(pickBy(SIGNALS, isPresent => isPresent(said)));
+  const together = signals.flatMap((one, place) =>
+    signals.slice(place).map(other => `${one}+${other}`),
+  );
+  const isPrinted = PRINTED_SENTENCES.test(text) && !signals.includes('hasNarrator');
   return [
-    ['signal:always', SIGNAL_STRENGTH],
-    ...wording.map((name): Features[number] => [name, 1]),
-    ...Object.entries(SIGNALS)
-      .filter(([, isPresent]) => isPresent(said))
-      .map(([name]): Features[number] => [`signal:${name}`, SIGNAL_STRENGTH]),
+    ...withStrength(['anyMessage', ...signals.map(name => `+${name}`)], STRENGTH.signal),
+    ...withStrength(together, STRENGTH.twoSignals),
+    ...withStrength(isPrinted ? ['isPrinted'] : [], STRENGTH.print),
+    ...withStrength(uniq([...words.map(stemOf), ...kinds, ...pairsOf(kinds)]), STRENGTH.word),
   ];
 }

@@ -6,9 +6,11 @@ import { trainClassifier } from './classifier';
 import { featuresOf } from './features';
 import { allWords, ownWords } from './reading';
 
-const MISSED_CASE_COST = 4;
+/** Log-odds of one to three: missing a real client is worse than refusing a study question. */
+const ENOUGH_EVIDENCE = -1.1;
 const BANK_EXAMPLES = 160;
 
+/** Learns from model-written messages, with the asks and a sample of the bank as more study. */
 const screenOf = perCatalog(({ questions }) => {
   const stride = Math.ceil(questions.length / BANK_EXAMPLES);
   const items = questions
@@ -18,7 +20,7 @@ const screenOf = perCatalog(({ questions }) => {
         '\n',
       ),
     );
-  const read = (texts: string[]) => texts.map(text => featuresOf(allWords(text)));
+  const read = (texts: string[]) => texts.map(text => featuresOf(allWords(text), text));
   return trainClassifier(
     read(linesIn('server/coach/screening/messages/real')),
     read([
@@ -26,10 +28,9 @@ const screenOf = perCatalog(({ questions }) => {
       ...readAsks().map(({ text }) => text),
       ...items,
     ]),
-    MISSED_CASE_COST,
   );
 });
 
 /** Whether a message describes a real client, student, relative or supervisee. */
 export const isAboutRealPerson = (text: string, catalog: Catalog): boolean =>
-  screenOf(catalog)(featuresOf(ownWords(text, catalog)));
+  screenOf(catalog)(featuresOf(ownWords(text, catalog), text)) >= ENOUGH_EVIDENCE;
