@@ -18,7 +18,6 @@ export function loadPhone(os) {
   const { App } = load('../../App');
   const { learnerNavigation } = load('../../src/navigation/menu');
   const { notifeeReminders } = load('../../src/platform/reminders/notifeeReminders');
-  );
   ui.configure({ asyncUtilTimeout: 60_000 });
 
   const appStateListeners = new Set();
