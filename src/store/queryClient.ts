@@ -8,7 +8,7 @@ import { useSession } from './session';
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { retry: false, networkMode: 'always', gcTime: Infinity },
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: { networkMode: 'always', gcTime: Infinity },
   },
 });
 

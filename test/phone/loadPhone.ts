@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit';
 import { createMemoryBackend } from '../../dev/memoryBackend';
 import { course } from './smallCourse';
 import { memoryStorage } from '../support/memoryStorage';
