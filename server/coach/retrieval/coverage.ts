@@ -1,45 +1,41 @@
-import { partition, sum, windowed } from 'es-toolkit';
+import { partition, sum } from 'es-toolkit';
 import { pattern } from './patterns';
 import type { Query } from './query';
 import { shareOf, type Match } from './ranking';
+import { soundsLikeStudy } from './subject';
 import type { TrackIndex } from './trackIndex';
-import { isCredential, isTopical, stemsOf } from './words';
+import { isCredential, isTopical } from './words';
 
 const ABOUT_BEHAVIOR = pattern(`
-  someone, they, them, their, child, children, kid, learners?, clients?, students?, parents?, caregivers?, staff,
+  some(?:one|body), they, them, their, child, children, kid, learners?, clients?, students?, parents?, caregivers?, staff,
   rbts?, technicians?, therapists?, supervisors?, behaviors?, skills?, reward\\w*, prais\\w+, teach\\w*, taught,
   researchers?, participants?, allowed, ethical, called, tantrums?, aggressi\\w+, sib, elop\\w+, sessions?,
   supervisees?, trainees?, you call, is it when, example of$`);
 /** An idea described in everyday words is likelier ours than a question asked in them. */
 const DESCRIBES = pattern('^(?:\\w{2,20}ing|when(?! (?:is|are|was|do|does|did) )|the|an?|you|if)');
-const LOOKS_UP = pattern('^(?:how|whats?|who|where|when is|write|best|explain)');
 
-const ENOUGH_EVIDENCE = 7.4;
-const PAIRS_CHECKED = 12;
+const ENOUGH_EVIDENCE = 9.9;
 
 const fraction = <Item>(items: Item[], test: (item: Item) => boolean) =>
   items.filter(test).length / (items.length || 1);
 
-/** The weights come from a logistic fit to tuning cases, glossary terms and the screen's messages. */
+/** The weights come from a logistic fit to tuning cases, glossary terms and training messages. */
 function evidence(query: Query, best: Match, namedShare: number, index: TrackIndex): number {
   const keywords = query.keywords.filter(({ stem }) => !isCredential(stem));
-  const pairs = windowed(query.words, 2).filter(pair => pair.every(isTopical));
   const text = query.words.join(' ');
   const topic = ` ${query.words.filter(isTopical).join(' ')} `;
   const isOnlyATopic =
     namedShare === 1 || index.lessons.some(({ outline }) => outline.includes(topic));
   return sum([
-    1.55 * Math.log1p(best.closeness),
-    0.28 * best.score,
-    best.stems.length,
-    3 * namedShare,
-    2.3 * Number(isOnlyATopic),
-    2.7 * Number(ABOUT_BEHAVIOR.test(text)),
-    4 * Number(DESCRIBES.test(text)),
-    -1.9 * Number(LOOKS_UP.test(text)),
-    -3.5 * fraction(keywords, ({ isEveryday }) => isEveryday),
-    // Our words in company that they never keep here, as in "bike chain".
-    -0.6 * fraction(pairs.slice(0, PAIRS_CHECKED), pair => !index.hasPhrase(stemsOf(pair))),
+    1.75 * Math.log1p(best.closeness),
+    0.48 * best.score,
+    0.25 * best.stems.length,
+    1.4 * namedShare,
+    4.3 * Number(isOnlyATopic),
+    1.8 * Number(ABOUT_BEHAVIOR.test(text)),
+    2.5 * Number(DESCRIBES.test(text)),
+    0.9 * soundsLikeStudy(query.words),
+    -2.65 * fraction(keywords, ({ isEveryday }) => isEveryday),
   ]);
 }
 

@@ -4,6 +4,7 @@ import { createCatalog } from '../../../core/content/catalog';
 import { termFinder } from '../../../core/content/terms';
 import { catalog, course } from '../../../test/support/course';
 import { findGrounding } from '.';
+import { readAsks } from './asks';
 import { passagesOf } from './courseText';
 
 const ask = (text, recent = [], track = 'RBT') => findGrounding(catalog, track, text, recent);
@@ -48,6 +49,11 @@ describe('finding the lesson', () => {
     expect(ask(text)).toBeNull();
   });
 
+  test('every task has asks, and every ask leads to a task', () => {
+    const asked = new Set(readAsks().flatMap(({ taskIds }) => taskIds));
+    expect(asked).toEqual(new Set(catalog.tasks.map(({ id }) => id)));
+  });
+
   test('an edit is found at once', () => {
     const [first, ...others] = course.lessons;
     const body = `${first.body}\n\n## Zorbling\n\nZorbling is counting with a zorble.`;
@@ -69,6 +75,14 @@ describe('the answer', () => {
     const { answer } = ask('forward vs backward chaining');
     expect(answer).toContain(definitionOf('forward chaining'));
     expect(answer).toContain(definitionOf('backward chaining'));
+  });
+
+  test.each([
+    ['RBT', 'timing how long a tantrum lasts', 'duration'],
+    ['RBT', 'when it gets worse before it gets better', 'extinction burst'],
+    ['BCBA', 'repeating what somebody said', 'echoic'],
+  ])('%s: names the idea in “%s”', (track, text, name) => {
+    expect(ask(text, [], track).answer).toContain(definitionOf(name));
   });
 
   test('can quote no term mark, figure or table', () => {

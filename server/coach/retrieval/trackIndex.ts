@@ -81,7 +81,6 @@ export const indexOf = perCatalog(course => {
     .flatMap(lesson => lesson.snippets.map(stems => ({ lessonId: lesson.id, stems })))
     .map((snippet, id) => ({ id, ...snippet }));
 
-  const allText = snippets.map(({ stems }) => ` ${stems} `).join('.');
   const holders = new Map<string, number>();
   for (const { stems } of snippets) {
     for (const stem of new Set(stems.split(' '))) holders.set(stem, (holders.get(stem) ?? 0) + 1);
@@ -90,7 +89,10 @@ export const indexOf = perCatalog(course => {
   return {
     /** How well a stem narrows the track down: its inverse document frequency. */
     specificity: (stem: string) => Math.log10(1 + snippets.length / (holders.get(stem) ?? 1)),
-    hasPhrase: (stems: string[]) => allText.includes(` ${stems.join(' ')} `),
+    hasPhrase: (stems: string[]) => {
+      const phrase = new RegExp(`\\b${stems.join(' ')}\\b`);
+      return stems.length > 0 && snippets.some(each => phrase.test(each.stems));
+    },
     has: (stem: string) => holders.has(stem),
     lessons,
     snippetSearch: searchOver(snippets),

@@ -42,7 +42,7 @@ const STUDY_TALK = `
   word name know knowing understand understanding remember learn study studying studied confused
   confusing confuse struggling struggle stuck lost mixing mnemonic trick tip tips example examples ex
   difference differences between vs versus v compare compared simple simpler simply plain english quick
-  quickly thing things stuff something someone anyone one kind sort lot bit need want wanna gonna give
+  quickly thing things stuff something someone somebody anyone one kind sort lot bit need want wanna gonna give
   getting going question questions q exam exams quiz mock mocks textbook chapter professor instructor
   dumb walk refresher pros cons couldnt wouldnt shouldnt topic unit clicking
   summarize summary overview elaborate clarify detail details today tonight tomorrow yesterday
@@ -82,6 +82,7 @@ const INTERCHANGEABLE = new Map(
     'the a an his her their your my',
     'he she they you i we',
     'him them me',
+    'someone somebody',
     'is are was were',
     'child kid boy girl learner client student toddler teen',
     'technician rbt tech therapist',

@@ -1,14 +1,14 @@
 import { pickBy, uniq } from 'es-toolkit';
+import { withStrength, type Features } from '../messages/classifier';
 import { pattern } from '../retrieval/patterns';
 import { pairsOf } from '../retrieval/wording';
 import { stemOf } from '../retrieval/words';
-import type { Features } from './classifier';
 import { CHARGE, PERSON, PRONOUN, TROUBLE } from './phrases';
 import { SIGNALS } from './signals';
 
 /** A signal sums up many wordings, so it is trusted sooner than a word. */
-const STRENGTH = { word: 1, signal: 2, twoSignals: 0.5, print: 3 };
-/** A pasted item has its capitals and full stops. */
+const STRENGTH = { word: 1, signal: 2, twoSignals: 0.5 };
+/** A pasted item has its capitals and periods, and the longer it is, the more that shows. */
 const PRINTED_SENTENCES = /^[A-Z].*[.:]["”]?\s[A-Z]/s;
 
 /** "My client bit" and "my son kicked" read alike. */
@@ -20,9 +20,6 @@ const KINDS = Object.entries({
   TROUBLE,
   NUMBER: '\\d+',
 }).map(([kind, words]) => ({ kind, words: new RegExp(pattern(words), 'g') }));
-
-const withStrength = (names: string[], strength: number): Features =>
-  names.map(name => [name, strength]);
 
 /** `words` are those read from `text`. */
 export function featuresOf(words: string[], text: string): Features {
@@ -39,7 +36,7 @@ export function featuresOf(words: string[], text: string): Features {
   return [
     ...withStrength(['anyMessage', ...signals.map(name => `+${name}`)], STRENGTH.signal),
     ...withStrength(together, STRENGTH.twoSignals),
-    ...withStrength(isPrinted ? ['isPrinted'] : [], STRENGTH.print),
+    ...withStrength(isPrinted ? ['isPrinted'] : [], Math.log2(1 + words.length)),
     ...withStrength(uniq([...words.map(stemOf), ...kinds, ...pairsOf(kinds)]), STRENGTH.word),
   ];
 }

@@ -1,36 +1,22 @@
+import { once } from 'es-toolkit';
 import type { Catalog } from '../../../core/content/catalog';
+import { messagesOf } from '../messages';
+import { trainClassifier } from '../messages/classifier';
 import { readAsks } from '../retrieval/asks';
-import { perCatalog } from '../retrieval/perCatalog';
-import { linesIn } from '../retrieval/textFiles';
-import { trainClassifier } from './classifier';
 import { featuresOf } from './features';
 import { allWords, ownWords } from './reading';
 
-/** Log-odds of one to three: missing a real client is worse than refusing a study question. */
-const ENOUGH_EVIDENCE = -1.1;
-const BANK_EXAMPLES = 160;
+/** Below even odds, since missing a real client is worse than refusing a study question. */
+const ENOUGH_EVIDENCE = -1.25;
 
-/** Learns from model-written messages, with the asks and a sample of the bank as more study. */
-const screenOf = perCatalog(({ questions }) => {
-  const stride = Math.ceil(questions.length / BANK_EXAMPLES);
-  const items = questions
-    .filter((_, place) => place % stride === 0)
-    .map(({ vignette = '', stem, options }, place) =>
-      [vignette, stem, ...(place % 2 ? [] : options.map(({ id, text }) => `${id}) ${text}`))].join(
-        '\n',
-      ),
-    );
+const classifier = once(() => {
   const read = (texts: string[]) => texts.map(text => featuresOf(allWords(text), text));
-  return trainClassifier(
-    read(linesIn('server/coach/screening/messages/real')),
-    read([
-      ...linesIn('server/coach/screening/messages/other'),
-      ...readAsks().map(({ text }) => text),
-      ...items,
-    ]),
-  );
+  const study = read([...messagesOf('study'), ...readAsks().map(({ text }) => text)]);
+  // These have few signals either way, so it takes repeats to hold them under the low bar.
+  const unrelated = read(messagesOf('unrelated')).flatMap(each => [each, each, each]);
+  return trainClassifier(read(messagesOf('real')), [...study, ...unrelated]);
 });
 
 /** Whether a message describes a real client, student, relative or supervisee. */
 export const isAboutRealPerson = (text: string, catalog: Catalog): boolean =>
-  screenOf(catalog)(featuresOf(ownWords(text, catalog), text)) >= ENOUGH_EVIDENCE;
+  classifier()(featuresOf(ownWords(text, catalog), text)) >= ENOUGH_EVIDENCE;

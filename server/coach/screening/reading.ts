@@ -12,6 +12,7 @@ import { NAME } from './signals';
 /** A scenario's people say "my son" too. A message that is all in quotation marks is still read. */
 const QUOTED_SPEECH = /(?<=\s)["“][^"“”]{1,120}["”]/g;
 const NO_NAME = pattern(`\\w+days?, ${PERSON}`);
+const OPTION_LETTER = /^[a-d] /;
 const CAPITALIZED = /\b[A-Z][a-z]{2,20}\b/g;
 
 const sentencesOf = (text: string) =>
@@ -32,7 +33,9 @@ const bankSentences = perCatalog(({ questions }) => {
 
 /** Anyone might write "He screams", so it takes a longer sentence to show that there was a paste. */
 function withoutPastedQuestion(sentences: string[], catalog: Catalog): string[] {
-  const [pasted, own] = partition(sentences, each => bankSentences(catalog).has(each));
+  const [pasted, own] = partition(sentences, each =>
+    [each, each.replace(OPTION_LETTER, '')].some(form => bankSentences(catalog).has(form)),
+  );
   return pasted.some(sentence => sentence.split(' ').length > 4) ? own : sentences;
 }
 

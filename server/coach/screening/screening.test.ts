@@ -21,6 +21,7 @@ test.each([
   'my rbt exam is tomorrow and i still mix up DRA and DRO',
   'A child screams and his teacher removes the task. What is the most likely function?',
   'A mother tells the RBT, “My son hit me today.” What should the RBT do?',
+  'my tutor explained shaping today and she lost me',
   'how do i fade prompts',
   'Quiz me on my weakest topic',
   'Make me a study plan',

@@ -3,6 +3,9 @@ import { sortBy, sumBy } from 'es-toolkit';
 /** What an example has, and how strongly. */
 export type Features = [name: string, strength: number][];
 
+export const withStrength = (names: string[], strength: number): Features =>
+  names.map(name => [name, strength]);
+
 const PASSES = 20;
 const FIRST_STEP = 0.03;
 /** Pulls weights toward zero, so that no rare word decides alone. */
