@@ -1,4 +1,4 @@
-import { answerSheet, type Mock } from './mock';
+import { answerSheet, NONE_STRUCK, type Mock } from './mock';
 
 /** One question of a mock, as the runner and the review show it. */
 export interface MockItem {
@@ -12,8 +12,6 @@ export interface MockItem {
   /** False until the mock is scored. */
   correct: boolean;
 }
-
-const NONE_STRUCK: readonly string[] = [];
 
 export function mockItems(mock: Mock): MockItem[] {
   const sheet = answerSheet(mock);

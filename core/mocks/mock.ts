@@ -28,6 +28,9 @@ export interface SheetRow {
   spentMs: number;
 }
 
+/** Always the same list, so that a screen can tell that nothing has changed. */
+export const NONE_STRUCK: readonly string[] = [];
+
 export const deadlineOf = (mock: Mock) => mock.startedAt + mock.durationSec * SECOND;
 export const isOverdue = (mock: Mock, now: number) => !mock.result && now >= deadlineOf(mock);
 
@@ -59,7 +62,12 @@ export function answerSheet(mock: Mock): Map<string, SheetRow> {
   for (const { questionId, chosenId, flagged, struckIds, spentMs = 0, at } of [...mock.steps].sort(
     (a, b) => a.at - b.at,
   )) {
-    const row = sheet.get(questionId) ?? { choices: [], flagged: false, struckIds: [], spentMs: 0 };
+    const row = sheet.get(questionId) ?? {
+      choices: [],
+      flagged: false,
+      struckIds: NONE_STRUCK,
+      spentMs: 0,
+    };
     if (chosenId) row.choices.push({ chosenId, at });
     row.flagged = flagged ?? row.flagged;
     row.struckIds = struckIds ?? row.struckIds;

@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusStrip } from '../components/StatusStrip';
+import { Text } from '../components/Text';
 import { useUnsentLabel } from '../hooks/useUnsentLabel';
 import { useOnline } from '../store/connection';
 import { useLearner } from '../store/learner';
@@ -11,7 +12,6 @@ import { useLearner } from '../store/learner';
 export function DeviceStatus({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const online = useOnline();
-  const unsent = useUnsentLabel();
   const workUnsaved = useLearner(state => state.saveFailed);
   const courseUnsaved = useLearner(state => state.course.saveFailed);
   return (
@@ -20,7 +20,7 @@ export function DeviceStatus({ children }: PropsWithChildren) {
       tone="warning"
       icon={WifiOff}
       message={t('common.offline.strip')}
-      detail={unsent}
+      detail={<Unsent />}
     >
       <StatusStrip
         visible={workUnsaved || courseUnsaved}
@@ -31,5 +31,17 @@ export function DeviceStatus({ children }: PropsWithChildren) {
         {children}
       </StatusStrip>
     </StatusStrip>
+  );
+}
+
+/** Apart from the strips, so that an answer given online redraws neither. */
+function Unsent() {
+  const label = useUnsentLabel();
+  return (
+    label && (
+      <Text variant="caption" color="onGold">
+        {label}
+      </Text>
+    )
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import {
   GestureDetector,
@@ -28,9 +28,11 @@ export function Swipeable({ swipes, children }: SwipeableProps) {
   const still = useReducedMotion();
   const [drag] = useState(() => new Animated.Value(0));
   const releasedAt = useRef(-Infinity);
+  // The card turns first, and takes swipes a frame later.
+  const armed = useDeferredValue(!!swipes) && !!swipes;
 
   const pan = usePanGesture({
-    enabled: !!swipes,
+    enabled: armed,
     disableReanimated: true,
     activeOffsetX: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => drag.setValue(translationX),
@@ -62,7 +64,7 @@ export function Swipeable({ swipes, children }: SwipeableProps) {
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.card, { transform: [{ translateX: drag }, { rotate }] }]}>
           {children(() => performance.now() - releasedAt.current < CLICK_LAG_MS)}
-          {swipes && (
+          {armed && (
             <>
               <Animated.View
                 aria-hidden

@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { announce } from '../../hooks/announce';
@@ -35,7 +35,7 @@ export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps
   );
 }
 
-function Front({ front }: Pick<FlipCardProps, 'front'>) {
+const Front = memo(function Front({ front }: Pick<FlipCardProps, 'front'>) {
   const { t } = useTranslation();
   return (
     <Card style={styles.face}>
@@ -53,9 +53,9 @@ function Front({ front }: Pick<FlipCardProps, 'front'>) {
       </Row>
     </Card>
   );
-}
+});
 
-function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
+const Back = memo(function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
   const { t } = useTranslation();
   const rotateY = useEntrance().interpolate({
     inputRange: [0, 1],
@@ -79,7 +79,7 @@ function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
       </CreamCard>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radius.card },

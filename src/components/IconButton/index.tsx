@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, type ColorName, type Fill } from '../../theme';
 import { Icon, IconDisc } from '../Icon';
@@ -13,7 +14,15 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   tone?: Fill;
 }
 
-export function IconButton({ icon, label, color, filled, tone, style, ...rest }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  color,
+  filled,
+  tone,
+  style,
+  ...rest
+}: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
@@ -27,7 +36,7 @@ export function IconButton({ icon, label, color, filled, tone, style, ...rest }:
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

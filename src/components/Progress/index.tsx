@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { PropsWithChildren } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { radius, useTheme, type ColorName } from '../../theme';
@@ -25,7 +26,10 @@ const ariaOf = (progress: ProgressProps) =>
     'aria-valuenow': Math.round(percentOf(progress)),
   }) as const;
 
-export function ProgressBar({ color = 'main', ...progress }: ProgressProps) {
+export const ProgressBar = memo(function ProgressBar({
+  color = 'main',
+  ...progress
+}: ProgressProps) {
   const { colors } = useTheme();
   return (
     <View {...ariaOf(progress)} style={[styles.bar, { backgroundColor: colors.track }]}>
@@ -34,7 +38,7 @@ export function ProgressBar({ color = 'main', ...progress }: ProgressProps) {
       />
     </View>
   );
-}
+});
 
 /** Children sit in its middle, and screen readers hear `label` in their place. */
 export function ProgressRing({

@@ -1,5 +1,6 @@
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Undo from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -10,15 +11,24 @@ import { Touchable } from '../Touchable';
 import { LetterDisc } from './LetterDisc';
 
 interface OpenOptionProps {
+  id: string;
   letter: string;
   text: string;
   chosen: boolean;
   struck: boolean;
-  onChoose: () => void;
-  onStrike?: () => void;
+  onChoose: (optionId: string) => void;
+  onStrike?: (optionId: string) => void;
 }
 
-export function OpenOption({ letter, text, chosen, struck, onChoose, onStrike }: OpenOptionProps) {
+export const OpenOption = memo(function OpenOption({
+  id,
+  letter,
+  text,
+  chosen,
+  struck,
+  onChoose,
+  onStrike,
+}: OpenOptionProps) {
   const { t } = useTranslation();
   const frame = useChoiceStyles();
   return (
@@ -28,7 +38,7 @@ export function OpenOption({ letter, text, chosen, struck, onChoose, onStrike }:
         role="radio"
         aria-checked={chosen}
         aria-label={t(struck ? 'question.struckOption' : 'question.option', { letter, text })}
-        onPress={onChoose}
+        onPress={() => onChoose(id)}
         style={[frame.card, frame.grow, chosen && frame.chosen]}
       >
         <LetterDisc letter={letter} state={chosen ? 'chosen' : 'idle'} />
@@ -47,13 +57,13 @@ export function OpenOption({ letter, text, chosen, struck, onChoose, onStrike }:
           icon={struck ? Undo : Strikethrough}
           label={t('question.strike', { letter })}
           color="secondary"
-          onPress={onStrike}
+          onPress={() => onStrike(id)}
           style={styles.strike}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,11 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option, Question } from '../../../core/content/schema';
 import { Badge } from '../Badge';
@@ -41,6 +48,13 @@ export function QuestionView({
   if (!revealed && lastOpenId !== question.id) setLastOpenId(question.id);
   // The verdict answers the tap at once, and the notes follow a frame later.
   const explained = useDeferredValue(revealed) && revealed;
+
+  // One handler for good, so that an answer redraws only the option chosen.
+  const latestChoose = useRef(onChoose);
+  useLayoutEffect(() => {
+    latestChoose.current = revealed ? undefined : onChoose;
+  });
+  const choose = useCallback((optionId: string) => latestChoose.current?.(optionId), []);
 
   const lettered = options.map((option, position) => ({ ...option, letter: letterAt(position) }));
   const outcome = chosenId === question.correctId ? 'right' : 'wrong';
@@ -85,12 +99,13 @@ export function QuestionView({
           {lettered.map(({ id, letter, text }) => (
             <OpenOption
               key={letter}
+              id={id}
               letter={letter}
               text={text}
               chosen={id === chosenId}
               struck={struckIds.includes(id)}
-              onChoose={() => revealed || onChoose?.(id)}
-              onStrike={onStrike && (() => onStrike(id))}
+              onChoose={choose}
+              onStrike={onStrike}
             />
           ))}
         </Stack>

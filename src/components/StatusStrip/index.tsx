@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
@@ -19,7 +19,7 @@ interface StatusStripProps extends PropsWithChildren {
   icon: LucideIcon;
   message: string;
   /** Follows the message, and is not read out each time it changes. */
-  detail?: string | null;
+  detail?: ReactNode;
 }
 
 /** Wraps the app. While the strip shows it clears the status bar, so the pages below need not. */
@@ -41,11 +41,7 @@ export function StatusStrip({ visible, tone, icon, message, detail, children }: 
                 </Text>
               </Row>
             </Announced>
-            {!!detail && (
-              <Text variant="caption" color={on}>
-                {detail}
-              </Text>
-            )}
+            {detail}
           </Row>
         </View>
       )}

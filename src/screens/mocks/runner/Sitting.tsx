@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { mockItems, resumeNumber } from '../../../../core/mocks/items';
@@ -47,7 +47,7 @@ export function Sitting({ mock }: { mock: Mock }) {
   const previous = () => goTo(number - 1);
   const next = number === total ? askToSubmit : () => goTo(number + 1);
   const toggleFlag = () => takeStep({ questionId, flagged: !flagged });
-  const toggleCalculator = () => setCalculating(!calculating);
+  const toggleCalculator = useCallback(() => setCalculating(shown => !shown), []);
 
   useShortcuts(
     {
