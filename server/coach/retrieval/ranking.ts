@@ -25,7 +25,6 @@ const WEIGHT = {
   namedTerms: 5.5,
 };
 const SUPPORTING_WORD = 0.45;
-const OUTLINE_BOOST = 0.45;
 const WORD_PAIR_BOOST = 0.3;
 /** Each further snippet of a lesson counts for this much of the one before. */
 const NEXT_SNIPPET = 0.7;
