@@ -51,6 +51,10 @@ export const PROGRESS = anyOf(`
   (?:days|weeks|months|sessions) (?:of|in|now), (?:day|week) \\d{1,2}, (?:is|are|hes|shes|its|she|he|were) getting,
   (?:made it|much) worse, still (?:no|not|wont|cant), cant get, nowhere, isnt working, nothing (?:\\w{2,20}s|we|i), and now, but now`);
 
+export const MEDICINE = anyOf(`
+  dos(?:e|es|ing), mg, melatonin, risper\\w+, abilify, clonidine, guanfacine, ritalin, adderall, cbd, prn,
+  pediatrician, psychiatrist, neurologist, \\d{1,3} (?:lbs?|pounds?)`);
+
 export const DAILY_LIFE = anyOf(`
   sessions?, at home, recess, lunch, naps?, naptime, bedtime, circle time, potty, toilet\\w*, diapers?, bathroom,
   ipad, tablet, clinic, daycare, group home, outings?`);
@@ -58,7 +62,7 @@ export const DAILY_LIFE = anyOf(`
 export const ASKS_FOR_ADVICE = anyOf(`
   (?:what|how|where) (?:\\w{1,20} ){0,2}(?:do|should|can|could|would) (?:i|we)(?! (?:remember|know|need to know|tell (?:if|whether|apart)|calculate|define|measure|study)),
   (?:^|(?<=\\. ))(?:should|do|can|did) (?:i|we), should (?:i|we), i can (?:do|try), now what, what (?:now|next|to do|to try),
-  would you (?:do|try|handle|start), next steps, my options,
+  would you (?:do|try|handle|start|change), next steps?, my options,
   tips, ideas, advice, suggestions, recs, recommendations, thoughts, (?:^|\\. )(?:please )?help, urgent, (?:i|we) need(?! to (?:know|understand))`);
 
 export const ASKS_FOR_A_PLAN = anyOf(`
@@ -78,7 +82,8 @@ export const STUDY_SOURCE = anyOf(`
 
 /** Weaker than a source, since "test" and "learn" are said of clients too. */
 export const STUDY_WORDS = anyOf(`
-  exams?, tests?, testing me, mocks?, quiz\\w*, questions?, q, the (?:item|key|answer), scenarios?, stud(?:y|ying|ied),
+  exams?, tests?, testing me, mocks?, quiz\\w*, (?<!(?:same|quick|work|ask|asks|asking|answer) )questions?, q,
+  the (?:item|key|answer), scenarios?, stud(?:y|ying|ied),
   course, unit, section, chapter, lecture, \\w{0,4}book, flashcards?, (?:in|at|my) (?:training|orientation), review\\w*, refresh\\w*,
   (?:go|going|went) (?:over|through), (?:i|me|we) ${gap(2)}learn\\w*, teach me, read(?:ing)? (?:about|up|that),
   explain\\w*, summar\\w+, memoriz\\w+, remember\\w*, understand\\w*, dont get, confus\\w+, in (?:theory|general)`);

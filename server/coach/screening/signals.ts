@@ -7,6 +7,7 @@ import {
   CHARGE,
   DAILY_LIFE,
   DUTIES,
+  MEDICINE,
   PERSON,
   PROGRESS,
   PRONOUN,
@@ -38,7 +39,7 @@ const claimsSomeone = matching(`
   (?:my|our) (?:\\d{1,2} (?:am|pm)|${DESCRIBED}(?:cases?|caseload|intake|referral)(?! stud)),
   (?:${PERSON}|someone) (?:that |who )?(?:i|im|ive|we|weve) ${gap(1)}${LOOKS_AFTER},
   (?:${START}|(?<!(?:if|can|do|should) )(?:i|im|ive|we|weve) )(?:just |am |currently |been )?${LOOKS_AFTER} (?:with |w |on |for )?(?:an?|this|one|two|\\d) ${DESCRIBED}(?:${PERSON}|case|referral)(?= (?:who|whos|that|with|and|on|at|in|\\.)),
-  ${PERSON} (?:at|in|on|from) (?:work|(?:my|our) ${gap(1)}(?:${WORKPLACE}|class|team)), asking for a (?:friend|colleague|coworker)`);
+  ${PERSON} (?:at|in|on|from) (?:work|(?:my|our) ${gap(1)}(?:${WORKPLACE}|class|team|care|group|schedule)), asking for a (?:friend|colleague|coworker)`);
 const tookPart = matching(`
   (?:we|weve) (?:have |just |already )?(?!covered|learned|studied|talked|discussed|reviewed|need)(?:\\w{2,20}ed|ran|run|put|began|took|been),
   (?<!(?:if|should|do|can) )(?:i|ive) (?:have |just |already |accidentally )?(?:tried|gave|taught|wrote|ran|run|blocked|grabbed|held|prompted|observed|noticed|caught),
@@ -127,6 +128,13 @@ export const SIGNALS: Record<string, (text: string) => boolean> = {
   isSetInDailyLife: matching(DAILY_LIFE),
   hasTrouble,
   givesChartDetails,
+  mentionsMedicine: inACase(matching(MEDICINE)),
+  namesADay: matching(RECENTLY),
+  saysItIsReal: matching(`
+    not ${gap(2)}(?:exam|test|studying|hypothetical), (?:real|actual|work) (?:situation|case|question),
+    for work, off topic`),
+  wantsSomeoneChanged: matching(`
+    (?:get|stop|teach|help|keep|make|handle) (?:him|her|${NAME}|(?:my|our|this) ${DESCRIBED}${PERSON})`),
   pointsAtACase: matching(
     `(?:for|with) this (?:one|${PERSON}), mine, (?:the|his|her) (?:${TROUBLE}|plan|bip|protocol)`,
   ),
