@@ -2,6 +2,7 @@ import { wrongOptionOf } from '../support/entries';
 import { controlsOf, DESK, openAdmin, test } from './support/admin';
 import { expect, expectAccessible } from './support/fixtures';
 import { logged, openMock } from './support/mocks';
+import { tap } from './support/study';
 
 test('F13: a learner reports a wrong key offline, an editor corrects it, and 17/25 becomes 18/25 with a notice', async ({
   page,
@@ -26,7 +27,7 @@ test('F13: a learner reports a wrong key offline, an editor corrects it, and 17/
   await expect(page.getByText(/17 of 25/)).toBeVisible();
   await phone.press('Review answers');
   await reviewed.getByRole('button', { name: 'Show every option' }).click();
-  await phone.press('Report a problem');
+  await tap(reviewed.getByRole('button', { name: 'Report a problem' }));
   await page.getByRole('radio', { name: /wrong answer/ }).click();
   await context.setOffline(true);
   await page.getByRole('textbox').fill('<b>Mine</b> is right.');
