@@ -48,7 +48,7 @@
     type: line
     alt: "Three tiers over 12 shifts. Training starts at shift 4 for Odile, 7 for Bram and 10 for Suki. All three are near 20 percent for shifts 1 to 3 and near 80 percent from shift 4 onward."
     xLabel: "Shifts"
-    yLabel: "Percent of sales"
+    yLabel: "Percent offered a receipt"
     yMax: 100
     panels:
       - title: "Odile"

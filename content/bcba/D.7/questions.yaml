@@ -163,9 +163,9 @@
     yLabel: "Problems finished"
     panels:
       - phases:
-          - {label: "Baseline", values: [2, 3, 2]}
+          - {label: "BL", values: [2, 3, 2]}
           - {label: "Praise", values: [5, 5, 6]}
-          - {label: "Baseline", values: [2, 2, 3]}
+          - {label: "BL", values: [2, 2, 3]}
           - {label: "Points", values: [9, 10, 9]}
           - {label: "Praise", values: [5, 6, 5]}
           - {label: "Points", values: [10, 9, 10]}

@@ -193,7 +193,7 @@
     - {text: "It would have produced mastery given more time", whyWrong: "Performance was flat within that phase for all three."}
     - {text: "It helped, but left every aide short of mastery", correct: true}
     - {text: "It helped the first aide and spread to the others", whyWrong: "The other baselines stayed level until each aide got the protocol."}
-  rationale: "Scores rose to a stable 45% to 55% with written instructions and passed 90% only with practice and feedback."
+  rationale: "Scores rose to a stable 44% to 56% with written instructions and passed 90% only with practice and feedback."
 - id: bcba-i5-q21
   level: apply
   vignette: "A trainee explains that her faith does not permit physical contact with unrelated men. Tomorrow’s training has staff rehearse physical prompting in pairs, and she has been paired with a man. Her clients are young children."

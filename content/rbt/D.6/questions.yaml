@@ -70,7 +70,7 @@
   rationale: "A person who is paired with punishment can become someone to stay away from."
 - id: rbt-d6-q08
   level: analyze
-  figure: {type: line, alt: "Two panels. At school, swearing is about 8 per day and falls to 1 when fines begin on day 5. At home, where nothing changes, it is about 5 and rises to about 11 from day 5.", xLabel: "Days", yLabel: "Swears", yMax: 14, panels: [{title: "School", phases: [{label: "Baseline", values: [8, 9, 8, 8]}, {label: "Fines", values: [5, 3, 2, 1, 1, 1]}]}, {title: "Home", phases: [{label: "No plan", values: [5, 5, 4, 5, 8, 9, 11, 10, 11, 11]}]}]}
+  figure: {type: line, alt: "Two panels. At school, swearing is about 8 per day and falls to 1 when fines begin on day 5. At home, where nothing changes, it is about 5 and rises to about 11 from day 5.", xLabel: "Days", yLabel: "Swears", yMax: 12, panels: [{title: "School", phases: [{label: "Baseline", values: [8, 9, 8, 8]}, {label: "Fines", values: [5, 3, 2, 1, 1, 1]}]}, {title: "Home", phases: [{label: "No plan", values: [5, 5, 4, 5, 8, 9, 11, 10, 11, 11]}]}]}
   stem: "Nothing was changed at home. What do the home data suggest?"
   options:
     - {text: "Stimulus generalization", whyWrong: "If the effect of the fines had spread, swearing would have fallen at home too."}
