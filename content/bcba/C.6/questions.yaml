@@ -4,7 +4,7 @@
     type: table
     alt: "Five 10-second intervals with the seconds in which humming occurred: 2 to 4; 0 to 10; none; 6 to 10; 0 to 7."
     title: "Humming in 10-second intervals"
-    columns: ["Interval", "Seconds with humming"]
+    columns: ["Interval", "Humming (start–end second)"]
     rows:
       - ["1", "2–4"]
       - ["2", "0–10"]
@@ -23,9 +23,9 @@
   level: apply
   figure:
     type: table
-    alt: "Six 30-second intervals with the seconds spent reading: 0 to 30; 0 to 25; 20 to 30; 0 to 28; none; 27 to 30."
+    alt: "Six 30-second intervals with the seconds in which reading occurred: 0 to 30; 0 to 25; 20 to 30; 0 to 28; none; 27 to 30."
     title: "Reading in 30-second intervals"
-    columns: ["Interval", "Seconds spent reading"]
+    columns: ["Interval", "Reading (start–end second)"]
     rows:
       - ["1", "0–30"]
       - ["2", "0–25"]

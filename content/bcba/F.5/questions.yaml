@@ -92,8 +92,8 @@
   figure:
     type: table
     alt: "Of 20 intervals with whining, attention followed in 15 and did not in 5. Of 80 intervals without whining, attention followed in 10 and did not in 70."
-    title: "Counts of 100 intervals"
-    columns: ["Interval had", "Attention next", "No attention next"]
+    title: "What followed each of 100 intervals"
+    columns: ["Interval had", "Attention", "No attention"]
     rows:
       - ["Whining", "15", "5"]
       - ["No whining", "10", "70"]
@@ -112,7 +112,7 @@
     type: table
     alt: "Probability after banging and at other times. Attention: .80 and .80. Task removed: .45 and .05. Item given: .10 and .15. Peer laughs: .20 and .20."
     title: "Probability of each event"
-    columns: ["Event", "After banging", "At other times"]
+    columns: ["Event", "After banging", "Otherwise"]
     rows:
       - ["Adult attention", ".80", ".80"]
       - ["Task removed", ".45", ".05"]
