@@ -3,6 +3,6 @@
 - {id: bcba-c1-c03, front: "Definition that groups responses by their shape or form", back: "Topography-based definition"}
 - {id: bcba-c1-c04, front: "Quality a definition lacks when it says “angrily” or “on purpose”", back: "Objectivity"}
 - {id: bcba-c1-c05, front: "Quality a definition lacks when it gives no exclusions or boundaries", back: "Completeness"}
-- {id: bcba-c1-c06, front: "Check that “stays quiet” fails as a target behavior", back: "The dead man’s test"}
+- {id: bcba-c1-c06, front: "Rule of thumb that rejects “stays quiet” as a target behavior", back: "The dead man’s test"}
 - {id: bcba-c1-c07, front: "“An episode ends after 30 seconds with no crying” is this part of a definition", back: "Offset criterion"}
 - {id: bcba-c1-c08, front: "Main risk of defining a behavior by its form", back: "Missing new forms with the same effect"}

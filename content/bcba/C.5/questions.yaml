@@ -46,7 +46,7 @@
   options:
     - {text: "The interval score is at its ceiling", correct: true}
     - {text: "The rate observer missed more responses over time", whyWrong: "No error is needed: four responses a minute would still touch nearly all the intervals."}
-    - {text: "Each slap lasted longer during treatment", whyWrong: "Even instantaneous flaps at these rates would mark almost every minute."}
+    - {text: "Each slap lasted longer during treatment", whyWrong: "Even instantaneous slaps at these rates would mark almost every minute."}
     - {text: "The intervals were too short for the behavior", whyWrong: "Shorter intervals would have shown more of the change, not less."}
   rationale: "When several responses fall in each interval, a large drop in rate leaves the percentage of intervals almost unchanged."
 

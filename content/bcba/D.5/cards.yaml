@@ -2,7 +2,7 @@
 - {id: bcba-d5-c02, front: "Design type best for showing an effect in one client", back: "Single-case design"}
 - {id: bcba-d5-c03, front: "What a group mean can hide", back: "Individual differences in response"}
 - {id: bcba-d5-c04, front: "How group experiments make their groups comparable", back: "Random assignment"}
-- {id: bcba-d5-c05, front: "Concluding that there is an effect when there is none", back: "Type I error"}
-- {id: bcba-d5-c06, front: "Missing an effect that is real", back: "Type II error"}
+- {id: bcba-d5-c05, front: "Type I or Type II: concluding that there is an effect when there is none", back: "Type I error"}
+- {id: bcba-d5-c06, front: "Type I or Type II: missing an effect that is real", back: "Type II error"}
 - {id: bcba-d5-c07, front: "How single-case research builds generality", back: "Replication across people and settings"}
 - {id: bcba-d5-c08, front: "What single-case researchers do about variability", back: "Find and control its source"}

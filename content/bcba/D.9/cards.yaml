@@ -1,8 +1,8 @@
-- {id: bcba-d9-c01, front: "Design to avoid when a skill will not be unlearned", back: "Reversal design"}
+- {id: bcba-d9-c01, front: "Design whose second baseline fails when a skill will not be unlearned", back: "Reversal design"}
 - {id: bcba-d9-c02, front: "Design for comparing treatments when time is short", back: "Multielement design"}
 - {id: bcba-d9-c03, front: "Design for one existing behavior that should change gradually", back: "Changing criterion design"}
 - {id: bcba-d9-c04, front: "Design when daily baseline testing would be pointless or frustrating", back: "Multiple probe design"}
 - {id: bcba-d9-c05, front: "When to start the next tier of a multiple baseline", back: "Treated tier changed, waiting tiers stable"}
 - {id: bcba-d9-c06, front: "A preset rule for when data are steady enough to change phases", back: "Stability criterion"}
 - {id: bcba-d9-c07, front: "How many variables to change at one phase line", back: "One at a time"}
-- {id: bcba-d9-c08, front: "Baseline trend that does not require delaying treatment", back: "A worsening (countertherapeutic) trend"}
+- {id: bcba-d9-c08, front: "Sloping baseline that does not require delaying treatment", back: "A worsening (countertherapeutic) trend"}
