@@ -183,14 +183,14 @@
   vignette: "Once a day, Gaspard has the chance to take his medication without a reminder. Staff add 1 to the record if he does and 0 if he does not."
   figure:
     type: cumulative
-    alt: "The record is 0 through day 2, 1 on day 3, still 1 through day 6, then 2, 3, 4 and 5 on days 7 to 10."
+    alt: "The record is 0 through day 2, 1 on day 3, still 1 through day 6, then 2, 3, 4, 5, 6 and 7 on days 7 to 12."
     xLabel: "Days"
     yLabel: "Cumulative independent doses"
-    points: [[0, 0], [2, 0], [3, 1], [6, 1], [7, 2], [8, 3], [9, 4], [10, 5]]
-  stem: "On how many of the ten days did he miss the chance?"
+    points: [[0, 0], [2, 0], [3, 1], [6, 1], [7, 2], [8, 3], [9, 4], [10, 5], [11, 6], [12, 7]]
+  stem: "On how many of the 12 days did he miss the chance?"
   options:
     - {text: "Two", whyWrong: "The line is at zero for two days, but the later flat stretch also shows misses."}
     - {text: "Three", whyWrong: "Days 4 to 6 are misses, and so are days 1 and 2."}
     - {text: "Five", correct: true}
     - {text: "Six", whyWrong: "The steady climb starts after day 6, but day 3 was also a success."}
-  rationale: "The record ends at 5 after ten opportunities. Every day on which it stays flat is a miss."
+  rationale: "The record ends at 7 after 12 opportunities, which leaves 5. Every day on which it stays flat is a miss."

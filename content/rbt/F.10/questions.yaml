@@ -19,7 +19,7 @@
   rationale: "When a goal conflicts with a family’s practice, the RBT brings their view to the person who can revise it."
 - id: rbt-f10-q03
   level: analyze
-  figure: {type: bar, alt: "Average minutes spent on the end-of-session update: English-speaking family 1, 9; English-speaking family 2, 10; Somali-speaking family, 2; Korean-speaking family, 3.", xLabel: "Family’s home language", yLabel: "Minutes of update", bars: [{label: "English (1)", value: 9}, {label: "English (2)", value: 10}, {label: "Somali", value: 2}, {label: "Korean", value: 3}]}
+  figure: {type: bar, alt: "Average minutes spent on the end-of-session update: English-speaking family 1, 9; English-speaking family 2, 10; Somali-speaking family, 2; Korean-speaking family, 3.", xLabel: "Family’s home language", yLabel: "Minutes of update", bars: [{label: "English 1", value: 9}, {label: "English 2", value: 10}, {label: "Somali", value: 2}, {label: "Korean", value: 3}]}
   stem: "An RBT times the updates that she gives to four families. What should she do about the result?"
   options:
     - {text: "Trim the longer updates so that all four are equal", whyWrong: "That evens the numbers by serving two families worse."}
