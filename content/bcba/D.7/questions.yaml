@@ -216,5 +216,5 @@
     - {text: "Lowering the limit to 8 for three days", whyWrong: "Another identical step would fit a steady drift just as well."}
     - {text: "Going back to a limit of 14", correct: true}
     - {text: "Lowering the limit by one on each day", whyWrong: "Daily steps would match the existing slope and allow no stable level."}
-    - {text: "Doubling the reward and lowering the limit to 8 a day", whyWrong: "Changing two things at once adds a confound to the same pattern."}
+    - {text: "Doubling the reward and lowering the limit to 8 an hour", whyWrong: "Changing two things at once adds a confound to the same pattern."}
   rationale: "Equal steps of equal length look like a simple trend. Behavior that follows the criterion backward shows that the criterion is in control."

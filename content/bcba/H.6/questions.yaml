@@ -31,15 +31,14 @@
   rationale: "A commission error is doing something that the plan does not call for, here delivering the reinforcer after problem behavior."
 - id: bcba-h6-q04
   level: analyze
-  vignette: "An agency requires 80% overall integrity. A technician scores 84% on a communication program, with the results shown. The client’s requests are not increasing."
-  figure: {type: table, title: "Integrity by step", alt: "Correct out of 10 opportunities: set out card 10, hold back item 10, wait 5 seconds 10, deliver item for request 2, record trial 10.", columns: ["Step", "Correct"], rows: [["Set out card", "10 of 10"], ["Hold back item", "10 of 10"], ["Wait 5 seconds", "10 of 10"], ["Deliver for request", "2 of 10"], ["Record trial", "10 of 10"]]}
-  stem: "What is the best decision?"
+  vignette: "A reading plan for Odalys calls for 20 sessions a month. Whenever the analyst observes, announced or not, the tutor scores at least 95% on the step checklist. Odalys works eagerly but has made little progress. The log shows that six sessions were held last month."
+  stem: "What should the analyst address first?"
   options:
-    - {text: "Give coaching on honoring each request", correct: true}
-    - {text: "Retrain the technician on all five steps", whyWrong: "Four steps are perfect, so most of that time would be wasted."}
-    - {text: "Accept the score and change the program", whyWrong: "The program has not had a fair test while requests go unreinforced."}
-    - {text: "Accept the score and allow more time", whyWrong: "A new request that pays one time in five is unlikely to grow with time."}
-  rationale: "The overall score of 42 out of 50 conceals failure on the step that makes the program work."
+    - {text: "The dosage of the intervention", correct: true}
+    - {text: "The tutor’s adherence to the steps", whyWrong: "Scores of 95% or more show that sessions are run as written when they happen."}
+    - {text: "Reactivity to observation", whyWrong: "That would show as a gap between announced and unannounced visits, and this tutor has none."}
+    - {text: "The choice of teaching procedure", whyWrong: "A procedure delivered in 6 of 20 planned sessions has not had a fair test."}
+  rationale: "Integrity covers how much of a treatment is delivered as well as how accurately. Odalys received 30% of the planned sessions, which a step checklist cannot reveal."
 - id: bcba-h6-q05
   level: analyze
   vignette: "Four experienced staff members learned a new protocol from the same written description. The analyst scores the percentage of correct implementation for each of its three steps."
