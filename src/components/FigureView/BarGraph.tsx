@@ -21,6 +21,8 @@ export function BarGraph({ figure, width }: { figure: FigureOf<'bar'>; width: nu
     plot,
   );
   const barWidth = Math.min(WIDEST_BAR, names.step * 0.64);
+  // A zero keeps a sliver, or it would look like missing data.
+  const topOf = (value: number) => Math.min(place(value), plot.bottom - 2);
   return (
     <Canvas width={width} plot={plot} xLabel={figure.xLabel} yTitle={yTitle} under={names.height}>
       <Axes box={plot} yTicks={ticks} />
@@ -29,9 +31,9 @@ export function BarGraph({ figure, width }: { figure: FigureOf<'bar'>; width: nu
         <Rect
           key={index}
           x={left + names.step * (index + 0.5) - barWidth / 2}
-          y={place(value)}
+          y={topOf(value)}
           width={barWidth}
-          height={plot.bottom - place(value)}
+          height={plot.bottom - topOf(value)}
           fill={colors.gold}
           stroke={colors.onGold}
         />
