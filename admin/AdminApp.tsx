@@ -31,7 +31,7 @@ const queryClient = new QueryClient({ defaultOptions: { queries: atOnce, mutatio
 
 export function AdminApp() {
   return (
-    <AdminContext {...{ dataProvider, i18nProvider, queryClient }} {...themes} defaultTheme="light">
+    <AdminContext {...{ dataProvider, i18nProvider, queryClient }} {...themes}>
       <LearnerTheme>
         <EditorsOnly>
           <AdminUI disableTelemetry layout={Shell} catchAll={NotFound}>

@@ -14,16 +14,9 @@ function reloadIntoNewVersion(): void {
   location.reload();
 }
 
-/** Caches the app for offline use. A new version takes over at the next open, never in mid-study. */
+/** Caches the app for offline use. An open tab keeps its version until it needs a file of the next. */
 export function keepShellOffline(): void {
-  registerSW({
-    onNeedReload: noop,
-    onRegisteredSW(_, registration) {
-      if (!registration?.waiting) return;
-      navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-      registration.waiting.postMessage({ type: 'SKIP_WAITING' });
-    },
-  });
+  registerSW({ onNeedReload: noop });
   window.addEventListener('vite:preloadError', reloadIntoNewVersion);
 
   // Otherwise a browser that is short of space may evict the outbox.

@@ -59,3 +59,9 @@ div:has(> [role='switch']:focus-visible) {
   overflow: hidden;
   clip-path: inset(50%);
 }
+
+/* A switch is drawn 24 high. Its unseen input reaches further, to make a 44-point target. */
+input[role='switch'] {
+  top: -10px;
+  height: 44px;
+}

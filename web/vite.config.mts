@@ -28,6 +28,7 @@ const BAND = '#FFF176';
 
 const installable = () =>
   VitePWA({
+    registerType: 'autoUpdate',
     injectRegister: false,
     manifest: {
       name: 'Celerate',
@@ -45,6 +46,7 @@ const installable = () =>
       globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
       navigateFallbackDenylist: [/^\/(admin|dev|health|\.well-known)\b/],
       clientsClaim: true,
+      skipWaiting: true,
     },
   });
 

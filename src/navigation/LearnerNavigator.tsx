@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTrack } from '../store/learner';
@@ -8,8 +8,8 @@ import { useLayout } from '../theme';
 import { Container } from './Container';
 import { CourseGate } from './CourseGate';
 import { learnerNavigation, useMenu, useRouteName, useTabItems } from './menu';
-import { Opening } from './Opening';
 import { LEARNER_PATHS, type LearnerParams, type TabParams } from './routes';
+import { ScreenFocus } from './ScreenFocus';
 import { DETAIL_SCREENS, TAB_SCREENS } from './screens';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
@@ -26,9 +26,9 @@ const entriesOf = <Screens extends object>(screens: Screens) =>
   Object.entries(screens) as [keyof Screens, ComponentType][];
 
 const screenLayout = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
-  <Suspense fallback={<Opening />}>
+  <ScreenFocus>
     {UNGATED.includes(route.name) ? children : <CourseGate>{children}</CourseGate>}
-  </Suspense>
+  </ScreenFocus>
 );
 
 export function LearnerNavigator() {

@@ -6,6 +6,7 @@ import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import { useSession } from '../store/session';
 import { Container } from './Container';
 import { SIGN_IN_PATHS, type SignInParams } from './routes';
+import { ScreenFocus } from './ScreenFocus';
 
 const Stack = createNativeStackNavigator<SignInParams>();
 const paths = { screens: SIGN_IN_PATHS };
@@ -16,6 +17,7 @@ export default function SignInFlow() {
   return (
     <Container<SignInParams> paths={paths}>
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
         screenOptions={({ route }) => ({
           headerShown: false,
           title: t(`navigation.${route.name}`),

@@ -1,7 +1,8 @@
 import { dueDay } from '../../core/review/reviewState';
 import { DAY, SECOND } from '../../core/time/dates';
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, serverLedger, setToNoon, strike, tap, tapQuickly, words } from './support/study';
+import { serverLedger, setToNoon, strike, tap, tapQuickly } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));
 
@@ -42,6 +43,8 @@ test('F12: two taps 80 ms apart flip a card once and rate nothing; swipes and ke
 }) => {
   const learner = await server.learner();
   const swipe = async (from: number, to: number) => {
+    // The card's swipe labels arrive with its gesture, a frame after the flip.
+    await expect(page.getByRole('main').getByText('Again', { exact: true })).toBeAttached();
     await page.mouse.move(from, 420);
     await page.mouse.down();
     await page.mouse.move(to, 420, { steps: 8 });

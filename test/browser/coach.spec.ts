@@ -3,7 +3,7 @@ import { dailyQuestion } from '../../core/study/dailyQuestion';
 import { isoTime } from '../../core/time/dates';
 import { REAL_CLIENT, spendCoachMessages } from '../support/coach';
 import { wrongOptionOf } from '../support/entries';
-import { button } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const input = (page: Page) => page.getByRole('textbox', { name: 'Message to the coach' });

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { DAY, MINUTE } from '../../core/time/dates';
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import {
   answerShown,
-  button,
   playItem,
   serverLedger,
   setToNoon,
@@ -11,7 +11,6 @@ import {
   spendQuota,
   strike,
   tap,
-  words,
 } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));

@@ -1,8 +1,9 @@
 import { DAY } from '../../core/time/dates';
 import { attemptAt, wrongOptionOf } from '../support/entries';
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { logged, openMock } from './support/mocks';
-import { button, setToNoon, words } from './support/study';
+import { setToNoon } from './support/study';
 
 test.beforeEach(({ server, baseURL: _ }) => setToNoon(server));
 

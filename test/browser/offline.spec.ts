@@ -13,18 +13,10 @@ import { range } from 'es-toolkit';
 import { MINUTE } from '../../core/time/dates';
 import { startTestServer } from '../support/testServer';
 import { expectHome, foreground } from './support/account';
+import { button, heading, words } from './support/find';
 import { expect, test } from './support/fixtures';
-import { heading, logged, openMock, submit } from './support/mocks';
-import {
-  answerShown,
-  button,
-  playItem,
-  serverLedger,
-  setToNoon,
-  strike,
-  tap,
-  words,
-} from './support/study';
+import { logged, openMock, submit } from './support/mocks';
+import { answerShown, playItem, serverLedger, setToNoon, strike, tap } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));
 
@@ -196,19 +188,22 @@ test.describe('with the shell cached', () => {
       await shellIsCached(page);
 
       deploy();
-      await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
-      await expect
-        .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-        .toBe('installed');
-      await page.getByRole('tab', { name: 'Lessons' }).click();
-      await expect(heading(page, 'Lessons')).toBeVisible();
+      await page.evaluate(async () => {
+        const { serviceWorker } = navigator;
+        const takenOver = new Promise(resolve => (serviceWorker.oncontrollerchange = resolve));
+        await (await serviceWorker.ready).update();
+        await takenOver;
+      });
+      await shellIsCached(page);
       expect(await version(page)).toMatch(/^\/assets/);
 
+      await page.getByRole('tab', { name: 'Lessons' }).click();
+      await expect(heading(page, 'Lessons')).toBeVisible();
+
       const opened = await context.newPage();
-      await opened.goto(server.url, { waitUntil: 'commit' });
-      await expect(opened.locator('script[src^="/next"]')).toHaveCount(1);
-      await page.getByRole('tab', { name: 'Study' }).click();
-      await expect(heading(page, 'Study')).toBeVisible();
+      await opened.goto(server.url);
+      await expectHome(opened);
+      expect(await version(opened)).toMatch(/^\/next/);
     } finally {
       await server.close();
       rmSync(pages, { recursive: true });

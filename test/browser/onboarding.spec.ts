@@ -1,5 +1,6 @@
 import { DAY, isoTime } from '../../core/time/dates';
-import { button, expectHome } from './support/account';
+import { expectHome } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('a newcomer picks a track, a date and an hour, and starts the starter mock', async ({

@@ -1,7 +1,8 @@
 import { ALLOWANCES } from '../../core/account/allowances';
 import { DAY } from '../../core/time/dates';
 import { attemptAt } from '../support/entries';
-import { button, expectHome, expectWelcome, foreground } from './support/account';
+import { expectHome, expectWelcome, foreground } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const paywall = page => page.getByRole('dialog', { name: 'Celerate Pro' });

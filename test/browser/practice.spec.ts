@@ -1,14 +1,6 @@
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import {
-  answerShown,
-  button,
-  serverLedger,
-  setToNoon,
-  spendQuota,
-  tap,
-  tapQuickly,
-  words,
-} from './support/study';
+import { answerShown, serverLedger, setToNoon, spendQuota, tap, tapQuickly } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));
 

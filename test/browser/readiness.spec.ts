@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { inScope } from '../../core/content/catalog';
 import { DAY, isoTime } from '../../core/time/dates';
 import { attemptAt } from '../support/entries';
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openMock } from './support/mocks';
-import { answerShown, button, setToNoon, words } from './support/study';
+import { answerShown, setToNoon } from './support/study';
 
 const segment = (page: Page, name: string) => page.getByRole('radio', { name });
 const chart = (page: Page, name: string) => page.getByRole('img', { name });

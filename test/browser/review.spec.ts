@@ -3,17 +3,16 @@ import { termOfOption } from '../../core/study/namedTerms';
 import { DAY, isoTime } from '../../core/time/dates';
 import { attemptAt } from '../support/entries';
 import { confusablePair } from '../support/mixUps';
+import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import {
   answerShown,
-  button,
   playItem,
   serverLedger,
   setToNoon,
   shownQuestion,
   spendQuota,
   tap,
-  words,
 } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));

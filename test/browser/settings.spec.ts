@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY, isoTime } from '../../core/time/dates';
-import { button, expectHome, expectWelcome, foreground, storedAmong } from './support/account';
+import { expectHome, expectWelcome, foreground, storedAmong } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 // Wide, so that the side rail leads to Settings with no page load.
@@ -135,7 +136,7 @@ test('a sign-out made offline holds after a reload, and reaches the server later
   await page.goto('/settings', { waitUntil: 'networkidle' });
   await expect(page.getByRole('radio', { name: 'RBT' })).toBeChecked();
   const [{ value: refreshToken }] = await context.cookies();
-  await page.route(/\/(auth|sync)\b/, route => route.abort());
+  await page.route(/\/(auth\/|sync$)/, route => route.abort());
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expectWelcome(page);

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '../../core/time/dates';
 import { newEmail, startTestServer } from '../support/testServer';
-import { button, expectHome, expectWelcome, storedAmong } from './support/account';
+import { expectHome, expectWelcome, storedAmong } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 async function askForLink(page, email) {

@@ -1,6 +1,7 @@
 import { DAY, isoTime } from '../../core/time/dates';
-import { button } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { tap } from './support/study';
 
 test('a study plan is built, ticked, shared, spread after missed days and rebuilt for a new date', async ({
   page,
@@ -16,7 +17,7 @@ test('a study plan is built, ticked, shared, spread after missed days and rebuil
   await button(page, 'Build my plan').click();
   await expect(page.getByText('Choose your exam date first.')).toBeVisible();
   await page.getByLabel('Exam date', { exact: true }).fill('2028-06-10');
-  await button(page, 'Build my plan').click();
+  await tap(button(page, 'Build my plan'));
 
   const ticks = page.getByRole('checkbox', { name: /^Done: / });
   await ticks.nth(1).click();
@@ -41,7 +42,7 @@ test('a study plan is built, ticked, shared, spread after missed days and rebuil
   await expect(laptop.getByText('3 missed steps are spread over the days ahead.')).toBeVisible();
   await expect(laptop.getByText(/exam date has changed/)).toBeVisible();
   await button(laptop, 'Rebuild plan').click();
-  await button(laptop, 'Rebuild').click();
+  await tap(button(laptop, 'Rebuild'));
   await expect(laptop.getByText('Exam on July 1, 2027')).toBeVisible();
   await expect(laptop.getByText(/exam date has changed|missed steps/)).toHaveCount(0);
 });

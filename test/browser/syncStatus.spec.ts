@@ -2,7 +2,8 @@ import { ALLOWANCES } from '../../core/account/allowances';
 import { append } from '../../core/ledger/journal';
 import { withJournal } from '../../server/learners/withJournal';
 import { attemptAt, wrongOptionOf } from '../support/entries';
-import { button, expectHome } from './support/account';
+import { expectHome } from './support/account';
+import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openMock } from './support/mocks';
 

@@ -1,8 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { button } from './find';
 import { expect } from './fixtures';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 
 export const expectHome = (page: Page) =>
   expect(page.getByRole('heading', { name: 'Daily 10' })).toBeVisible();

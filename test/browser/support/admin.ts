@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { EDITOR_EMAIL } from '../../../dev/logins/testLogins';
 import { startTestServer, type TestServer } from '../../support/testServer';
+import { button } from './find';
 import { test as shared } from './fixtures';
 
 /** These tests change the course, so they have a server that other files do not share. */
@@ -30,6 +31,6 @@ export async function openAdmin(server: TestServer, page: Page, path: string) {
 }
 
 export const controlsOf = (page: Page) => ({
-  press: (name: string) => page.getByRole('button', { name, exact: true }).last().click(),
+  press: (name: string) => button(page, name).last().click(),
   field: (name: string) => page.getByRole('textbox', { name, exact: true }),
 });

@@ -68,14 +68,19 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   },
 });
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    grave.flatMap(({ id, nodes }) =>
+/** The serious and critical ones. Legacy mode spares a second tab, which only cross-origin frames need. */
+export async function axeFindings(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
-    ),
-  ).toEqual([]);
+    );
 }
+
+export const expectAccessible = async (page: Page) => expect(await axeFindings(page)).toEqual([]);
 
 export { expect };

@@ -4,12 +4,8 @@ import { emptyLedger, withRecords } from '../../../core/ledger/ledger';
 import { DOUBLE_TAP_MS } from '../../../src/hooks/tapGuard';
 import { attemptAt } from '../../support/entries';
 import type { TestLearner, TestServer } from '../../support/testServer';
+import { button, words } from './find';
 import { expect } from './fixtures';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const words = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 /** Waits as a reader would, or the tap could be taken for the second half of a double tap. */
 export async function tap(target: Locator) {

@@ -1,0 +1,117 @@
+import type { Locator, Page } from '@playwright/test';
+import { button, heading, words } from './find';
+import { expect } from './fixtures';
+import { inspect } from './inspect';
+
+/** By keyboard, which no double-tap guard holds back. */
+export const press = (page: Page, name: string | RegExp) =>
+  button(page, name).first().press('Enter');
+
+export async function inspectDialog(page: Page, opener: string | RegExp, proof?: Locator) {
+  const dialog = page.getByRole('dialog');
+  await press(page, opener);
+  await inspect(`The dialog behind ${opener}`, proof ?? dialog);
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+}
+
+interface Stop {
+  /** Shows only once the screen has its data. */
+  proof: string | RegExp;
+  /** The dialogs and states that open from the screen. */
+  further?(page: Page): Promise<unknown>;
+}
+
+/** By route name, what a paid learner with some weeks of history sees in the exam's last week. */
+export const PAID_STOPS: Record<string, Stop> = {
+  Home: {
+    proof: 'Start the Daily 10',
+    async further(page) {
+      await inspectDialog(page, /day streak/);
+      await inspectDialog(page, 'Menu');
+    },
+  },
+  Lessons: { proof: /% of the exam/ },
+  Lesson: {
+    proof: 'Practice this topic',
+    further: page => inspectDialog(page, 'Report a problem'),
+  },
+  Glossary: {
+    proof: /^\d+ terms$/,
+    async further(page) {
+      await page.getByRole('main').getByRole('button').first().press('Enter');
+      await inspect('A term', page.getByRole('dialog'));
+    },
+  },
+  Study: { proof: 'Ways to study' },
+  DailyTen: { proof: /^1 of 10/ },
+  PracticePicker: { proof: 'By domain or topic' },
+  Practice: {
+    proof: 'A',
+    async further(page) {
+      await page.keyboard.press('a');
+      await inspect('A revealed answer', words(page, 'Ask the coach'));
+    },
+  },
+  Flashcards: { proof: 'Decks' },
+  CardReview: {
+    proof: 'Show answer',
+    async further(page) {
+      await press(page, 'Show answer');
+      await inspect('The back of a card', button(page, /^Good/));
+    },
+  },
+  Sprint: {
+    proof: 'Start sprint',
+    async further(page) {
+      await press(page, 'Start sprint');
+      await inspect('A running sprint', button(page, 'Skip'));
+    },
+  },
+  ReviewHub: { proof: 'Start the sweep' },
+  ReviewRun: { proof: 'A' },
+  MixUps: { proof: 'Drill these two' },
+  MixUpDrill: { proof: /^1 of \d+/ },
+  MockHub: { proof: 'Past results', further: page => inspectDialog(page, 'Start full mock') },
+  MockRunner: {
+    proof: 'Question 1 of 25',
+    async further(page) {
+      await inspectDialog(page, 'Questions');
+      await page.keyboard.press('s');
+      await inspect('Submitting a mock', heading(page, 'Submit your mock?'));
+      await press(page, 'Keep going');
+      await page.keyboard.press('k');
+      await inspect('The calculator', button(page, 'Equals'));
+    },
+  },
+  MockResult: { proof: 'By task' },
+  MockReview: { proof: /^Question \d+/ },
+  StarterResult: { proof: 'Go to Home' },
+  Coach: {
+    proof: 'What shall we work on?',
+    async further(page) {
+      await press(page, 'Shaping vs chaining');
+      await expect(page.getByLabel(/^Lesson: /).first()).toBeVisible();
+      await press(page, 'Quiz me on this');
+      await inspect('A conversation', page.getByRole('radio'));
+    },
+  },
+  StudyPlan: {
+    proof: 'Build my plan',
+    async further(page) {
+      await press(page, 'Build my plan');
+      await inspect('A built plan', words(page, /steps done$/));
+    },
+  },
+  Progress: {
+    proof: 'The numbers',
+    async further(page) {
+      await page.getByRole('radio', { name: 'Fluency' }).press('Enter');
+      await inspect('The celeration chart', words(page, 'Corrects'));
+    },
+  },
+  Readiness: { proof: 'Pace' },
+  MasteryMap: { proof: /^\d+ answers$/ },
+  Settings: { proof: 'Your exam', further: page => inspectDialog(page, 'Delete account') },
+  SyncStatus: { proof: 'Sync now' },
+};
