@@ -35,7 +35,7 @@ function FilteredTable({ filters, actions, ...table }: TableProps) {
       <FilterForm filters={filters} />
       <Loaded query={{ data: error ? undefined : data, error, refetch }}>
         {() => (
-          <Card sx={{ overflowX: 'auto' }}>
+          <Card sx={{ overflowX: 'auto', '& > *': { minWidth: 'min-content' } }}>
             <DataTable bulkActionButtons={false} size="medium" {...table} />
             <Pagination rowsPerPageOptions={[25, 50, 100]} />
           </Card>

@@ -7,6 +7,7 @@ const TWO_LINES = {
   WebkitBoxOrient: 'vertical',
   WebkitLineClamp: 2,
   overflow: 'hidden',
+  textOverflow: 'ellipsis',
 };
 
 /** A row's title, which is also how a keyboard opens the row. */
@@ -20,7 +21,13 @@ export function RowLink({ to, title, detail }: { to: string; title: string; deta
         variant="subtitle2"
         underline="hover"
         onClick={event => event.stopPropagation()}
-        sx={{ display: 'block', minWidth: 180, overflowWrap: 'anywhere' }}
+        sx={{
+          display: 'flex',
+          alignItems: 'center',
+          minHeight: 44,
+          minWidth: 180,
+          overflowWrap: 'anywhere',
+        }}
       >
         {title || t('common.untitled')}
       </Link>

@@ -1,6 +1,8 @@
 import type { RaThemeOptions } from 'react-admin';
 import { fonts, palettes, radius, size, space, typeScale } from '../../src/theme';
 
+const TARGET = { styleOverrides: { root: { minWidth: 44, minHeight: 44 } } };
+
 const type = ({ lineHeight, ...face }: (typeof typeScale)['body']) => ({
   ...face,
   lineHeight: lineHeight / face.fontSize,
@@ -54,6 +56,9 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
       button: { ...type(typeScale.label), fontFamily: fonts.semiBold, textTransform: 'none' },
     },
     components: {
+      MuiInputBase: TARGET,
+      MuiFormControlLabel: TARGET,
+      MuiTableSortLabel: TARGET,
       MuiButtonBase: {
         defaultProps: { disableRipple: true },
         ...root({ '&:active': { opacity: 0.7 } }),

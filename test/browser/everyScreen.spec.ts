@@ -98,8 +98,10 @@ test('the free plan’s limits are accessible and fit', async ({ page, server, s
   await signIn(page, learner);
   await followSystemTheme(page);
   await page.goto('/practice/run');
+  await inspect('The paywall', button(page, /^Get Pro for/));
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await inspect('The quota', button(page, 'Get unlimited questions'));
-  await inspectDialog(page, 'Get unlimited questions', button(page, /^Get Pro for/));
   await page.goto('/progress');
   await inspect('The offer of charts', words(page, 'See how far you have come'));
   await page.goto('/settings/sync');

@@ -28,9 +28,11 @@ export function Logo({ size = 40 }: { size?: number }) {
 export function Wordmark() {
   const { t } = useTranslation();
   return (
-    <Row>
+    <Row wrap>
       <Logo />
-      <Text variant="title">{t('common.appName')}</Text>
+      <Text variant="subtitle" weight="bold">
+        {t('common.appName')}
+      </Text>
     </Row>
   );
 }

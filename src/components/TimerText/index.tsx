@@ -30,7 +30,7 @@ export function TimerText({ seconds, label, variant = 'section', color }: TimerT
           variant={variant}
           color={color}
           center
-          style={{ width: Math.ceil(em * CELL_EMS[character === ':' ? 'colon' : 'digit']) }}
+          style={{ minWidth: Math.ceil(em * CELL_EMS[character === ':' ? 'colon' : 'digit']) }}
         >
           {character}
         </Text>

@@ -41,7 +41,7 @@ export function DomainTile({ tally, isNext }: { tally: DomainTally; isNext: bool
       ]}
     >
       {isNext && (
-        <Row style={styles.flag}>
+        <Row>
           <Badge tone="main" icon={Target} label={t('readiness.studyNext')} />
         </Row>
       )}
@@ -81,7 +81,6 @@ export function DomainTile({ tally, isNext }: { tally: DomainTally; isNext: bool
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.row, borderRadius: radius.row },
   next: { borderWidth: 2, margin: -1 },
-  flag: { marginTop: -(space.md + space.row + 1), marginBottom: 1 - space.xs },
   name: { flexGrow: 1 },
   figures: { gap: 0 },
 });

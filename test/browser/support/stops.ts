@@ -37,7 +37,7 @@ export const PAID_STOPS: Record<string, Stop> = {
     further: page => inspectDialog(page, 'Report a problem'),
   },
   Glossary: {
-    proof: /^\d+ terms$/,
+    proof: /^[\d,]+ terms$/,
     async further(page) {
       await page.getByRole('main').getByRole('button').first().press('Enter');
       await inspect('A term', page.getByRole('dialog'));
@@ -69,7 +69,7 @@ export const PAID_STOPS: Record<string, Stop> = {
     },
   },
   ReviewHub: { proof: 'Start the sweep' },
-  ReviewRun: { proof: 'A' },
+  ReviewRun: { proof: /^1 of \d+/ },
   MixUps: { proof: 'Drill these two' },
   MixUpDrill: { proof: /^1 of \d+/ },
   MockHub: { proof: 'Past results', further: page => inspectDialog(page, 'Start full mock') },
