@@ -1,7 +1,7 @@
 import type { RaThemeOptions } from 'react-admin';
 import { fonts, palettes, radius, size, space, typeScale } from '../../src/theme';
 
-const TARGET = { styleOverrides: { root: { minWidth: 44, minHeight: 44 } } };
+const TARGET = { styleOverrides: { root: { minWidth: size.target, minHeight: size.target } } };
 
 const type = ({ lineHeight, ...face }: (typeof typeScale)['body']) => ({
   ...face,
@@ -71,7 +71,7 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
           fontSize: typeScale.label.fontSize,
         }),
       },
-      MuiIconButton: root({ minWidth: size.target, minHeight: size.target }),
+      MuiIconButton: TARGET,
       MuiPaper: root({
         backgroundImage: 'none',
         '&:is(.MuiAutocomplete-paper, .MuiMenu-paper)': { border: `1px solid ${colors.edge}` },
