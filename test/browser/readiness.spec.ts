@@ -100,7 +100,7 @@ test('in the last week, Pace offers a sweep of what falls due after the exam', a
   server.clock.advance(3 * DAY);
   await signIn(page, learner);
   await button(page, /Based on 0 answers/).click();
-  await button(page, /^Last-week sweep: 1 item/).click();
+  await button(page, /^Exam sweep: 1 item/).click();
   await expect(page).toHaveURL('/review/sweep');
   await expect(words(page, card.front).first()).toBeVisible();
 });
