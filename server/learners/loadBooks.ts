@@ -1,4 +1,4 @@
-import { clamp, union } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import type { Books, DayTally, Standing } from '../../core/ledger/books';
 import { post } from '../../core/ledger/post';
 import type { DeviceFloors } from '../../core/ledger/settle';
@@ -7,35 +7,14 @@ import type { LogRecord } from '../../core/wire/records';
 import { accountDeleted } from '../auth/tokens';
 import type { Transaction } from '../database/database';
 
-// Every answer passes through these two statements, so they are prepared SQL and not built each time.
-
 export interface LockedLearner {
   standing: Standing;
   deviceFloors: DeviceFloors;
   openMockIds: string[];
-  createdAt: Date;
+  createdAt: number;
   logLength: number;
   lastRecordId: string;
   courseRevision: number;
-}
-
-const LOCK_LEARNER = `
-  select standing, device_floors as "deviceFloors", open_mock_ids as "openMockIds",
-    created_at as "createdAt", log_length as "logLength", last_record_id as "lastRecordId",
-    (select coalesce(max(revision), 0)::float8 from content_items) as "courseRevision"
-  from learners where id = $1 for no key update`;
-
-/** One learner's changes take turns, across instances too. That is what holds the quotas. */
-async function lockLearner({ $client }: Transaction, learnerId: string): Promise<LockedLearner> {
-  const {
-    rows: [learner],
-  } = await $client.query<LockedLearner>({
-    name: 'lock-learner',
-    text: LOCK_LEARNER,
-    values: [learnerId],
-  });
-  if (!learner) throw accountDeleted();
-  return learner;
 }
 
 /** The part of a learner's books that a change can touch. Today is always there. */
@@ -48,67 +27,61 @@ export interface Needs {
   recordIds?: string[];
 }
 
-// A look-up for each id, since with "= any" a cached plan may scan all of a learner's log.
+// Every answer passes through this statement, so it is prepared SQL and not built each time.
+// It makes a look-up for each id, since with "= any" a cached plan may scan all of a learner's log.
 // Scoring a mock credits the days of its answers, so the days reach back past its start.
 const LOAD_BOOKS = `
-  select
-    (select json_object_agg(date, tally) from days where learner_id = $1 and date >= least($2::date,
-      (select min((select (body->>'date')::date - 2 from records where learner_id = $1 and id = wanted))
-        from unnest($3::uuid[]) as wanted))) as days,
-    (select json_agg((select json_agg(body order by position) from records where learner_id = $1 and mock_id = wanted))
-      from unnest($3::uuid[]) as wanted) as mocks,
-    (select json_agg((select body from records where learner_id = $1 and id = wanted))
-      from unnest($4::uuid[]) as wanted) as stored`;
+  with mocks (wanted) as (
+    select unnest($3::uuid[])
+    union select json_array_elements_text(open_mock_ids)::uuid from learners where id = $1 and $5 = 'open'
+    union select mock_id from records where learner_id = $1 and mock_id is not null and $5 = 'all'
+  )
+  select json_build_object(
+    'learner', json_build_object(
+      'standing', standing, 'deviceFloors', device_floors, 'openMockIds', open_mock_ids,
+      'createdAt', extract(epoch from created_at) * 1000, 'logLength', log_length, 'lastRecordId', last_record_id,
+      'courseRevision', (select coalesce(max(revision), 0) from content_items)),
+    'days', (select json_object_agg(date, tally) from days where learner_id = $1 and date >= least($2::date,
+      (select min((select (body->>'date')::date - 2 from records where learner_id = $1 and id = wanted)) from mocks))),
+    'mocks', array(select (select json_agg(body order by position) from records where learner_id = $1 and mock_id = wanted)
+      from mocks),
+    'stored', array(select (select body from records where learner_id = $1 and id = wanted)
+      from unnest($4::uuid[]) as wanted)
+  ) as loaded from learners where id = $1`;
 
-interface BooksRow {
+interface Loaded {
+  learner: LockedLearner;
   days: Record<LocalDate, DayTally> | null;
-  mocks: (LogRecord[] | null)[] | null;
-  stored: (LogRecord | null)[] | null;
+  mocks: (LogRecord[] | null)[];
+  stored: (LogRecord | null)[];
 }
 
-async function mockIdsOf(
+/** The transaction must hold the learner's lock. */
+export async function loadBooks(
   { $client }: Transaction,
-  learner: LockedLearner,
-  which: Needs['mocks'],
-): Promise<string[]> {
-  if (which === 'open') return learner.openMockIds;
-  const { rows } = await $client.query<{ id: string }>(
-    'select distinct mock_id as id from records where learner_id = $1 and mock_id is not null',
-    [learner.standing.userId],
-  );
-  return rows.map(row => row.id);
-}
-
-export async function lockBooks(
-  transaction: Transaction,
   learnerId: string,
   needs: Needs,
   now: number,
 ): Promise<{ learner: LockedLearner; books: Books; stored: LogRecord[] }> {
-  const { since = now, mockIds = [], mocks, recordIds = [] } = needs;
-  const locking = lockLearner(transaction, learnerId);
-  const moreMockIds = mocks ? await mockIdsOf(transaction, await locking, mocks) : [];
+  const { since = now, mockIds = [], recordIds = [] } = needs;
   // No zone is more than a date behind UTC.
   const firstDate = dateOfDay(Math.floor(clamp(since, 0, now) / DAY) - 1);
-  const values = [learnerId, firstDate, union(mockIds, moreMockIds), recordIds];
-  // Sent together, but run in order: the books are read once the lock is held.
-  const [
-    learner,
-    {
-      rows: [row],
-    },
-  ] = await Promise.all([
-    locking,
-    transaction.$client.query<BooksRow>({ name: 'load-books', text: LOAD_BOOKS, values }),
-  ]);
+  const values = [learnerId, firstDate, mockIds, recordIds, needs.mocks];
+  const { rows } = await $client.query<{ loaded: Loaded }>({
+    name: 'load-books',
+    text: LOAD_BOOKS,
+    values,
+  });
+  if (!rows[0]) throw accountDeleted();
+  const { learner, days, mocks, stored } = rows[0].loaded;
   const { standing } = learner;
 
   // The totals already include these records, so they are replayed on a copy for the mocks alone.
   const replay: Books = { standing: { ...standing }, days: new Map(), mocks: new Map() };
-  for (const record of row?.mocks?.flatMap(mock => mock ?? []) ?? []) post(replay, record);
+  for (const record of mocks.flatMap(mock => mock ?? [])) post(replay, record);
   return {
     learner,
-    books: { standing, days: new Map(Object.entries(row?.days ?? {})), mocks: replay.mocks },
-    stored: row?.stored?.filter(record => record !== null) ?? [],
+    books: { standing, days: new Map(Object.entries(days ?? {})), mocks: replay.mocks },
+    stored: stored.filter(record => record !== null),
   };
 }

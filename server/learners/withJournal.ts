@@ -3,7 +3,7 @@ import type { Journal } from '../../core/ledger/journal';
 import type { LogRecord } from '../../core/wire/records';
 import { transact, type Transaction } from '../database/database';
 import type { Services } from '../services';
-import { lockBooks, type LockedLearner, type Needs } from './loadBooks';
+import { loadBooks, type LockedLearner, type Needs } from './loadBooks';
 import { saveJournal } from './saveJournal';
 
 interface Held {
@@ -21,8 +21,8 @@ export function withJournal<Result>(
   needs: Needs,
   work: (journal: Journal, held: Held) => Result | Promise<Result>,
 ): Promise<Result> {
-  return transact(services.database, 'readingCourse', async transaction => {
-    const { learner, books, stored } = await lockBooks(
+  return transact(services.database, { learnerId }, async transaction => {
+    const { learner, books, stored } = await loadBooks(
       transaction,
       learnerId,
       needs,
@@ -37,7 +37,7 @@ export function withJournal<Result>(
       books,
       catalog,
       now,
-      earliest: learner.createdAt.getTime(),
+      earliest: learner.createdAt,
       added: [],
       newId: randomUUID,
     };

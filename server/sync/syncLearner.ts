@@ -33,7 +33,7 @@ export function syncLearner(
     needsOf(batch.entries),
     async (journal, { transaction, learner, stored }) => {
       const { reply, deviceFloors } = await answerSync(journal, request, batch, {
-        createdAt: learner.createdAt.getTime(),
+        createdAt: learner.createdAt,
         deviceFloors: learner.deviceFloors,
         courseRevision: learner.courseRevision,
         stored,
