@@ -35,7 +35,7 @@ export function BarGraph({ figure, width }: { figure: FigureOf<'bar'>; width: nu
           width={barWidth}
           height={plot.bottom - topOf(value)}
           fill={colors.gold}
-          stroke={colors.onGold}
+          stroke={colors.text}
         />
       ))}
     </Canvas>

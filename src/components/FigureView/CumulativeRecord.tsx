@@ -1,10 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { clamp } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import type { FigureOf } from '../../../core/content/figure';
 import { useTheme } from '../../theme';
 import { Axes, Canvas, Label } from './Canvas';
 import { LINE_HEIGHT, textWidth, widest } from './labels';
+import { Legend, SWATCH } from './Legend';
 import {
   leftMargin,
   pathThrough,
@@ -16,6 +18,7 @@ import {
 } from './scales';
 
 const LEADER = 12;
+const PIP = 'l5 7';
 
 export function CumulativeRecord({
   figure,
@@ -24,6 +27,7 @@ export function CumulativeRecord({
   figure: FigureOf<'cumulative'>;
   width: number;
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { points, reinforcers = [], marks = [] } = figure;
   const xAxis = valueAxis(points.map(([time]) => time));
@@ -44,32 +48,40 @@ export function CumulativeRecord({
     record.map(point => point[0]),
     record.map(point => point[1]),
   ).clamp(true);
-  const pips = reinforcers.map(time => `M${x.place(time)} ${penAt(x.place(time))}l5 7`);
+  const pips = reinforcers.map(time => `M${x.place(time)} ${penAt(x.place(time))}${PIP}`);
+  const pipLine = (d: string) => <Path d={d} stroke={colors.text} strokeWidth={1.5} />;
+  const pipKey = {
+    name: t('figure.reinforcer'),
+    swatch: pipLine(`M0 5h${SWATCH.width}M10 5${PIP}`),
+  };
 
   return (
-    <Canvas width={width} plot={plot} xLabel={figure.xLabel} yTitle={yTitle}>
-      <Axes box={plot} xTicks={x.ticks} yTicks={y.ticks} />
-      <Path
-        d={pathThrough(record)}
-        stroke={colors.text}
-        strokeWidth={2}
-        strokeLinejoin="round"
-        fill="none"
-      />
-      <Path d={pips.join('')} stroke={colors.text} strokeWidth={1.5} />
-      {marks.map((mark, index) => {
-        const at = x.place(mark.x);
-        const half = textWidth(mark.label) / 2;
-        const center = clamp(at, left + half + TICK, width - half);
-        // The record only rises, so it is highest under the label's right end.
-        const foot = penAt(center + half) - LEADER;
-        return (
-          <G key={index}>
-            <Path d={`M${at} ${penAt(at) - 3}V${foot}`} stroke={colors.edge} />
-            <Label lines={[mark.label]} x={center} y={foot - LINE_HEIGHT} strong />
-          </G>
-        );
-      })}
-    </Canvas>
+    <>
+      <Canvas width={width} plot={plot} xLabel={figure.xLabel} yTitle={yTitle}>
+        <Axes box={plot} xTicks={x.ticks} yTicks={y.ticks} />
+        <Path
+          d={pathThrough(record)}
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeLinejoin="round"
+          fill="none"
+        />
+        {pipLine(pips.join(''))}
+        {marks.map((mark, index) => {
+          const at = x.place(mark.x);
+          const half = textWidth(mark.label) / 2;
+          const center = clamp(at, left + half + TICK, width - half);
+          // The record only rises, so it is highest under the label's right end.
+          const foot = penAt(center + half) - LEADER;
+          return (
+            <G key={index}>
+              <Path d={`M${at} ${penAt(at) - 3}V${foot}`} stroke={colors.edge} />
+              <Label lines={[mark.label]} x={center} y={foot - LINE_HEIGHT} strong />
+            </G>
+          );
+        })}
+      </Canvas>
+      <Legend entries={pips.length ? [pipKey] : []} />
+    </>
   );
 }

@@ -7,13 +7,21 @@ import { Text } from '../Text';
 
 export const SWATCH = { width: 26, height: 16 };
 
-export function Legend({ entries }: { entries: readonly { name: string; swatch: ReactNode }[] }) {
+interface Entry {
+  name: string;
+  swatch: ReactNode;
+  width?: number;
+}
+
+export function Legend({ entries }: { entries: readonly Entry[] }) {
   if (!entries.length) return null;
   return (
     <Row wrap justify="center" style={styles.legend}>
-      {entries.map(({ name, swatch }, index) => (
+      {entries.map(({ name, swatch, width = SWATCH.width }, index) => (
         <Row key={index} gap="xs">
-          <Svg {...SWATCH}>{swatch}</Svg>
+          <Svg width={width} height={SWATCH.height}>
+            {swatch}
+          </Svg>
           <Text variant="caption">{name}</Text>
         </Row>
       ))}

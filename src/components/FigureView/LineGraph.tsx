@@ -10,21 +10,27 @@ import { Legend, SWATCH } from './Legend';
 import { lineLayout } from './lineLayout';
 import { pathThrough } from './scales';
 
+const MARKER_SWATCH = 12;
+
 export function LineGraph({ figure, width }: { figure: FigureOf<'line'>; width: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { plot, yTitle, panels, phaseLines, names, sessionWidth } = lineLayout(figure, width);
-  const criterionLine = (d: string) => <Path d={d} stroke={colors.accentEdge} strokeWidth={2} />;
+  // Wider than a data path, so that it shows when the data lie on it.
+  const criterionLine = (d: string) => <Path d={d} stroke={colors.accentEdge} strokeWidth={4} />;
 
   const legend = names
     .map((name, series) => ({
       name,
-      swatch: <DataPath series={series} runs={[[[SWATCH.width - 8, SWATCH.height / 2]]]} />,
+      width: MARKER_SWATCH,
+      swatch: <DataPath series={series} runs={[[[MARKER_SWATCH / 2, SWATCH.height / 2]]]} />,
     }))
     .filter(({ name }) => name);
   if (panels.some(panel => panel.criteria.length)) {
     legend.push({
-      name: t('figure.criterion'),
+      // “Criterion” would name the design that a question may ask for.
+      name: t('figure.goal'),
+      width: SWATCH.width,
       swatch: criterionLine(`M0 ${SWATCH.height / 2}h${SWATCH.width}`),
     });
   }

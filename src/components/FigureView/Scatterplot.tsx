@@ -29,7 +29,7 @@ function Cell({ x, y, width, height, level }: CellProps) {
         height={height - 3}
         rx={2}
         stroke={colors.edge}
-        fill={level === 1 ? colors.text : level ? colors.gold : 'none'}
+        fill={level === 1 ? colors.info : level ? colors.gold : 'none'}
       />
       {level > 0 && level < 1 && (
         <Path

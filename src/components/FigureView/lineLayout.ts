@@ -17,8 +17,9 @@ type Phase = Panel['phases'][number];
 
 const STACKED_PLOT_HEIGHT = 104;
 const PANEL_GAP = 24;
-const TITLE_ROW = 20;
-const HEADROOM = 8;
+const TITLE_ROW = 23;
+const TITLE_PADDING = 8;
+const HEADROOM = 12;
 const NUMBER_ROOM = 19;
 /** The name of a phase's path when it has only one. */
 const UNNAMED = '';
@@ -49,7 +50,7 @@ function connectedRuns(points: (Point | null)[], joinsGaps: boolean) {
 
 /** At the right, unless a phase line is there and none is at the left. */
 function placeTitle(text: string, box: Box, changes: number[]) {
-  const half = textWidth(text) / 2 + HEADROOM;
+  const half = textWidth(text) / 2 + TITLE_PADDING;
   const atRight = box.right - half;
   const x = [atRight, box.left + half].find(spot =>
     changes.every(at => Math.abs(at - spot) > half),
