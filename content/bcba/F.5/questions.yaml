@@ -23,7 +23,7 @@
   stem: "When should she come?"
   options:
     - {text: "Tuesday at 9:00", whyWrong: "That hour had shouting on just one day of five."}
-    - {text: "Thursday at 11:00", whyWrong: "One light cell in an otherwise empty row is not a pattern."}
+    - {text: "Thursday at 11:00", whyWrong: "One slashed cell in an otherwise empty row is not a pattern."}
     - {text: "Monday at 2:00", whyWrong: "Shouting ran into this hour once and was absent on the other days."}
     - {text: "Thursday at 1:00", correct: true}
   rationale: "A scatterplot’s main use is to locate the periods in which behavior is reliably likely, so that closer observation pays off."
