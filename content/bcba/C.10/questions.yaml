@@ -76,23 +76,20 @@
 
 - id: bcba-c10-q06
   level: analyze
-  vignette: "A manager plans to summarize these data as two bars, one for each phase’s mean. The bars would show errors dropping from 16 to 6."
+  vignette: "A job coach kept this record of the envelopes that Thandiwe sealed in one work period. Her analyst wants to plot the period as a single point on a line graph of overall response rate."
   figure:
-    type: line
-    alt: "Errors are 20, 18, 16, 14 and 12 in baseline, then 10, 8, 6, 4 and 2 with a checklist."
-    xLabel: "Weeks"
-    yLabel: "Billing errors"
-    panels:
-      - phases:
-          - {label: "Baseline", values: [20, 18, 16, 14, 12]}
-          - {label: "Checklist", values: [10, 8, 6, 4, 2]}
-  stem: "What important fact would the bars conceal?"
+    type: cumulative
+    alt: "The record rises from 0 to 35 envelopes by minute 5, stays at 35 until minute 20, and rises to 75 by minute 30."
+    xLabel: "Minutes"
+    yLabel: "Cumulative envelopes"
+    points: [[0, 0], [5, 35], [20, 35], [30, 75]]
+  stem: "Which value should be plotted?"
   options:
-    - {text: "Errors were falling just as fast before the checklist", correct: true}
-    - {text: "The two phases have many values in common", whyWrong: "The phases share no values: baseline ends at 12 and the checklist starts at 10."}
-    - {text: "One unusual week is responsible for the baseline mean", whyWrong: "The baseline values are evenly spaced, with no outlier."}
-    - {text: "The improvement faded in the last weeks", whyWrong: "The final weeks have the fewest errors."}
-  rationale: "Phase means discard trend. The line graph shows one continuous decline that the checklist did not alter."
+    - {text: "2.5 per minute", correct: true}
+    - {text: "3.7 per minute", whyWrong: "This averages the local rates of 7, 0 and 4 as though the three stretches were equally long."}
+    - {text: "5.0 per minute", whyWrong: "This divides 75 by the 15 minutes in which the line rises, and leaves out the pause."}
+    - {text: "4.0 per minute", whyWrong: "This is the local rate of the last stretch alone, 40 envelopes in 10 minutes."}
+  rationale: "Overall rate is the final height of a cumulative record divided by all of the time, flat stretches included: 75 envelopes in 30 minutes."
 
 - id: bcba-c10-q07
   level: apply

@@ -137,7 +137,7 @@
 
 - id: bcba-c11-q08
   level: apply
-  vignette: "Staff graph Benedikt’s refusals on each weekday for three weeks, starting on a Monday. The behavior plan was the same throughout."
+  vignette: "Staff graph Benedikt’s refusals on 15 school days in a row. His token plan was run as written throughout."
   figure:
     type: line
     alt: "Fifteen school days: 12, 4, 3, 2, 3, 13, 4, 2, 3, 2, 12, 3, 3, 2, 3."
@@ -146,13 +146,13 @@
     panels:
       - phases:
           - {label: "Behavior plan", values: [12, 4, 3, 2, 3, 13, 4, 2, 3, 2, 12, 3, 3, 2, 3]}
-  stem: "What is the most useful next step?"
+  stem: "What does the pattern most strongly suggest?"
   options:
-    - {text: "Graph weekly means to smooth out the data path", whyWrong: "Averaging would erase the very pattern that points to a cause."}
-    - {text: "Find out what is different about weekends and Mondays", correct: true}
-    - {text: "Treat the three high points as recording errors", whyWrong: "Peaks that recur on schedule are unlikely to be mistakes."}
-    - {text: "Switch the plan to a stronger reinforcer", whyWrong: "Refusals are low on four days of five, so a general weakness is not indicated."}
-  rationale: "Peaks on days 1, 6 and 11 are cyclical variability, which suggests a variable tied to the start of the week."
+    - {text: "A countertherapeutic trend under the plan", whyWrong: "Neither the peaks nor the low days climb across the phase, so the trend is flat."}
+    - {text: "An uncontrolled variable outside the plan", correct: true}
+    - {text: "Growing satiation with the plan’s reinforcers", whyWrong: "Reinforcers that were losing value would bring a lasting rise, not single days that recover at once."}
+    - {text: "Observer drift in the scoring of refusals", whyWrong: "Drift moves scores gradually and would not come and go every fifth day."}
+  rationale: "Peaks on days 1, 6 and 11 are cyclical variability. With the plan constant, something else must recur on that cycle, and the analyst should look for it."
 
 - id: bcba-c11-q09
   level: apply
@@ -234,20 +234,20 @@
 
 - id: bcba-c11-q14
   level: apply
-  vignette: "Kalinda’s tantrums have declined over four weeks of treatment. Yesterday she had a fever, and today her mother asks whether the plan should be replaced."
+  vignette: "Kalinda’s plan aims to reduce her tantrums. After the latest observation, her mother asks the analyst to go over the graph with her."
   figure:
     type: line
-    alt: "Baseline values are 9, 10, 9 and 10. Treatment values are 8, 6, 5, 4, 3, 2, 2, 1 and finally 7."
+    alt: "Baseline values are 9, 10, 9 and 10. Treatment values are 8, 6, 5, 4, 3, 2, 2, 1 and finally 9."
     xLabel: "Observations"
     yLabel: "Tantrums per day"
     panels:
       - phases:
           - {label: "Baseline", values: [9, 10, 9, 10]}
-          - {label: "Treatment", values: [8, 6, 5, 4, 3, 2, 2, 1, 7]}
-  stem: "The last point is from yesterday. What do the data support?"
+          - {label: "Treatment", values: [8, 6, 5, 4, 3, 2, 2, 1, 9]}
+  stem: "Which description of the treatment phase is accurate?"
   options:
-    - {text: "Adding a consequence to counter the new upward trend", whyWrong: "A single point does not make a trend."}
-    - {text: "Returning to baseline to see if the plan still works", whyWrong: "Withdrawing a helpful plan is a large step to take over one explainable day."}
-    - {text: "Deleting the point so the graph reflects true progress", whyWrong: "The observation was real and should stay, with a note about the fever."}
-    - {text: "Continuing the plan and watching the next few days", correct: true}
-  rationale: "One high point with a likely cause does not outweigh a long, orderly decline."
+    - {text: "A reversal in trend, with some overlap", whyWrong: "The last point does overlap baseline, but one point cannot establish a new direction."}
+    - {text: "Cyclical variability, with no overlap", whyWrong: "A cycle needs peaks that recur, and the final 9 lies within the baseline range."}
+    - {text: "A decreasing trend, with no overlap", whyWrong: "The final 9 equals the lowest baseline value, and a tie counts as overlap."}
+    - {text: "A decreasing trend, with some overlap", correct: true}
+  rationale: "Eight points fall in an orderly way, and a single outlier does not undo that trend. Because it ties the lowest baseline value, it is the phase’s one overlapping point."

@@ -62,14 +62,14 @@
 
 - id: bcba-c12-q05
   level: apply
-  vignette: "A group home’s plan runs around the clock. The analyst checks integrity every Tuesday at 10 a.m. with the senior staff member, and scores average 97%. Most incidents happen on evenings and weekends."
-  stem: "How should integrity measurement change?"
+  vignette: "Six staff members run a resident’s plan around the clock. Its key steps are the timing of prompts and praise. The analyst has two hours a week for measuring procedural integrity, and the staff know that checks are part of the job."
+  stem: "Which use of that time gives the most valid picture?"
   options:
-    - {text: "Observe twice as long on Tuesdays", whyWrong: "A longer look at the same person and hour adds nothing about other shifts."}
-    - {text: "Bring a second observer on Tuesdays", whyWrong: "This would confirm the Tuesday score and leave it just as unrepresentative."}
-    - {text: "Spread shorter checks over shifts and staff", correct: true}
-    - {text: "Divide the checklist into finer steps", whyWrong: "More detail does not fix a sample limited to one person at one time."}
-  rationale: "Integrity data should sample all the implementers and conditions in which the plan is meant to operate."
+    - {text: "Scoring one full routine, booked with each staff member in turn", whyWrong: "Booked visits catch people at their best, and each person would be seen once in six weeks."}
+    - {text: "Scoring the checklists that all staff fill in after each shift", whyWrong: "These cover every shift, but self-report runs high and is only a supplement to observation."}
+    - {text: "Scoring a few minutes of each person’s work, without notice", correct: true}
+    - {text: "Scoring the resident’s behavior alongside staff on each shift", whyWrong: "Comparing two records of the resident gives interobserver agreement and says nothing about the staff’s steps."}
+  rationale: "Brief checks at varied, unannounced times sample all of the implementers and limit reactivity. Steps that leave no trace have to be watched."
 
 - id: bcba-c12-q06
   level: apply

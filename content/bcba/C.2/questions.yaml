@@ -32,14 +32,14 @@
 
 - id: bcba-c2-q04
   level: apply
-  vignette: "A nurse tracks Ottoline’s head hitting by counting new bruises each evening. Ottoline often hits too lightly to leave a mark. She has no falls or other source of injury."
-  stem: "What error will this measure produce?"
+  vignette: "A nurse proposes to track how often Ottoline hits her head by counting new bruises each evening. Ottoline has no falls or other source of injury."
+  stem: "Which further fact would most weaken this measure?"
   options:
-    - {text: "False positives that overstate the hitting", whyWrong: "That would need bruises from some other cause, which the case rules out."}
-    - {text: "Reactivity that suppresses the hitting by day", whyWrong: "No one is watching when the hitting occurs, so there is little to react to."}
-    - {text: "Drift that gradually widens the definition of a hit", whyWrong: "The nurse’s standard is not changing; the gap lies between hits and marks."}
-    - {text: "False negatives that understate the hitting", correct: true}
-  rationale: "A product is a sound measure only if every response leaves it. Light hits occur and go unrecorded."
+    - {text: "Most of the hitting occurs with no observer present", whyWrong: "A bruise can be counted afterward, so unwatched hitting is where a product helps most."}
+    - {text: "The hitting is maintained by more than one reinforcer", whyWrong: "Why she hits has no bearing on whether a hit can be counted from its mark."}
+    - {text: "The hitting varies widely in its time of day", whyWrong: "A morning bruise is still there by evening, and the nurse is asking how often, not when."}
+    - {text: "The hitting varies widely in its magnitude", correct: true}
+  rationale: "A product is a sound measure only if every response leaves it. When force varies, the lighter hits leave no bruise and become false negatives."
 
 - id: bcba-c2-q05
   level: apply

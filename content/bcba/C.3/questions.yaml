@@ -72,14 +72,14 @@
 
 - id: bcba-c3-q06
   level: apply
-  vignette: "Two technicians run the same matching program with Hyun-woo. One presents about six trials a minute and the other about three. His correct responses per minute are twice as high with the first technician."
-  stem: "What is the soundest conclusion?"
+  vignette: "Two technicians run the same discrete-trial matching program with Hyun-woo, each for 15 minutes a day. He makes four correct matches a minute with the first and two a minute with the second."
+  stem: "Which measure would best show whether his skill differs between them?"
   options:
-    - {text: "He matches more accurately with the first technician", whyWrong: "Twice the correct responses from twice the trials is the same proportion correct."}
-    - {text: "The difference reflects the pace at which trials are given", correct: true}
-    - {text: "The first technician has the stronger reinforcers", whyWrong: "No difference in motivation is needed to explain a gap that tracks the trials offered."}
-    - {text: "The skill has yet to generalize to the second technician", whyWrong: "He is right on the same share of trials with both people."}
-  rationale: "In discrete trials the instructor controls opportunities, so rate mostly measures the instructor. Percentage correct fits better."
+    - {text: "Count of correct matches per session", whyWrong: "With sessions of equal length, counts repeat the rates and still depend on how many trials were offered."}
+    - {text: "Percentage of matches that are correct", correct: true}
+    - {text: "Weekly celeration of correct matches", whyWrong: "Celeration is built from rates, so it would shift whenever a technician sped up or slowed down."}
+    - {text: "Mean time between correct matches", whyWrong: "That gap includes the time that each technician takes to set up the next trial."}
+  rationale: "Responding in discrete trials is a restricted operant, so its rate largely reflects the instructor’s pace. Dividing by opportunities takes the pace out."
 
 - id: bcba-c3-q07
   level: apply

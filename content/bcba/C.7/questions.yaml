@@ -63,14 +63,14 @@
 
 - id: bcba-c7-q05
   level: apply
-  vignette: "An analyst teaches Bodhi one-syllable picture names with time delay and four-syllable picture names with prompt fading. The mastery criterion and trial length are the same. Time delay takes 40 trials, and fading takes 95."
-  stem: "Why can’t she conclude that time delay is more efficient?"
+  vignette: "An analyst wants to know whether time delay or prompt fading teaches picture names to Bodhi more efficiently. She will total the minutes of teaching under each method."
+  stem: "Which arrangement makes the comparison fair?"
   options:
-    - {text: "The two sets differ in difficulty", correct: true}
-    - {text: "She did not record minutes of instruction", whyWrong: "With trials of equal length, minutes would rank the methods exactly as trials do."}
-    - {text: "The same learner received both methods", whyWrong: "Comparing within one learner is a strength, as it holds learner differences constant."}
-    - {text: "Both of the methods ended in mastery", whyWrong: "Reaching the same outcome is what makes a comparison of cost meaningful."}
-  rationale: "Longer words would probably take more trials under either method. Efficiency comparisons need matched targets."
+    - {text: "Different pictures for each method, with names of similar difficulty", correct: true}
+    - {text: "The same pictures for both methods, taught in alternating sessions", whyWrong: "Whatever he learned about a picture under one method would be credited to the other as well."}
+    - {text: "The same number of sessions for both methods, fixed in advance", whyWrong: "Teaching has to run until mastery, or the minutes reflect her schedule and not his learning."}
+    - {text: "A different mastery criterion for each method, suited to its prompts", whyWrong: "The method with the easier standard would finish sooner without teaching any faster."}
+  rationale: "A fair efficiency comparison gives each method its own equally hard targets and takes both to the same mastery criterion."
 
 - id: bcba-c7-q06
   level: apply

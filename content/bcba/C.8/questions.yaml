@@ -222,14 +222,14 @@
 
 - id: bcba-c8-q15
   level: apply
-  vignette: "During agreement checks, two observers sit together and use tally counters that click loudly. Their counts almost always match."
-  stem: "Why should the analyst doubt the result?"
+  vignette: "A teacher tallies a student’s call-outs during a lesson that is also filmed, with a clear view and sound. The analyst wants to report interobserver agreement for that tally."
+  stem: "Which second record should she compare it with?"
   options:
-    - {text: "Counters cannot capture how long responses last", whyWrong: "Count may be exactly the right dimension; the issue is how the agreement arose."}
-    - {text: "The two watched the very same session", whyWrong: "Watching the same events is a requirement of an agreement check."}
-    - {text: "One person’s recording can cue the other’s", correct: true}
-    - {text: "Near-perfect agreement signals a loose definition", whyWrong: "Loose definitions usually lower agreement."}
-  rationale: "Agreement means something only when observers are independent. An audible click tells the partner when to score."
+    - {text: "An aide’s tally, made live as the two confer on doubtful cases", whyWrong: "Conferring lets one person’s scoring cue the other’s, so the records would match for the wrong reason."}
+    - {text: "The teacher’s own tally, made from the film without her notes", whyWrong: "One person scoring the same event twice shows reliability, and no second observer is involved."}
+    - {text: "An aide’s tally, made alone from the film a week afterward", correct: true}
+    - {text: "An aide’s tally, made alone in the same lesson the next day", whyWrong: "The two would have watched different call-outs, so a gap could be a real change in behavior."}
+  rationale: "Agreement needs two people who record the same events independently. They need not do so at the same moment."
 
 - id: bcba-c8-q16
   level: recall
@@ -243,11 +243,11 @@
 
 - id: bcba-c8-q17
   level: analyze
-  vignette: "A calibration check shows that the timer used for Wanjiru’s exercise sessions has a factory fault that adds exactly 6 seconds to every minute. Two staff members reading that timer have agreed 100% of the time."
-  stem: "What should the analyst do with the existing duration data?"
+  vignette: "Two staff members independently time Wanjiru’s exercise with the same model of timer, and their agreement is 99%. The analyst checks a baseline, an early treatment and a late treatment session against a verified video clock. Their records of 11, 22 and 33 minutes should have read 10, 20 and 30."
+  stem: "What do these checks call for?"
   options:
-    - {text: "Keep them as they are, given the agreement", whyWrong: "Two people reading one faulty instrument share its error."}
-    - {text: "Discard them and begin a new baseline", whyWrong: "A constant, known error can be removed, so nothing needs to be lost."}
-    - {text: "Average the two staff members’ records", whyWrong: "The records are identical, so their average is just as inflated."}
-    - {text: "Correct them for the timer’s fault", correct: true}
-  rationale: "The measurement was reliable but inaccurate. Calibration that reveals a consistent error also shows how to correct it."
+    - {text: "Retraining on the definition, to reverse observer drift", whyWrong: "The excess grows only because the sessions do. It is 10% from the start, so nothing has shifted over time."}
+    - {text: "Masking the phase from the staff, to remove observer bias", whyWrong: "Hopes for the treatment would not inflate baseline by the very same proportion."}
+    - {text: "Adding more agreement checks, to confirm the data’s accuracy", whyWrong: "Two people who share an error will go on agreeing, however often they are compared."}
+    - {text: "Scaling down the past records, to offset an instrument error", correct: true}
+  rationale: "Every record is 1.1 times its true value, for both observers and in both phases, which points to the timers. Calibration finds such a consistent error and shows how to correct it."

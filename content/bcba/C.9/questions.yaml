@@ -33,14 +33,14 @@
 
 - id: bcba-c9-q04
   level: apply
-  vignette: "A referral says that Mr. Castellanos strikes out at aides during evening bathing. The analyst visits on three mornings, records carefully and sees no aggression."
-  stem: "What should she change?"
+  vignette: "About twice a week, at no particular hour, Mr. Castellanos strikes an aide at his care home hard enough to bruise. The aides are busy, and the analyst can be there for two hours a week."
+  stem: "Which system will give the most representative baseline?"
   options:
-    - {text: "The length of each morning visit", whyWrong: "More morning minutes would still contain no bathing."}
-    - {text: "The time of her observations", correct: true}
-    - {text: "The definition of aggression", whyWrong: "No borderline acts were seen that a broader definition would capture."}
-    - {text: "The method, from counts to intervals", whyWrong: "No recording method detects behavior that isn’t occurring while she is there."}
-  rationale: "Data are representative only when they sample the conditions in which the concern arises."
+    - {text: "Event recording by the analyst, in short visits at varied times", whyWrong: "Varied visits suit frequent behavior. Two hours a week would miss nearly every one of these episodes."}
+    - {text: "Event recording by the aides, throughout each of their shifts", correct: true}
+    - {text: "Event recording by the aides, in one 30-minute window a day", whyWrong: "A short window eases the counting of frequent behavior, but here it would almost always be empty."}
+    - {text: "Momentary time sampling by the aides, each hour of the day", whyWrong: "A blow lasts a second and would almost never coincide with the instant of a check."}
+  rationale: "Rare, serious behavior is recorded every time, all day. Any sample would miss most of it, and two entries a week ask little of busy staff."
 
 - id: bcba-c9-q05
   level: apply

@@ -53,14 +53,14 @@
 
 - id: bcba-d3-q05
   level: apply
-  vignette: "An analyst alternates two teaching methods with Amaru. One is always run at 9 a.m. and the other at 3 p.m., by the same technician and with matched targets. The morning method produces better scores."
-  stem: "Which change would best remove the confound?"
+  vignette: "An analyst compares two teaching methods with Amaru, using one technician and matched sets of targets. Each day has a time delay session at 9 a.m. and a prompt fading session at 3 p.m. Time delay produces better scores."
+  stem: "Which change would do most for internal validity?"
   options:
-    - {text: "Add more sessions under the same arrangement", whyWrong: "More sessions would repeat the link between method and hour."}
-    - {text: "Assign a different technician to the later sessions", whyWrong: "This would add a second variable that changes along with the method."}
-    - {text: "Have a second observer score the afternoon sessions", whyWrong: "Better-verified scores would still mix method with time of day."}
-    - {text: "Run each method in both the morning and afternoon", correct: true}
-  rationale: "Time of day varies together with the method. Counterbalancing separates the two."
+    - {text: "Replicate the whole arrangement with a second learner", whyWrong: "The second learner would also get time delay only in the morning, so the same rival explanation would remain."}
+    - {text: "Hold each fading session right after the 9 a.m. session", whyWrong: "The hours would be closer, but fading would always come second, which invites fatigue and sequence effects."}
+    - {text: "Have a masked observer rescore the sessions of each method", whyWrong: "That guards against a change in measurement, while true scores would still mix method with hour."}
+    - {text: "Vary which method is taught first from one day to the next", correct: true}
+  rationale: "Time of day and order both vary together with the method. Counterbalancing gives each method its share of both slots."
 
 - id: bcba-d3-q06
   level: apply

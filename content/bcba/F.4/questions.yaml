@@ -208,11 +208,11 @@
       - ["Ball", "100%", "3"]
   stem: "What should the analyst take from these results?"
   options:
-    - {text: "The five items are about equally good candidates", whyWrong: "Approaching whatever is offered is common in this format and overstates preference."}
-    - {text: "The results are invalid and should be discarded", whyWrong: "Approach is uninformative here, but the engagement times separate the items well."}
-    - {text: "The chimes are a proven reinforcer", whyWrong: "No response was shown to increase when chimes followed it."}
-    - {text: "The chimes and mirror are the best candidates", correct: true}
-  rationale: "When every item is approached, duration of engagement distinguishes likely reinforcers from false positives."
+    - {text: "The chimes and mirror have been shown to work as reinforcers", whyWrong: "Long engagement predicts reinforcement, but no response was shown to increase when these items followed it."}
+    - {text: "The scarf, brush and ball have been ruled out as reinforcers", whyWrong: "Ranks are relative, and a low-ranked item may still strengthen behavior when it is tested."}
+    - {text: "The chimes and mirror have displaced the other three items", whyWrong: "Displacement needs items that compete in one array, and these were offered one at a time."}
+    - {text: "The scarf, brush and ball look like false positives on approach", correct: true}
+  rationale: "Many people approach whatever is offered singly. Items that are taken every time and dropped within seconds score higher on approach than the person’s preference warrants."
 
 - id: bcba-f4-q15
   level: apply
@@ -226,14 +226,14 @@
 
 - id: bcba-f4-q16
   level: apply
-  vignette: "A family has recently arrived from Eritrea. Their son Yonas selects almost nothing from the clinic’s standard box of toys and snacks, most of which he has never seen. He chooses readily between objects at home."
-  stem: "What should the analyst do next?"
+  vignette: "Yonas has recently arrived from Eritrea. For a paired-stimulus assessment, his analyst gathers three toys that his parents suggested and three from the clinic that he has never seen. He chooses readily between objects at home."
+  stem: "What should she do before the first trial?"
   options:
-    - {text: "Present the same items one at a time instead", whyWrong: "He is able to choose, so the format is not the obstacle."}
-    - {text: "Build a new pool from what his family says he enjoys", correct: true}
-    - {text: "Prompt a selection on each trial and score those choices", whyWrong: "Prompted selections reflect the prompt and not his preference."}
-    - {text: "Conclude that social reinforcers will suit him better", whyWrong: "Rejecting unfamiliar items says nothing about other objects or about attention."}
-  rationale: "An assessment can only rank what is in it. A caregiver interview supplies familiar, culturally relevant items."
+    - {text: "Let him settle in for an hour with the familiar toys", whyWrong: "Long free access just beforehand could lower the value of the very toys that he likes."}
+    - {text: "Let him handle each of the six toys for a short while", correct: true}
+    - {text: "Practice choosing, with praise when he tries a new toy", whyWrong: "He can already choose, and praise for certain picks would bias the ranking toward them."}
+    - {text: "Have his parents rank the toys, and keep the top four", whyWrong: "Reports help to build a pool but are a weak guide to rank, above all for toys that he has never tried."}
+  rationale: "A choice shows preference only if the person knows what each item does. Brief sampling gives unfamiliar toys a fair chance without causing satiation."
 
 - id: bcba-f4-q17
   level: apply

@@ -10,7 +10,7 @@
 
 - id: bcba-f5-q02
   level: apply
-  vignette: "Staff at a day program kept this record of Leocadia’s shouting. The analyst can visit for one hour next week to take ABC data."
+  vignette: "Staff at a day program kept this record of Leocadia’s shouting. The analyst can observe for a total of one hour next week, and she wants to come away with a hypothesis about its function."
   figure:
     type: scatter
     alt: "Five days by six hours. The 1:00 row shows three or more episodes on four days and one or two on Wednesday. Single cells with one or two episodes appear on Tuesday at 9:00, Thursday at 11:00 and Monday at 2:00. All others show none."
@@ -20,17 +20,17 @@
     rows: ["9:00", "10:00", "11:00", "12:00", "1:00", "2:00"]
     cells: [[0, 1, 0, 0, 0], [0, 0, 0, 0, 0], [0, 0, 0, 1, 0], [0, 0, 0, 0, 0], [2, 2, 1, 2, 2], [1, 0, 0, 0, 0]]
     legend: ["None", "1–2", "3 or more"]
-  stem: "When should she come?"
+  stem: "How should she spend the hour?"
   options:
-    - {text: "Tuesday at 9:00", whyWrong: "That hour had shouting on just one day of five."}
-    - {text: "Thursday at 11:00", whyWrong: "One slashed cell in an otherwise empty row is not a pattern."}
-    - {text: "Monday at 2:00", whyWrong: "Shouting ran into this hour once and was absent on the other days."}
-    - {text: "Thursday at 1:00", correct: true}
-  rationale: "A scatterplot’s main use is to locate the periods in which behavior is reliably likely, so that closer observation pays off."
+    - {text: "Timing each episode of shouting, starting at 1:00", whyWrong: "The hour is right, but durations say nothing about what comes before and after a shout."}
+    - {text: "Taking ABC data on the lead-up, starting at 12:00", whyWrong: "That row is empty, so she would leave without seeing a shout or anything that follows one."}
+    - {text: "Taking ABC data for ten minutes in each of the hours", whyWrong: "Sampling widely is for behavior whose timing is unknown. Here it would spend 50 minutes on quiet periods."}
+    - {text: "Taking ABC data on any one day, starting at 1:00", correct: true}
+  rationale: "A scatterplot shows when behavior is likely but records no antecedents or consequences. ABC recording in that period supplies them."
 
 - id: bcba-f5-q03
   level: analyze
-  vignette: "A student has math at 10:00 every day, in a crowded room with a different teacher. On seeing this record, the principal says that it proves he hits to escape math."
+  vignette: "A student has math at 10:00 every day, in a large group where the teacher has little time for him. On seeing this record, the principal suggests that he hits to get out of math."
   figure:
     type: scatter
     alt: "Five days by five hours. The 10:00 row shows three or more hits on every day. One other cell, Wednesday at 12:00, shows one or two. All others show none."
@@ -40,13 +40,13 @@
     rows: ["9:00", "10:00", "11:00", "12:00", "1:00"]
     cells: [[0, 0, 0, 0, 0], [2, 2, 2, 2, 2], [0, 0, 0, 0, 0], [0, 0, 1, 0, 0], [0, 0, 0, 0, 0]]
     legend: ["None", "1–2", "3 or more"]
-  stem: "What does the record establish?"
+  stem: "How does the record bear on the function of the hitting?"
   options:
-    - {text: "Hitting is reinforced by getting out of the math work", whyWrong: "The grid holds no information on what follows hitting."}
-    - {text: "Hitting is evoked by the crowding in that particular room", whyWrong: "Crowding is one of several features of the period that cannot be separated here."}
-    - {text: "Hitting is associated with something about that hour", correct: true}
-    - {text: "Hitting is maintained by that teacher’s attention", whyWrong: "The teacher’s responses were not recorded."}
-  rationale: "A scatterplot shows a correlation with time. Subject, room and teacher all change together, and no consequence is measured."
+    - {text: "It favors escape, pending a functional analysis", whyWrong: "The hour brings less attention as well as math, and the grid does not show that work ever stops after a hit."}
+    - {text: "It favors attention, pending a functional analysis", whyWrong: "Attention is scarce in that hour, but demands are present too, and nobody’s response to a hit was recorded."}
+    - {text: "It gives escape no more support than attention", correct: true}
+    - {text: "It points to control by both escape and attention", whyWrong: "Two candidates that cannot be told apart are not evidence that both are at work."}
+  rationale: "A scatterplot shows a correlation with time. Demands and low attention share that hour, and no consequence is measured, so the grid cannot choose between them."
 
 - id: bcba-f5-q04
   level: analyze
@@ -79,13 +79,13 @@
     rows: ["9:00", "10:00", "11:00", "12:00"]
     cells: [[0, 2, 0, 2, 0, 0, 2, 0, 2, 0], [0, 2, 0, 2, 0, 1, 2, 0, 2, 0], [0, 2, 0, 1, 0, 0, 2, 0, 2, 0], [0, 2, 1, 2, 0, 0, 1, 0, 2, 0]]
     legend: ["None", "1–2", "3 or more"]
-  stem: "The grid shows two weeks of a client’s crying. Which question does it most clearly prompt?"
+  stem: "The grid shows two weeks of a client’s crying. Which further record is most likely to explain the pattern?"
   options:
-    - {text: "What is different about Tuesdays and Thursdays?", correct: true}
-    - {text: "What is scheduled first thing each morning?", whyWrong: "The 9:00 row is empty on six of the ten days."}
-    - {text: "Does hunger build up in the hours before lunch?", whyWrong: "Crying does not increase from the top row to the bottom."}
-    - {text: "Is it hard for her to return after the weekend?", whyWrong: "Mondays are almost free of crying."}
-  rationale: "The pattern runs down columns and not across rows, which points to a day-long variable such as staffing, transportation or sleep."
+    - {text: "A log of sleep, transportation and staffing on each weekday", correct: true}
+    - {text: "A log of sleep, meals and staffing on Tuesdays and Thursdays", whyWrong: "With no entries for the calm days, nothing would show which conditions are peculiar to the hard ones."}
+    - {text: "The same grid in 15-minute rows on Tuesdays and Thursdays", whyWrong: "Crying fills those whole mornings, so finer rows would again show when and not why."}
+    - {text: "The same grid on each weekday, with higher cutoffs for its codes", whyWrong: "That helps when every cell has the top code, and these codes already separate the days."}
+  rationale: "The pattern runs down columns, which points to a day-long variable. Finding it takes a comparison of the days with crying and the days without."
 
 - id: bcba-f5-q06
   level: apply
@@ -180,14 +180,14 @@
 
 - id: bcba-f5-q12
   level: analyze
-  vignette: "Parents report that Evaristo bites when told to brush his teeth or get dressed. In four home visits, the analyst sees no biting. She notes that the parents dress him themselves and no longer mention brushing."
-  stem: "What best explains the observations?"
+  vignette: "Parents report that Evaristo bites when told to brush his teeth or get dressed. In four morning visits, the analyst takes narrative notes and sees no biting. The parents dress him themselves while he watches a video, and brushing does not come up."
+  stem: "Which method is most likely to supply the missing information?"
   options:
-    - {text: "The parents’ report exaggerated how serious the problem is", whyWrong: "The report concerns situations that never arose, so it has not been contradicted."}
-    - {text: "The biting has undergone extinction", whyWrong: "Extinction would require biting to occur and no longer end the demand."}
-    - {text: "The parents no longer make the demands that evoke biting", correct: true}
-    - {text: "The child behaved well because a visitor was present", whyWrong: "Reactivity is possible, but the missing demands account for the result more directly."}
-  rationale: "Caregivers often learn to avoid triggers, so natural observation can miss a relation that is still intact."
+    - {text: "ABC continuous recording of the same morning routine", whyWrong: "Coding every event would still yield a record with no demands in it."}
+    - {text: "A scatterplot kept by the parents for two more weeks", whyWrong: "A grid shows when biting occurs, and it will stay empty while the parents avoid the triggers."}
+    - {text: "A structured descriptive assessment of morning self-care", correct: true}
+    - {text: "Unobtrusive video recording to cut down on reactivity", whyWrong: "A visitor’s presence is not needed to explain the calm, as the reported instructions were never given."}
+  rationale: "Caregivers often learn to avoid the demands that evoke behavior. A structured descriptive assessment has them present those antecedents and respond as they usually would."
 
 - id: bcba-f5-q13
   level: apply
@@ -254,14 +254,14 @@
 
 - id: bcba-f5-q18
   level: apply
-  vignette: "Observations show that Hollis’s screaming is usually followed by his sister’s arguing with him, and seldom by any adult response. The analyst is now planning a functional analysis."
+  vignette: "Observations show that Hollis’s screaming is usually followed by his teenage sister’s arguing with him, and seldom by any response from his parents. The analyst is now planning a functional analysis, and the whole family is willing to take part."
   stem: "How are the observations best used?"
   options:
-    - {text: "To justify leaving the control condition out", whyWrong: "A test still needs a comparison, whatever was observed."}
-    - {text: "To rule out attention as a function of the screaming", whyWrong: "Adults seldom respond, but his sister’s arguing is attention too."}
-    - {text: "To serve as the test condition’s first data points", whyWrong: "Uncontrolled observations cannot be plotted as experimental sessions."}
-    - {text: "To add a test in which a child supplies the attention", correct: true}
-  rationale: "Descriptive data identify the natural form and source of consequences, so that test conditions can resemble them."
+    - {text: "Omit the attention test, as that function is already established", whyWrong: "The observations show a correlation, which is the hypothesis that still has to be tested."}
+    - {text: "Keep the sister out of the sessions, as she is a confounding variable", whyWrong: "Her reaction is the suspected reinforcer, so an analysis without it could miss the function."}
+    - {text: "Have the sister answer screams in all conditions, as she does at home", whyWrong: "If screams paid off in the control too, there would be nothing to compare the test with."}
+    - {text: "Have the sister answer screams in one condition, as its sole consequence", correct: true}
+  rationale: "Descriptive data identify the natural form and source of a consequence. The analysis then arranges it in a test condition and withholds it after screams in the control."
 
 - id: bcba-f5-q19
   level: analyze

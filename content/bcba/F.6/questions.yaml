@@ -114,7 +114,7 @@
 
 - id: bcba-f6-q07
   level: analyze
-  vignette: "Marisol’s mother reports daily aggression when she asks Marisol to do chores. A clinic therapist ran this analysis using tabletop puzzles as demands."
+  vignette: "Marisol’s mother reports aggression several times a day. A clinic therapist ran this analysis with high procedural integrity."
   figure:
     type: line
     alt: "Three alternating conditions over nine sessions. Attention: 0, 0, 0. Play: 0, 0, 0. Demand: 0, 0.1, 0."
@@ -126,11 +126,11 @@
           - {label: "", series: {"Attention": [0, null, null, 0, null, null, 0, null, null], "Play": [null, 0, null, null, 0, null, null, 0, null], "Demand": [null, null, 0, null, null, 0.1, null, null, 0]}}
   stem: "What is the best next step?"
   options:
-    - {text: "Test for a sensory function with alone sessions", whyWrong: "Aggression needs another person, and automatic behavior would be high and not absent."}
-    - {text: "Rule out escape and begin treating for attention", whyWrong: "The attention test was equally empty, and the reported demands were never tried."}
-    - {text: "Coach her mother to run sessions with household tasks", correct: true}
-    - {text: "Repeat the same conditions for nine more sessions", whyWrong: "Conditions that lack the trigger are unlikely to begin evoking the behavior."}
-  rationale: "Near-zero responding suggests that the relevant establishing operation is missing. The reported person and tasks should be built in."
+    - {text: "Run an extended series of alone sessions", whyWrong: "Aggression needs another person, and automatically reinforced behavior would be high, not absent."}
+    - {text: "Run a pairwise analysis of demand and play", whyWrong: "One tiny blip is no lead, and the same demands would be just as unlikely to evoke aggression in a simpler design."}
+    - {text: "Go back to interviewing and observing the family", correct: true}
+    - {text: "Add a more distinctive cue to each of the conditions", whyWrong: "Cues help when behavior occurs across conditions that are hard to tell apart. Here it hardly occurs at all."}
+  rationale: "Near-zero responding everywhere suggests that the real establishing operation is missing. Interviews and observation can find the person, task or setting to build in."
 
 - id: bcba-f6-q08
   level: analyze
@@ -217,25 +217,25 @@
 
 - id: bcba-f6-q15
   level: apply
-  vignette: "Delphina, who does not speak, has no history of self-injury. Last week she began hitting the side of her jaw, and she has been refusing crunchy food. Her team asks for a functional analysis."
-  stem: "What should the analyst do first?"
+  vignette: "Delphina, who does not speak, slaps the side of her head. Her team asks for a functional analysis, and the analyst begins with a risk assessment."
+  stem: "Which finding would point most strongly to a medical cause?"
   options:
-    - {text: "Run a series of alone sessions", whyWrong: "Persistence when alone would not reveal or relieve a painful tooth."}
-    - {text: "Run a latency-based analysis to limit the hitting", whyWrong: "A safer format still delays care for a likely source of pain."}
-    - {text: "Refer her for a dental and medical examination", correct: true}
-    - {text: "Test for escape by presenting crunchy foods", whyWrong: "This could hurt her and would miss why the food became aversive."}
-  rationale: "Sudden onset, a specific site and a change in eating point to pain, which should be investigated before behavior is evoked on purpose."
+    - {text: "It has gone on at a steady rate for years, even when she is alone", whyWrong: "Long, stable persistence without an audience is the usual picture of automatic reinforcement."}
+    - {text: "It grew more forceful for two days when staff stopped reacting to it", whyWrong: "A brief rise when a consequence is withheld looks like an extinction burst, which suggests a social function."}
+    - {text: "It reached its present rate within days, with her routine unchanged", correct: true}
+    - {text: "It follows a few seconds of moaning, whenever a worksheet appears", whyWrong: "Moaning that is tied to tasks is a precursor, and it suggests escape."}
+  rationale: "A sudden onset with no change in the environment is the classic sign of pain or illness. That should be investigated before the behavior is evoked on purpose."
 
 - id: bcba-f6-q16
   level: apply
-  vignette: "The approved protocol says to end a session if self-biting breaks the skin. Three minutes into the final session, the therapist sees a small bleeding spot. The results so far are nearly clear."
-  stem: "What should happen?"
+  vignette: "An approved functional analysis ends a session if hand biting breaks the skin or occurs 15 times. Midway through an attention session, the client bites his hand for the sixth time, more than in any earlier session but no harder. The nurse sees no mark, and he shows no distress or wish to leave."
+  stem: "What should the therapist do?"
   options:
-    - {text: "Finish the session while blocking further bites", whyWrong: "The criterion calls for ending, and blocking would also change the condition."}
-    - {text: "Stop now and have the wound looked at", correct: true}
-    - {text: "Bandage the spot and resume the session clock", whyWrong: "Resuming overrides a limit that was agreed on in advance."}
-    - {text: "Switch to the play condition for the time remaining", whyWrong: "Running a different condition is still running a session after the stop rule was met."}
-  rationale: "Termination criteria are set beforehand so that the wish for complete data cannot outweigh safety."
+    - {text: "Bring the session to an early close", whyWrong: "Neither termination criterion is met, and a higher count in a test condition is what the analysis is built to detect."}
+    - {text: "Go to him and briefly voice concern", correct: true}
+    - {text: "Wait for a pause, then check on him", whyWrong: "In this test, attention has to follow each bite. Giving it for pauses would arrange a different contingency."}
+    - {text: "Prompt him to ask for her attention", whyWrong: "Teaching a request belongs to treatment, and here it would obscure what maintains the biting."}
+  rationale: "Termination criteria are set in advance to mark the limit of acceptable risk. A session stops as soon as one is met. While the client is safe and willing, each instance gets the programmed consequence."
 
 - id: bcba-f6-q17
   level: analyze
@@ -271,14 +271,14 @@
 
 - id: bcba-f6-q20
   level: apply
-  vignette: "A standard attention test, in which the therapist reads a magazine, evokes nothing from Bellamy. His parents say that the behavior occurs mostly when they are talking with each other or with guests."
-  stem: "How should the test be modified?"
+  vignette: "In a standard attention test, the therapist reads a magazine and is ready to reprimand each shriek, but Bellamy never shrieks. His parents say that he does so mostly when they are talking with guests, and that they then tell him to stop."
+  stem: "Which part of the test should be changed first?"
   options:
-    - {text: "Have the therapist leave the room entirely", whyWrong: "With nobody to respond, this becomes a test for automatic reinforcement."}
-    - {text: "Have the therapist give longer and louder reprimands", whyWrong: "A different consequence cannot matter until the behavior is evoked."}
-    - {text: "Have the therapist talk with him throughout", whyWrong: "Continuous attention would remove the motivation."}
-    - {text: "Have the therapist converse with a second adult", correct: true}
-  rationale: "A divided-attention arrangement reproduces the specific antecedent that the family describes."
+    - {text: "The quality of the reinforcer", whyWrong: "The planned reprimand already resembles what his parents do, and he has yet to contact it."}
+    - {text: "The schedule of reinforcement", whyWrong: "Every shriek is already due to get attention, and no schedule can act until one occurs."}
+    - {text: "The response definition", whyWrong: "Nothing suggests that shrieks are occurring and going unscored."}
+    - {text: "The establishing operation", correct: true}
+  rationale: "The behavior is not being evoked, so the antecedent is at fault. Having the therapist talk with a second adult would reproduce the divided attention that the family describes."
 
 - id: bcba-f6-q21
   level: analyze
