@@ -78,13 +78,13 @@
   rationale: "The cases differ only in age. Imagining that feature reversed tests whether something irrelevant controlled the decision."
 - id: bcba-e11-q09
   level: analyze
-  stem: "Which pattern is the strongest sign that personal bias is affecting an analyst’s work?"
+  stem: "Which analyst shows the clearest sign of an implicit bias?"
   options:
-    - {text: "Among clients of the same age, she visits those with self-injury more often", whyWrong: "Risk is a relevant reason for closer oversight."}
-    - {text: "Among trainees in one cohort, she observes those with low integrity scores more", whyWrong: "Performance data are a proper basis for extra observation."}
-    - {text: "Among families in one program, she books longer meetings for those using interpreters", whyWrong: "Interpreted meetings need more time to cover the same content."}
-    - {text: "Among families with equal absences, she discharges those on public insurance sooner", correct: true}
-  rationale: "Bias is differential treatment controlled by an irrelevant feature. Insurance type does not make the same absences more serious."
+    - {text: "One who privately believes that fathers follow through less, but never says so", whyWrong: "A belief that she can state to herself is explicit, whether or not she voices it."}
+    - {text: "One who is surprised to find that she visits clients with self-injury more often", whyWrong: "She had not noticed the pattern, but risk is a relevant reason for closer oversight."}
+    - {text: "One who explains that she sets fewer goals for older adults, to spare them stress", whyWrong: "She can report this low expectation, so it is explicit ageism, however kindly meant."}
+    - {text: "One who is surprised to find that she answers wealthier parents’ messages sooner", correct: true}
+  rationale: "An implicit bias is control by an irrelevant feature that shows in a person’s behavior although she could not have reported it."
 - id: bcba-e11-q10
   level: apply
   vignette: "A BCBA hears her trainee say that families from one neighborhood “never follow through.” She then finds that his plans for those families leave out caregiver training, which his other plans include."

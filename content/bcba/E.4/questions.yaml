@@ -77,14 +77,14 @@
   rationale: "Information is de-identified only when the remaining details cannot reasonably point to the person."
 - id: bcba-e4-q09
   level: apply
-  vignette: "Parents consented to video recording so that the BCBA could review their daughter’s sessions. One clip shows excellent prompt fading. The BCBA would like to play it at orientation for the agency’s new technicians, all of whom have signed confidentiality agreements."
-  stem: "What does she need before using the clip?"
+  vignette: "Parents consented to video recording of their daughter’s sessions for review by her treatment team at the agency. They have signed nothing else about the recordings."
+  stem: "Which use may the BCBA make without going back to them?"
   options:
-    - {text: "The approval of the agency’s privacy officer", whyWrong: "An officer can check safeguards but cannot widen what the parents agreed to."}
-    - {text: "The parents’ consent to its use in training", correct: true}
-    - {text: "A log of the employees who view the clip", whyWrong: "A log tracks access; it does not authorize a new purpose."}
-    - {text: "Nothing more, as it stays within the agency", whyWrong: "Staying in-house does not turn treatment review into staff orientation."}
-  rationale: "Recordings are used for the purpose to which people agreed. A new purpose needs new consent."
+    - {text: "Playing a clip of good prompting at orientation, with her face blurred", whyWrong: "Training staff who do not serve her is a new purpose, and a blurred face leaves her voice and setting recognizable."}
+    - {text: "Going over an unedited clip of a tantrum with her new technician", correct: true}
+    - {text: "Sending an encrypted clip to her pediatrician, to coordinate treatment", whyWrong: "HIPAA allows some sharing for treatment, but the code expects consent before anything goes to an outside provider."}
+    - {text: "Lending a clip to a BCBA at the agency who has a similar client", whyWrong: "Working for the same agency gives a colleague no role in this child’s case."}
+  rationale: "Consent covers a purpose and the people who serve it. A technician who joins her team is among them, however unflattering the clip."
 - id: bcba-e4-q10
   level: apply
   stem: "After repeated notices, and as her service agreement allows, a BCBA sends an unpaid account to a collection agency. What may she appropriately include?"

@@ -2,11 +2,11 @@
   level: apply
   stem: "A father says, “We left my sister’s wedding after ten minutes. I sat in the car and cried.” Which reply is an empathic statement?"
   options:
-    - {text: "“Outings will get easier once the plan takes hold.”", whyWrong: "This is reassurance about the future, and it passes over what he feels now."}
-    - {text: "“What was going on just before you had to leave?”", whyWrong: "This is an assessment question, useful after he has been heard."}
-    - {text: "“Missing so much of that day must have really hurt.”", correct: true}
-    - {text: "“Let’s make family events our very next goal.”", whyWrong: "This moves to problem solving without acknowledging his experience."}
-  rationale: "An empathic statement names and accepts the other person’s experience before any attempt to fix it."
+    - {text: "“You’re doing all you can, and days like that will get easier.”", whyWrong: "This is praise and reassurance, and it passes over what he feels now."}
+    - {text: "“So you had to go almost as soon as you got there.”", whyWrong: "This is paraphrasing, which checks the facts and leaves out the feeling."}
+    - {text: "“That sounds like a painful thing to have missed.”", correct: true}
+    - {text: "“I’d like to understand. What was that like for you?”", whyWrong: "This is an open-ended question, and it asks for a feeling that he has already shown."}
+  rationale: "An empathic statement names and accepts the other person’s experience. Reassuring, paraphrasing and asking are different responses, however warm."
 - id: bcba-e8-q02
   level: analyze
   vignette: "An occupational therapist takes a student to a swing for five minutes whenever he screams during desk work. The BCBA’s assessment shows that screaming is maintained by escape, and it is increasing. The therapist believes that the student needs movement, and the swing is safe."
@@ -96,20 +96,20 @@
   rationale: "Restating the speaker’s content in one’s own words checks understanding and shows attention."
 - id: bcba-e8-q11
   level: apply
-  stem: "A BCBA forgot a meeting for which a parent had taken unpaid time off. Which apology is most likely to repair the relationship?"
+  stem: "A BCBA forgot a meeting for which a parent had taken unpaid time off. Which apology follows recommended practice?"
   options:
-    - {text: "“I’m sorry if the mix-up caused you any trouble. Let’s find another time soon.”", whyWrong: "“If” and “mix-up” avoid owning either the error or its effect."}
-    - {text: "“I’m so sorry. We’re short of staff, and I’ve been covering two caseloads.”", whyWrong: "The explanation shifts attention to the analyst’s troubles and offers no repair."}
-    - {text: "“I feel terrible about this. I hope you know how much I care about your family.”", whyWrong: "This asks the parent for comfort and changes nothing."}
-    - {text: "“I missed our meeting and it cost you pay. I’m sorry. I’ll come when you’re off work.”", correct: true}
-  rationale: "An effective apology names the error, acknowledges its effect and offers a repair."
+    - {text: "“I’m sorry that the mix-up cost you pay. I’ll gladly come on your day off.”", whyWrong: "This has the effect and a repair, but “the mix-up” hides whose error it was."}
+    - {text: "“I’m sorry. I forgot, as I was covering for a sick colleague. Let me come on your day off.”", whyWrong: "The reason works as an excuse, and the parent’s lost pay goes unmentioned."}
+    - {text: "“I’m so sorry. I forgot, and it cost you pay. Your family deserves better from me.”", whyWrong: "This owns the error and its effect but offers nothing to put it right."}
+    - {text: "“I’m sorry. I forgot, and you lost wages. Next time I’ll work around your shifts.”", correct: true}
+  rationale: "An effective apology names the error, acknowledges its effect and states the repair, with no excuse attached."
 - id: bcba-e8-q12
   level: analyze
-  vignette: "At a team meeting, a colleague from another discipline proposes wrapping a client tightly in a heavy blanket, face down, until he calms. The team plans to start tomorrow. The BCBA is new to the team and wants to build good relationships."
+  vignette: "At a team meeting, a respected therapist proposes a deep-pressure routine. When agitated, the client would lie on his stomach under a weighted mat, which an aide would hold in place until he relaxes. His guardian likes the idea, and the team plans to start tomorrow."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Suggest a two-week trial with agreed measures", whyWrong: "Testing is for safe procedures; this one could restrict breathing on its first use."}
-    - {text: "Review the literature and bring it to next week’s meeting", whyWrong: "The procedure would be in use for days before she spoke."}
-    - {text: "Object to the procedure during this meeting", correct: true}
-    - {text: "Ask that the guardian’s written consent be obtained first", whyWrong: "Consent would not make a dangerous restraint safe."}
-  rationale: "Safety is the first question about any proposal. When a client could be harmed, compromise and delay are not options."
+    - {text: "Propose a short trial with an agreed measure of agitation", whyWrong: "Testing is for safe procedures, and this one could restrict his breathing on its first use."}
+    - {text: "Suggest set times for it, so that it cannot reinforce agitation", whyWrong: "Rescheduling suits a harmless activity. Being held face down is dangerous at any hour."}
+    - {text: "Oppose the routine on the spot, in front of the whole team", correct: true}
+    - {text: "Read the evidence this week, then see the therapist in private", whyWrong: "That suits an ordinary disagreement, but the routine would be in use before she spoke."}
+  rationale: "Whatever it is called, holding someone face down under a weight is a dangerous restraint. Safety is the first question about any proposal, and it comes before evidence, function and tact."

@@ -116,14 +116,14 @@
   rationale: "An objective should measure the behavior of concern under the conditions in which it matters. Simulated messages, arranged with consent, provide those occasions."
 - id: bcba-h1-q13
   level: apply
-  vignette: "Mrs. Quiñones wants to walk for 20 minutes at a stretch within six months, and her physician agrees. In baseline she walks for 3 to 4 minutes before sitting down."
-  stem: "Which is the best first short-term objective?"
+  vignette: "Mrs. Quiñones wants to walk for 20 minutes without a rest within six months, and her physician agrees. In baseline she walks for 3 to 4 minutes, twice a day, before sitting down."
+  stem: "Each objective would have to be met on three days in a row. Which is the best one to start with?"
   options:
-    - {text: "Walk 3 minutes without sitting on five days in a row", whyWrong: "She does this already, so meeting it would show no progress."}
-    - {text: "Walk 18 minutes without sitting on one day this week", whyWrong: "This is more than four times her baseline and is nearly the six-month goal."}
-    - {text: "Walk 6 minutes without sitting on three days in a row", correct: true}
-    - {text: "Walk noticeably farther than usual on three days in a row", whyWrong: "Observers could disagree about what is noticeably farther."}
-  rationale: "A short-term objective is a measurable, reachable step beyond baseline on the same dimension as the long-term goal."
+    - {text: "She will receive 6 minutes of coaching in walking", whyWrong: "This describes a service, and it could be met with no change in what she does."}
+    - {text: "She will go 6 minutes without sitting down to rest", whyWrong: "Not sitting names no behavior, and she could meet this without taking a step."}
+    - {text: "She will walk for 6 minutes in a single stretch", correct: true}
+    - {text: "She will take 3 walks at a comfortable pace", whyWrong: "This raises how often she walks, while her goal concerns how long one walk lasts."}
+  rationale: "A short-term objective names the learner’s own behavior and takes a reachable step beyond baseline, on the same dimension as the long-term goal."
 - id: bcba-h1-q14
   level: apply
   stem: "An objective reads: “When handed a menu at a restaurant, Dmitri will order a meal aloud without prompts, by June 1.” What still needs to be added?"

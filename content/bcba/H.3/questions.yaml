@@ -50,13 +50,13 @@
   rationale: "Difficulty is what makes the task aversive. A request for help removes that feature and keeps her learning."
 - id: bcba-h3-q06
   level: apply
-  stem: "A teenager chews pen caps into sharp pieces. The chewing persists when he is alone and appears to be maintained by oral stimulation. Which alternative is functionally equivalent?"
+  stem: "A teenager chews pen caps into sharp pieces in class. A functional analysis shows that the chewing is maintained by social negative reinforcement. Which alternative is functionally equivalent?"
   options:
-    - {text: "Squeezing a sensory ball under his desk", whyWrong: "This stimulates his hands and leaves the oral reinforcer unmatched."}
-    - {text: "Taking a piece of gum from his pocket", correct: true}
-    - {text: "Asking for a short movement break", whyWrong: "A break provides escape and activity, and neither is what the chewing produces."}
-    - {text: "Keeping his lips closed to earn points", whyWrong: "This is incompatible with chewing, but it earns an unrelated reinforcer."}
-  rationale: "An equivalent alternative gives similar stimulation. Gum does so safely, in a form that suits his age."
+    - {text: "Chewing a piece of gum that he keeps in his pocket", whyWrong: "Gum matches the form of the behavior, and would suit chewing that was maintained by oral stimulation."}
+    - {text: "Turning over a card that puts his work on hold", correct: true}
+    - {text: "Raising his hand for a quiet chat with the teacher", whyWrong: "This gains attention, which is social positive reinforcement."}
+    - {text: "Keeping his pen on the desk to earn bonus points", whyWrong: "This is incompatible with chewing, but it earns an unrelated reinforcer."}
+  rationale: "Equivalence lies in the reinforcer and not in the form. Social negative reinforcement is escape that another person provides, so the alternative must produce a break."
 - id: bcba-h3-q07
   level: analyze
   vignette: "Kiran bangs his head within seconds of losing a toy. He echoes words on about a third of attempts, and he accepts hand guidance readily. The analyst wants to keep the time without the toy as short as possible in early teaching."

@@ -40,14 +40,14 @@
   rationale: "Reinforcement strengthens exactly what the criterion specifies. Adding quality to the criterion removes the payoff for careless speed."
 - id: bcba-h4-q05
   level: apply
-  vignette: "In Apolline’s home, her father carries out all of the time-outs, while her mother handles play and rewards. Her hitting has decreased. She has also started leaving the room whenever her father comes in."
+  vignette: "Apolline’s father works late and sees her mainly at dinner, where he carries out the time-outs in her plan, calmly and as written. Her hitting has decreased. She has also started leaving the room whenever he comes in."
   stem: "Which change best addresses the new behavior?"
   options:
-    - {text: "Have her father give a warning before each time-out", whyWrong: "He would still be associated with nothing but penalties."}
-    - {text: "Have her mother bring her back when she leaves", whyWrong: "Blocking avoidance leaves the reason for it unchanged."}
-    - {text: "Have her mother explain why time-outs are needed", whyWrong: "An explanation does not alter what her father’s arrival predicts."}
-    - {text: "Have her father deliver much of the play and rewards", correct: true}
-  rationale: "A person paired only with punishment becomes someone to avoid. Pairing him with plentiful reinforcement counters that effect."
+    - {text: "Have him give a gentle warning before each time-out", whyWrong: "A warning is one more signal of a penalty, and he would still predict little else."}
+    - {text: "Have her parents take turns at giving the time-outs", whyWrong: "He would give fewer penalties, but his arrival would still bring her nothing good."}
+    - {text: "Have him hug her and talk it over after each time-out", whyWrong: "His affection would then depend on her hitting first, which could strengthen the hitting."}
+    - {text: "Have him hand out her rewards as well as her time-outs", correct: true}
+  rationale: "A person who is paired mostly with punishment becomes someone to avoid. The safeguard is for that same person to deliver plenty of reinforcement."
 - id: bcba-h4-q06
   level: analyze
   vignette: "An aide was authorized to use a sharp reprimand when a student climbs on furniture. Each reprimand stops the climbing for a few minutes, though its daily rate is unchanged. A month later she is reprimanding three times as often, for many minor behaviors."

@@ -68,13 +68,13 @@
   rationale: "Separate treatment is multidisciplinary and can produce conflicting procedures. Planning together while keeping one’s own role is interdisciplinary."
 - id: bcba-h8-q08
   level: apply
-  stem: "An analyst is explaining an escape function to a grandfather with no training in behavior analysis. Which wording is both accurate and accessible?"
+  stem: "An assessment shows that a girl’s yelling is maintained by social negative reinforcement. Which wording explains this to her grandfather both plainly and accurately?"
   options:
-    - {text: "“Yelling has worked to get her out of chores.”", correct: true}
-    - {text: "“Yelling is negatively reinforced by task removal.”", whyWrong: "This is accurate, but he may well hear “negatively” as meaning punishment."}
-    - {text: "“Yelling is her way of showing you who is in charge.”", whyWrong: "This is plain but substitutes a motive that the assessment did not find."}
-    - {text: "“Yelling comes from her low tolerance for frustration.”", whyWrong: "This names a trait and omits the consequence that he could change."}
-  rationale: "Good translation drops the jargon and keeps the relation between the behavior and its consequence."
+    - {text: "“Yelling has worked to get people to back off.”", correct: true}
+    - {text: "“Yelling gets a reaction, and even a scolding counts.”", whyWrong: "A scolding is unpleasant, but it is added attention, so this describes positive reinforcement."}
+    - {text: "“Yelling relieves a tension that builds up inside her.”", whyWrong: "Relief that needs no other person would be automatic, and the finding was social."}
+    - {text: "“Yelling is how she shows us that she is overwhelmed.”", whyWrong: "This names a feeling and omits the consequence that he could change."}
+  rationale: "Good translation drops the jargon and keeps the relation between behavior and consequence. Here, other people remove something when she yells."
 - id: bcba-h8-q09
   level: apply
   stem: "During a self-feeding program, an analyst notices that a client coughs and sounds gurgly after most sips. Along with the physician, whose input is most needed before drinking trials go on?"

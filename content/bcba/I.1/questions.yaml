@@ -39,14 +39,14 @@
   rationale: "Turnover is departures divided by average staff: 24 of 60 is 40%."
 - id: bcba-i1-q05
   level: analyze
-  vignette: "A clinic pays the same wages as its competitors and offers stable schedules, yet it loses most new technicians within four months. All pass a thorough initial training. In exit interviews they say, “Once I was on a hard case, I never saw anyone.”"
-  stem: "Which investment is most likely to improve retention?"
+  vignette: "A clinic with competitive pay and stable schedules loses most new technicians within four months, usually soon after their first hard case. All pass a thorough initial training. Between the required observations, which are brief and silent, supervision consists of friendly office meetings."
+  stem: "Which change is most likely to improve retention?"
   options:
-    - {text: "A longer and more demanding initial training", whyWrong: "The complaint concerns what happens after training ends."}
-    - {text: "A bonus paid after a full year of employment", whyWrong: "A distant bonus does not change the unsupported sessions that people are leaving."}
-    - {text: "Screening applicants for resilience and independence", whyWrong: "This treats a gap in support as a flaw in the workers."}
-    - {text: "Regular coaching visits in technicians’ first months on a case", correct: true}
-  rationale: "The interviews point to missing supervisor contact, a known influence on turnover and one that the clinic controls."
+    - {text: "Doubling the office meetings during the first four months", whyWrong: "More hours of the same talk would still give no help at the moment when a case is hard."}
+    - {text: "Adding a unit on hard cases to the initial training", whyWrong: "Training is already thorough, and more of it in advance leaves technicians uncoached once the case begins."}
+    - {text: "Offering a stress management course to prevent burnout", whyWrong: "This asks staff to cope with unsupported sessions and leaves the sessions as they are."}
+    - {text: "Trading most of the meeting time for coaching in sessions", correct: true}
+  rationale: "Departures follow hard cases in which nobody gives feedback or help. What happens during supervision matters more to retention than how many hours it takes."
 - id: bcba-i1-q06
   level: analyze
   vignette: "A supervisor enters treatment rooms when she has heard of a mistake, and she leaves once it is corrected. Over several months, technicians report fewer and fewer problems to her. Complaints from families have risen."
@@ -97,14 +97,14 @@
   rationale: "Supervisees tend to supervise as they were supervised, which spreads good practice through the field."
 - id: bcba-i1-q11
   level: analyze
-  vignette: "In January, an agency introduced structured supervision, raised wages by 15% and began guaranteeing weekly hours. Annual turnover fell from 62% to 35%. The director wants to announce that the supervision model caused the drop."
+  vignette: "In January, an agency introduced structured supervision, raised wages by 15% and began guaranteeing weekly hours. Annual turnover fell from 62% to 35%. The director asks what the annual report can say about the supervision model."
   stem: "What should the BCBA advise?"
   options:
-    - {text: "The claim is justified by the size and timing of the drop", whyWrong: "A large, well-timed change is equally consistent with the raise."}
-    - {text: "The claim will be justified if turnover stays low for another year", whyWrong: "All three changes would still be in place together."}
-    - {text: "The drop should be credited to wages and guaranteed hours", whyWrong: "The data no more isolate those factors than they isolate supervision."}
-    - {text: "The effect of supervision cannot be separated from the other changes", correct: true}
-  rationale: "Three plausible influences on retention began at once, so none can be singled out as the cause."
+    - {text: "Credit it with a part of the drop, though not with the whole", whyWrong: "This sounds modest, but the wages and hours could account for all of the change."}
+    - {text: "Credit it with the drop once a second year confirms the figure", whyWrong: "All three changes would still be in place together."}
+    - {text: "Credit it with the drop if the staff who stayed rate it highly", whyWrong: "High ratings would show that the model is acceptable, not that it is why people stayed."}
+    - {text: "Describe it and the drop, without crediting it with any share", correct: true}
+  rationale: "Three plausible influences on retention began at once, so the data do not show that any given one of them contributed."
 - id: bcba-i1-q12
   level: analyze
   stem: "A supervisor’s visits have nearly always led to criticism. As soon as she walks in, technicians now do whatever has made her leave sooner, such as saying that all is well. What has her presence become?"

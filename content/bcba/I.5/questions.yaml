@@ -69,14 +69,14 @@
   rationale: "Public attention followed each submission, and submitting stopped. Consequences are judged by their effect, so the supervisor should ask what form of recognition she would welcome."
 - id: bcba-i5-q08
   level: apply
-  vignette: "One BCBA must teach a mealtime safety procedure to 90 staff members in 12 homes, with new hires arriving every month. Each home has an experienced, stable manager."
-  stem: "Which approach is most efficient while still likely to produce correct performance?"
+  vignette: "One BCBA must teach a mealtime safety procedure to 90 staff members in 12 homes, with new hires arriving every month. She decides on pyramidal training."
+  stem: "Which plan carries out that decision?"
   options:
-    - {text: "Hold one large workshop with a lecture and a demonstration", whyWrong: "This omits practice and does nothing for next month’s hires."}
-    - {text: "Train and check each of the staff members personally", whyWrong: "It would work, but one person could not keep up with 12 homes."}
-    - {text: "Send out a written protocol with a quiz and a signature page", whyWrong: "Reading and signing rarely produce accurate performance."}
-    - {text: "Teach the managers to train their own staff to criterion", correct: true}
-  rationale: "Pyramidal training extends hands-on training through people who are already on site."
+    - {text: "Teach everyone the basic steps, then build up to the harder ones", whyWrong: "This orders the content, and she would still be teaching all 90 people herself."}
+    - {text: "Give everyone a video, then coach the few who fail a skills check", whyWrong: "This is video modeling with extra help as needed, and it creates no new trainers."}
+    - {text: "Teach one home to criterion, then add more homes each month", whyWrong: "A staggered start spreads out her work without handing any of it on."}
+    - {text: "Teach a few people to coach the steps, then monitor their coaching", correct: true}
+  rationale: "In pyramidal training, a few people learn both the skill and how to train it. They then teach the rest, including later hires, while the analyst checks their training."
 - id: bcba-i5-q09
   level: analyze
   vignette: "A BCBA taught three lead teachers to run a reading procedure with 100% accuracy and asked them to train their aides. The aides now average 55%. The BCBA learns that the leads described the procedure over lunch."
@@ -100,13 +100,13 @@
   rationale: "Accurate work is under the stimulus control of the supervisor’s presence. Consequences need to reach performance when he is away."
 - id: bcba-i5-q11
   level: apply
-  stem: "Which comment is the best example of effective positive feedback?"
+  stem: "Which comment to a technician is the best example of effective positive feedback?"
   options:
-    - {text: "“You waited the full five seconds just now, and he answered by himself.”", correct: true}
-    - {text: "“You’re a natural at this, and the kids are really lucky to have you here.”", whyWrong: "It praises the person and identifies nothing to repeat."}
-    - {text: "“Your prompting looked good in a session I saw last month.”", whyWrong: "It is both vague and long delayed."}
-    - {text: "“Nice wait on that trial, but your data sheet is behind again.”", whyWrong: "The attached criticism turns praise into a warning signal."}
-  rationale: "Effective feedback is prompt and names the behavior, ideally with its effect on the client."
+    - {text: "“Good, you held your prompt for five seconds on that trial.”", correct: true}
+    - {text: "“Wonderful, he got nine out of ten just now, his best score yet.”", whyWrong: "It is prompt and exact, but it describes the client and not what the technician did."}
+    - {text: "“You were so patient and in tune with him on those trials.”", whyWrong: "It is warm and prompt, but it names qualities and no action to repeat."}
+    - {text: "“You gave all ten tokens on time at my last monthly visit.”", whyWrong: "It names her behavior precisely but comes weeks after it."}
+  rationale: "Effective feedback comes soon after the performance and names something specific that the performer did."
 - id: bcba-i5-q12
   level: apply
   stem: "According to a PIC/NIC analysis, which consequence will most influence whether a technician wears her protective arm guards?"
@@ -118,14 +118,14 @@
   rationale: "Immediate, certain consequences outweigh larger ones that are delayed or unlikely. The itching is negative, immediate and certain."
 - id: bcba-i5-q13
   level: analyze
-  vignette: "A clinic starts paying a bonus for the number of teaching trials run per hour. Trials double. Observers find that technicians now skip error correction and mostly present targets that clients mastered long ago."
-  stem: "What is the best revision?"
+  vignette: "A clinic whose technicians teach accurately starts paying a monthly gift card for running 60 trials an hour. Trials double. Observers find that technicians now skip error correction and mostly present targets that clients mastered long ago."
+  stem: "Which part of the program most needs to be redone?"
   options:
-    - {text: "Keep the bonus and retrain staff on error correction", whyWrong: "Skipping the step would still earn more money."}
-    - {text: "Lower the number of trials needed for the bonus", whyWrong: "Easy, rushed trials would remain the quickest way to earn it."}
-    - {text: "Pay the bonus to the team instead of to individuals", whyWrong: "A group payout for the same count rewards the same shortcuts."}
-    - {text: "Count only correctly run trials on current targets", correct: true}
-  rationale: "The incentive reinforced exactly what it measured. Adding quality to the pinpoint aligns it with client benefit."
+    - {text: "The skills training", whyWrong: "They taught accurately until the incentive began, so no skill is missing."}
+    - {text: "The preference assessment", whyWrong: "Trials doubled, which shows that the gift cards are valued."}
+    - {text: "The reinforcer’s timing", whyWrong: "A quicker payoff for the same count would strengthen the same shortcuts."}
+    - {text: "The choice of pinpoint", correct: true}
+  rationale: "The incentive strengthened exactly what was specified, a bare count of trials. Pinpointing correctly run trials on current targets would align it with client benefit."
 - id: bcba-i5-q14
   level: apply
   stem: "Technicians perform a 12-step equipment check correctly in training. The check is needed about once every two months, and on the job they leave out a different step each time. What is the most efficient support?"

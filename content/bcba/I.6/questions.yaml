@@ -91,14 +91,14 @@
   rationale: "Performance changed only when supplies were relocated, which suggests a barrier of access and effort."
 - id: bcba-i6-q10
   level: analyze
-  vignette: "At a residence, staff who finish their documentation early are sent to help with laundry, a chore that they dislike. Over several months, the formerly quick workers have come to finish just as their shifts end."
-  stem: "Which change addresses the cause?"
+  vignette: "At a residence, staff who finish their documentation early are thanked and sent to help with laundry. Over several months, the formerly quick workers have come to finish just as their shifts end."
+  stem: "Which diagnosis and remedy fit best?"
   options:
-    - {text: "Set an earlier deadline and post it in the office", whyWrong: "A new rule leaves the penalty for finishing in place."}
-    - {text: "Provide templates and fluency practice for notes", whyWrong: "These workers have already shown that they can be quick."}
-    - {text: "Assign laundry independently of when notes are done", correct: true}
-    - {text: "Explain how prompt notes benefit the residents", whyWrong: "A rationale does not compete well with an immediate disliked chore."}
-  rationale: "Finishing early has been punished with extra work. The fix is to remove that contingency."
+    - {text: "Quick work is on extinction, so praise it more warmly", whyWrong: "Finishing early does have consequences, and more praise would leave the added chore in place."}
+    - {text: "Quick work is negatively punished, so make the laundry easier", whyWrong: "Negative punishment takes a reinforcer away. Here a chore is added, and a lighter one would still follow quick work."}
+    - {text: "Quick work is positively punished, so preassign the laundry", correct: true}
+    - {text: "Quick work is poorly prompted, so post a clear deadline", whyWrong: "The same workers were quick with no reminder, and a deadline would not change what follows finishing."}
+  rationale: "A chore was added after early finishing, and early finishing declined, which is positive punishment. Assigning laundry regardless of when notes are done removes the contingency."
 - id: bcba-i6-q11
   level: apply
   vignette: "A technician with two years of excellent performance has been late and distracted for the past two weeks. Her clients, schedule, materials and supervision are unchanged."

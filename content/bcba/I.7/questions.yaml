@@ -41,14 +41,14 @@
   rationale: "If experience were responsible, the longer baselines would have risen before the intervention reached them."
 - id: bcba-i7-q05
   level: analyze
-  vignette: "A supervisor planned to give an aide feedback twice a week for six weeks. The aide’s performance has not improved. The supervisor’s log shows that 3 of the 12 feedback meetings took place."
-  stem: "What is the best decision?"
+  vignette: "Six weeks ago, a busy supervisor wrote a plan to give an aide feedback twice a week. Her only data are the aide’s integrity scores and the client’s progress, and both are still low. She is inclined to conclude that feedback does not work for this aide."
+  stem: "What does she most need before drawing that conclusion?"
   options:
-    - {text: "Replace feedback with a monetary incentive", whyWrong: "Feedback has not failed; it has hardly been tried."}
-    - {text: "Raise the planned schedule to daily feedback", whyWrong: "A heavier plan is even less likely to be carried out."}
-    - {text: "Put the aide on a performance improvement plan", whyWrong: "The shortfall so far is in the supervisor’s behavior."}
-    - {text: "Deliver the feedback as planned before judging it", correct: true}
-  rationale: "With 25% of the intervention delivered, flat data say little about its effectiveness."
+    - {text: "A social validity measure", whyWrong: "The aide’s opinion of the feedback would not show how much of it was given."}
+    - {text: "A further outcome measure", whyWrong: "Two outcomes already agree that nothing changed, and a third would not say why."}
+    - {text: "A generalization probe", whyWrong: "There is no gain yet whose spread to other clients could be tested."}
+    - {text: "A supervision process measure", correct: true}
+  rationale: "Flat outcomes count against a plan only if it was delivered. A process measure, such as the number of feedback meetings held, shows her own supervisory integrity."
 - id: bcba-i7-q06
   level: analyze
   vignette: "A BCBA reports that her team’s mean integrity is 86%, above the agency’s goal of 85% for each technician. The individual scores are shown."
@@ -163,13 +163,13 @@
   rationale: "Strong data justify thinning, but never below the monthly minimum. Eight hours is about 6.7% of her service hours."
 - id: bcba-i7-q17
   level: apply
-  stem: "A BCBA evaluates her supervision with one survey, sent after each trainee has finished fieldwork. What is the main weakness of this timing?"
+  stem: "A BCBA with six trainees wants their opinions as part of evaluating her supervision. Which method is best?"
   options:
-    - {text: "Former trainees are under more pressure to be kind", whyWrong: "Pressure is, if anything, lower once hours have been signed."}
-    - {text: "The results come too late to help that trainee", correct: true}
-    - {text: "The survey will make trainees behave differently in sessions", whyWrong: "A survey sent afterward cannot affect earlier sessions."}
-    - {text: "The results cannot be compared across trainees", whyWrong: "The same survey at the same point compares well."}
-  rationale: "Evaluation should be ongoing so that supervision can be adjusted while it is still under way."
+    - {text: "A thorough anonymous survey, once their final hours are signed", whyWrong: "The answers may be frank, but they come too late to improve these trainees’ supervision."}
+    - {text: "Three unsigned rating items, dropped in a box each month", correct: true}
+    - {text: "An open one-to-one talk, at the end of each month’s meeting", whyWrong: "It is regular, but people are seldom frank to the face of someone who signs for their hours."}
+    - {text: "An in-depth exit interview, held by a neutral colleague", whyWrong: "A neutral listener helps, yet one interview on leaving allows no adjustment along the way."}
+  rationale: "Opinions should be gathered anonymously, because the supervisor holds power, and regularly, so that supervision can change while it is still under way."
 - id: bcba-i7-q18
   level: analyze
   vignette: "After a supervisor began correcting errors aloud during sessions, technicians’ integrity rose from 70% to 95%. Anonymous comments now describe dread of her visits, and two technicians have asked for transfers."

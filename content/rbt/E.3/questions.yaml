@@ -184,13 +184,13 @@
   rationale: "Pain makes escape from noise more valuable. That is why illness can change a day’s data and needs reporting."
 - id: rbt-e3-q20
   level: analyze
-  stem: "A client attended 4 of 12 scheduled sessions this month, and his progress has slowed. Which report to the supervisor is best?"
+  stem: "A client attended 4 of 12 scheduled sessions this month, and his scores have stopped rising. Which report to the supervisor is best?"
   options:
-    - {text: "“Four sessions were missed; scores are flat.”", whyWrong: "Four is the number that he attended."}
-    - {text: "“Eight sessions were missed; here are the dates.”", correct: true}
-    - {text: "“The family is not making therapy a priority.”", whyWrong: "The RBT does not know why the sessions were missed."}
-    - {text: "“His teaching programs are no longer effective.”", whyWrong: "Programs delivered a third of the time have not had a fair test."}
-  rationale: "Attendance is a variable that affects progress, and it is reported as plain fact: 12 minus 4 is 8 missed."
+    - {text: "“Missing eight sessions this month has stalled his progress.”", whyWrong: "The count is right, but the RBT cannot know that the absences are the cause."}
+    - {text: "“He missed eight sessions this month, and his scores are flat.”", correct: true}
+    - {text: "“He missed eight sessions, so he needs easier targets for now.”", whyWrong: "Whether to change his targets is the supervisor’s decision, and his scores go unreported."}
+    - {text: "“His attendance has been uneven, and he is finding things hard.”", whyWrong: "This gives no count, and it guesses at his experience in place of describing the data."}
+  rationale: "An RBT reports the variable and the observation side by side, as facts. Causes and program changes are left to the supervisor."
 - id: rbt-e3-q21
   level: analyze
   vignette: "For three days, Leocadia has been hitting her left jaw, which she has never done before. She has also refused crunchy foods and winced at cold water. Her programs and staff have not changed."

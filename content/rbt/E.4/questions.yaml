@@ -127,11 +127,11 @@
   vignette: "An hour after signing and locking an electronic note, an RBT sees that he typed 2 instances of biting. His data sheet correctly shows 12."
   stem: "How should he fix it?"
   options:
-    - {text: "Have the note deleted and start over", whyWrong: "Deleting a signed note erases the history of the record."}
-    - {text: "Tell the supervisor the true count by phone", whyWrong: "A call leaves the wrong number in the record for later readers."}
-    - {text: "Add the other 10 to tomorrow’s note", whyWrong: "Two notes would then be wrong."}
-    - {text: "Attach a dated addendum", correct: true}
-  rationale: "A signed note is corrected by an addition that shows what changed, when and by whom."
+    - {text: "Have the note unlocked, and retype the number", whyWrong: "Typing over a signed note erases what it first said, even when the new number is true."}
+    - {text: "Write a late entry to take the note’s place", whyWrong: "A late entry is for a note that was never written, and this one exists."}
+    - {text: "Strike out the 2 on a printout, and initial it", whyWrong: "That is how a paper note is corrected. The electronic record would still show only the 2."}
+    - {text: "Leave the 2 in place, and attach an addendum", correct: true}
+  rationale: "A signed electronic note stays as it was. An addendum shows what was corrected, when and by whom."
 - id: rbt-e4-q15
   level: recall
   stem: "When is the best time to write a session note?"
@@ -174,11 +174,11 @@
   level: apply
   stem: "An insurer audits four session notes. Which one fails as evidence of the service?"
   options:
-    - {text: "One with a number crossed out, initialed and dated", whyWrong: "That is the proper way to correct a paper record."}
-    - {text: "One that was signed a few minutes before the session began", correct: true}
-    - {text: "One that admits that a program was run incorrectly", whyWrong: "An honest account of an error still documents the session."}
-    - {text: "One whose count was changed the next day by addendum", whyWrong: "An addendum corrects a note while keeping the original intact."}
-  rationale: "An audit checks that billed services were delivered. A note signed in advance cannot attest to anything that happened."
+    - {text: "One that was forgotten for three days, then written and labeled late", whyWrong: "A late entry that says so is the proper way to supply a missed note."}
+    - {text: "One that was finished on arrival, from a lesson plan that was then followed", correct: true}
+    - {text: "One that says that a program was run incorrectly from start to finish", whyWrong: "An honest account of an error still documents the session."}
+    - {text: "One whose count of hits was doubled the next day by an addendum", whyWrong: "An addendum corrects a note while keeping the original intact, however large the correction."}
+  rationale: "A note written in advance records what was expected and not what happened. It is falsification even if the session goes as planned."
 - id: rbt-e4-q20
   level: apply
   stem: "An RBT has graphed the week’s totals and summarized them in her notes. What should she do with the paper data sheets?"

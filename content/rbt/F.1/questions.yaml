@@ -76,14 +76,14 @@
   rationale: "Talking over a person about private matters treats him as an object of care and not as a participant."
 - id: rbt-f1-q09
   level: analyze
-  vignette: "Mehwish’s mother has consented to a handwashing program that uses hand-over-hand guidance. Today Mehwish, who does not speak, pulls her hands back and turns away each time that the RBT reaches for them."
-  stem: "How should the RBT understand this?"
+  vignette: "Mehwish’s mother has signed the form for a handwashing program that uses hand-over-hand guidance, and it has gone smoothly for weeks. Today Mehwish, who is 9 and does not speak, pulls her hands back and turns away each time that the RBT reaches for them."
+  stem: "How should the RBT treat this?"
   options:
-    - {text: "As a withdrawal of informed consent", whyWrong: "Consent is the guardian’s legal permission, and her mother has not changed it."}
-    - {text: "As a cue that firmer guidance is needed", whyWrong: "Using more force against resistance disregards her and risks injury."}
-    - {text: "As a matter that her mother has settled", whyWrong: "A guardian’s permission does not make the client’s own response irrelevant."}
-    - {text: "As a possible sign that she is withholding assent", correct: true}
-  rationale: "Clients can communicate unwillingness without words. Respect means noticing it, easing off and reporting it."
+    - {text: "As a withdrawal of consent", whyWrong: "Consent is the guardian’s legal permission, and her mother has not changed it."}
+    - {text: "As a sign of prompt dependence", whyWrong: "A prompt-dependent learner waits for help, while Mehwish is moving away from it."}
+    - {text: "As a sign of an extinction burst", whyWrong: "A burst follows the withholding of a reinforcer, and nothing in the program has changed."}
+    - {text: "As a withdrawal of assent", correct: true}
+  rationale: "A guardian gives consent, but the client’s own willingness is assent, which can be withdrawn without words. The RBT should ease off and report it."
 - id: rbt-f1-q10
   level: recall
   stem: "An RBT checks his board account and finds that his certification has become inactive. What deadline does the ethics code set for telling his supervisor?"

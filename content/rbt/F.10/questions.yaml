@@ -87,10 +87,10 @@
   rationale: "A harmless practice is not a problem merely because it differs from the technician’s own."
 - id: rbt-f10-q10
   level: recall
-  stem: "Which description fits cultural humility?"
+  stem: "Which habit is at the center of cultural humility?"
   options:
-    - {text: "Mastering the customs of the groups you serve", whyWrong: "Humility holds that learning about others is never complete."}
-    - {text: "Keeping culture out of clinical work", whyWrong: "Culture affects goals and routines whether or not it is acknowledged."}
-    - {text: "Agreeing to whatever a family requests", whyWrong: "Safety and ethics rules still apply to requests."}
-    - {text: "Continually examining your own assumptions", correct: true}
-  rationale: "Cultural humility is ongoing self-reflection combined with learning from each person."
+    - {text: "Learning the customs of each group that you serve", whyWrong: "Study can suggest questions, but it cannot tell you what one family does."}
+    - {text: "Giving every family the same respectful treatment", whyWrong: "Treating everyone alike usually means treating them as though they shared your background."}
+    - {text: "Adapting your sessions to a family’s way of life", whyWrong: "Acting on what you have learned is cultural responsiveness."}
+    - {text: "Questioning what you yourself regard as ordinary", correct: true}
+  rationale: "Cultural humility is the lasting habit of seeing your own way as one among many, and each family as the expert on its own life."

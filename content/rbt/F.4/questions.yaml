@@ -10,13 +10,13 @@
   rationale: "Nobody demonstrated the procedure before he tried it."
 - id: rbt-f4-q02
   level: apply
-  stem: "Which comment from a supervisor is the most effective feedback?"
+  stem: "A supervisor speaks to an RBT in private, right after a set of trials. Which comment is the most effective feedback?"
   options:
-    - {text: "“That was a great session. You’re a natural at this.”", whyWrong: "It is pleasant, but the RBT cannot tell what to repeat."}
-    - {text: "“Your timing could be better. Keep working on it.”", whyWrong: "It does not say the timing of what, or how it should change."}
-    - {text: "“Your tokens came late. Give them in two seconds.”", correct: true}
-    - {text: "“You seem a bit unsure. Try to be more confident.”", whyWrong: "It addresses a trait and names no action."}
-  rationale: "Effective feedback identifies a specific behavior and says what to do next time."
+    - {text: "“He got 6 of 10 right. Let’s try for 8 next time.”", whyWrong: "The numbers describe the client, and the RBT learns nothing about her own actions."}
+    - {text: "“You ran 80% of the steps well. Let’s aim for 90%.”", whyWrong: "A score and a goal do not tell her which steps to change."}
+    - {text: "“Your tokens took six seconds. Give them within two.”", correct: true}
+    - {text: "“You’re so patient. Bring that same care to your timing.”", whyWrong: "This praises a trait, and it does not say the timing of what."}
+  rationale: "Effective feedback names a specific behavior of the technician’s and says what to do next time."
 - id: rbt-f4-q03
   level: analyze
   vignette: "During training, a BCBA says, “You be the client, and I’ll be you.” The RBT pretends to push materials away, and the BCBA responds exactly as the plan directs."
@@ -39,13 +39,13 @@
   rationale: "Rehearsal and feedback are repeated until performance reaches the criterion."
 - id: rbt-f4-q05
   level: apply
-  stem: "An experienced RBT’s data sheets are always complete. What can her supervisor learn only by watching a session?"
+  stem: "A supervisor wants to measure an experienced RBT’s procedural integrity. Which activity does that?"
   options:
-    - {text: "Whether the client’s scores are improving", whyWrong: "A trend can be read from the graph."}
-    - {text: "Whether enough trials are being recorded", whyWrong: "The number of recorded trials is on the data sheet."}
-    - {text: "Whether a target has reached its mastery criterion", whyWrong: "That comes from comparing scores with the written standard."}
-    - {text: "Whether she runs each step as it’s written", correct: true}
-  rationale: "Client data do not show the technician’s own behavior. Observation reveals drift from the procedure."
+    - {text: "Scoring the client’s responses beside her and comparing totals", whyWrong: "That shows whether two observers agree about the client, not how the RBT teaches."}
+    - {text: "Checking that her data sheets are complete and truthful", whyWrong: "Honest, complete sheets can come from a program that is being run the wrong way."}
+    - {text: "Asking her to explain the steps of each program from memory", whyWrong: "A technician can describe a procedure correctly and still drift from it in sessions."}
+    - {text: "Marking off her teaching steps on a list as she works", correct: true}
+  rationale: "Procedural integrity is the share of steps that are run as written. It is measured by watching the technician’s own behavior."
 - id: rbt-f4-q06
   level: analyze
   figure: {type: line, alt: "Percent of steps correct is 60, 80, 100 and 100 in role-play, then 60, 55, 60 and 55 with the client.", xLabel: "Checks", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Role-play", values: [60, 80, 100, 100]}, {label: "With client", values: [60, 55, 60, 55]}]}]}

@@ -77,13 +77,13 @@
   rationale: "An adult with no guardian controls who receives his information."
 - id: rbt-f5-q09
   level: apply
-  stem: "Which of these remarks by an RBT at a dinner party discloses confidential information?"
+  stem: "A client’s family has signed no release of any kind. Which action by his RBT breaches confidentiality?"
   options:
-    - {text: "“I work with autistic children at the clinic on Elm.”", whyWrong: "Naming a workplace and a population identifies no individual."}
-    - {text: "“People in my line of work do get bitten sometimes.”", whyWrong: "This is a general fact about the job."}
-    - {text: "“My supervisor, Dr. Achebe, watches me every week.”", whyWrong: "A supervisor’s name is not client information."}
-    - {text: "“I’m toilet training the fire chief’s youngest, no names.”", correct: true}
-  rationale: "Leaving out a name is no protection when other details point to one person."
+    - {text: "Giving his name and address in a report of suspected neglect", whyWrong: "Reporting suspected abuse or neglect needs no permission from the family."}
+    - {text: "Listing his diagnoses and medicines for a paramedic treating him", whyWrong: "Emergency responders may be told what they need in order to give care."}
+    - {text: "Telling his BCBA that his parents have recently separated", whyWrong: "His own supervisor needs to know of changes at home that could affect him."}
+    - {text: "Confirming to his schoolteacher that he attends the clinic", correct: true}
+  rationale: "The very fact that someone is a client is confidential, and being his teacher does not entitle a person to it."
 - id: rbt-f5-q10
   level: recall
   stem: "Which US law chiefly protects the privacy of a student’s records at a public school?"

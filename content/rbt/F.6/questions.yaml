@@ -77,13 +77,13 @@
   rationale: "Public statements about services must not exaggerate or promise results."
 - id: rbt-f6-q09
   level: apply
-  stem: "A technician’s RBT certification expired two months ago, and he plans to reapply. His online profile still lists “RBT” after his name. What should he do?"
+  stem: "A technician’s RBT certification expired two months ago, and he plans to reapply. He holds no other credential. Which title may his online profile show?"
   options:
-    - {text: "Change the letters to “RBT (renewal pending)”", whyWrong: "There is no pending form of the title, and he holds no certification."}
-    - {text: "Keep the letters, as he did pass the exam", whyWrong: "The title depends on current certification, not on a past exam."}
-    - {text: "Take the letters off until he is certified again", correct: true}
-    - {text: "Keep the letters while a BCBA still supervises him", whyWrong: "Supervision does not extend an expired credential."}
-  rationale: "Letters after a name imply a current credential. A person whose certification has lapsed may not present himself as an RBT."
+    - {text: "“RBT (renewal pending),” with the date that he will reapply", whyWrong: "There is no pending form of the title, and a date does not make him certified."}
+    - {text: "“Certified technician,” with the year that he passed the exam", whyWrong: "Passing once does not make the word “certified” true today."}
+    - {text: "“Behavior technician,” with no mention of the expired credential", correct: true}
+    - {text: "“Registered technician,” with the name of his supervising BCBA", whyWrong: "“Registered” implies the credential, and supervision does not extend an expired one."}
+  rationale: "A plain job title claims no credential, so it misleads nobody. Any wording that implies current certification is misrepresentation."
 - id: rbt-f6-q10
   level: recall
   stem: "Which of these is a public statement?"
