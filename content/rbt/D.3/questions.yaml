@@ -155,14 +155,14 @@
   rationale: "In a resetting DRO, any occurrence restarts the whole interval, however late it comes."
 - id: rbt-d3-q17
   level: analyze
-  vignette: "Mirela grabs food to get it. Her FCT plan says to reinforce a single tap on the “eat” icon. A new technician holds out for a four-icon sentence, which takes Mirela half a minute, and grabbing returns."
-  stem: "Why is the request losing to grabbing?"
+  vignette: "Mirela is in her first week of functional communication training for grabbing food. She can tap an “eat” icon by herself, and with help she can build a four-icon sentence. At snack time she taps the icon once."
+  stem: "Which response will best help the request compete with grabbing?"
   options:
-    - {text: "It takes too much effort", correct: true}
-    - {text: "It serves a different function", whyWrong: "The sentence and the grab both produce food."}
-    - {text: "It has been reinforced too often", whyWrong: "Frequent reinforcement would make the request stronger."}
-    - {text: "It earns an item she has tired of", whyWrong: "Her grabbing shows that she still wants the food."}
-  rationale: "A replacement has to be at least as easy and quick as the problem behavior. The long sentence is neither."
+    - {text: "Pass her some food and ask for nothing more", correct: true}
+    - {text: "Help her build the sentence, then pass the food", whyWrong: "That raises the response effort, so grabbing becomes the easier way to eat."}
+    - {text: "Praise her, then pass the food after a short wait", whyWrong: "Waiting is taught later, through schedule thinning. In the first week a delay leaves grabbing the faster route."}
+    - {text: "Praise her warmly and add a token to her board", whyWrong: "Grabbing produces food, so the request has to produce that same reinforcer."}
+  rationale: "A new request has to work better than the problem behavior. Early on, the easiest form earns the same reinforcer right away, every time."
 - id: rbt-d3-q18
   level: apply
   stem: "A plan reinforces a request for a hug only if at least ten minutes have passed since the previous request. What is it designed to do?"

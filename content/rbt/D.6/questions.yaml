@@ -50,14 +50,14 @@
   rationale: "A safe, expected burst calls for consistent implementation while data are taken as usual."
 - id: rbt-d6-q06
   level: analyze
-  vignette: "A father stops giving in to his daughter’s fussing for candy. At the store she fusses, then wails, then throws herself on the floor. At that point he buys the candy."
-  stem: "What is most likely on the next trip?"
+  vignette: "A father decides to stop giving in to his daughter’s fussing for candy. At the store that day she fusses, then wails, then throws herself on the floor. At that point he buys the candy. On later trips she drops to the floor sooner."
+  stem: "What did buying the candy do to her behavior?"
   options:
-    - {text: "She will fuss mildly and then give up", whyWrong: "She has just learned that persisting and escalating works."}
-    - {text: "She will ask for the candy politely", whyWrong: "A polite request was neither prompted nor reinforced."}
-    - {text: "She will try to avoid the store", whyWrong: "The trip ended in candy, not in a punisher."}
-    - {text: "She will drop to the floor sooner", correct: true}
-  rationale: "Giving in at the peak of a burst reinforces the most intense form of the behavior."
+    - {text: "It negatively reinforced an extinction burst", whyWrong: "The father’s buying was negatively reinforced by the quiet. Her behavior gained something, the candy."}
+    - {text: "It positively reinforced a spontaneous recovery", whyWrong: "Spontaneous recovery is a return after the behavior has faded, and her fussing never faded."}
+    - {text: "It negatively reinforced a spontaneous recovery", whyWrong: "Nothing was taken away for her, and the escalation came at the very start of extinction."}
+    - {text: "It positively reinforced an extinction burst", correct: true}
+  rationale: "The escalation as extinction began was a burst. Adding candy at its peak strengthened the most intense form of the behavior."
 - id: rbt-d6-q07
   level: apply
   vignette: "One technician delivers nearly all of the reprimands in Oksana’s plan. Oksana has begun to slip quietly into the bathroom when that technician’s car pulls up. She greets her other technicians at the door."
@@ -111,11 +111,11 @@
   level: recall
   stem: "Which addition to an extinction plan makes bursts and aggression less likely?"
   options:
-    - {text: "Giving in when the behavior peaks", whyWrong: "That ends one episode but makes the next burst bigger."}
-    - {text: "Running the plan on alternate days", whyWrong: "On-and-off extinction is intermittent reinforcement."}
-    - {text: "Reinforcing an alternative response", correct: true}
-    - {text: "Restricting the reinforcer beforehand", whyWrong: "Deprivation raises motivation and can intensify the reaction."}
-  rationale: "When the person has another way to get the reinforcer, the side effects of extinction are milder."
+    - {text: "A brief time-out for calming down", whyWrong: "Time-out is punishment, which can bring emotional and aggressive reactions of its own."}
+    - {text: "A gentle reminder of the rule each time", whyWrong: "A reminder gives no other way to get the reinforcer, and its attention may strengthen the behavior."}
+    - {text: "A payoff for some alternative response", correct: true}
+    - {text: "A consistent start by all of the adults", whyWrong: "Consistency makes extinction work, but the reinforcer is still lost, and that loss is what sets off a burst."}
+  rationale: "Bursts and aggression follow the loss of a reinforcer. They are less likely when an alternative behavior is being reinforced."
 - id: rbt-d6-q13
   level: apply
   vignette: "Henrietta’s plan says to honor every request for help. Her technician notices that he missed several requests today while setting up materials. Her desk kicking, absent for weeks, has reappeared."
@@ -166,14 +166,14 @@
   rationale: "Concealing the evidence prevents the penalty. Punishment can teach people to avoid being caught."
 - id: rbt-d6-q18
   level: apply
-  vignette: "Bedtime calling out had been at zero for two weeks under an extinction plan. Last night Emeric called out twice, and his parents did not go in. His mother asks the technician what the supervisor’s handout means by saying that this can happen."
+  vignette: "Bedtime calling out had been at zero for two weeks under an extinction plan. Last night, with nothing changed in his room or in how his parents respond to him, Emeric called out twice. His mother asks the technician which part of the supervisor’s handout covers this."
   stem: "Which explanation is accurate?"
   options:
-    - {text: "“A return usually means that someone has been giving in.”", whyWrong: "Extinguished behavior can reappear with no reinforcement at all."}
-    - {text: "“A return shows that the behavior has a new function.”", whyWrong: "Two call-outs are no evidence of a different reinforcer."}
-    - {text: "“After a return, the whole process starts from scratch.”", whyWrong: "Recovered behavior is typically weaker and goes away faster than at first."}
-    - {text: "“Brief returns are common, and fade if they don’t pay off.”", correct: true}
-  rationale: "Spontaneous recovery is expected, and it is short-lived when extinction stays in place."
+    - {text: "“It’s an extinction burst, which passes if you stay the course.”", whyWrong: "A burst comes soon after extinction begins, not after two weeks at zero."}
+    - {text: "“It’s resurgence, which is common and doesn’t undo his progress.”", whyWrong: "Resurgence follows when a replacement behavior stops paying off, and his parents have changed nothing."}
+    - {text: "“It’s renewal, which is a normal part of losing an old habit.”", whyWrong: "Renewal follows a change of setting, and he was in his usual room."}
+    - {text: "“It’s spontaneous recovery, which fades if it doesn’t pay off.”", correct: true}
+  rationale: "A small return after nothing but the passing of time is spontaneous recovery. It is usually brief as long as it goes unreinforced."
 - id: rbt-d6-q19
   level: analyze
   vignette: "A plan uses a brief reprimand for calling out. Calling out has dropped to zero. The technician notices that Sabeen has also stopped raising her hand and no longer talks during group work."

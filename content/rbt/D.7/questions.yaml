@@ -22,11 +22,11 @@
   vignette: "Thaddeus’s crisis plan lists pacing and clenched fists as signs that aggression may follow, and says to begin de-escalation when they appear. He starts pacing with his fists tight."
   stem: "Which response fits?"
   options:
-    - {text: "Move close and put a hand on his arm", whyWrong: "Crowding and touch often push an agitated person further."}
-    - {text: "Ask him to explain what is upsetting him", whyWrong: "Questions that need long answers are added demands at this point."}
-    - {text: "Remind him of what he could lose", whyWrong: "Warnings about penalties tend to escalate the situation."}
-    - {text: "Step back and use few, quiet words", correct: true}
-  rationale: "De-escalation lowers pressure through space, a calm voice and little talk."
+    - {text: "Stay close and keep reassuring him", whyWrong: "Closeness and a stream of talk add pressure, however kind, and put the technician within reach."}
+    - {text: "Gently ask him to name his feelings", whyWrong: "A question is one more demand at a moment when demands should drop."}
+    - {text: "Have a trusted coworker join in soothing him", whyWrong: "Backup can stand by, but de-escalation uses one speaker."}
+    - {text: "Move farther away and say very little", correct: true}
+  rationale: "Pacing and clenched fists are his precursors. De-escalation lowers pressure with space, one calm speaker and few words."
 - id: rbt-d7-q04
   level: apply
   vignette: "In a social skills group, a 15-year-old begins throwing chairs. Three other clients are nearby. The lead staff member, who is attending to him, tells the technician to start a room clear."
@@ -77,14 +77,14 @@
   rationale: "Health and safety come first, then notification, then documentation."
 - id: rbt-d7-q09
   level: apply
-  vignette: "Wendell, an adult with epilepsy, falls to the floor during a session, and his arms and legs begin jerking. His seizure plan calls for standard first aid."
-  stem: "What should the technician do?"
+  vignette: "Wendell, an adult with epilepsy, falls to the floor during a session, and his arms and legs begin jerking as they do in his usual seizures. His seizure plan calls for standard first aid."
+  stem: "What should the technician do first?"
   options:
-    - {text: "Move hard objects away and note the time", correct: true}
-    - {text: "Hold his arms and legs still until it ends", whyWrong: "Holding a person during a seizure can injure them and does not stop it."}
-    - {text: "Place something soft between his teeth", whyWrong: "Anything in the mouth is a choking hazard."}
-    - {text: "Sit him up and offer a sip of water", whyWrong: "He cannot swallow safely until he is fully alert."}
-  rationale: "Seizure first aid protects the person from injury and tracks the length, which determines when to call for emergency help."
+    - {text: "Push the chairs away and look at the clock", correct: true}
+    - {text: "Cushion his head and gently steady his arms", whyWrong: "Cushioning is right, but even gentle holding can injure a person who is seizing."}
+    - {text: "Call 911 and stay on the line beside him", whyWrong: "He has a known condition and a plan, so 911 is called when the plan says to, such as when a seizure runs long."}
+    - {text: "Clear his mouth with a finger to protect his airway", whyWrong: "Nothing goes into the mouth during a seizure, including a helper’s fingers."}
+  rationale: "For a known seizure condition, first aid begins with clearing the area and noting the time. The length helps decide whether the plan calls for 911."
 - id: rbt-d7-q10
   level: analyze
   vignette: "Zainab has dropped to the floor to avoid a task, and her plan says that the demand stays in place until she completes it. Just then the fire alarm goes off. The technician abandons the task and takes her outside."

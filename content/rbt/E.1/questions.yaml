@@ -19,13 +19,13 @@
   rationale: "A good relay names the speaker, the time and the content, with no interpretation added."
 - id: rbt-e1-q03
   level: apply
-  stem: "An RBT hears four comments from caregivers in one week. Which needs a phone call to the supervisor right away?"
+  stem: "An RBT hears four comments from clients’ legal guardians in one week. Which needs a phone call to the supervisor right away?"
   options:
-    - {text: "“I’m really unhappy with how slowly this is going.”", whyWrong: "Dissatisfaction should be relayed that day, but nobody is at risk."}
-    - {text: "“He screamed all the way through his cousin’s recital.”", whyWrong: "This is upsetting for the family and not dangerous, so a same-day message will do."}
-    - {text: "“He unlocked the front door yesterday and reached the road.”", correct: true}
-    - {text: "“We may be switching agencies next summer.”", whyWrong: "A possible change months away leaves time for an ordinary message."}
-  rationale: "Urgency follows risk. A child who can now reach the road could be hurt before the next routine contact."
+    - {text: "“I’m so unhappy with his progress that we may switch agencies.”", whyWrong: "This complaint should be relayed that day, but nobody is at risk and consent still stands."}
+    - {text: "“He screamed for a solid hour at his cousin’s recital.”", whyWrong: "The episode was hard on the family, but it is over and endangered nobody, so a prompt message will do."}
+    - {text: "“Things are going well, but I’m taking back my okay for the tokens.”", correct: true}
+    - {text: "“His teacher told me that your plan is making him worse.”", whyWrong: "The supervisor should hear this secondhand criticism promptly, but it changes nothing about what may be run today."}
+  rationale: "Two things call for phoning at once: a safety risk and withdrawn consent. However mildly it is put, this guardian has withdrawn consent to a procedure."
 - id: rbt-e1-q04
   level: apply
   vignette: "As the RBT is packing up, Demetrius’s mother sighs, “This just isn’t working.” She says nothing else. She does not appear to be in a hurry."
@@ -79,11 +79,11 @@
   level: apply
   stem: "A mother asks for shoe tying to be added to her son’s goals. Which reply from the RBT is best?"
   options:
-    - {text: "“I’ll get the BCBA to add it by next week.”", whyWrong: "This promises a decision that the BCBA has not made."}
-    - {text: "“I’ll start on it and update the BCBA.”", whyWrong: "Teaching a new goal comes after the BCBA writes a program for it."}
-    - {text: "“I doubt the BCBA will think he’s ready.”", whyWrong: "This prejudges the request and may keep it from being heard."}
-    - {text: "“I’ll tell the BCBA today that you asked.”", correct: true}
-  rationale: "The RBT commits to what is in her control, which is relaying the request promptly."
+    - {text: "“Of course. I’ll have the BCBA add it to his goals.”", whyWrong: "This promises a change that is the supervisor’s to decide."}
+    - {text: "“I’ll try a few trials today, so the BCBA has data.”", whyWrong: "Choosing to assess or teach a new skill goes beyond the current plan."}
+    - {text: "“He’s ready for that, so I’ll bring it to the BCBA.”", whyWrong: "Relaying is right, but telling her that he is ready is a clinical judgment."}
+    - {text: "“I’ll let the BCBA know that you asked about shoe tying.”", correct: true}
+  rationale: "The RBT commits to relaying the request. She does not promise the goal, judge his readiness or start on it."
 - id: rbt-e1-q10
   level: analyze
   vignette: "A foster parent tells the RBT, “You rush him, and I think that’s why he cries.” The RBT believes that his pacing follows the plan exactly."
@@ -137,11 +137,11 @@
   level: apply
   stem: "A bus aide tells an RBT that a client hit a student that morning. The RBT was not there. Which wording should she use with her supervisor?"
   options:
-    - {text: "“According to the aide, he struck another rider earlier.”", correct: true}
-    - {text: "“He hit a student while on the bus this morning.”", whyWrong: "This presents a secondhand account as something she saw."}
-    - {text: "“His aggression has now generalized to the school bus.”", whyWrong: "This draws a clinical conclusion from one unobserved event."}
-    - {text: "“The aide is having trouble managing him.”", whyWrong: "This judges the aide and drops the hit altogether."}
-  rationale: "Secondhand information is attributed to its source."
+    - {text: "“The aide says that he hit a student on the bus today.”", correct: true}
+    - {text: "“He had one instance of hitting a peer on the 8:10 bus.”", whyWrong: "It sounds like data, but it presents something that she was told as something that she saw."}
+    - {text: "“Per the aide’s report, his aggression has generalized to the bus.”", whyWrong: "The source is named, but generalization is the RBT’s own conclusion from one event."}
+    - {text: "“The aide reported a behavioral incident involving a peer today.”", whyWrong: "The source is named, but the softened wording hides what he is said to have done."}
+  rationale: "A faithful message says who said what and when, close to the speaker’s own words, with nothing softened or inferred."
 - id: rbt-e1-q16
   level: apply
   vignette: "A mother has read about a supplement that is said to improve speech. She asks the RBT whether she should try it with her son. The RBT has read that it does not work."

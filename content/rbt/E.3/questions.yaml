@@ -90,11 +90,11 @@
   level: recall
   stem: "How much evidence does a mandated reporter need before reporting abuse or neglect?"
   options:
-    - {text: "A visible injury", whyWrong: "Many kinds of abuse and neglect leave no mark."}
-    - {text: "A second witness", whyWrong: "One person’s observation is enough to report."}
-    - {text: "A documented pattern", whyWrong: "A single event can require a report, and waiting leaves the person at risk."}
+    - {text: "Probable cause", whyWrong: "That is a standard for arrests and searches, and it asks for more than a reporter needs."}
+    - {text: "A credible disclosure", whyWrong: "A client’s statement can prompt a report, but many clients cannot make one, and other signs are enough."}
+    - {text: "Objective, recorded signs", whyWrong: "What was seen should be recorded, but a report can be due with no visible sign at all."}
     - {text: "A reasonable suspicion", correct: true}
-  rationale: "Reporters pass on suspicions. Investigators establish the facts."
+  rationale: "The duty begins at reasonable suspicion. Gathering evidence is the job of the protective agency."
 - id: rbt-e3-q11
   level: apply
   vignette: "In tears, Cosima’s mother tells the RBT that her husband moved out on Saturday after an affair, and that they are fighting about money. Cosima asked for her father six times during the session."
@@ -136,14 +136,14 @@
   rationale: "The counts of 8 and 9 fall on the days after 5 and 4 hours of sleep."
 - id: rbt-e3-q15
   level: apply
-  vignette: "Mr. Lindqvist began a new medication yesterday. During today’s session at his apartment he slumps in his chair, breathes very slowly and cannot be woken."
-  stem: "What should the RBT do first?"
+  vignette: "Mr. Lindqvist tells his RBT that he began a new medication yesterday. During today’s session at his apartment he yawns often, which is unusual for him. He is alert, says that he feels well and scores in his usual range."
+  stem: "What should the RBT do?"
   options:
-    - {text: "Call the supervisor", whyWrong: "That suits mild drowsiness, while an unresponsive person needs emergency care."}
-    - {text: "Call the prescriber’s office", whyWrong: "Waiting for an office to respond could cost his life."}
-    - {text: "Call for an ambulance", correct: true}
-    - {text: "Record the time and signs", whyWrong: "Notes will help the responders, once they are on their way."}
-  rationale: "Unresponsiveness with slow breathing is an emergency, not merely a variable to report."
+    - {text: "Call his prescriber’s office today to report a side effect", whyWrong: "That names a cause that nobody has established. Her report goes to her supervisor, and Mr. Lindqvist can take any questions to his prescriber."}
+    - {text: "Suggest that he take it at bedtime, and update the BCBA", whyWrong: "The timing of a dose is medical advice, which an RBT never gives."}
+    - {text: "Pass his news and the yawning on to the BCBA today", correct: true}
+    - {text: "Count yawns for three sessions, then show the BCBA the trend", whyWrong: "A medication change is reported the same day, without waiting to see what it affects."}
+  rationale: "Nothing here signals an emergency, which would mean calling 911 first. The RBT reports what she was told and what she saw that day, and leaves causes and dosing to others."
 - id: rbt-e3-q16
   level: apply
   stem: "A client’s speech device has a dead battery all session. She makes no requests with it, and her screaming triples. Which note gives the supervisor what is needed?"

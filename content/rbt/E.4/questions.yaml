@@ -3,10 +3,10 @@
   stem: "Which sentence from a session note is objective?"
   options:
     - {text: "“He left the table and lay underneath a chair.”", correct: true}
-    - {text: "“He was defiant on 4 of the 10 trials.”", whyWrong: "A number does not turn the label “defiant” into an observation."}
-    - {text: "“He got bored after about five minutes.”", whyWrong: "Boredom is inferred; the note should say what he did."}
-    - {text: "“He tried his hardest during math.”", whyWrong: "Nobody can see how hard someone is trying."}
-  rationale: "Leaving the table and lying down are actions that any observer could confirm."
+    - {text: "“He displayed frustration on 4 of 10 trials.”", whyWrong: "The count looks precise, but what was counted is a guess at a feeling."}
+    - {text: "“He stood up 3 times to escape task demands.”", whyWrong: "Standing can be seen, but “to escape” is an interpretation of why."}
+    - {text: "“He engaged in attention seeking for 5 minutes.”", whyWrong: "This gives a supposed motive and never says what he did."}
+  rationale: "A video would show him leaving the table and lying down. Numbers and technical words do not make a guess objective."
 - id: rbt-e4-q02
   level: analyze
   vignette: "An RBT drafts this note: “Ines arrived at 3:00. She matched 9 of 10 pictures. She threw a card to get a reaction. She said, ‘I’m tired.’”"
@@ -202,11 +202,11 @@
   level: analyze
   stem: "Which entry reports an episode without interpreting it?"
   options:
-    - {text: "“To avoid packing up, she screamed for two minutes.”", whyWrong: "“To avoid” states a purpose that was not observed."}
-    - {text: "“When told to pack up, she screamed for two minutes.”", correct: true}
-    - {text: "“For no reason at all, she screamed for two minutes.”", whyWrong: "Saying that there was no reason is itself a conclusion."}
-    - {text: "“Being overtired, she screamed for two minutes.”", whyWrong: "This explains the screaming with an assumed inner state."}
-  rationale: "Stating what came before a behavior is description. Stating why it happened is interpretation."
+    - {text: "“She had two minutes of escape-maintained screaming at 3:05.”", whyWrong: "“Escape-maintained” claims a function, which cannot be seen in one episode."}
+    - {text: "“When told to pack up, she screamed, ‘I’m furious with you.’”", correct: true}
+    - {text: "“She screamed for two minutes due to the 3:05 transition.”", whyWrong: "“Due to” turns the order of two events into a cause."}
+    - {text: "“When the bell rang, she had two minutes of sensory overload.”", whyWrong: "The bell was observable, but overload is an inferred inner state."}
+  rationale: "What came before a behavior is description, and a feeling may appear as a quotation. Naming a cause, a function or an inner state is interpretation."
 - id: rbt-e4-q23
   level: apply
   vignette: "An RBT drafts this line: “Traced 3 wds w/ GP, then BB x2.” The abbreviations are his own invention."

@@ -2,11 +2,11 @@
   level: apply
   stem: "Which RBT has demonstrated competence in a new prompting procedure?"
   options:
-    - {text: "One who performed it correctly while her BCBA observed", correct: true}
-    - {text: "One who scored 100% on her supervisor’s written quiz", whyWrong: "A quiz shows that she can describe the procedure, not perform it."}
-    - {text: "One who watched her supervisor run it for a full week", whyWrong: "Watching is part of training, but nobody has seen her do it."}
-    - {text: "One who used it alone for a month with no complaints", whyWrong: "Errors can go unnoticed when no one observes."}
-  rationale: "Competence is confirmed when a supervisor sees the skill performed to standard."
+    - {text: "One who got it right with her BCBA pretending to be the client", correct: true}
+    - {text: "One who scored 100% on her BCBA’s case-based written exam", whyWrong: "An exam shows what she can say about the procedure, not that she can do it."}
+    - {text: "One who shadowed 20 real sessions and reviewed each with her BCBA", whyWrong: "Watching and discussing prepare her, but nobody has seen her perform."}
+    - {text: "One whose client mastered five targets when she ran it solo", whyWrong: "A client can progress despite errors, and no supervisor has checked her steps."}
+  rationale: "Competence is shown by performing to standard while a supervisor watches. A role-play counts."
 - id: rbt-f2-q02
   level: apply
   vignette: "An RBT is covering for a coworker. The client’s binder includes a feeding protocol with steps for gagging, which the RBT has never been taught. She is trained on his other programs. She has left her supervisor a message, and his mother can give him lunch as usual."
@@ -31,11 +31,11 @@
   vignette: "Torvald has spent three years as an RBT teaching play skills to toddlers. His agency wants him to start on Monday with a 30-year-old who has severe self-injury. A BCBA has written the plan."
   stem: "How does this assignment stand?"
   options:
-    - {text: "It is covered by his three years of experience", whyWrong: "Those years involved a different population and different procedures."}
-    - {text: "It requires a higher credential than he holds", whyWrong: "RBTs may implement plans for adults and for self-injury."}
-    - {text: "It fits his role, but he needs training first", correct: true}
-    - {text: "It is fine if the BCBA can be reached by phone", whyWrong: "Being able to call someone does not give him the skills to keep the client safe."}
-  rationale: "The work is within an RBT’s scope of practice but not yet within Torvald’s scope of competence."
+    - {text: "Within both his scope of practice and his competence", whyWrong: "Three years with toddlers’ play did not train him for an adult’s severe self-injury."}
+    - {text: "Outside both his scope of practice and his competence", whyWrong: "Carrying out a BCBA’s plan is a technician’s job at any client age or severity."}
+    - {text: "Within his scope of practice, but outside his competence", correct: true}
+    - {text: "Outside his scope of practice, but within his competence", whyWrong: "This reverses the terms. The credential covers the work, and it is his own training that falls short."}
+  rationale: "Scope of practice belongs to the credential, and any RBT may run a supervisor’s plan. Competence is personal, so he needs training and a check before he starts."
 - id: rbt-f2-q05
   level: apply
   vignette: "A principal is impressed with an RBT’s work. He asks her to write a short behavior plan for another student, who is not a client. He offers to sign it himself."
@@ -50,11 +50,11 @@
   level: apply
   stem: "At a weekend workshop, an RBT earns a certificate in a teaching method that is not in her client’s plan. What does this allow her to do on Monday?"
   options:
-    - {text: "Introduce the method on one or two targets", whyWrong: "A small trial is still an unapproved change to the plan."}
-    - {text: "Teach the method to the parents", whyWrong: "She would be recommending a treatment on her own authority."}
-    - {text: "Use the method during free play", whyWrong: "Each part of a session falls under the plan."}
-    - {text: "Describe the method to her supervisor", correct: true}
-  rationale: "Outside training can inform a suggestion. It neither changes a plan nor replaces the supervisor’s check of her skill."
+    - {text: "Use it once the parents have given written consent", whyWrong: "Parents consent to a plan that the supervisor designs. They cannot authorize an RBT to add to it."}
+    - {text: "Use it once a senior RBT has checked her technique", whyWrong: "Doing it well would not put it in the plan, and another technician cannot approve it."}
+    - {text: "Run a brief probe with it, to bring her BCBA data", whyWrong: "Even a short tryout is a procedure that the supervisor has not chosen."}
+    - {text: "Talk about it at work, but run sessions just as before", correct: true}
+  rationale: "A workshop adds to what she knows. She may tell her supervisor about the method, but it reaches the client only if the supervisor puts it in the plan."
 - id: rbt-f2-q07
   level: recall
   stem: "Which term means the procedures and populations that one particular person has been trained to handle well?"

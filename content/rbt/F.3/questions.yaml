@@ -39,13 +39,13 @@
 - id: rbt-f3-q05
   level: apply
   vignette: "A neighbor offers to pay an RBT to run ABA sessions with her son on Saturdays. She has programs that a BCBA in another state wrote last year. The RBT is fully supervised at her weekday job."
-  stem: "What would the RBT need before she could do this work?"
+  stem: "Which arrangement could meet the board’s supervision rules for this work?"
   options:
-    - {text: "A qualified supervisor who is in charge of his case", correct: true}
-    - {text: "A signed waiver stating that no supervisor is involved", whyWrong: "A family cannot waive a certification requirement."}
-    - {text: "Extra supervision hours with her weekday clients", whyWrong: "Nobody would be overseeing the services to this child."}
-    - {text: "Permission from the BCBA who wrote the programs", whyWrong: "Leave to use old documents is not ongoing oversight."}
-  rationale: "All of an RBT’s behavior-analytic services must be supervised. A supervisor would also have to weigh the neighbor relationship."
+    - {text: "A BCaBA takes charge of the case and observes her by live video", correct: true}
+    - {text: "The programs’ author directs her through weekly phone calls", whyWrong: "A BCBA can supervise, but phone calls are not face-to-face contacts and include no observation."}
+    - {text: "Her weekday BCBA adds hours there to cover 5% of both jobs", whyWrong: "The requirements apply to each job separately, and nobody would be overseeing this boy’s services."}
+    - {text: "The boy’s special education teacher observes her in person", whyWrong: "A teacher’s help does not count as supervision, however often it happens."}
+  rationale: "Side work needs its own qualified supervisor. A BCaBA with the 8-hour training can be one, and live video counts. That supervisor would also have to weigh the neighbor relationship."
 - id: rbt-f3-q06
   level: recall
   stem: "Each of these people has completed the 8-hour supervision training. Who can serve as an RBT’s supervisor?"

@@ -86,10 +86,10 @@
   rationale: "A gift can add a personal tie to the professional one. The code names that risk, along with conflicts of interest."
 - id: rbt-f8-q10
   level: apply
-  stem: "A new client’s family mentions that they always honor teachers with generous presents at Lunar New Year, three months away. When is it best for the RBT to explain her gift rules?"
+  stem: "A new client’s family mentions that they always honor teachers with generous presents at Lunar New Year. The RBT’s agency follows the ethics code on gifts. What should she tell them now?"
   options:
-    - {text: "During this conversation", correct: true}
-    - {text: "When a present is offered", whyWrong: "Refusing something already bought is more likely to hurt."}
-    - {text: "Just after the holiday", whyWrong: "She would have had to accept or refuse a gift by then."}
-    - {text: "If they give a second one", whyWrong: "A first generous gift is already over the limit."}
-  rationale: "Explaining the rule early, with thanks, respects the custom and spares everyone an awkward refusal."
+    - {text: "“That’s kind. I could accept something worth up to $10.”", correct: true}
+    - {text: "“I’m honored, but my ethics code rules out gifts of any size.”", whyWrong: "Some employers ban all gifts, but the code allows a small, occasional one."}
+    - {text: "“As it’s a tradition, I’ll ask my supervisor for an exception.”", whyWrong: "A supervisor cannot lift the limit, even for a cultural occasion."}
+    - {text: "“Thank you. A gift card toward his therapy toys would be best.”", whyWrong: "A gift card is still a gift, and passing its value on does not remove the limit."}
+  rationale: "The code allows an occasional gift worth $10 or less. Saying so before anything is bought respects the custom and spares everyone a refusal."

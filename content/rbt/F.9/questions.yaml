@@ -12,11 +12,11 @@
   level: apply
   stem: "A supervisor tells four RBTs that they repeat instructions too often. Which one best shows that the feedback was accepted?"
   options:
-    - {text: "The one who thanks the supervisor and takes notes", whyWrong: "That is courteous, but it does not show any change in sessions."}
-    - {text: "The one who apologizes sincerely several times", whyWrong: "Repeated apologies express regret and fix nothing."}
-    - {text: "The one who explains why the habit developed", whyWrong: "An explanation leaves the habit in place."}
-    - {text: "The one who gives each instruction once the next day", correct: true}
-  rationale: "Feedback has been accepted when performance changes."
+    - {text: "The one who thanks the supervisor and restates the point", whyWrong: "That shows good listening, but not yet any change in her teaching."}
+    - {text: "The one who owns the error and writes a plan to improve", whyWrong: "Saying what she will do is a step short of doing it."}
+    - {text: "The one who agrees, and gets it right on observation days", whyWrong: "A change that appears just for the supervisor leaves most sessions as they were."}
+    - {text: "The one who tells the supervisor she disagrees, yet stops", correct: true}
+  rationale: "The test of accepting feedback is changed performance, watched or not. An RBT may disagree privately while following the direction."
 - id: rbt-f9-q03
   level: apply
   vignette: "After an observation, a supervisor says, “Your sessions need to be tighter.” The RBT is not sure what she means."
