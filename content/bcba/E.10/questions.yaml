@@ -109,8 +109,8 @@
   level: analyze
   stem: "A trainee can explain why cultural responsiveness matters, yet her programs use the same foods, games and greetings for every client. What should her supervisor do?"
   options:
-    - {text: "Model adapting one program, then have her adapt others with feedback", correct: true}
-    - {text: "Assign readings on the cultures that are represented on her caseload", whyWrong: "She already has the rationale, and facts about groups will not teach her to individualize."}
-    - {text: "Give her a ready-made set of materials for each ethnic group", whyWrong: "This swaps one template for several stereotyped ones."}
-    - {text: "Ask her to write a reflection on her own cultural identity", whyWrong: "Reflection builds awareness but gives no practice in changing a program."}
-  rationale: "Adapting programs is a performance skill, and supervisors teach it with modeling, practice and feedback."
+    - {text: "Rework one program as she watches, then critique her tries at others", correct: true}
+    - {text: "Explore with her the biases that may lie behind her choices", whyWrong: "That builds humility, which is a stance. It gives her no practice at changing a program."}
+    - {text: "Arrange a workshop led by members of her clients’ communities", whyWrong: "She would learn more to say about culture, and saying is the part that she already does well."}
+    - {text: "Share a library of materials adapted for each cultural group", whyWrong: "Ready-made sets assume that families match their group, and she still would not have adapted anything."}
+  rationale: "She can state the principle but does not perform the skill. Adapting programs is taught with modeling, practice and feedback."

@@ -21,13 +21,13 @@
 - id: bcba-e12-q03
   level: apply
   vignette: "On March 3, a BCBA receives a formal reprimand and a fine from her state licensing board. She believes that the decision is wrong and files an appeal, which will be heard in September. Her certification renews in December."
-  stem: "When must she tell the certification board?"
+  stem: "What is her deadline for telling the certification board?"
   options:
-    - {text: "Within 30 days of the March notice", correct: true}
-    - {text: "Within 30 days of the ruling on her appeal", whyWrong: "The discipline is reportable when she learns of it, whatever happens later."}
-    - {text: "On her December renewal application", whyWrong: "Renewal comes months after the reporting deadline."}
-    - {text: "When the board asks her about it", whyWrong: "Self-reporting means that she starts the contact."}
-  rationale: "Disciplinary action by a licensing board must be self-reported within 30 days, even if it is being contested."
+    - {text: "30 days after the March notice", correct: true}
+    - {text: "30 days after the appeal is decided", whyWrong: "The length is right, but the period starts when she learns of the discipline, whatever its outcome."}
+    - {text: "10 days after the March notice", whyWrong: "The starting point is right, but the board allows 30 days."}
+    - {text: "10 days after the appeal is decided", whyWrong: "An appeal does not pause the duty, and by September the report would be months late."}
+  rationale: "Discipline by a licensing board is self-reported within 30 days of learning of it, without waiting for an appeal."
 - id: bcba-e12-q04
   level: analyze
   vignette: "A BCBA is also a trained and credentialed yoga teacher. At a parent’s request, she would like to spend the last 20 minutes of each visit leading the client in yoga, which is no part of the behavior plan. The insurer has authorized the visits as behavioral services."

@@ -88,11 +88,11 @@
   level: analyze
   stem: "A BCBA wants to know whether she is ready to run feeding interventions independently. Which is the strongest evidence?"
   options:
-    - {text: "She passed the final exam of a 30-hour course on feeding", whyWrong: "An exam shows knowledge, not performance with clients."}
-    - {text: "An expert has scored her as proficient across several cases", correct: true}
-    - {text: "She has watched and discussed an expert’s feeding cases", whyWrong: "Observation is useful preparation but does not show what she can do."}
-    - {text: "The families in her supervised cases rated her very highly", whyWrong: "Satisfaction matters, yet families cannot judge technical skill or safety."}
-  rationale: "Competence is consistent, proficient performance, best judged by direct observation by someone who has it."
+    - {text: "An expert has passed her on an oral exam about complex cases", whyWrong: "Reasoning well about cases is a different repertoire from running a meal."}
+    - {text: "An expert has passed her on a checklist at several meals", correct: true}
+    - {text: "She has shadowed an expert’s feeding cases for two years", whyWrong: "Long exposure is not evidence of her own performance."}
+    - {text: "She has earned an advanced certificate from a feeding course", whyWrong: "Coursework documents study, and risky work also needs someone competent to watch her do it."}
+  rationale: "Competence is proficient performance. The riskier the work, the more it has to be judged by an expert who watches her do it."
 - id: bcba-e3-q11
   level: apply
   vignette: "A BCBA follows an outside consultant’s suggestion to thin a client’s reinforcement schedule quickly. Aggression rises sharply over three days. The consultant cannot be reached until the following week."

@@ -30,13 +30,13 @@
   rationale: "Confidential information may be shared without consent to protect someone from harm, limited to what the protective purpose requires."
 - id: bcba-e4-q04
   level: apply
-  stem: "When should a BCBA first tell a teenage client and her parents that suspected abuse would have to be reported?"
+  stem: "At intake, a BCBA tells a family that suspected abuse would be reported without their consent. Under the code, what else could justify sharing identifying information without it?"
   options:
-    - {text: "Once enough rapport has been established", whyWrong: "By then someone may already have spoken in the belief that everything was private."}
-    - {text: "When a conversation nears a sensitive topic", whyWrong: "A reminder may help then, but it is too late to be the first notice."}
-    - {text: "Just before any such report is actually made", whyWrong: "Notice after the disclosure gives the family no informed choice about what to share."}
-    - {text: "As the professional relationship begins", correct: true}
-  rationale: "The limits of confidentiality are explained at the outset so that people can decide what to disclose."
+    - {text: "Coordinating treatment with the child’s pediatrician", whyWrong: "HIPAA allows some sharing for treatment, but the code expects consent for an outside provider, and the stricter rule applies."}
+    - {text: "Getting an outside expert’s advice on a stalled program", whyWrong: "Consultation is encouraged, but identifying details need consent first."}
+    - {text: "Helping the child’s school prepare for an IEP meeting", whyWrong: "The purpose is good, but the school needs a release like any other outside party."}
+    - {text: "Settling a disagreement with them over an unpaid bill", correct: true}
+  rationale: "Resolving a contract dispute is one of the code’s grounds for disclosure, limited to what the purpose requires. Being helpful to the client is not a ground in itself."
 - id: bcba-e4-q05
   level: analyze
   vignette: "A BCBA receives a subpoena, signed by an attorney, for an adult client’s full record. The attorney represents a driver whom the client is suing. No authorization from the client or order from a judge is attached, and a response is due in three weeks."

@@ -68,14 +68,14 @@
   rationale: "Nonbehavioral services must be clearly set apart from behavioral ones and carry a disclaimer about the certification."
 - id: bcba-e5-q08
   level: apply
-  vignette: "A BCBA sees that her employer’s marketing firm has published a page calling her a “board-certified autism specialist who eliminates tantrums.” She did not write or approve the text."
+  vignette: "A BCBA has worked with autistic children for 15 years. She sees that her employer’s marketing firm has published a page calling her a “board-certified autism specialist who works with families on tantrums.” She did not write or approve the text."
   stem: "What is her obligation?"
   options:
-    - {text: "Give an accurate account to each new family at intake", whyWrong: "Families who enroll would hear the truth, while the public claim would stand."}
-    - {text: "Post her correct credentials on her own professional page", whyWrong: "An accurate statement elsewhere does not fix the misleading one."}
-    - {text: "Record that the text was published without her approval", whyWrong: "Analysts are responsible for promotion of their work regardless of who wrote it."}
-    - {text: "Seek a correction and document her efforts", correct: true}
-  rationale: "When others make deceptive statements about an analyst’s work, the analyst makes reasonable efforts to correct them and keeps a record."
+    - {text: "Ask for a disclaimer that results vary from child to child", whyWrong: "The page promises no result, and a disclaimer would leave the false credential in place."}
+    - {text: "Ask that the mention of tantrums be cut, for clients’ privacy", whyWrong: "Naming a kind of problem that she treats identifies nobody."}
+    - {text: "Keep records of her experience that back up the description", whyWrong: "No amount of experience turns her credential into a certification in autism."}
+    - {text: "Ask that her title be reworded, and keep a record of asking", correct: true}
+  rationale: "Her certification is in behavior analysis, not in any diagnosis. She must make and document reasonable efforts to correct the claim, whoever wrote it."
 - id: bcba-e5-q09
   level: analyze
   stem: "Which request to the parent of a current client does the code permit, assuming that privacy law is followed?"

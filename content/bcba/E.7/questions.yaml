@@ -3,20 +3,20 @@
   vignette: "A client’s grandmother has begun handing the BCBA a $5 pastry box at each of their twice-weekly visits. After two months, she apologizes on a day when she has not had time to buy one. The agency follows the code’s gift rule."
   stem: "What should the BCBA do?"
   options:
-    - {text: "Keep accepting, since each box is under the value limit", whyWrong: "Value is one test; these gifts have also become regular and expected."}
-    - {text: "Thank her and explain that the routine needs to stop", correct: true}
-    - {text: "Keep accepting, but share the boxes with the whole team", whyWrong: "Sharing does not change the obligation that the grandmother now feels."}
-    - {text: "Bring something of equal value to keep things even", whyWrong: "A regular exchange deepens the second relationship."}
-  rationale: "A gift must be infrequent as well as small. Her apology shows that it has become an expectation."
+    - {text: "Go on accepting, as each box is small and refusal could hurt", whyWrong: "Value is one test; these gifts have also become regular and expected."}
+    - {text: "Kindly decline from now on, as the boxes come too often", correct: true}
+    - {text: "Kindly decline from now on, as the code bars gifts from families", whyWrong: "The code allows a small, infrequent thank-you from a stakeholder."}
+    - {text: "Go on accepting, as food shared with the team is not a gift", whyWrong: "Food counts, and sharing it does not change the obligation that the grandmother now feels."}
+  rationale: "A gift must be infrequent as well as small. Each box is under the limit, but her apology shows that the routine has become an expectation."
 - id: bcba-e7-q02
   level: apply
   stem: "An agency follows the code’s gift rule and has none of its own. Which gift may its BCBA accept?"
   options:
-    - {text: "A $25 book from a trainee who has passed a course", whyWrong: "The value limit covers trainees as well as clients."}
-    - {text: "A $4 coffee from a parent at every weekly meeting", whyWrong: "Each cup is small, but the gift is ongoing."}
-    - {text: "A $40 scarf from a family on a religious holiday", whyWrong: "Cultural meaning calls for a gracious refusal; it does not lift the limit."}
-    - {text: "A $7 potted plant from a family at discharge", correct: true}
-  rationale: "An occasional token of thanks worth no more than $10 is acceptable."
+    - {text: "A $15 book from a trainee on his last day of fieldwork", whyWrong: "The $10 limit covers trainees as well as clients."}
+    - {text: "A $2 coffee from a parent at their weekly meetings", whyWrong: "Each cup is small, but the gift is ongoing."}
+    - {text: "A $12 box of sweets from a family on a religious holiday", whyWrong: "Cultural meaning calls for a gracious refusal; it does not lift the $10 limit."}
+    - {text: "A $9 thank-you plant from a technician whom she supervises", correct: true}
+  rationale: "An infrequent token of thanks worth no more than $10 is acceptable, from a supervisee as from a client."
 - id: bcba-e7-q03
   level: analyze
   vignette: "The sole BCBA on a remote island is asked to treat a boy’s dangerous elopement. His mother teaches the BCBA’s daughter at the island’s one school. No other provider will travel there, and the connection is too poor for telehealth."
@@ -71,11 +71,11 @@
   vignette: "A clinical director is revising her agency’s policy on romantic relationships. She wants it to forbid what the Ethics Code for Behavior Analysts forbids, and no more. She tests her draft against four cases."
   stem: "Which conduct by a BCBA does the code permit?"
   options:
-    - {text: "Dating a former trainee a month after the documented end of supervision", correct: true}
-    - {text: "Dating a former client’s father 18 months after the documented discharge", whyWrong: "The wait for former clients and stakeholders is at least two years."}
-    - {text: "Supervising a former partner four months after their relationship ended", whyWrong: "At least six months must pass before a former partner is accepted as a supervisee."}
+    - {text: "Supervising a former partner eight months after their relationship ended", correct: true}
+    - {text: "Dating a former client’s father 18 months after the documented discharge", whyWrong: "A parent is a stakeholder, so the two-year wait applies to him too."}
+    - {text: "Dating an adult former client, at his invitation, a year after services ended", whyWrong: "At least two years must pass, whoever makes the first move."}
     - {text: "Dating a current supervisee after a second BCBA takes over her evaluations", whyWrong: "No safeguard makes romance acceptable while the supervision continues."}
-  rationale: "For former supervisees and trainees the code sets no waiting period. The two must be able to document that the professional relationship has ended."
+  rationale: "A former partner may become a supervisee once six months have passed. The wait before dating a former client or stakeholder is two years."
 - id: bcba-e7-q09
   level: apply
   stem: "A client needs occupational therapy. The BCBA’s husband owns one of three suitable practices in town. What does the code require of her referral?"

@@ -41,11 +41,11 @@
   vignette: "A principal tells a BCBA, “Some of my teachers find you hard to work with.” The BCBA is surprised. Her students are making good progress, and she cannot think what the teachers mean."
   stem: "Which response best shows skill in accepting feedback?"
   options:
-    - {text: "“I’m so sorry. I’ll change my approach right away.”", whyWrong: "She cannot change a behavior that has not been identified."}
-    - {text: "“I understand. May I show you the students’ progress?”", whyWrong: "Pointing to outcomes defends her record and sidesteps the concern."}
-    - {text: "“Thanks for telling me. Can you give me an example?”", correct: true}
-    - {text: "“I appreciate that. New plans are often hard on staff.”", whyWrong: "This politely relocates the problem in the teachers."}
-  rationale: "Vague feedback becomes useful when the listener receives it calmly and asks for specifics."
+    - {text: "“I’m sorry to hear it. I’ll apologize to each of them today.”", whyWrong: "An apology should name the mistake, and she does not yet know what it was."}
+    - {text: "“It sounds as if they’re frustrated. I’ll be more flexible.”", whyWrong: "This is empathic, but it guesses at the problem and may fix the wrong thing."}
+    - {text: "“I wasn’t aware of that. Can you tell me about a time it happened?”", correct: true}
+    - {text: "“Thank you for telling me. I’ll reflect on it and do better.”", whyWrong: "Thanks are welcome, but she cannot think what they mean, so reflection gives her no behavior to change."}
+  rationale: "Feedback is accepted by changing behavior. When criticism is vague, that has to start with asking for an example."
 - id: bcba-e8-q06
   level: apply
   stem: "Which sentence explains functional communication training for escape-maintained hitting both plainly and accurately?"

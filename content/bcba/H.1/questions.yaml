@@ -109,11 +109,11 @@
   vignette: "Ansel, 16, has twice given his bank details to strangers who messaged him. His draft objective is to list five rules of online safety with 100% accuracy on three occasions. He could already list four of them before the second incident."
   stem: "Which target would make the objective more valid?"
   options:
-    - {text: "Listing ten rules of online safety from memory", whyWrong: "Stating rules did not protect him before, and a longer list is the same kind of behavior."}
-    - {text: "Declining staged requests for his details", correct: true}
-    - {text: "Explaining the reason behind each rule", whyWrong: "This is still talk about safety, with no request to respond to."}
-    - {text: "Going a month with no reported incident", whyWrong: "A month might pass with no stranger asking, so the skill would go untested."}
-  rationale: "An objective should measure the behavior of concern under the conditions in which it matters. Simulated messages, arranged with consent, provide those occasions."
+    - {text: "Picking out the scams on a worksheet of 20 messages", whyWrong: "Spotting scams when told to look for them is not the same as refusing one that arrives."}
+    - {text: "Turning down fake requests that staff send to his phone", correct: true}
+    - {text: "Saying what he would do in ten new risky situations", whyWrong: "This is more talk about safety, which he could already produce before the second incident."}
+    - {text: "Giving his details to no stranger for three months", whyWrong: "It fails the dead man’s test, and he could meet it just because nobody asked."}
+  rationale: "An objective should measure the behavior of concern on the occasions when it matters. Simulated messages, arranged with consent, provide those occasions."
 - id: bcba-h1-q13
   level: apply
   vignette: "Mrs. Quiñones wants to walk for 20 minutes without a rest within six months, and her physician agrees. In baseline she walks for 3 to 4 minutes, twice a day, before sitting down."

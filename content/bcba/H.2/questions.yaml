@@ -24,11 +24,11 @@
   vignette: "A teacher works alone with 31 students. One of them makes mild, attention-maintained noises about every 12 minutes. The teacher is willing to help but says that she cannot watch him continuously or keep tallies."
   stem: "Which plan best combines function and contextual fit?"
   options:
-    - {text: "A brief visit to his desk on a 10-minute timer", correct: true}
-    - {text: "Praise on a 10-minute timer that resets at each noise", whyWrong: "It uses attention, but a resetting DRO requires catching every noise."}
-    - {text: "A brief break from work on a 10-minute timer", whyWrong: "It is easy to run but supplies escape, which is not his reinforcer."}
-    - {text: "A chat after any class with three or fewer noises", whyWrong: "It uses attention but depends on the tally that she cannot keep."}
-  rationale: "Time-based attention addresses the function and requires no monitoring of the behavior."
+    - {text: "Attention on a fixed-time 10-minute schedule", correct: true}
+    - {text: "Attention on a resetting 10-minute DRO", whyWrong: "It matches the function, but she would have to catch every noise to reset the timer."}
+    - {text: "Breaks on a fixed-time 10-minute schedule", whyWrong: "She could run it, but it supplies escape, and the noises are maintained by attention."}
+    - {text: "Attention on a full-session DRL of three", whyWrong: "It matches the function, but it depends on the tally that she cannot keep."}
+  rationale: "Time-based attention, a little more often than the noises occur, addresses the function and needs no watching or counting."
 - id: bcba-h2-q04
   level: apply
   stem: "An analyst is comparing four treatments for an adult’s automatically reinforced skin picking. Which body of evidence should carry the most weight?"
@@ -149,8 +149,8 @@
   level: analyze
   stem: "A family wants to adapt a newly started communication program for attention-maintained behavior. Which requested change would remove an active ingredient?"
   options:
-    - {text: "Teaching the request in the family’s home language", whyWrong: "The language changes the form of the response while its effect stays the same."}
-    - {text: "Using a respectful title for elders in the request", whyWrong: "A culturally fitting phrase can produce attention just as well."}
-    - {text: "Giving quiet conversation in place of loud praise", whyWrong: "This is still attention delivered for the request."}
-    - {text: "Answering the day’s requests together at bedtime", correct: true}
-  rationale: "Surface features can be adapted freely. Prompt reinforcement of the request is what lets it compete with the problem behavior."
+    - {text: "Accepting a tap on the arm in place of speech", whyWrong: "The form of the request changes, but it still produces attention."}
+    - {text: "Dropping the eye contact that goes with the request", whyWrong: "Eye contact is a social convention, and the request works without it."}
+    - {text: "Answering with quiet talk in place of lively praise", whyWrong: "The style differs, but attention still follows the request."}
+    - {text: "Having the request start a favorite video instead", correct: true}
+  rationale: "The request competes with problem behavior because it produces the same reinforcer. A video, however well liked, is not attention."

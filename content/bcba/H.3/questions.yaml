@@ -12,11 +12,11 @@
   vignette: "Anatole was taught to type “May I have a break, please?” on a tablet, which takes him about 40 seconds. Staff honor every typed request at once with a two-minute break. He still usually sweeps materials off the table, which brings an equally long break."
   stem: "Which change is most likely to increase use of the alternative?"
   options:
-    - {text: "Put the message on a single button", correct: true}
-    - {text: "Retrain staff to respond more consistently", whyWrong: "Staff already honor every request immediately."}
-    - {text: "Change the message to a request for attention", whyWrong: "Nothing suggests that the escape function was misidentified."}
-    - {text: "Add praise for typing the full sentence", whyWrong: "Praise is not the reinforcer at work, and typing would still take 40 seconds."}
-  rationale: "Both responses produce the same break, but one takes far more effort. The alternative needs to be at least as easy as the problem behavior."
+    - {text: "Accept a typed “b” as the whole request", correct: true}
+    - {text: "Rehearse the sentence with him at calm times", whyWrong: "He can already type it, and even with practice a sentence is slower than one sweep of an arm."}
+    - {text: "Gently prompt the sentence after each sweep", whyWrong: "That can build a chain of sweeping and then asking, and the request is no easier."}
+    - {text: "Add warm praise for each polite request", whyWrong: "Escape is the reinforcer, and praise does not offset 40 seconds of extra work."}
+  rationale: "Both responses produce the same break, so effort decides between them. Longer and more polite forms can be added once problem behavior is low."
 - id: bcba-h3-q03
   level: apply
   vignette: "Femi, 22, bangs on store counters when he cannot find an item, and clerks then come to help. He shops alone and does not speak. He learns signs, gestures and device buttons equally quickly and has no preference among them."

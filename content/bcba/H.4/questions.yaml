@@ -30,14 +30,14 @@
   rationale: "When even a brief burst could cause permanent harm, the plan should remove the motivation and protect him, and should not depend on extinction."
 - id: bcba-h4-q04
   level: apply
-  vignette: "A shipping company begins paying a bonus for each order packed above a daily quota. Orders per shift rise by 30%. Complaints about wrong and broken items triple."
-  stem: "Which revision addresses this side effect?"
+  vignette: "A shipping company begins paying a bonus for each order packed above a daily quota. Packers work without pausing, and orders per shift rise by 30%. Complaints about wrong and broken items triple."
+  stem: "Which process best accounts for this side effect?"
   options:
-    - {text: "Count just the orders that pass a quality check", correct: true}
-    - {text: "Retrain the packers on how to wrap fragile items", whyWrong: "They packed properly before the bonus, so skill is not what changed."}
-    - {text: "Pay the bonus monthly and no longer daily", whyWrong: "A later payment would still depend on speed alone."}
-    - {text: "Base the bonus on the whole team’s order count", whyWrong: "A group count adds peer pressure for speed and still ignores errors."}
-  rationale: "Reinforcement strengthens exactly what the criterion specifies. Adding quality to the criterion removes the payoff for careless speed."
+    - {text: "Positive reinforcement", correct: true}
+    - {text: "Ratio strain", whyWrong: "A requirement that is too high produces pausing and less work, and these packers are doing more."}
+    - {text: "Behavioral contrast", whyWrong: "Contrast appears in a second setting where nothing changed, and this is the setting with the bonus."}
+    - {text: "Generalized suppression", whyWrong: "That is the spread of punishment to acceptable behavior, and nothing here is punished."}
+  rationale: "Reinforcement strengthens whatever meets the criterion, and hasty packing meets this one best. Counting just the orders that pass a quality check would remove that payoff."
 - id: bcba-h4-q05
   level: apply
   vignette: "Apolline’s father works late and sees her mainly at dinner, where he carries out the time-outs in her plan, calmly and as written. Her hitting has decreased. She has also started leaving the room whenever he comes in."
@@ -82,11 +82,11 @@
   vignette: "On the first night of a bedtime plan, Marit’s calling out lasted longer than ever, and after 40 minutes she began throwing toys. Her parents, who had expected quick improvement, then let her into their bed. The next night she threw toys within five minutes."
   stem: "Which omission from the planning most likely led to this result?"
   options:
-    - {text: "Checking that parental contact was the reinforcer", whyWrong: "Escalation when contact was withheld suggests that the function was identified correctly."}
-    - {text: "Arranging for the plan to be used at nap time too", whyWrong: "That guards against contrast, and this problem arose at bedtime itself."}
-    - {text: "Warning that the behavior can return weeks later", whyWrong: "That concerns spontaneous recovery, and the behavior had not yet declined."}
-    - {text: "Preparing the parents for a temporary escalation", correct: true}
-  rationale: "Unprepared for a burst, the parents reinforced a more intense response. Caregivers need to know what may happen and have a response that they can carry out."
+    - {text: "Preparing the parents for behavioral contrast", whyWrong: "Contrast would be a rise in another setting, such as naps at day care, where nothing had changed."}
+    - {text: "Preparing the parents for reinforcer satiation", whyWrong: "Satiation would make their attention less valuable, and Marit worked harder than ever for it."}
+    - {text: "Preparing the parents for spontaneous recovery", whyWrong: "That is a return after the behavior has declined, and this was the first night."}
+    - {text: "Preparing the parents for an extinction burst", correct: true}
+  rationale: "Longer calling and a new response on the first night are typical as extinction begins. Parents who do not expect a burst tend to give in, which reinforces its worst form."
 - id: bcba-h4-q10
   level: apply
   stem: "A day program is about to stop reinforcing a client’s repeated demands for soda, which also occur at his residence. Which step best guards against behavioral contrast?"

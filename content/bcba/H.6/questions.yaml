@@ -75,11 +75,11 @@
   vignette: "Mr. Achterberg can explain each step of his son’s three-step prompting plan and is eager to use it. He mistimes the prompts at home. He makes the same errors in a calm role-play with the analyst."
   stem: "What is the best way to raise his integrity?"
   options:
-    - {text: "A clearer handout describing the steps", whyWrong: "He can already describe the steps."}
-    - {text: "A reward for each day of correct use", whyWrong: "An incentive cannot produce timing that he has not learned."}
-    - {text: "Coached practice until he is accurate", correct: true}
-    - {text: "Fewer distractions during the home routine", whyWrong: "The errors persist in a calm role-play."}
-  rationale: "Errors under ideal conditions indicate a skill deficit, which calls for modeling, rehearsal and feedback."
+    - {text: "A job aid that shows the timing", whyWrong: "A job aid helps with steps that are forgotten, and he can already state them all."}
+    - {text: "Weekly graphs of his timing errors", whyWrong: "Summary feedback suits someone who can do the steps but does not, and he has yet to do them correctly."}
+    - {text: "Behavioral skills training on the plan", correct: true}
+    - {text: "Self-monitoring of his timing at home", whyWrong: "Scoring himself would not teach a response that he cannot yet make, and self-reports tend to run high."}
+  rationale: "Errors in a calm role-play show a skill deficit. That calls for modeling, rehearsal and feedback to a criterion."
 - id: bcba-h6-q09
   level: analyze
   vignette: "One aide runs a resident’s attention schedule from midafternoon to bedtime. At 5 p.m. she also cooks for the house in a separate room. The graph shows her mean integrity over two weeks."
@@ -144,11 +144,11 @@
   figure: {type: line, alt: "Integrity is 45 to 55 percent in four sessions before feedback. With daily feedback it rises to 80 and 90, then stays at 95 to 100 for six sessions.", xLabel: "Sessions", yLabel: "Percent of steps correct", yMax: 100, panels: [{phases: [{label: "Baseline", values: [50, 45, 55, 50]}, {label: "Daily feedback", values: [80, 90, 100, 95, 100, 100, 95, 100]}]}]}
   stem: "What is the best next step?"
   options:
-    - {text: "End the checks and rely on client data", whyWrong: "Integrity often declines when feedback stops abruptly, and the client would bear the cost of finding out."}
-    - {text: "Move from daily to weekly checks in stages", correct: true}
-    - {text: "Continue daily checks until all are 100%", whyWrong: "Six sessions at 95% or above is stable enough for a low-risk plan."}
-    - {text: "Repeat the initial training as a booster", whyWrong: "There has been no decline for a booster to repair."}
-  rationale: "High, stable integrity with good outcomes supports thinning observation and feedback while continuing to sample."
+    - {text: "Hand the daily checklist over to her to self-score", whyWrong: "Self-reports usually overestimate integrity, so they cannot take the place of observation."}
+    - {text: "Start to watch her a little less often", correct: true}
+    - {text: "Stay with daily feedback until she holds 100%", whyWrong: "Six sessions at 95% to 100% are high and stable enough for a low-risk plan that is working."}
+    - {text: "Schedule a booster session to head off drift", whyWrong: "Retraining is for a missing skill. Drift is caught by continuing to sample her work."}
+  rationale: "High, stable integrity with good client progress supports thinning the checks gradually, without ending them."
 - id: bcba-h6-q16
   level: analyze
   vignette: "Three technicians teach Barnaby the same kind of targets, rotating across times of day. The analyst summarizes a month of data."

@@ -88,13 +88,13 @@
   rationale: "Supplying answers reinforced asking. Effective supervision also teaches the supervisee to analyze problems and decide."
 - id: bcba-i1-q10
   level: apply
-  stem: "Which outcome best shows that one BCBA’s supervision has benefited the profession beyond her own agency?"
+  stem: "A BCBA’s former trainees now lead teams at other agencies. Which finding shows most directly that one benefit of her supervision, high procedural integrity, has spread to those teams?"
   options:
-    - {text: "Her technicians earn the agency’s highest integrity scores", whyWrong: "That is a benefit to current staff and their clients."}
-    - {text: "Her clients’ families renew and recommend her agency’s services", whyWrong: "That mainly benefits the agency itself."}
-    - {text: "Her former trainees coach their staff well at other organizations", correct: true}
-    - {text: "Her records pass the board’s audit with no findings", whyWrong: "A clean audit shows her own compliance and nothing about wider effects."}
-  rationale: "Supervisees tend to supervise as they were supervised, which spreads good practice through the field."
+    - {text: "Their technicians report their own mistakes honestly", whyWrong: "That is integrity as an ethical principle. It does not show that plans are run as written."}
+    - {text: "Their technicians’ data match a second observer’s", whyWrong: "That is agreement about the client’s behavior, which can be high while a plan is run wrongly."}
+    - {text: "Their technicians give prompts after the planned delay", correct: true}
+    - {text: "Their technicians’ records pass every funder audit", whyWrong: "Sound paperwork benefits the organization, but it does not show what happens in a teaching trial."}
+  rationale: "Procedural integrity is running a plan as written. Trainees tend to supervise as they were supervised, so this benefit reaches clients whom she never meets."
 - id: bcba-i1-q11
   level: analyze
   vignette: "In January, an agency introduced structured supervision, raised wages by 15% and began guaranteeing weekly hours. Annual turnover fell from 62% to 35%. The director asks what the annual report can say about the supervision model."

@@ -82,11 +82,11 @@
   level: apply
   stem: "Which evaluation item is least open to rater bias?"
   options:
-    - {text: "Projects confidence and warmth when meeting with caregivers", whyWrong: "What reads as confident or warm varies with the rater’s culture."}
-    - {text: "Fits in well with the values of the clinical team", whyWrong: "Judgments of fit tend to reward similarity."}
-    - {text: "Shows leadership potential for her level", whyWrong: "Potential is a prediction, not something observed."}
-    - {text: "States the agenda in the first five minutes of a meeting", correct: true}
-  rationale: "An observable action with a clear criterion leaves little to the rater’s impressions."
+    - {text: "Shows warmth toward caregivers in at least 4 of 5 meetings", whyWrong: "The count is exact, but what passes for warmth varies with the rater and the culture."}
+    - {text: "Averages 4 out of 5 for team fit across three raters", whyWrong: "Averaging does not remove a preference for similar people that the raters share."}
+    - {text: "Responds professionally to 90% of corrections", whyWrong: "A percentage cannot mend “professionally,” which each rater defines differently."}
+    - {text: "Tells caregivers at the start what a meeting will cover", correct: true}
+  rationale: "An action that anyone could see or hear leaves little to impressions. Attaching a number to a judgment does not make it objective."
 - id: bcba-i3-q10
   level: analyze
   vignette: "A supervisor reviews last month’s observation time. Yusra was hired five weeks ago and has integrity scores near 70%. The other three technicians score above 90%, and each received more than the required supervision."

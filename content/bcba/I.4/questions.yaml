@@ -10,15 +10,15 @@
   rationale: "Goals rest on a baseline, and performance skills are best assessed by observing them."
 - id: bcba-i4-q02
   level: analyze
-  vignette: "Next week a technician starts with a client who runs toward traffic. The plan includes a blocking procedure, token delivery and daily graphing. The supervisor’s baseline probes of the technician are shown."
-  figure: {type: bar, alt: "Percent of steps correct: blocking 65, token delivery 70, graphing 30, session notes 50.", xLabel: "Skill", yLabel: "Percent of steps correct", yMax: 100, bars: [{label: "Blocking", value: 65}, {label: "Tokens", value: 70}, {label: "Graphing", value: 30}, {label: "Notes", value: 50}]}
+  vignette: "Next week a technician starts with a new client. His plan has mand training and tokens throughout each session, daily graphing, and blocking for pica, which occurs about twice a month. The supervisor’s baseline probes of the technician are shown. The criterion for each skill is 90%."
+  figure: {type: bar, alt: "Percent of steps correct: mand training 50, token delivery 60, graphing 30, blocking 75.", xLabel: "Skill", yLabel: "Percent of steps correct", yMax: 100, bars: [{label: "Mands", value: 50}, {label: "Tokens", value: 60}, {label: "Graphing", value: 30}, {label: "Blocking", value: 75}]}
   stem: "Which skill should be the first goal?"
   options:
     - {text: "Graphing", whyWrong: "It has the lowest score, but graphing errors can be fixed later with no injury."}
-    - {text: "Tokens", whyWrong: "It is closest to mastery, but a quick success matters less than safety."}
+    - {text: "Token delivery", whyWrong: "She will use it constantly, which puts it next in line after safety."}
     - {text: "Blocking", correct: true}
-    - {text: "Notes", whyWrong: "Notes matter for billing and communication, yet they pose no immediate danger."}
-  rationale: "Priority follows risk, not the lowest score. At 65%, the blocking procedure could fail when the client runs."
+    - {text: "Mand training", whyWrong: "Teaching requests matters greatly over time, but a missed step there injures nobody."}
+  rationale: "Safety comes before frequency of use and the size of the gap. Pica is eating inedible items, so one failed block could do serious harm, although this is her best score."
 - id: bcba-i4-q03
   level: analyze
   vignette: "A trainee rated her own skills, and her supervisor then scored the same skills by observation. The mastery criterion is 90%."
@@ -32,13 +32,13 @@
   rationale: "Observation shows one skill below criterion. Her ratings miss in both directions, so judging her own work is a second need."
 - id: bcba-i4-q04
   level: apply
-  stem: "Which supervision goal is written best?"
+  stem: "A trainee needs to learn intake interviewing. Which supervision goal is written best?"
   options:
-    - {text: "Given a reading list, develops a thorough understanding of interviewing by May", whyWrong: "Understanding is not observable, and no criterion is set."}
-    - {text: "Given a referral, completes 90% of interview steps with two families in a row", correct: true}
-    - {text: "Spends ten hours observing intake interviews with at least three analysts", whyWrong: "This describes an activity and says nothing about resulting skill."}
-    - {text: "Feels confident leading interviews, as shown by a self-rating of 4 out of 5", whyWrong: "Confidence can rise while performance stays poor."}
-  rationale: "A useful goal states the condition, an observable performance and a mastery criterion."
+    - {text: "Given a new family, builds strong rapport in 90% of interviews for two months", whyWrong: "It has a condition and a criterion, but “strong rapport” is not an observable behavior."}
+    - {text: "Given a referral, does each step on the interview checklist, twice in a row", correct: true}
+    - {text: "Given a schedule, observes ten intake interviews by three analysts before May 1", whyWrong: "This is a countable activity, and she could finish it without being able to interview."}
+    - {text: "Given a case study, scores 95% on a test of interview methods, twice in a row", whyWrong: "The form is right, but it measures what she can say about interviewing and not whether she can do it."}
+  rationale: "A goal names a condition, an observable performance of the skill itself and a mastery criterion."
 - id: bcba-i4-q05
   level: apply
   stem: "A supervisor needs to know whether a technician can carry out the response to a client’s rare but dangerous choking episodes. Which assessment method fits best?"

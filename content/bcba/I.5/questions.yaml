@@ -21,11 +21,11 @@
   level: apply
   stem: "A manager wants group home staff to “care more about residents’ engagement.” Which is the best pinpoint?"
   options:
-    - {text: "Shows real enthusiasm toward residents during leisure periods", whyWrong: "Observers could not agree on what counts as real enthusiasm."}
-    - {text: "Refrains from sitting in the staff office during leisure time", whyWrong: "A person could meet this while doing nothing for the residents."}
-    - {text: "Understands why engagement matters for quality of life", whyWrong: "Understanding is not an observable performance."}
-    - {text: "Offers each resident a choice of activity every half hour", correct: true}
-  rationale: "A pinpoint is an active, observable, measurable behavior under the performer’s control."
+    - {text: "Shows enthusiasm toward residents in 80% of leisure periods", whyWrong: "The percentage is attached to a label that observers would judge differently."}
+    - {text: "Takes no personal calls during the two daily leisure periods", whyWrong: "This names something not to do, and staff could meet it while ignoring the residents."}
+    - {text: "Recognizes within two minutes that a resident has lost interest", whyWrong: "Recognizing cannot be seen, however exact the time limit."}
+    - {text: "Holds out two leisure activities for an idle resident to pick from", correct: true}
+  rationale: "A pinpoint is an observable behavior or result that the performer controls. A number does not turn a label into one."
 - id: bcba-i5-q04
   level: analyze
   vignette: "A supervisor gave clinic staff a checklist that spelled out their closing duties. Nothing else changed. The graph shows the duties completed each day."
@@ -130,11 +130,11 @@
   level: apply
   stem: "Technicians perform a 12-step equipment check correctly in training. The check is needed about once every two months, and on the job they leave out a different step each time. What is the most efficient support?"
   options:
-    - {text: "A list of the steps on the equipment", correct: true}
-    - {text: "A weekly refresher with rehearsal", whyWrong: "It might work, but at far greater cost than a prompt."}
-    - {text: "A bonus for each error-free check", whyWrong: "Incentives do not help people to recall a rarely used sequence."}
-    - {text: "A graph of errors in the break room", whyWrong: "Delayed feedback gives no cue at the moment a step is due."}
-  rationale: "A job aid suits long, infrequent tasks that people can do but do not remember."
+    - {text: "A job aid", correct: true}
+    - {text: "Booster training", whyWrong: "They performed correctly in training, and a refresher would fade again over two months without use."}
+    - {text: "Goal setting", whyWrong: "A target gives them no cue for the next step while they are doing the check."}
+    - {text: "Graphic feedback", whyWrong: "It would arrive after the errors, with two months to wait for the next try."}
+  rationale: "They have the skill but forget parts of a long, rare task. A prompt placed where the work happens, such as a checklist on the equipment, costs least."
 - id: bcba-i5-q15
   level: analyze
   vignette: "In role-play, a trainer always acted as a learner who answered correctly, and the technician reached 100%. With her client, she is accurate after correct answers but freezes when he makes an error or does not respond."
@@ -208,8 +208,8 @@
   level: apply
   stem: "A team averages 60% on-time session starts. Which arrangement is most likely to improve this?"
   options:
-    - {text: "A goal of 100% with a review at year’s end", whyWrong: "The goal is remote from baseline, and the feedback is far too late."}
-    - {text: "A goal of 75% with a graph updated daily", correct: true}
-    - {text: "A request to do better, with a graph updated daily", whyWrong: "The feedback is frequent, but there is no specific level to aim for."}
-    - {text: "A goal of 75% announced in a staff memo", whyWrong: "The goal is sound, but staff cannot see how they are doing."}
-  rationale: "Specific, attainable goals work best in combination with frequent feedback."
+    - {text: "A goal of 90%, with a large team bonus at year’s end", whyWrong: "The jump is steep, and a delayed, uncertain consequence has little hold on today’s start time."}
+    - {text: "A goal of 70%, with a team graph posted each day", correct: true}
+    - {text: "A goal of 80%, with a monthly award for the most punctual", whyWrong: "One person wins, so most improvement goes unreinforced."}
+    - {text: "A goal of 75%, with a standing Friday lunch as thanks", whyWrong: "A lunch that comes whatever the team does is kind, but it is not contingent."}
+  rationale: "Goals work best when they are specific, attainable and paired with frequent feedback. Rewards add little if they are remote, scarce or noncontingent."

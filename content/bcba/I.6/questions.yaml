@@ -12,11 +12,11 @@
   level: apply
   stem: "A technician rarely runs a client’s error correction procedure. What is the quickest way to tell a skill deficit from a performance deficit?"
   options:
-    - {text: "Check that she attended the training", whyWrong: "Attendance does not show that she acquired the skill."}
-    - {text: "Ask her how confident she feels", whyWrong: "Confidence and ability often diverge."}
-    - {text: "Ask her to demonstrate it", correct: true}
-    - {text: "Count her omissions for a week", whyWrong: "A count shows the size of the problem but not its cause."}
-  rationale: "If she performs it correctly on request, the skill is present and the cause lies in the work environment."
+    - {text: "Ask her to talk through the steps", whyWrong: "Describing and doing are separate skills, so a good answer would not settle it."}
+    - {text: "Watch a typical session unannounced", whyWrong: "That would confirm that she skips it, but not whether she could do it."}
+    - {text: "Have her try it once in a quiet office", correct: true}
+    - {text: "Look up her scores from initial training", whyWrong: "A training record does not show what she can do now."}
+  rationale: "The question is whether she can do it under ideal conditions. If she can, the cause lies in the workplace and not in her skill."
 - id: bcba-i6-q03
   level: analyze
   vignette: "A BCBA completes the PDC-HS for an aide who seldom records data during recess. The graph shows the share of items in each domain that indicated a problem."
@@ -124,21 +124,21 @@
   vignette: "Staff at a group home once recorded sleep data every night. They still can, the forms are at hand and a reminder is posted. The completed sheets go into a box that nobody has opened in months, and recording has dwindled."
   stem: "Which intervention best matches the cause?"
   options:
-    - {text: "Moving the reminder and printing it in a brighter color", whyWrong: "A prompt is already present; the behavior has no effect on anything."}
-    - {text: "Reviewing the definitions and practicing with the form", whyWrong: "The skill is still in their repertoire."}
-    - {text: "Replacing the paper forms with a tablet application", whyWrong: "A new format would send data into the same silence."}
-    - {text: "Showing staff each week how their data guide decisions", correct: true}
-  rationale: "Recording has been on extinction. Making its results visible supplies a consequence."
+    - {text: "Task clarification on when each entry is due", whyWrong: "They once recorded every night and have a reminder, so they know what is expected."}
+    - {text: "Behavioral skills training as a refresher", whyWrong: "They can still do it, so there is no skill to rebuild."}
+    - {text: "Lower response effort through a shorter form", whyWrong: "The same form was completed nightly before, so its effort is not what changed."}
+    - {text: "Graphic feedback at the weekly meeting", correct: true}
+  rationale: "Skill, materials and a prompt are all present, but recording no longer has any visible effect. Feedback supplies the missing consequence."
 - id: bcba-i6-q14
   level: analyze
   vignette: "A PDC-HS for a new technician’s poor use of a speech device flags two domains equally. She cannot locate vocabulary on the device when asked to, and nobody observes or comments on her use of it."
   stem: "Which step should come first?"
   options:
-    - {text: "Practice with the device until she is proficient", correct: true}
-    - {text: "Weekly graphs of how often she uses the device", whyWrong: "Feedback on frequency cannot help while she is unable to do the task."}
-    - {text: "A reward for each session in which she uses it", whyWrong: "An incentive does not create a missing skill."}
-    - {text: "A second checklist interview to break the tie", whyWrong: "Both findings can be true, and logic already gives the order."}
-  rationale: "When a skill deficit and a lack of consequences coexist, establish the skill and then support it."
+    - {text: "Behavioral skills training", correct: true}
+    - {text: "Supportive performance feedback", whyWrong: "It matches the second domain, but comments on her sessions cannot maintain a skill that she does not have yet."}
+    - {text: "Task clarification", whyWrong: "Spelling out when to use the device would not help her find the words on it."}
+    - {text: "Regular supervisor monitoring", whyWrong: "It is missing too, but being watched will not make the task possible."}
+  rationale: "The two domains are training and consequences. When several are flagged, begin with the one that makes the task possible."
 - id: bcba-i6-q15
   level: analyze
   vignette: "From a manager’s answers to the PDC-HS interview questions, and nothing else, a BCBA concluded that aides skipped a walking program for lack of feedback. Four weeks of feedback, delivered as planned, have changed nothing."
