@@ -4,6 +4,7 @@ import { applyGrade, NEW_SCHEDULE } from '../review/sm2';
 import type { LocalDate } from '../time/dates';
 import type { ItemRef } from '../wire/fields';
 import type { LogRecord, RecordOf } from '../wire/records';
+import { usesQuota } from './post';
 
 /** A counted answer. One from a mock has the mock's id as its own. */
 export type Answer = Pick<
@@ -50,12 +51,13 @@ export function copyHistory(history: Partial<History> = {}): History {
   };
 }
 
-/** Answers arrive in any order, and a mock that is scored again replaces its own. */
+/** Answers arrive in any order. Those of a mock or a quiz bear its id, and replace their own. */
 function addAnswer({ answers }: History, answer: Answer): void {
-  const list = answers.get(answer.questionId)?.filter(other => other.id !== answer.id) ?? [];
-  const isLate = answer.at < (list.at(-1)?.at ?? 0);
-  list.push(answer);
-  if (isLate) list.sort((a, b) => a.at - b.at);
+  const { id, at, source } = answer;
+  const all = answers.get(answer.questionId) ?? [];
+  const others = usesQuota(source) ? all : all.filter(other => other.id !== id);
+  const list = [...others, answer];
+  if (at < (others.at(-1)?.at ?? 0)) list.sort((a, b) => a.at - b.at);
   answers.set(answer.questionId, list);
 }
 

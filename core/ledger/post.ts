@@ -135,7 +135,7 @@ export function post(books: Books, record: LogRecord): void {
     }
     case 'mockStep': {
       const mock = mocks.get(record.mockId);
-      if (mock) mocks.set(mock.id, { ...mock, steps: mock.steps.concat(record) });
+      if (mock) mocks.set(mock.id, { ...mock, steps: [...mock.steps, record] });
       return;
     }
     case 'mockResult':

@@ -1,8 +1,9 @@
 import { countBy, sumBy } from 'es-toolkit';
 import type { Task } from '../content/schema';
+import type { Answer } from '../ledger/history';
 import type { StudyDay } from '../study/studyDay';
 import { daysBetween, type LocalDate } from '../time/dates';
-import { drifted, logistic, logOddsOf, observed, priorBelief, varianceOf } from './belief';
+import { drift, logistic, logOddsOf, observe, priorBelief, varianceOf } from './belief';
 import { MIN_ATTEMPTS } from './mastery';
 
 /** The weighted score to expect on questions never seen, with its 90% range, from 0 to 100. */
@@ -30,12 +31,12 @@ const DEVIATIONS_FOR_90 = 1.645;
 const LATEST_WEIGHED = 500;
 
 function firstAttemptsOf({ ledger, catalog }: StudyDay) {
-  return [...ledger.answers]
-    .flatMap(([questionId, [answer]]) => {
-      const task = catalog.task(catalog.question(questionId)?.taskId ?? '');
-      return task && answer ? { task, answer } : [];
-    })
-    .sort((a, b) => a.answer.at - b.answer.at);
+  const attempts: { task: Task; answer: Answer }[] = [];
+  ledger.answers.forEach((answers, questionId) => {
+    const task = catalog.task(catalog.question(questionId)?.taskId ?? '');
+    if (task && answers[0]) attempts.push({ task, answer: answers[0] });
+  });
+  return attempts.sort((a, b) => a.answer.at - b.answer.at);
 }
 
 /** Follows the learner's level, rate of learning and domains through their first attempts. */
@@ -50,12 +51,13 @@ export function onNewQuestions(day: StudyDay): NewQuestionEstimate | null {
     practiced[id] ?? 0,
     ...catalog.domains.map(domain => Number(domain.id === domainId)),
   ];
-  let belief = priorBelief([LEVEL, GAIN, ...catalog.domains.map(() => DOMAIN)]);
+  const belief = priorBelief([LEVEL, GAIN, ...catalog.domains.map(() => DOMAIN)]);
   let lastDate: LocalDate | undefined;
   const driftUntil = (date: LocalDate) =>
     DRIFT.anAnswer + DRIFT.aDay * Math.max(0, daysBetween(lastDate ?? date, date));
   for (const { task, answer } of attempts.slice(-LATEST_WEIGHED)) {
-    belief = observed(drifted(belief, driftUntil(answer.date)), featuresOf(task), answer.correct);
+    drift(belief, driftUntil(answer.date));
+    observe(belief, featuresOf(task), answer.correct);
     practiced[task.id] = (practiced[task.id] ?? 0) + 1;
     lastDate = answer.date;
   }
