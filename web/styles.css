@@ -39,6 +39,15 @@ body {
   flex-direction: column;
 }
 
+[data-pressable] {
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+:root [data-pressable]:active {
+  opacity: 0.7;
+}
+
 /* A switch's own input is invisible, so its track shows the ring. */
 :root :focus-visible,
 div:has(> [role='switch']:focus-visible) {

@@ -1,2 +1,0 @@
-/** Phones press a focused control themselves. */
-export const pressOnSpace = (_press: () => void) => ({});
