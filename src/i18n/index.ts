@@ -15,3 +15,8 @@ void i18next.use(initReactI18next).init({
   // React escapes what it renders.
   interpolation: { escapeValue: false },
 });
+
+// Starting Intl.NumberFormat takes a twentieth of an open, and our counts need only their commas.
+i18next.services.formatter?.add('number', (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ','),
+);

@@ -1,11 +1,7 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-
-interface GradientProps {
-  stops: readonly { offset: number; color: string }[];
-  diagonal?: boolean;
-}
+import type { GradientProps } from './GradientProps';
 
 /** Fills its parent, behind the siblings that follow it. */
 export const Gradient = memo(function Gradient({ stops, diagonal }: GradientProps) {

@@ -1,0 +1,4 @@
+export interface GradientProps {
+  stops: readonly { offset: number; color: string }[];
+  diagonal?: boolean;
+}
