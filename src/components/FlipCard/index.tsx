@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { announce } from '../../hooks/announce';
@@ -8,9 +8,9 @@ import { radius, space } from '../../theme';
 import { Badge } from '../Badge';
 import { Card, CreamCard } from '../Card';
 import { Icon } from '../Icon';
+import { Offstage } from '../Offstage';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { Swipeable, type Swipes } from './Swipeable';
 
 interface FlipCardProps {
@@ -24,13 +24,23 @@ interface FlipCardProps {
 
 /** Grows to fill its page. Import it only from screens that load lazily. */
 export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps) {
+  const { t } = useTranslation();
+  const hadSpareTime = useDeferredValue(back, '') === back;
+  const rotateY = useEntrance(flipped).interpolate({
+    inputRange: [0, 1],
+    outputRange: ['-80deg', '0deg'],
+  });
+  useEffect(() => {
+    if (flipped) announce(t('flashcard.announceAnswer', { answer: back }));
+  }, [flipped, back, t]);
   return (
-    <Swipeable swipes={swipes}>
-      {wasDragged => (
-        <Touchable guarded onPress={() => wasDragged() || onFlip()} style={styles.card}>
-          {flipped ? <Back front={front} back={back} /> : <Front front={front} />}
-        </Touchable>
-      )}
+    <Swipeable swipes={swipes} onTap={onFlip}>
+      {!flipped && <Front front={front} />}
+      <Offstage hidden={!flipped} style={styles.card}>
+        <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
+          {(flipped || hadSpareTime) && <Back front={front} back={back} />}
+        </Animated.View>
+      </Offstage>
     </Swipeable>
   );
 }
@@ -57,27 +67,18 @@ const Front = memo(function Front({ front }: Pick<FlipCardProps, 'front'>) {
 
 const Back = memo(function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
   const { t } = useTranslation();
-  const rotateY = useEntrance().interpolate({
-    inputRange: [0, 1],
-    outputRange: ['-80deg', '0deg'],
-  });
-  useEffect(() => {
-    announce(t('flashcard.announceAnswer', { answer: back }));
-  }, [back, t]);
   return (
-    <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
-      <CreamCard style={styles.face}>
-        <Badge label={t('flashcard.answer')} tone="main" />
-        <Stack gap="md" justify="center" style={[styles.words, styles.answer]}>
-          <Text color="secondary" center>
-            {front}
-          </Text>
-          <Text variant="title" center>
-            {back}
-          </Text>
-        </Stack>
-      </CreamCard>
-    </Animated.View>
+    <CreamCard style={styles.face}>
+      <Badge label={t('flashcard.answer')} tone="main" />
+      <Stack gap="md" justify="center" style={[styles.words, styles.answer]}>
+        <Text color="secondary" center>
+          {front}
+        </Text>
+        <Text variant="title" center>
+          {back}
+        </Text>
+      </Stack>
+    </CreamCard>
   );
 });
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '../../theme';
 import { SearchField, type SearchFieldProps } from '../SearchField';
+import { steadyFrame } from '../steadyFrame';
 import { Text } from '../Text';
 import { BackButton } from './BackButton';
 
@@ -20,7 +21,9 @@ interface HeaderProps extends PropsWithChildren {
 }
 
 /** The band at the top of a page. Children, such as a progress bar, sit under the title. */
-export function Header({
+export const Header = steadyFrame(['title', 'left', 'right', 'children'], Band);
+
+function Band({
   title,
   subtitle,
   parent,

@@ -1,11 +1,16 @@
-import { createContext, useCallback, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../theme';
 
 export interface ScrollOptions {
-  /** The page returns to its top when this changes. */
-  scrollKey?: string | number;
   onRefresh?: () => void;
   refreshing?: boolean;
 }
@@ -13,11 +18,16 @@ export interface ScrollOptions {
 /** What stays in sight above a view that is scrolled to, so that the reader keeps their place. */
 const LEAD_IN = 88;
 
-/** Scrolls the page around a view to bring it into sight. */
-export const ScrollToContext = createContext<((view: View) => void) | undefined>(undefined);
+/** Brings a view of the page into sight or, with none, the page's top. */
+export const ScrollToContext = createContext<((view?: View) => void) | undefined>(undefined);
+
+export function ScrollToTop() {
+  const scrollTo = useContext(ScrollToContext);
+  useLayoutEffect(() => void scrollTo?.(), [scrollTo]);
+  return null;
+}
 
 export function PageScroll({
-  scrollKey,
   onRefresh,
   refreshing = false,
   style,
@@ -27,11 +37,8 @@ export function PageScroll({
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
-  useLayoutEffect(() => {
-    if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollKey]);
-
-  const scrollTo = useCallback((view: View) => {
+  const scrollTo = useCallback((view?: View) => {
+    if (!view) return scroller.current?.scrollTo({ y: 0, animated: false });
     if (!content.current) return;
     view.measureLayout(content.current, (_left, top) =>
       scroller.current?.scrollTo({

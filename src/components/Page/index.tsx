@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes, space, themedStyles, useTheme } from '../../theme';
 import { Gradient } from '../Gradient';
 import { KeyboardAvoider } from '../Keyboard';
-import { PageScroll, type ScrollOptions } from './PageScroll';
+import { steadyFrame } from '../steadyFrame';
+import { PageScroll, ScrollToTop, type ScrollOptions } from './PageScroll';
 import { usePageColumn, type ColumnOptions } from './usePageColumn';
 
 interface PageProps extends ColumnOptions, ScrollOptions {
@@ -14,6 +15,8 @@ interface PageProps extends ColumnOptions, ScrollOptions {
   actions?: ReactNode;
   /** `fixed` does not scroll. `list` is bare, for a list that takes `usePageColumn`. */
   body?: 'scroll' | 'fixed' | 'list';
+  /** The page returns to its top when this changes. */
+  scrollKey?: string | number;
   children: ReactNode;
 }
 
@@ -23,15 +26,18 @@ const WASH = [
   { offset: 1, color: palettes.light.page },
 ];
 
-export function Page({
-  header,
-  actions,
-  body = 'scroll',
-  tabs,
-  broad,
-  children,
-  ...scroll
-}: PageProps) {
+export function Page({ scrollKey, children, ...frame }: PageProps) {
+  return (
+    <SteadyFrame {...frame}>
+      {children}
+      {scrollKey !== undefined && <ScrollToTop key={`top/${scrollKey}`} />}
+    </SteadyFrame>
+  );
+}
+
+const SteadyFrame = steadyFrame(['header', 'actions', 'children'], Frame);
+
+function Frame({ header, actions, body = 'scroll', tabs, broad, children, ...scroll }: PageProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { top, left, right } = useSafeAreaInsets();

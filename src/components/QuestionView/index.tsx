@@ -1,20 +1,11 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { Option, Question } from '../../../core/content/schema';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { FigureView } from '../FigureView';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
 import { letterAt } from './letters';
 import { OpenOption } from './OpenOption';
+import { Prompt } from './Prompt';
 import { RevealedOption } from './RevealedOption';
 import { Verdict } from './Verdict';
 
@@ -50,27 +41,14 @@ export function QuestionView({
   const explained = useDeferredValue(revealed) && revealed;
 
   // One handler for good, so that an answer redraws only the option chosen.
-  const latestChoose = useRef(onChoose);
-  useLayoutEffect(() => {
-    latestChoose.current = revealed ? undefined : onChoose;
-  });
-  const choose = useCallback((optionId: string) => latestChoose.current?.(optionId), []);
+  const choose = useLatestCallback((optionId: string) => revealed || onChoose?.(optionId));
 
   const lettered = options.map((option, position) => ({ ...option, letter: letterAt(position) }));
   const outcome = chosenId === question.correctId ? 'right' : 'wrong';
 
   return (
     <Stack gap="md">
-      {!!question.vignette && (
-        <Card>
-          <Badge label={t('question.scenario')} tone="gold" />
-          <Text>{question.vignette}</Text>
-        </Card>
-      )}
-      {question.figure && <FigureView key={question.id} figure={question.figure} />}
-      <Text variant="section" weight="semiBold" heading={2}>
-        {question.stem}
-      </Text>
+      <Prompt question={question} />
       {revealed && (
         <Verdict
           outcome={chosenId ? outcome : 'unanswered'}
@@ -102,7 +80,7 @@ export function QuestionView({
               id={id}
               letter={letter}
               text={text}
-              chosen={id === chosenId}
+              chosen={!revealed && id === chosenId}
               struck={struckIds.includes(id)}
               onChoose={choose}
               onStrike={onStrike}

@@ -1,10 +1,10 @@
 import { omit, xor } from 'es-toolkit';
 import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { MockItem } from '../../../../core/mocks/items';
 import { optionOrder } from '../../../../core/study/practice';
 import { NeedsConnection } from '../../../components/EmptyState';
+import { Offstage } from '../../../components/Offstage';
 import { QuestionView } from '../../../components/QuestionView';
 import { letterAt, optionShortcuts } from '../../../components/QuestionView/letters';
 import { announce } from '../../../hooks/announce';
@@ -54,7 +54,7 @@ export function MockQuestion({ mockId, item, hidden, calculating, takeStep }: Mo
   useShortcuts(calculating ? omit(keys, OPTION_DIGITS) : keys);
 
   return (
-    <View style={hidden && styles.hidden}>
+    <Offstage hidden={hidden}>
       {question ? (
         <SteadyQuestionView
           question={question}
@@ -70,8 +70,6 @@ export function MockQuestion({ mockId, item, hidden, calculating, takeStep }: Mo
           message={t('mocks.questionPending.message')}
         />
       )}
-    </View>
+    </Offstage>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { memo, useLayoutEffect, useRef, type RefObject } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -12,34 +12,25 @@ import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { space } from '../../../theme';
 
-interface Place {
+interface RunnerBarProps {
   first: boolean;
   last: boolean;
   flagged: boolean;
-}
-
-interface Handlers {
   onPrevious: () => void;
   onFlag: () => void;
   onGrid: () => void;
   onNext: () => void;
 }
 
-/** The handlers change with each question, but the bar rarely does, so they reach it by ref. */
-export function RunnerBar({ first, last, flagged, ...latest }: Place & Handlers) {
-  const handlers = useRef(latest);
-  useLayoutEffect(() => {
-    handlers.current = latest;
-  });
-  return <Bar first={first} last={last} flagged={flagged} handlers={handlers} />;
-}
-
-const Bar = memo(function Bar({
+export const RunnerBar = memo(function RunnerBar({
   first,
   last,
   flagged,
-  handlers,
-}: Place & { handlers: RefObject<Handlers> }) {
+  onPrevious,
+  onFlag,
+  onGrid,
+  onNext,
+}: RunnerBarProps) {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
@@ -47,7 +38,7 @@ const Bar = memo(function Bar({
         icon={ArrowLeft}
         label={t('mocks.runner.previous')}
         disabled={first}
-        onPress={() => handlers.current.onPrevious()}
+        onPress={onPrevious}
       />
       <Tool
         icon={Flag}
@@ -55,17 +46,13 @@ const Bar = memo(function Bar({
         role="checkbox"
         aria-checked={flagged}
         lit={flagged}
-        onPress={() => handlers.current.onFlag()}
+        onPress={onFlag}
       />
-      <Tool
-        icon={LayoutGrid}
-        label={t('mocks.runner.questions')}
-        onPress={() => handlers.current.onGrid()}
-      />
+      <Tool icon={LayoutGrid} label={t('mocks.runner.questions')} onPress={onGrid} />
       <Button
         guarded
         label={t(last ? 'mocks.runner.finish' : 'mocks.runner.next')}
-        onPress={() => handlers.current.onNext()}
+        onPress={onNext}
         style={styles.next}
       />
     </Row>

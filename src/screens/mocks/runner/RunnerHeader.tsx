@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deadlineOf, type Mock } from '../../../../core/mocks/mock';
 import { Header } from '../../../components/Header';
-import { BackButton } from '../../../components/Header/BackButton';
 import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/Progress';
 import { Text } from '../../../components/Text';
@@ -17,9 +16,6 @@ interface RunnerHeaderProps {
   onCalculator: () => void;
 }
 
-/** One element for good, so that React skips it on each new question. */
-const BACK = <BackButton parent="/exams" />;
-
 export function RunnerHeader({
   mock,
   number,
@@ -31,7 +27,7 @@ export function RunnerHeader({
   const total = mock.questionIds.length;
   return (
     <Header
-      left={BACK}
+      parent="/exams"
       title={
         <View style={styles.title}>
           <MockTimer mockId={mock.id} deadline={deadlineOf(mock)} />

@@ -1,15 +1,15 @@
 import { uniq } from 'es-toolkit';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { mockItems, resumeNumber } from '../../../../core/mocks/items';
 import type { Mock } from '../../../../core/mocks/mock';
 import { Page } from '../../../components/Page';
-import { Text } from '../../../components/Text';
+import { Stack } from '../../../components/Stack';
 import { announce } from '../../../hooks/announce';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { finishMock } from '../../../store/study';
-import { useLayout } from '../../../theme';
+import { KeyHint } from '../../study/run/KeyHint';
 import { Calculator } from './Calculator';
 import { MockQuestion } from './MockQuestion';
 import { QuestionGrid } from './QuestionGrid';
@@ -20,7 +20,6 @@ import { useStepTaker } from './useStepTaker';
 
 export function Sitting({ mock }: { mock: Mock }) {
   const { t } = useTranslation();
-  const { wide } = useLayout();
   const [number, setNumber] = useState(() => resumeNumber(mock));
   const [overlay, setOverlay] = useState<'grid' | 'submit' | null>(null);
   const [calculating, setCalculating] = useState(false);
@@ -42,11 +41,12 @@ export function Sitting({ mock }: { mock: Mock }) {
     announce(t('mocks.runner.title', { number: wanted, total }));
   };
   const askToSubmit = () => setOverlay('submit');
-  const showGrid = () => setOverlay('grid');
   const closeOverlay = () => setOverlay(null);
-  const previous = () => goTo(number - 1);
-  const next = number === total ? askToSubmit : () => goTo(number + 1);
-  const toggleFlag = () => takeStep({ questionId, flagged: !flagged });
+  // The same handlers for good, so that a new question does not redraw the bar.
+  const showGrid = useCallback(() => setOverlay('grid'), []);
+  const previous = useLatestCallback(() => goTo(number - 1));
+  const next = useLatestCallback(number === total ? askToSubmit : () => goTo(number + 1));
+  const toggleFlag = useLatestCallback(() => takeStep({ questionId, flagged: !flagged }));
   const toggleCalculator = useCallback(() => setCalculating(shown => !shown), []);
 
   useShortcuts(
@@ -91,21 +91,19 @@ export function Sitting({ mock }: { mock: Mock }) {
         </>
       }
     >
-      {uniq([item, upcoming]).map(each => (
-        <MockQuestion
-          key={each.questionId}
-          mockId={mock.id}
-          item={each}
-          hidden={each !== item}
-          calculating={calculating}
-          takeStep={takeStep}
-        />
-      ))}
-      {wide && Platform.OS === 'web' && (
-        <Text variant="caption" color="secondary" center>
-          {t('mocks.runner.keys')}
-        </Text>
-      )}
+      <Stack>
+        {uniq([item, upcoming]).map(each => (
+          <MockQuestion
+            key={each.questionId}
+            mockId={mock.id}
+            item={each}
+            hidden={each !== item}
+            calculating={calculating}
+            takeStep={takeStep}
+          />
+        ))}
+      </Stack>
+      <KeyHint hint={t('mocks.runner.keys')} />
       {overlay === 'grid' && (
         <QuestionGrid
           items={items}

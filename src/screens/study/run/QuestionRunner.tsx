@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { optionOrder } from '../../../../core/study/practice';
 import { Button } from '../../../components/Button';
@@ -29,7 +29,7 @@ export function QuestionRunner({
   const { item, optionSeed, chosenId } = step;
   // An editor may correct the key while the question is on screen.
   const question = useCourse().catalog.question(item.id) ?? item;
-  const options = optionOrder(question, optionSeed);
+  const options = useMemo(() => optionOrder(question, optionSeed), [question, optionSeed]);
   const revealed = chosenId !== undefined;
   const offersNext = useDeferredValue(revealed) && revealed;
 
