@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-import { registerSW } from 'virtual:pwa-register';
 import { MINUTE } from '../core/time/dates';
 import { useSession } from '../src/store/session';
 
@@ -14,9 +12,8 @@ function reloadIntoNewVersion(): void {
   location.reload();
 }
 
-/** Caches the app for offline use. An open tab keeps its version until it needs a file of the next. */
+/** The service worker caches the app. An open tab keeps its version until it needs a file of the next. */
 export function keepShellOffline(): void {
-  registerSW({ onNeedReload: noop });
   window.addEventListener('vite:preloadError', reloadIntoNewVersion);
 
   // Otherwise a browser that is short of space may evict the outbox.

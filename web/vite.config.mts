@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { classicScripts } from './classicScripts.mts';
 import { zonesOfOurTime } from './zonesOfOurTime.mts';
 
 const SOURCES = ['.tsx', '.ts', '.mjs', '.js'];
@@ -29,7 +30,7 @@ const BAND = '#FFF176';
 const installable = () =>
   VitePWA({
     registerType: 'autoUpdate',
-    injectRegister: false,
+    injectRegister: 'script-defer',
     manifest: {
       name: 'Celerate',
       short_name: 'Celerate',
@@ -53,7 +54,7 @@ const installable = () =>
 export default defineConfig(({ mode }) =>
   mergeConfig(baseConfig(mode), {
     root: fileURLToPath(new URL('.', import.meta.url)),
-    plugins: [zonesOfOurTime(), installable()],
+    plugins: [zonesOfOurTime(), classicScripts(), installable()],
     build: { outDir: '../dist/web' },
   }),
 );

@@ -147,7 +147,7 @@ test('`npm run build && npm start` serves the same first day, safely and with no
       'referrer-policy': 'no-referrer',
       'x-content-type-options': 'nosniff',
     });
-    const script = await get(/src="(.+?)"/.exec(await shell.text())[1]);
+    const script = await get(/src="([^"]+index[^"]+)"/.exec(await shell.text())[1]);
     expect([script.headers.get('cache-control'), script.headers.get('content-encoding')]).toEqual([
       'public, max-age=31536000, immutable',
       'gzip',

@@ -178,7 +178,7 @@ test.describe('with the shell cached', () => {
         );
       }
     }
-    const version = on => on.locator('script[src]').first().getAttribute('src');
+    const version = on => on.locator('script[src*=index]').getAttribute('src');
 
     try {
       await server.call('POST /auth/magic-link', { email: (await server.learner()).email });
