@@ -1,8 +1,9 @@
 import { Box, Card, Stack, Tab, Tabs } from '@mui/material';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Form, useTranslate } from 'react-admin';
+import { useTranslate } from 'react-admin';
 import { Page } from '../components/Page';
 import { History } from './History';
+import { RecordForm } from './RecordForm';
 import { SaveBar } from './SaveBar';
 import type { SaveTarget, Versioned } from './useSave';
 
@@ -17,7 +18,7 @@ interface EditorPageProps<Saved> extends SaveTarget<Saved> {
   children: ReactNode;
 }
 
-/** Fields, their save bar and their history. Each save starts the form afresh from what was saved. */
+/** Fields, their save bar and their history. */
 export function EditorPage<Saved extends Versioned>({
   heading,
   asides,
@@ -34,13 +35,7 @@ export function EditorPage<Saved extends Versioned>({
   const [shownName, aside] = tabs[shown] ?? [];
 
   return (
-    <Form
-      key={record.version}
-      record={record}
-      warnWhenUnsavedChanges
-      disableInvalidFormNotification
-      noValidate
-    >
+    <RecordForm key={record.id} record={record}>
       <Page {...heading}>
         <Box sx={{ display: 'grid', gridTemplateColumns: COLUMNS, gap: 2, alignItems: 'start' }}>
           <Stack sx={{ gap: 2, '& :is(input, textarea)': { scrollMarginBlock: 200 } }}>
@@ -77,6 +72,6 @@ export function EditorPage<Saved extends Versioned>({
           </Card>
         </Box>
       </Page>
-    </Form>
+    </RecordForm>
   );
 }

@@ -5,7 +5,6 @@ import type { ItemProblem } from '../../core/content/itemChecks';
 import { shadow } from '../../src/theme';
 import { ConflictDialog } from './ConflictDialog';
 import { useFieldName } from './useFieldName';
-import { useHasUnsavedChanges } from './useHasUnsavedChanges';
 import { useSave, type SaveTarget, type Versioned } from './useSave';
 
 /** The form keeps its errors in a tree shaped like its values. */
@@ -21,11 +20,12 @@ export function SaveBar<Saved extends Versioned>({
 }: SaveTarget<Saved> & { draftable?: boolean }) {
   const t = useTranslate();
   const nameOf = useFieldName();
-  const unsaved = useHasUnsavedChanges();
   const {
     errors: { root: failure, ...fieldErrors },
+    dirtyFields,
     isSubmitting,
   } = useFormState();
+  const unsaved = Object.keys(dirtyFields).length > 0;
   const { save, conflict } = useSave(target);
   const problems = problemsIn(fieldErrors);
   const [first] = problems;

@@ -1,11 +1,13 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import { useState } from 'react';
 import { useNotify, useRefresh } from 'react-admin';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, type FieldValues } from 'react-hook-form';
 import type { ItemProblem } from '../../core/content/itemChecks';
+import { changedFields } from '../../core/editing/differences';
 import { isRefusal } from '../../core/refusal';
 import type { SaveAction } from '../../core/wire/admin';
 import { call, saveRecord } from '../services/api';
+import { useApplyChanges } from './useApplyChanges';
 
 export interface Versioned {
   id?: string;
@@ -16,16 +18,19 @@ export interface Versioned {
 export interface SaveTarget<Saved> {
   path: string;
   record: Versioned;
-  onSaved(saved: Saved): void;
+  /** `typedOn` says that the form already holds newer typing. */
+  onSaved(saved: Saved, typedOn: boolean): void;
 }
 
-/** Saves the form. Whatever goes wrong, the typing stays as it is. */
+/** Saves the form. Typing outlasts a failed save, and so does what is typed during a good one. */
 export function useSave<Saved extends Versioned>({ path, record, onSaved }: SaveTarget<Saved>) {
-  const { clearErrors, handleSubmit, setError } = useFormContext();
+  const { clearErrors, getValues, handleSubmit, reset, setError } = useFormContext();
+  const applyChanges = useApplyChanges();
   const notify = useNotify();
   const refresh = useRefresh();
-  const [base, setBase] = useState(record);
   const [theirs, setTheirs] = useState<Saved>();
+  const [combined, setCombined] = useState(record);
+  const base = (combined.version ?? 0) > (record.version ?? 0) ? combined : record;
 
   function showProblems(found: ItemProblem[]): void {
     Object.entries(groupBy(found, problem => problem.field)).forEach(([field, own], place) => {
@@ -34,7 +39,15 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
     });
   }
 
-  async function send(values: object, action: SaveAction): Promise<void> {
+  function startFrom(saved: Saved & FieldValues, sent: FieldValues): void {
+    const typedSince = changedFields(sent, getValues());
+    // An input whose value is undefined would show the one that it started with.
+    reset(mapValues(sent, (_, name) => saved[name] ?? null));
+    applyChanges(typedSince);
+    onSaved(saved, typedSince.length > 0);
+  }
+
+  async function send(values: object, action: SaveAction): Promise<Saved | undefined> {
     const { version } = base;
     try {
       const outcome = await saveRecord<Saved>(version ? 'put' : 'post', path, {
@@ -42,10 +55,8 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
         version,
         action,
       });
-      if ('problems' in outcome) return showProblems(outcome.problems);
-      notify(`editor.saved.${action}`);
-      onSaved(outcome);
-      refresh();
+      if (!('problems' in outcome)) return outcome;
+      showProblems(outcome.problems);
     } catch (error) {
       if (isRefusal(error, 'edit_conflict')) setTheirs(await call<Saved>(path));
       throw error;
@@ -53,18 +64,28 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
   }
 
   return {
-    save(action: SaveAction) {
+    async save(action: SaveAction) {
+      let sent: FieldValues = {};
+      let saved: Saved | undefined;
       clearErrors();
-      return handleSubmit(values =>
-        send(values, action).catch(({ message }: Error) => setError('root', { message })),
-      )();
+      await handleSubmit(async values => {
+        sent = values;
+        saved = await send(values, action).catch(
+          ({ message }: Error) => void setError('root', { message }),
+        );
+      })();
+      if (!saved) return;
+      // Only now, or the form would count as submitted, and stop warning before it is left.
+      startFrom(saved, sent);
+      notify(`editor.saved.${action}`);
+      refresh();
     },
     conflict: theirs && {
       base,
       theirs,
       onClose: () => setTheirs(undefined),
       onCombined() {
-        setBase(theirs);
+        setCombined(theirs);
         setTheirs(undefined);
         clearErrors();
         notify('conflict.combined');

@@ -19,21 +19,32 @@ import { OpenReports } from '../reports/OpenReports';
 import { KINDS } from './kinds';
 import { RetireButton } from './RetireButton';
 
+function ItemStanding({ id, status, version }: ItemRecord) {
+  const t = useTranslate();
+  return (
+    <>
+      <StatusChip status={status} /> {t('editor.about', { id, version })}
+    </>
+  );
+}
+
 export function CreateItem({ kind }: { kind: EditableKind }) {
   const t = useTranslate();
   const { Fields, Preview, blank = {} } = KINDS[kind];
   const { copy = blank }: { copy?: object } = useLocation().state ?? {};
   // Made here, so that a save that is sent twice adds one item.
   const [id] = useState(() => itemIdFrom(kind, uuid()));
-  const [created, setCreated] = useState<ItemRecord>();
-  if (created) return <Navigate to={`/${kind}/${created.id}`} replace />;
+  const [created, setCreated] = useState<{ saved: ItemRecord; typedOn: boolean }>();
+  // Newer typing keeps this form open until it is saved too.
+  if (created && !created.typedOn) return <Navigate to={`/${kind}/${id}`} replace />;
+  const lead = created ? <ItemStanding {...created.saved} /> : t('editor.newLead');
   return (
     <EditorPage<ItemRecord>
-      heading={{ title: t(`resources.${kind}.new`), lead: t('editor.newLead'), backTo: kind }}
+      heading={{ title: t(`resources.${kind}.new`), lead, backTo: kind }}
       draftable
-      path={kind}
-      record={{ ...copy, id }}
-      onSaved={setCreated}
+      path={created ? `${kind}/${id}` : kind}
+      record={created?.saved ?? { ...copy, id }}
+      onSaved={(saved, typedOn) => setCreated({ saved, typedOn })}
       asides={Preview && { preview: <Preview /> }}
     >
       <Fields />
@@ -72,11 +83,6 @@ export function EditItem({ kind }: { kind: EditableKind }) {
   }
 
   const retired = record.status === 'retired';
-  const lead = (
-    <>
-      <StatusChip status={record.status} /> {t('editor.about', { id, version: record.version })}
-    </>
-  );
   const actions = (
     <>
       <DuplicateButton onCopy={setCopy} />
@@ -85,7 +91,7 @@ export function EditItem({ kind }: { kind: EditableKind }) {
   );
   return (
     <EditorPage
-      heading={{ ...heading, lead, actions }}
+      heading={{ ...heading, lead: <ItemStanding {...record} />, actions }}
       draftable
       path={path}
       // Whether a question is a scenario follows from its vignette.

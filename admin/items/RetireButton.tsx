@@ -1,11 +1,10 @@
-import { Alert, Button } from '@mui/material';
+import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 import { useNotify, useRefresh, useTranslate } from 'react-admin';
 import type { ItemRecord } from '../../core/wire/admin';
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { useHasUnsavedChanges } from '../editor/useHasUnsavedChanges';
 import { retireItem } from '../services/api';
 
 interface RetireButtonProps {
@@ -18,7 +17,6 @@ export function RetireButton({ path, version, onRetired }: RetireButtonProps) {
   const t = useTranslate();
   const notify = useNotify();
   const refresh = useRefresh();
-  const unsaved = useHasUnsavedChanges();
   const [asking, setAsking] = useState(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () => retireItem(path, version),
@@ -49,7 +47,6 @@ export function RetireButton({ path, version, onRetired }: RetireButtonProps) {
           onClose={close}
         >
           {t('editor.retireLead')}
-          {unsaved && <Alert severity="warning">{t('editor.retireUnsaved')}</Alert>}
         </ConfirmDialog>
       )}
     </>

@@ -7,6 +7,12 @@ import { expect, expectAccessible } from './support/fixtures';
 
 test.use(DESK);
 
+const leaveByMistake = page =>
+  Promise.all([
+    page.waitForEvent('dialog').then(dialog => dialog.dismiss()),
+    page.getByRole('link', { name: 'Coverage' }).click(),
+  ]);
+
 test('editors sign in by link or code, learners are turned away, and no other host is called', async ({
   page,
   server,
@@ -103,10 +109,10 @@ test('an editor drafts a question with a figure, publishes, restores, duplicates
   await saved(4);
   expect((await server.catalog()).question(id)).toEqual(published);
 
+  await field('Stem').fill('Where did the quokka go?');
   await press('Retire');
   await press('Retire');
   await saved(5);
-  await field('Stem').fill('Where did the quokka go?');
   await press('Duplicate');
   await expect(page.getByRole('heading', { name: 'New question' })).toBeVisible();
   await press('Publish');
@@ -131,10 +137,7 @@ test('typing survives leaving by mistake, a lost connection, a lapsed session an
   await field('Body').fill(body);
   await expect(page.getByRole('tabpanel').getByText('Mine.', { exact: true })).toBeVisible();
 
-  await Promise.all([
-    page.waitForEvent('dialog').then(dialog => dialog.dismiss()),
-    page.getByRole('link', { name: 'Cards' }).click(),
-  ]);
+  await leaveByMistake(page);
 
   await context.setOffline(true);
   await press('Publish');
@@ -157,6 +160,41 @@ test('typing survives leaving by mistake, a lost connection, a lapsed session an
   await press('Publish');
   await expect(page.getByText('· version 3')).toBeVisible();
   expect((await server.catalog()).lesson(lesson.id)).toMatchObject({ title: 'Theirs', body });
+});
+
+test('what is typed while a save is under way stays in the form, for a new item and a saved one', async ({
+  page,
+  server,
+}) => {
+  const { press, field } = controlsOf(page);
+  async function typeDuringSave(text, version) {
+    const held = new Promise(resolve =>
+      page.route(/api\/flashcards(\/[^/]+)?$/, resolve, { times: 1 }),
+    );
+    await press('Save draft');
+    const request = await held;
+    await field('Back').press('End');
+    await page.keyboard.type(text);
+    await request.continue();
+    await expect(page.getByText(`· version ${version}`)).toBeVisible();
+    // No click first: the cursor has stayed where it was.
+    await page.keyboard.type('!');
+    await expect(page.getByText('Unsaved changes')).toBeVisible();
+    await leaveByMistake(page);
+    await press('Save draft');
+    await expect(page.getByText(`· version ${version + 1}`)).toBeVisible();
+    await expect(page.getByText('No changes')).toBeVisible();
+  }
+
+  await openAdmin(server, page, 'flashcards/create');
+  await field('Front').fill(' What a quokka does ');
+  await typeDuringSave('Hops', 1);
+  await expect(page).not.toHaveURL(/create/);
+  await field('Front').fill(' What quokkas do ');
+  await typeDuringSave(' Smiles', 3);
+  await expect(field('Front')).toHaveValue('What quokkas do');
+  await page.reload();
+  await expect(field('Back')).toHaveValue('Hops! Smiles!');
 });
 
 test('F14: the import page names row 57, a repeat adds nothing, and an export imports back', async ({
