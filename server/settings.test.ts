@@ -36,6 +36,15 @@ test('one message names every setting at fault, and quotes no value', () => {
   expect(read).not.toThrow(/secret/);
 });
 
+test.each(['example.com/legal', '/legal', 'mailto:law@example.com', 'javascript:void(0)'])(
+  'a legal page cannot be at %s',
+  address => {
+    expect(() => readSettings({ ...REQUIRED, TERMS_URL: address, PRIVACY_URL: address })).toThrow(
+      /TERMS_URL: Give an address.*\n.*PRIVACY_URL: Give an address/,
+    );
+  },
+);
+
 test('a coach model needs both its address and its name', () => {
   expect(() => readSettings({ ...REQUIRED, COACH_MODEL_URL: 'http://localhost:8080/v1' })).toThrow(
     /COACH_MODEL_NAME: Required/,

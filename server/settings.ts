@@ -33,6 +33,8 @@ const settingsSchema = z.object({
     .includes('@', 'Give a sender such as Celerate <hello@celerate.example>'),
   EDITOR_EMAILS: list(emailSchema),
   APPLE_CLIENT_IDS: list(z.string()),
+  TERMS_URL: address(/^https?$/, 'https://example.com/terms').optional(),
+  PRIVACY_URL: address(/^https?$/, 'https://example.com/privacy').optional(),
   COACH_MODEL_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
   COACH_MODEL_NAME: z.string().trim().optional(),
   COACH_MODEL_KEY: z.string().trim().optional(),

@@ -47,7 +47,11 @@ export const sessionReplySchema = z.object({
   account: z.object({ userId: z.string(), email: z.string().nullable(), editor: z.boolean() }),
 });
 
-export const signInOptionsSchema = z.object({ appleWebClientId: z.string().nullable() });
+export const signInOptionsSchema = z.object({
+  appleWebClientId: z.string().nullable(),
+  termsUrl: z.string().optional(),
+  privacyUrl: z.string().optional(),
+});
 
 export type SessionReply = z.infer<typeof sessionReplySchema>;
 export type Account = SessionReply['account'];

@@ -35,12 +35,14 @@ export const authRoutes: Routes = (app, services) => {
     {
       ...PUBLIC,
       schema: {
-        summary: 'The ways to sign in that this server offers',
+        summary: 'The ways to sign in that this server offers, and its legal pages',
         response: { 200: wire.signInOptionsSchema },
       },
     },
     () => ({
       appleWebClientId: appleWebClientId(services),
+      termsUrl: services.settings.TERMS_URL,
+      privacyUrl: services.settings.PRIVACY_URL,
     }),
   );
 

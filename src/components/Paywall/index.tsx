@@ -9,6 +9,7 @@ import { closePaywall, usePaywall, type PaywallReason } from '../../store/paywal
 import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { NeedsConnection } from '../EmptyState';
+import { LegalLinks } from '../LegalLinks';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Benefits } from './Benefits';
@@ -70,6 +71,7 @@ export default function Paywall({ reason }: { reason: PaywallReason }) {
       <Text variant="caption" color="secondary" center>
         {t('paywall.terms')}
       </Text>
+      <LegalLinks />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
@@ -43,6 +44,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <Text variant="caption" color="secondary" center>
         {t('settings.disclaimers.independent')}
       </Text>
+      <LegalLinks />
     </AuthLayout>
   );
 }

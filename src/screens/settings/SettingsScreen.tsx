@@ -3,6 +3,7 @@ import { TRACKS } from '../../../core/content/tracks';
 import { DateField } from '../../components/DateField';
 import { Divider } from '../../components/Divider';
 import { Header } from '../../components/Header';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Page } from '../../components/Page';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
@@ -63,6 +64,7 @@ export default function SettingsScreen() {
             {t(`settings.disclaimers.${name}`)}
           </Text>
         ))}
+        <LegalLinks />
       </Group>
     </Page>
   );
