@@ -3,7 +3,7 @@ import { attemptAt, wrongOptionOf } from '../support/entries';
 import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { logged, openMock } from './support/mocks';
-import { setToNoon } from './support/study';
+import { learnerWithSweep, playItem, setToNoon } from './support/study';
 
 test.beforeEach(({ server, baseURL: _ }) => setToNoon(server));
 
@@ -115,4 +115,27 @@ test('a first score says how many domains it covers, and a finished Daily 10 giv
   await button(page, 'Menu').click();
   await page.getByRole('dialog').getByText('Glossary').click();
   await expect(page).toHaveURL('/glossary');
+});
+
+test('in the exam’s last week, a finished Daily 10 gives way to the sweep until that is done', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { learner, card } = await learnerWithSweep(server);
+  const catalog = await server.catalog();
+  const attempts = catalog
+    .forTrack('RBT')
+    .questions.slice(0, 10)
+    .map(each => attemptAt(server.clock.now(), each, { source: 'daily' }));
+  await learner.call('POST /sync', { attempts });
+  await signIn(page, learner);
+  await button(page, 'Exam sweep: 1 item').click();
+  await expect(words(page, card.front).first()).toBeVisible();
+  await playItem(page, catalog, '1 of 1');
+  await expect(words(page, 'All done')).toBeVisible();
+
+  await page.goBack();
+  await expect(button(page, /^Study next: /)).toBeVisible();
+  await expect(button(page, /^Exam sweep/)).toBeHidden();
 });

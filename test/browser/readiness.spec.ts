@@ -6,7 +6,7 @@ import { attemptAt } from '../support/entries';
 import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openMock } from './support/mocks';
-import { answerShown, setToNoon } from './support/study';
+import { answerShown, learnerWithSweep, setToNoon } from './support/study';
 
 const segment = (page: Page, name: string) => page.getByRole('radio', { name });
 const chart = (page: Page, name: string) => page.getByRole('img', { name });
@@ -88,16 +88,7 @@ test('in the last week, Pace offers a sweep of what falls due after the exam', a
   server,
   signIn,
 }) => {
-  const learner = await server.learner({ examInDays: 9 });
-  const [card] = (await server.catalog()).forTrack('RBT').flashcards;
-  const good = () => ({
-    id: randomUUID(),
-    cardId: card.id,
-    grade: 4,
-    answeredAt: isoTime(server.clock.now()),
-  });
-  await learner.call('POST /sync', { ratings: [good(), good(), good()] });
-  server.clock.advance(3 * DAY);
+  const { learner, card } = await learnerWithSweep(server);
   await signIn(page, learner);
   await button(page, /Based on 0 answers/).click();
   await button(page, /^Exam sweep: 1 item/).click();

@@ -19,6 +19,24 @@ test('a build with no store says that purchases are not available', async () => 
   expect(sheet.queryByText(/Get Pro/)).toBeNull();
 });
 
+test('while the store is slow, the paywall shows that it is loading and sells nothing', async () => {
+  const billing = localBilling(memoryStorage());
+  const plans = await billing.getPlans();
+  let answer;
+  billing.getPlans = () => new Promise(resolve => (answer = resolve));
+  await phone.install({ time, adapters: { billing } });
+  await phone.openSettings();
+  await phone.press('Upgrade to Pro');
+  const sheet = ui.within(await ui.screen.findByLabelText('Celerate Pro'));
+  expect(sheet.getByRole('progressbar', { name: 'Loading' })).toBeTruthy();
+  expect(sheet.queryByText(/^Get Pro|didn’t send its prices/)).toBeNull();
+  expect(sheet.getByRole('button', { name: 'Restore purchases', disabled: false })).toBeTruthy();
+
+  answer(plans);
+  await sheet.findByText('Get Pro for $14.99 a month');
+  expect(sheet.queryByRole('progressbar')).toBeNull();
+});
+
 test('a renewal reaches the backend when the app returns to the foreground', async () => {
   const billing = localBilling(memoryStorage());
   jest.spyOn(billing, 'getPlans').mockRejectedValueOnce(new Error('The store is down'));

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { Catalog } from '../../../core/content/catalog';
 import { emptyLedger, withRecords } from '../../../core/ledger/ledger';
+import { DAY, isoTime } from '../../../core/time/dates';
 import { DOUBLE_TAP_MS } from '../../../src/hooks/tapGuard';
 import { attemptAt } from '../../support/entries';
 import type { TestLearner, TestServer } from '../../support/testServer';
@@ -80,6 +82,21 @@ export async function spendQuota(server: TestServer, learner: TestLearner, count
   const { questions } = (await server.catalog()).forTrack('BCBA');
   const attempts = questions.slice(0, count).map(each => attemptAt(server.clock.now(), each));
   await learner.call('POST /sync', { attempts });
+}
+
+/** Moves the clock into the exam's last week, with one card that would next come up after the exam. */
+export async function learnerWithSweep(server: TestServer) {
+  const learner = await server.learner({ examInDays: 9 });
+  const [card] = (await server.catalog()).forTrack('RBT').flashcards;
+  const good = () => ({
+    id: randomUUID(),
+    cardId: card.id,
+    grade: 4,
+    answeredAt: isoTime(server.clock.now()),
+  });
+  await learner.call('POST /sync', { ratings: [good(), good(), good()] });
+  server.clock.advance(3 * DAY);
+  return { learner, card };
 }
 
 /** Far from midnight, wherever the real clock stands. */
