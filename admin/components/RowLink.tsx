@@ -1,6 +1,7 @@
 import { Link, Typography } from '@mui/material';
 import { useTranslate } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
+import { space } from '../../src/theme';
 
 const TWO_LINES = {
   display: '-webkit-box',
@@ -22,9 +23,11 @@ export function RowLink({ to, title, detail }: { to: string; title: string; deta
         underline="hover"
         onClick={event => event.stopPropagation()}
         sx={{
-          display: 'flex',
-          alignItems: 'center',
-          minHeight: 44,
+          display: 'block',
+          position: 'relative',
+          // A full-size target that adds no height to the row.
+          paddingBlock: `${space.row}px`,
+          marginBlock: `-${space.row}px`,
           minWidth: 180,
           overflowWrap: 'anywhere',
         }}

@@ -16,7 +16,7 @@ const FILTERS = [
     source="flagged"
     label="statistics.flaggedOnly"
     alwaysOn
-    sx={{ mb: 1.75 }}
+    sx={{ mb: 0.5, ml: 1 }}
   />,
 ];
 

@@ -80,7 +80,11 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
         defaultProps: { elevation: 0 },
         ...root({ border: hairline, borderRadius: radius.card }),
       },
-      MuiDialog: { styleOverrides: { paper: { borderRadius: radius.card } } },
+      MuiDialog: {
+        styleOverrides: {
+          paper: { borderRadius: radius.card, '&&:focus-visible': { outline: 0 } },
+        },
+      },
       MuiDialogActions: root({ padding: space.md }),
       MuiChip: root({
         ...type(typeScale.caption),
@@ -112,14 +116,21 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
       MuiTableCell: {
         styleOverrides: {
           root: { borderBottom: hairline, padding: `${space.row}px ${space.md}px` },
-          head: { fontFamily: fonts.semiBold, whiteSpace: 'nowrap' },
+          head: { fontFamily: fonts.semiBold, whiteSpace: 'nowrap', paddingBlock: space.xs },
         },
       },
-      RaFilterForm: root({ minHeight: 0, marginBottom: space.row }),
-      RaFilterFormInput: root({ '& .MuiFormControl-root': { minWidth: 150 } }),
-      RaNotification: root({
-        '& .MuiSnackbarContent-root': { backgroundColor: colors.main, color: colors.onMain },
+      RaFilterForm: root({ minHeight: 0, columnGap: space.md, marginBottom: space.row }),
+      RaFilterFormInput: root({
+        '& .MuiFormControl-root': { minWidth: 150 },
+        '& .RaFilterFormInput-spacer': { display: 'none' },
       }),
+      RaNotification: {
+        // At the foot, it would cover the save bar.
+        defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
+        ...root({
+          '& .MuiSnackbarContent-root': { backgroundColor: colors.main, color: colors.onMain },
+        }),
+      },
     },
   };
 }
