@@ -56,7 +56,7 @@ test('F13: a learner reports a wrong key offline, an editor corrects it, and 17/
   await expect(desk.getByRole('region', { name: '1 open report' })).toBeHidden();
 
   await context.setOffline(false);
-  await expect(page.getByText('We corrected the key').first()).toBeVisible();
+  await expect(page.getByText('We corrected the answer key').first()).toBeVisible();
   await expect(reviewed).toContainText('The corrected rationale.');
   await page.goto(`${mock.url}/result`);
   await expect(page.getByText(/18 of 25/)).toBeVisible();

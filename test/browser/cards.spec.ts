@@ -106,7 +106,7 @@ test.describe('a fluency sprint', () => {
     await expect(words(page, '12 right · 2 wrong · 1 skipped')).toBeVisible();
     await expectAccessible(page);
     await runOut(page, server);
-    await expect(words(page, '12 right a minute')).toBeVisible();
+    await expect(words(page, '12 right per minute')).toBeVisible();
     await expect(words(page, '80%').first()).toBeVisible();
     await expect
       .poll(async () => (await serverLedger(learner)).sprints)

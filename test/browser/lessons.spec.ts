@@ -13,7 +13,7 @@ test('a lesson opens its terms in place, leads on, and its read mark syncs', asy
   const [first, second] = lessons;
   await signIn(page, learner);
   await page.goto('/lessons');
-  await expect(page.getByRole('heading', { name: `A. ${domains[0].name}` })).toBeVisible();
+  await expect(page.getByRole('heading', { name: `A · ${domains[0].name}` })).toBeVisible();
   await expect(page.getByText('17% of the exam')).toBeVisible();
   await expectAccessible(page);
 

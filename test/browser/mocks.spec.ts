@@ -18,7 +18,7 @@ test('Acceptance check 3: with the month’s full mock used, the quota message a
   await expect(heading(page, 'Question 1 of 85')).toBeVisible();
   await submit(page);
   await expect(heading(page, 'See where the points went')).toBeVisible();
-  await expect(heading(page, 'By task')).toBeHidden();
+  await expect(heading(page, 'By topic')).toBeHidden();
   await button(page, 'Back').click();
 
   await expect(page.getByText('0 full mocks left this month')).toBeVisible();
@@ -93,7 +93,7 @@ test('mock insight shows pace, accuracy by quarter and changed answers', async (
 
   await expect(rowsOf(page, 'Time per question')).toContainText([/average1 min/, /pace1 min 4 s/]);
   await expect(page.getByText('1 answer took longer than the exam’s pace.')).toBeVisible();
-  await expect(rowsOf(page, 'Accuracy through')).toContainText(['2/2', '2/2', '1/2', '0/2']);
+  await expect(rowsOf(page, 'Accuracy')).toContainText(['2/2', '2/2', '1/2', '0/2']);
   await expect(rowsOf(page, 'Changed answers')).toHaveText([
     'Wrong to right1',
     'Right to wrong3',
@@ -131,7 +131,7 @@ test('Acceptance check 12: a paid learner’s full mock lists per-task rows and 
 
   const taskCount = new Set(mock.questions.map(question => question.taskId)).size;
   await button(page, `Show all ${taskCount}`).click();
-  const rows = page.getByRole('region', { name: 'By task' }).getByRole('button');
+  const rows = page.getByRole('region', { name: 'By topic' }).getByRole('button');
   await expect(rows).toHaveCount(taskCount);
   await expect(rows.first()).toContainText(
     `${(await server.catalog()).task(missedTaskId)?.text}0/`,

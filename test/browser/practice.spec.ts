@@ -79,7 +79,7 @@ test('Acceptance check 2: with 20 questions used, Practice opens the paywall and
   await tap(paywall.getByRole('button', { name: 'Close' }));
   await expect(options).toHaveCount(0);
   await expectAccessible(page);
-  await tap(button(page, 'Get unlimited questions'));
+  await tap(button(page, 'Upgrade to Pro'));
   await tap(button(page, /^Get Pro/));
   const { id } = await answerShown(page, await server.catalog());
   await expect.poll(async () => (await serverLedger(learner)).answers.has(id)).toBe(true);

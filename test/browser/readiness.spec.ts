@@ -72,14 +72,14 @@ test('Pace counts the topics left and leads to the next', async ({ page, server,
   await signIn(page, await server.learner({ examInDays: 21 }));
   await page.goto('/readiness');
   await expect(words(page, /^3 new topics a day cover the rest/)).toBeVisible();
-  await button(page, '43 topics not yet met').click();
+  await button(page, '43 topics not yet practiced').click();
   await expect(button(page, /^[A-F]\.\d+ /)).toHaveCount(43);
   await expectAccessible(page);
 
   await button(page, 'Practice it').click();
   await answerShown(page, await server.catalog());
   await page.goBack();
-  await expect(words(page, '1 of 43 topics met')).toBeVisible();
+  await expect(words(page, '1 of 43 topics practiced')).toBeVisible();
   await expect(words(page, /^2 new topics a day cover the rest/)).toBeVisible();
 });
 
@@ -106,7 +106,7 @@ test('a free learner sees what Progress offers, and after buying, a trend from t
   await expect(words(page, 'A celeration chart of your sprints')).toBeVisible();
   await expect(chart(page, 'Ready Score trend')).toBeHidden();
   await expectAccessible(page);
-  await button(page, 'See Pro plans').click();
+  await button(page, 'Upgrade to Pro').click();
   await button(page, /^Get Pro for/).click();
   await expect(chart(page, 'Ready Score trend with 4 points')).toBeVisible();
 });
@@ -159,7 +159,7 @@ test('the celeration chart takes each day’s best run, marks a zero and gives t
   await expect(words(page, 'Your trend starts with your first score')).toBeVisible();
   await segment(page, 'Fluency').click();
   await segment(page, '12 weeks').click();
-  const drawn = chart(page, 'Celeration chart with 5 days, from 3 right a minute');
+  const drawn = chart(page, 'Celeration chart with 5 days, from 3 right per minute');
   await expect(drawn.locator('svg').first().getByText('?')).toHaveCount(1);
   await expect(words(page, '×2.00')).toBeVisible();
   await expect(words(page, '÷2.00')).toBeVisible();

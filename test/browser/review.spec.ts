@@ -83,7 +83,7 @@ test('the Review hub runs one mock’s misses and, in the last week, the sweep',
   await expect(words(page, card.front)).toBeVisible();
   await playItem(page, catalog, '1 of 1');
   await tap(button(page, 'Done'));
-  await expect(words(page, 'Build a run')).toBeVisible();
+  await expect(words(page, 'Choose what to review')).toBeVisible();
   await expect(button(page, 'Start the sweep')).toBeHidden();
 });
 

@@ -50,6 +50,6 @@ test('a study plan is built, ticked, shared, spread after missed days and rebuil
 test('a free learner is offered Pro for a plan', async ({ page, server, signIn }) => {
   await signIn(page, await server.learner());
   await page.goto('/plan');
-  await button(page, 'Unlock with Pro').click();
+  await button(page, 'Upgrade to Pro').click();
   await expect(page.getByRole('dialog')).toContainText('day-by-day plan');
 });

@@ -45,7 +45,7 @@ test('what a sync refused, did not count or corrected is announced once and list
   await page.unrouteAll();
   await button(page, 'Sync now').press('Enter');
   await expect(page.getByText('See Sync in Settings')).toHaveText(
-    /1 answer was not counted.*1 item couldn’t be added.*We corrected the key/,
+    /1 answer was not counted.*1 item couldn’t be added.*We corrected the answer key/,
   );
   for (const text of [
     'Nothing waiting to be sent',

@@ -15,7 +15,7 @@ test('a build with no store says that purchases are not available', async () => 
   await phone.press('Upgrade to Pro');
   await ui.screen.findByText('Celerate Pro');
   const sheet = ui.within(ui.screen.getByLabelText('Celerate Pro'));
-  expect(sheet.getByText('Purchases are not available in this build.')).toBeTruthy();
+  expect(sheet.getByText('Purchases are not available in this version of Celerate.')).toBeTruthy();
   expect(sheet.queryByText(/Get Pro/)).toBeNull();
 });
 
@@ -29,7 +29,7 @@ test('while the store is slow, the paywall shows that it is loading and sells no
   await phone.press('Upgrade to Pro');
   const sheet = ui.within(await ui.screen.findByLabelText('Celerate Pro'));
   expect(sheet.getByRole('progressbar', { name: 'Loading' })).toBeTruthy();
-  expect(sheet.queryByText(/^Get Pro|didn’t send its prices/)).toBeNull();
+  expect(sheet.queryByText(/^Get Pro|couldn’t load the prices/)).toBeNull();
   expect(sheet.getByRole('button', { name: 'Restore purchases', disabled: false })).toBeTruthy();
 
   answer(plans);
