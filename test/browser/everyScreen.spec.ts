@@ -101,7 +101,7 @@ test('the free plan’s limits are accessible and fit', async ({ page, server, s
   await inspect('The paywall', button(page, /^Get Pro for/));
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await inspect('The quota', button(page, 'Get unlimited questions'));
+  await inspect('The quota', button(page, 'Upgrade to Pro'));
   await page.goto('/progress');
   await inspect('The offer of charts', words(page, 'See how far you have come'));
   await page.goto('/settings/sync');

@@ -84,7 +84,7 @@ export const PAID_STOPS: Record<string, Stop> = {
       await inspect('The calculator', button(page, 'Equals'));
     },
   },
-  MockResult: { proof: 'By task' },
+  MockResult: { proof: 'By topic' },
   MockReview: { proof: /^Question \d+/ },
   StarterResult: { proof: 'Go to Home' },
   Coach: {
