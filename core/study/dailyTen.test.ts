@@ -87,6 +87,19 @@ test('with the quota used up, the unanswered question slots become cards', () =>
   expect(dailyTenProgress(learner.day)).toBe(10);
 });
 
+test('with the quota used up, the set’s own cards are still played', () => {
+  const learner = ledgerLearner();
+  const { questions, flashcards } = learner.day.catalog;
+  const cards = flashcards.slice(0, 3).map(({ id }) => ({ type: 'card', id }));
+  fixSet(learner, [...questions.slice(0, 7).map(({ id }) => ({ type: 'question', id })), ...cards]);
+  const played = [];
+  while (dailyTenProgress(learner.day) < 10) {
+    played.push(dailyTenRemaining(learner.day, 0)[0]);
+    play(learner, played.slice(-1));
+  }
+  expect(played).toEqual(expect.arrayContaining(cards));
+});
+
 test('of two devices’ sets the first wins, all answers count, and the bonus is paid once', () => {
   const learner = ledgerLearner();
   const cards = learner.day.catalog.flashcards.map(({ id }) => ({ type: 'card', id }));

@@ -1,4 +1,4 @@
-import { once, sortBy } from 'es-toolkit';
+import { once, partition, sortBy } from 'es-toolkit';
 import { tallyOn } from '../ledger/books';
 import { dailySetOn } from '../ledger/history';
 import { DAILY_GOAL } from '../ledger/post';
@@ -120,8 +120,12 @@ export function dailyTenRemaining(day: StudyDay, questionsLeft: number): ItemRef
     type === 'card'
       ? catalog.flashcard(id)
       : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id);
-  return set
-    .filter(ref => !done.includes(ref.id))
+  // Spares go last, since one that is played crosses nothing off the set.
+  return partition(
+    set.filter(ref => !done.includes(ref.id)),
+    canServe,
+  )
+    .flat()
     .slice(0, DAILY_GOAL - done.length)
     .flatMap(ref => (canServe(ref) ? ref : (spareCards().shift() ?? [])));
 }
