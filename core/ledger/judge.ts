@@ -8,7 +8,7 @@ import { scoreMock } from '../mocks/scoring';
 import { Refusal } from '../refusal';
 import { dailyQuestion } from '../study/dailyQuestion';
 import { dateAt } from '../time/calendar';
-import { daysBetween, type LocalDate } from '../time/dates';
+import { daysBetween, MINUTE, type LocalDate } from '../time/dates';
 import type { Entry, EntryItem } from '../wire/entries';
 import type { LogRecord } from '../wire/records';
 import { tallyOn, type Books } from './books';
@@ -27,6 +27,8 @@ export type TimeBounds = Pick<Context, 'now' | 'earliest'>;
 
 /** A notification can sit unopened for a few days. */
 const REMINDER_SHELF_DAYS = 7;
+/** A device that calls time earlier than this has a wrong clock. */
+const CLOCK_SLACK = MINUTE;
 
 export const boundedTime = (claimed: string, { earliest, now }: TimeBounds) =>
   clamp(Date.parse(claimed), earliest, now);
@@ -132,6 +134,7 @@ function judgeMockSubmit(
 ): LogRecord | null {
   const mock = mockIn(context.books, mockId);
   const deadline = deadlineOf(mock);
+  if (timeUp && context.now < deadline - CLOCK_SLACK) return null;
   const at = clamp(boundedTime(submittedAt, context), mock.startedAt, deadline);
   const state = timeUp || at === deadline ? 'expired' : 'submitted';
   const isSettled = mock.result?.state === 'submitted' || mock.result?.state === state;

@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { streakAt } from '../../core/account/streak';
 import { mockItems } from '../../core/mocks/items';
+import { isOverdue } from '../../core/mocks/mock';
 import { buildDailySet } from '../../core/study/dailyTen';
 import { dateAt } from '../../core/time/calendar';
 import { DAY, HOUR, MINUTE, SECOND } from '../../core/time/dates';
@@ -52,6 +53,19 @@ test('F1: a 25-hour day and a flight west keep the streak, with one set and one 
     freezesLeft: 1,
   });
   expect(reply.profile).toMatchObject({ streak: 9, freezesLeft: 1, timezone: 'America/Chicago' });
+});
+
+test('days follow the device that is studied on, not one that signed in from another zone', async () => {
+  const zone = 'America/New_York';
+  const learner = await server.learner({ timezone: zone });
+  const phone = await device(server, learner, zone);
+  await device(server, learner, 'UTC');
+  await phone.sync();
+  for (const time of ['01T12', '02T20', '03T12', '04T20', '05T12']) {
+    server.clock.set(`2027-11-${time}:30-04:00`);
+    for (const question of questions.slice(0, 10)) phone.answer(question);
+  }
+  expect((await phone.sync()).profile).toMatchObject({ streak: 5, freezesLeft: 1, timezone: zone });
 });
 
 test('F2: a rating whose reply is lost and which is sent again counts once', async () => {
@@ -186,6 +200,18 @@ test('a slow reply does not set the clock back, so a changed mock answer stays c
   });
   choose(options[1]);
   expect(mockItems(phone.ledger.mocks.get(mock.id))[0].chosenId).toBe(options[1].id);
+});
+
+test('a device clock that jumps ahead does not end a mock', async () => {
+  const learner = await server.learner();
+  const { body: mock } = await learner.call('POST /mocks', { kind: 'full' });
+  const phone = await device(server, learner);
+  phone.clockError = 3 * HOUR;
+  phone.enter('mockSubmits', { mockId: mock.id, timeUp: true }, 'submittedAt');
+  expect(phone.ledger.mocks.get(mock.id).result.state).toBe('expired');
+  await phone.sync();
+  expect(phone.ledger.mocks.get(mock.id).result).toBeUndefined();
+  expect(isOverdue(phone.ledger.mocks.get(mock.id), phone.replica.now())).toBe(false);
 });
 
 test('a mock that expired on one device is scored again when another’s answers arrive', async () => {

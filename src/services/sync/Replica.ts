@@ -83,6 +83,7 @@ export class Replica {
 
   /** Shows the entry's effect at once and saves it. Throws a Refusal if the rules forbid it. */
   enter(entry: Entry, catalog: Catalog = NO_COURSE): LogRecord | null {
+    if ('answeredAt' in entry.item) this.reclaimZone();
     const { ledger, unsent } = this.view;
     const record = judge(entry, { books: ledger, catalog, now: this.now(), earliest: 0 });
     if (!record) return null;
@@ -97,6 +98,16 @@ export class Replica {
     const timezone = this.options.clock.timezone();
     if (timezone === this.notes.zone || !isTimezone(timezone)) return;
     this.notes = { ...this.notes, zone: timezone };
+    this.reportZone(timezone);
+  }
+
+  /** Days follow the device that is studied on, even after another has reported its own zone. */
+  private reclaimZone(): void {
+    const { zone } = this.notes;
+    if (zone && zone !== this.view.ledger.standing.preferences.timezone) this.reportZone(zone);
+  }
+
+  private reportZone(timezone: string): void {
     this.enter({
       part: 'profileChanges',
       item: { id: newId(), timezone, updatedAt: isoTime(this.now()) },

@@ -14,7 +14,7 @@ export interface SyncNotes {
   clockOffset: number;
   /** Null until this device has had the whole log once. */
   lastSyncedAt: number | null;
-  /** The zone last reported, so that two devices in different zones do not keep overruling each other. */
+  /** The zone last reported, so that two idle devices in different zones do not keep overruling each other. */
   zone: string | null;
   refused: RefusedEntry[];
 }
