@@ -79,6 +79,20 @@ describe('iOS', () => {
     });
   });
 
+  test('the privacy manifest gives a reason for each restricted API that the app links', () => {
+    const privacy = plist.parse(read('ios/Celerate/PrivacyInfo.xcprivacy'));
+    const reasons = privacy.NSPrivacyAccessedAPITypes.map(api => [
+      api.NSPrivacyAccessedAPIType.replace('NSPrivacyAccessedAPICategory', ''),
+      api.NSPrivacyAccessedAPITypeReasons,
+    ]);
+    expect(Object.fromEntries(reasons)).toEqual({
+      FileTimestamp: expect.arrayContaining(['C617.1']),
+      UserDefaults: ['CA92.1'],
+      SystemBootTime: ['35F9.1'],
+      DiskSpace: ['E174.1'],
+    });
+  });
+
   test('the icon is one that the App Store takes', () => {
     const { width, height, alpha } = PNG.sync.read(
       readFileSync('ios/Celerate/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
