@@ -161,9 +161,17 @@ describe('Android', () => {
     expect(gradle.match(/signingConfigs\.\w+/g)).toEqual(['signingConfigs.release']);
     expect(gradle).toContain('entryFile = file("../../index.js")');
     expect(source('MainApplication')).toContain('jsMainModulePath = "dev/phone"');
+    expect(manifest.application.usesCleartextTraffic).toBe('${usesCleartextTraffic}');
+  });
+
+  test('neither a backup nor a transfer carries the session or the outbox to another phone', () => {
     expect(manifest.application).toMatchObject({
-      usesCleartextTraffic: '${usesCleartextTraffic}',
       allowBackup: 'false',
+      dataExtractionRules: '@xml/data_extraction_rules',
+    });
+    const rules = parser.parse(read(`${MAIN}/res/xml/data_extraction_rules.xml`));
+    expect(rules['data-extraction-rules']['device-transfer']).toEqual({
+      exclude: ['root', 'file', 'database', 'sharedpref'].map(domain => ({ domain, path: '.' })),
     });
   });
 });
