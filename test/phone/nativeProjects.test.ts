@@ -1,4 +1,5 @@
 import { parse as parseProject } from '@bacons/xcode/json';
+import { groupBy } from 'es-toolkit';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
@@ -136,8 +137,16 @@ describe('Android', () => {
   });
 
   test('it asks only for the network and for reminders', () => {
-    const asked = manifest['uses-permission'].map(({ name }) => name.split('.').at(-1));
-    expect(asked).toEqual([
+    const { asked, remove } = groupBy(manifest['uses-permission'], ({ node }) => node ?? 'asked');
+    const names = permissions => permissions.map(({ name }) => name.split('.').at(-1));
+    expect(names(remove)).toEqual([
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'ACCESS_NOTIFICATION_POLICY',
+    ]);
+    expect(names(asked)).toEqual([
       'INTERNET',
       'POST_NOTIFICATIONS',
       'SCHEDULE_EXACT_ALARM',
