@@ -17,7 +17,8 @@ export function buildServer(
   log: Pick<FastifyLoggerOptions, 'level' | 'stream'> = {},
 ): FastifyInstance {
   const app = fastify({
-    logger: { ...log, serializers: logSerializers },
+    // The default stream wakes a worker thread for each line, which costs more than the write.
+    logger: { stream: process.stdout, ...log, serializers: logSerializers },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.settings.TRUST_PROXY,
     bodyLimit: LIMITS.requestBytes,

@@ -92,15 +92,20 @@ export const learnerRoutes: Routes = (app, services) => {
     async ({ account, params: { id }, body }) => {
       // Left to the journal, an unknown id would answer that the caller's own account is gone.
       await readLearner(id);
-      await withJournal(services, id, { mocks: 'all' }, async (journal, { transaction }) => {
-        grantPlan(journal, body.through);
-        await transaction.insert(planChanges).values({
-          ...body,
-          learnerId: id,
-          editorId: account.userId,
-          createdAt: new Date(journal.now),
-        });
-      });
+      await withJournal(
+        services,
+        id,
+        { mocks: 'all' },
+        async (journal, { database: transaction }) => {
+          grantPlan(journal, body.through);
+          await transaction.insert(planChanges).values({
+            ...body,
+            learnerId: id,
+            editorId: account.userId,
+            createdAt: new Date(journal.now),
+          });
+        },
+      );
       return readLearner(id);
     },
   );

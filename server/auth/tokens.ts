@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import { Refusal } from '../../core/refusal';
 import { DAY, HOUR, MINUTE } from '../../core/time/dates';
 import type { Account, SessionReply } from '../../core/wire/auth';
+import { batchedLookUp } from '../database/batchedLookUp';
 import { learners, tokens } from '../database/schema';
 import type { World } from '../services';
 import { hashOf, newSecret } from './secrets';
@@ -49,19 +50,18 @@ export async function openSession(
   return { sessionToken, refreshToken, account: accountOf(world, learner) };
 }
 
-// Every request runs this, so it is prepared SQL.
-const FIND_SESSION = `
-  select learners.id, email from tokens left join learners on learners.id = learner_id
-  where hash = $1 and kind = 'session' and expires_at > to_timestamp($2 / 1000.0)`;
+const findSession = batchedLookUp<
+  { hash: string; now: number },
+  { id: string | null; email: string | null }
+>(
+  'find-session',
+  { hash: 'text', now: 'float' },
+  `select json_build_object('id', learner_id, 'email', (select email from learners where id = learner_id))
+  from tokens where hash = given.hash and kind = 'session' and expires_at > to_timestamp(given.now / 1000)`,
+);
 
 export async function authenticate(world: World, sessionToken: string): Promise<Account> {
-  const {
-    rows: [found],
-  } = await world.database.$client.query<{ id: string | null; email: string | null }>({
-    name: 'find-session',
-    text: FIND_SESSION,
-    values: [hashOf(sessionToken), world.now()],
-  });
+  const found = await findSession(world.database, { hash: hashOf(sessionToken), now: world.now() });
   if (!found) throw signedOut();
   if (!found.id) throw accountDeleted();
   return accountOf(world, { id: found.id, email: found.email });

@@ -33,8 +33,8 @@ export async function redeemReceipt(
   receipt: string,
 ): Promise<Entitlement> {
   const { id, ...terms } = await verifyReceipt(services.receipts, receipt);
-  return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { transaction }) => {
-    const [owner] = await transaction
+  return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { database }) => {
+    const [owner] = await database
       .insert(purchases)
       .values({ id, learnerId })
       .onConflictDoUpdate({ target: purchases.id, set: { id } })

@@ -50,7 +50,7 @@ export function postgresCoachStore(services: Services, learnerId: string): Coach
       return history;
     },
     change: work =>
-      withJournal(services, learnerId, { mocks: 'open' }, (journal, { transaction }) =>
+      withJournal(services, learnerId, { mocks: 'open' }, (journal, { database: transaction }) =>
         work(journal, conversationIn(transaction, learnerId)),
       ),
   };

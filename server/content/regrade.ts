@@ -7,8 +7,8 @@ import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 
 function regradeLearner(services: Services, learnerId: string): Promise<void> {
-  return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { transaction }) => {
-    const claimed = await transaction
+  return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { database }) => {
+    const claimed = await database
       .delete(pendingRegrades)
       .where(eq(pendingRegrades.learnerId, learnerId))
       .returning();

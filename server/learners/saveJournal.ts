@@ -1,32 +1,43 @@
 import type { Books } from '../../core/ledger/books';
 import type { Journal } from '../../core/ledger/journal';
 import type { LogRecord } from '../../core/wire/records';
-import type { Transaction } from '../database/database';
-import { reports } from '../database/schema';
-import type { LockedLearner } from './loadBooks';
+import { COURSE_LOCK, type Queryable } from '../database/database';
+import type { LoadedLearner } from './loadBooks';
 
+/** The learner or the course changed after the books were loaded, so nothing was saved. */
+export class Overtaken extends Error {}
+
+// Every insert draws on the updated learner, so it saves all or nothing.
 const SAVE_JOURNAL = `
-  with new_records as (
+  with learner as (
+    update learners set standing = $4, device_floors = $5, open_mock_ids = $6, log_length = $10, last_record_id = $11
+    where id = $1 and xmin = $2 and (select hold_course(${COURSE_LOCK})) = $3
+    returning id
+  ), new_records as (
     insert into records (learner_id, position, id, type, mock_id, body)
-    select $1, * from json_to_recordset($2) as r(position int, id uuid, type text, "mockId" uuid, body json)
+    select * from learner, json_to_recordset($7) as r(position int, id uuid, type text, "mockId" uuid, body json)
+    returning learner_id, type, body
+  ), new_reports as (
+    insert into reports (learner_id, item_id, reason, note, created_at)
+    select learner_id, body->>'itemId', body->>'reason', body->>'note', to_timestamp((body->>'at')::float / 1000)
+    from new_records where type = 'report'
   ), changed_days as (
     insert into days (learner_id, date, tally)
-    select $1, key::date, value from json_each($3)
+    select id, key::date, value from learner, json_each($8)
     on conflict (learner_id, date) do update set tally = excluded.tally
   ), sightings as (
     insert into seen_questions as old (learner_id, question_id, last_seen_ms, first_choice, first_answered_ms)
     select $1, "questionId", max(at),
       (array_agg("chosenId" order by at) filter (where "chosenId" is not null))[1],
       min(at) filter (where "chosenId" is not null)
-    from json_to_recordset($4) as s("questionId" text, "chosenId" text, at bigint) group by "questionId"
+    from learner, json_to_recordset($9) as s("questionId" text, "chosenId" text, at bigint) group by "questionId"
     on conflict (learner_id, question_id) do update set
       last_seen_ms = greatest(old.last_seen_ms, excluded.last_seen_ms),
       first_answered_ms = least(old.first_answered_ms, excluded.first_answered_ms),
       first_choice = case when old.first_choice is null or excluded.first_answered_ms < old.first_answered_ms
         then excluded.first_choice else old.first_choice end
   )
-  update learners set standing = $5, device_floors = $6, open_mock_ids = $7, log_length = $8, last_record_id = $9
-  where id = $1`;
+  select from learner`;
 
 function mockIdOf(record: LogRecord): string | undefined {
   if (record.type === 'mockStart') return record.id;
@@ -47,8 +58,8 @@ function sightingsIn(record: LogRecord): { questionId: string; chosenId?: string
 }
 
 export async function saveJournal(
-  transaction: Transaction,
-  learner: LockedLearner,
+  { $client }: Queryable,
+  learner: LoadedLearner,
   { books, added }: Journal,
   daysBefore: Books['days'],
 ): Promise<void> {
@@ -67,34 +78,24 @@ export async function saveJournal(
     id => !books.mocks.get(id)?.result,
   );
   const documents = [
-    rows,
-    changedDays,
-    added.flatMap(sightingsIn),
     books.standing,
     learner.deviceFloors,
     openMockIds,
+    rows,
+    changedDays,
+    added.flatMap(sightingsIn),
   ];
-  await transaction.$client.query({
+  const { rowCount } = await $client.query({
     name: 'save-journal',
     text: SAVE_JOURNAL,
     values: [
       learnerId,
+      learner.version,
+      learner.courseRevision,
       ...documents.map(document => JSON.stringify(document)),
       learner.logLength + added.length,
       added.at(-1)?.id ?? learner.lastRecordId,
     ],
   });
-
-  const reported = added.filter(record => record.type === 'report');
-  if (reported.length > 0) {
-    await transaction.insert(reports).values(
-      reported.map(({ itemId, reason, note, at }) => ({
-        learnerId,
-        itemId,
-        reason,
-        note,
-        createdAt: new Date(at),
-      })),
-    );
-  }
+  if (!rowCount) throw new Overtaken();
 }

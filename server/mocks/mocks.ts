@@ -6,8 +6,8 @@ import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 
 export function startLearnerMock(services: Services, learnerId: string, kind: MockKind) {
-  return withJournal(services, learnerId, { mocks: 'open' }, async (journal, { transaction }) => {
-    const lastSeen = await readLastSeen(transaction, learnerId);
+  return withJournal(services, learnerId, { mocks: 'open' }, async (journal, { database }) => {
+    const lastSeen = await readLastSeen(database, learnerId);
     return startMock(journal, kind, lastSeen);
   });
 }

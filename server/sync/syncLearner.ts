@@ -5,7 +5,7 @@ import type { SyncReply } from '../../core/wire/syncReply';
 import type { SyncRequest } from '../../core/wire/syncRequest';
 import type { Needs } from '../learners/loadBooks';
 import { readLog } from '../learners/readLog';
-import { withJournal } from '../learners/withJournal';
+import { withOptimisticJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 
 function needsOf(entries: Entry[]): Needs {
@@ -27,11 +27,11 @@ export function syncLearner(
   request: SyncRequest,
 ): Promise<SyncReply> {
   const batch = readBatch(request);
-  return withJournal(
+  return withOptimisticJournal(
     services,
     learnerId,
     needsOf(batch.entries),
-    async (journal, { transaction, learner, stored }) => {
+    async (journal, { database, learner, stored }) => {
       const { reply, deviceFloors } = await answerSync(journal, request, batch, {
         createdAt: learner.createdAt,
         deviceFloors: learner.deviceFloors,
@@ -39,7 +39,9 @@ export function syncLearner(
         stored,
         log: {
           end: { count: learner.logLength, lastId: learner.lastRecordId },
-          slice: (...range) => readLog(transaction, learnerId, { range }),
+          // Another device may have added to the log since it was loaded.
+          slice: (start, end) =>
+            readLog(database, learnerId, { range: [start, Math.min(end, learner.logLength)] }),
         },
       });
       learner.deviceFloors = deviceFloors;

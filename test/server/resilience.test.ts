@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { isoTime } from '../../core/time/dates';
+import { authenticate } from '../../server/auth/tokens';
 import { readLog } from '../../server/learners/readLog';
+import { withJournal } from '../../server/learners/withJournal';
+import { syncLearner } from '../../server/sync/syncLearner';
 import { course } from '../support/course';
 import { attemptAt } from '../support/entries';
 import { freePort, startServerProcess } from '../support/serverProcess';
 import { createTestDatabase, startTestServer } from '../support/testServer';
+import { untilWaiting } from './locks';
 
 const database = await createTestDatabase();
 const instances = await Promise.all(
@@ -48,6 +54,49 @@ test('50 concurrent answers from one free learner, over two instances, count exa
     profile: { xp: 200 },
     counters: { questionsUsed: 20, fullMocksUsed: 1 },
   });
+});
+
+test('two devices that report an empty outbox at once both keep their floors', async () => {
+  const { userId, call } = await server.learner();
+  const deviceIds = [randomUUID(), randomUUID()].sort();
+  const emptiedAt = isoTime(server.clock.now());
+  let syncs;
+  await withJournal(server.services, userId, {}, async () => {
+    syncs = deviceIds.map(id => call('POST /sync', { device: { id, emptiedAt } }));
+    await untilWaiting(server, 2);
+  });
+  await Promise.all(syncs);
+  const floors = await withJournal(
+    server.services,
+    userId,
+    {},
+    (_, { learner }) => learner.deviceFloors,
+  );
+  expect(Object.keys(floors).sort()).toEqual(deviceIds);
+});
+
+test('requests that share a statement each get their own learner, or their own refusal', async () => {
+  const [first, deleted, last] = await Promise.all([1, 2, 3].map(() => server.learner()));
+  const sessions = await Promise.all([first, deleted, last].map(({ session }) => session()));
+  await deleted.call('DELETE /account');
+  const outcomes = lookUps =>
+    Promise.all(
+      lookUps.map(found =>
+        found.then(
+          ({ userId }) => userId,
+          ({ code }) => code,
+        ),
+      ),
+    );
+  const expected = [first.userId, 'account_deleted', last.userId];
+
+  const tokens = ['unknown', ...sessions.map(({ sessionToken }) => sessionToken)];
+  expect(await outcomes(tokens.map(token => authenticate(server.services, token)))).toEqual([
+    'unauthorized',
+    ...expected,
+  ]);
+  const profileOf = async ({ userId }) => (await syncLearner(server.services, userId, {})).profile;
+  expect(await outcomes([first, deleted, last].map(profileOf))).toEqual(expected);
 });
 
 test(
