@@ -1,4 +1,4 @@
-import OpenAI, { APIError } from 'openai';
+import type { ClientOptions, OpenAI } from 'openai';
 import { COACH_LIMITS } from '../../core/wire/coach';
 import type { Settings } from '../settings';
 import type { CoachModel, ModelPrompt } from './model';
@@ -27,7 +27,11 @@ function chatOf({ passages, recent, text }: ModelPrompt): OpenAI.ChatCompletionM
 }
 
 /** A server's own error can quote the learner's words, so only its kind is passed on. */
-function describeFailure(error: unknown, deadline: AbortSignal): string {
+function describeFailure(
+  error: unknown,
+  deadline: AbortSignal,
+  { APIError }: typeof OpenAI,
+): string {
   if (deadline.aborted) return 'The model ran out of time';
   if (!(error instanceof APIError)) return 'The model’s reply could not be read';
   return error.status ? `The model answered ${error.status}` : 'The model could not be reached';
@@ -44,16 +48,16 @@ export function chatCompletionsModel(
     'content-type': 'application/json',
     ...(key && { authorization: `Bearer ${key}` }),
   };
-  const client = new OpenAI({
+  const options: ClientOptions = {
     baseURL,
     maxRetries: 0,
     logLevel: 'off',
     // The client insists on a key and adds headers from OPENAI_* variables. Ours replace them all.
     apiKey: 'unused',
     fetch: (url, init) => fetch(url, { ...init, headers }),
-  });
+  };
 
-  const complete = async (prompt: ModelPrompt, signal: AbortSignal) => {
+  const complete = async (client: OpenAI, prompt: ModelPrompt, signal: AbortSignal) => {
     const { choices } = await client.chat.completions.create(
       { model, messages: chatOf(prompt), max_tokens: MAX_TOKENS, temperature: 0.2 },
       { signal },
@@ -63,10 +67,12 @@ export function chatCompletionsModel(
 
   return {
     async reply(prompt) {
+      // A server with no model never loads the library.
+      const { OpenAI: Client } = await import('openai');
       // Unlike the client's own time-out, a signal also covers a body that stalls.
       const deadline = AbortSignal.timeout(timeLimit);
-      const text = await complete(prompt, deadline).catch((error: unknown) => {
-        throw new Error(describeFailure(error, deadline));
+      const text = await complete(new Client(options), prompt, deadline).catch((error: unknown) => {
+        throw new Error(describeFailure(error, deadline, Client));
       });
       if (!text) throw new Error('The model’s reply was empty');
       return text;
