@@ -14,11 +14,13 @@ export interface DomainTally {
 
 export type Band = 'unrated' | 'low' | 'middle' | 'high';
 
+/** By question, oldest first. Mastery needs no more of a history than the latest few. */
+export interface Grades {
+  answers: Iterable<[questionId: string, readonly { correct: boolean }[]]>;
+}
+
 /** Tallies each question's last three attempts by domain, for one track's catalog. */
-export function domainTallies(
-  { answers }: Pick<History, 'answers'>,
-  catalog: Catalog,
-): DomainTally[] {
+export function domainTallies({ answers }: Grades, catalog: Catalog): DomainTally[] {
   const tallies = new Map(
     catalog.domains.map(domain => [domain, { domain, correct: 0, attempts: 0 }]),
   );
