@@ -1,5 +1,11 @@
 import { clamp, maxBy, range, uniq } from 'es-toolkit';
-import { domainTallies, masteryOf, weakestFirst, type DomainTally } from '../readiness/mastery';
+import {
+  domainTallies,
+  masteryOf,
+  weakestFirst,
+  type DomainTally,
+  type Grades,
+} from '../readiness/mastery';
 import type { StudyDay } from '../study/studyDay';
 import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import type { RecordOf } from '../wire/records';
@@ -74,14 +80,18 @@ function revision(tallies: DomainTally[], dates: LocalDate[]): string[][] {
 }
 
 /** A checklist for every date from today to the exam. */
-export function buildPlan(day: StudyDay, examDate: LocalDate): StudyPlan {
-  const { ledger, catalog, track, today } = day;
+export function buildPlan(
+  day: StudyDay,
+  examDate: LocalDate,
+  grades: Grades = day.ledger,
+): StudyPlan {
+  const { catalog, track, today } = day;
   const days = range(daysBetween(today, examDate) + 1)
     .map(offset => addDays(today, offset))
     .map(date => ({ date, tasks: fixedSteps(date, examDate) }));
   const open = days.filter(({ tasks }) => tasks.length === 0);
 
-  const tallies = domainTallies(ledger, catalog);
+  const tallies = domainTallies(grades, catalog);
   const topics = catalog.tasks.length;
   const fewestDays = Math.ceil(topics / MAX_TOPICS_A_DAY);
   const passDays = Math.min(

@@ -2,15 +2,15 @@ import type { Catalog } from '../content/catalog';
 import type { Domain, Lesson, Question } from '../content/schema';
 import { termKey } from '../content/terms';
 import type { History } from '../ledger/history';
-import { domainTallies, weakestFirst } from '../readiness/mastery';
+import { domainTallies, weakestFirst, type Grades } from '../readiness/mastery';
 import { freshestFirst, type LastSeen } from '../study/freshness';
 import { practiceQuestions } from '../study/practice';
 import type { StudyDay } from '../study/studyDay';
 
 export type QuizTopic = Lesson | Domain;
 
-export const weakestDomain = (history: History, catalog: Catalog) =>
-  weakestFirst(domainTallies(history, catalog))[0];
+export const weakestDomain = (grades: Grades, catalog: Catalog) =>
+  weakestFirst(domainTallies(grades, catalog))[0];
 
 /** Finds a task by its code, or the one domain with these words in its name. */
 export function outlineTopic(catalog: Catalog, subject: string): QuizTopic | undefined {

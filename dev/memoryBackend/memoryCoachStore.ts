@@ -19,7 +19,8 @@ export function memoryCoachStore(learner: MemoryLearner): CoachStore {
   };
   return {
     conversation,
-    history: async () => learner.ledger,
+    recentGrades: async () => learner.ledger,
+    marks: async () => learner.ledger.marks,
     async lastSeen() {
       const { ledger } = learner;
       return id => lastAnswerTo(ledger, id)?.at;

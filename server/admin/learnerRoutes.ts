@@ -95,7 +95,7 @@ export const learnerRoutes: Routes = (app, services) => {
       await withJournal(
         services,
         id,
-        { mocks: 'all' },
+        { mocks: 'scoredFree' },
         async (journal, { database: transaction }) => {
           grantPlan(journal, body.through);
           await transaction.insert(planChanges).values({

@@ -33,14 +33,19 @@ export async function redeemReceipt(
   receipt: string,
 ): Promise<Entitlement> {
   const { id, ...terms } = await verifyReceipt(services.receipts, receipt);
-  return withJournal(services, learnerId, { mocks: 'all' }, async (journal, { database }) => {
-    const [owner] = await database
-      .insert(purchases)
-      .values({ id, learnerId })
-      .onConflictDoUpdate({ target: purchases.id, set: { id } })
-      .returning();
-    if (owner?.learnerId !== learnerId)
-      throw new Refusal(409, 'receipt_in_use', 'That purchase belongs to another account.');
-    return honorPurchase(journal, terms);
-  });
+  return withJournal(
+    services,
+    learnerId,
+    { mocks: 'scoredFree' },
+    async (journal, { database }) => {
+      const [owner] = await database
+        .insert(purchases)
+        .values({ id, learnerId })
+        .onConflictDoUpdate({ target: purchases.id, set: { id } })
+        .returning();
+      if (owner?.learnerId !== learnerId)
+        throw new Refusal(409, 'receipt_in_use', 'That purchase belongs to another account.');
+      return honorPurchase(journal, terms);
+    },
+  );
 }

@@ -1,5 +1,7 @@
+import type { Catalog } from '../../core/content/catalog';
 import type { History } from '../../core/ledger/history';
 import type { Journal } from '../../core/ledger/journal';
+import type { Grades } from '../../core/readiness/mastery';
 import type { LastSeen } from '../../core/study/freshness';
 import type { CoachMessage } from '../../core/wire/coach';
 
@@ -19,8 +21,8 @@ export interface Conversation {
 /** What the coach needs of one learner's storage. */
 export interface CoachStore {
   conversation: Conversation;
-  /** Answers and marks. It replays the log, so it is for plans and for a quiz with no topic. */
-  history(): Promise<History>;
+  recentGrades(catalog: Catalog): Promise<Grades>;
+  marks(): Promise<History['marks']>;
   lastSeen(): Promise<LastSeen>;
   /** Changes take turns, and each is stored whole or not at all. */
   change<Result>(

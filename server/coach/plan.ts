@@ -12,7 +12,7 @@ export async function draftPlan({ day, store }: Occasion): Promise<Draft> {
   const goal = planGoal(day);
   if (goal.obstacle) return declined(OBSTACLES[goal.obstacle]);
   const { examDate } = goal;
-  const ledger = { ...day.ledger, ...(await store.history()) };
+  const [grades, marks] = await Promise.all([store.recentGrades(day.catalog), store.marks()]);
   return {
     outcome: 'answer',
     text:
@@ -20,6 +20,6 @@ export async function draftPlan({ day, store }: Occasion): Promise<Draft> {
         ? 'Your exam is today, so the plan is one short warm-up. Good luck!'
         : `Your study plan runs to ${moment(examDate).format('LL')}. It covers every topic, starting where you have the most to gain, and ends with a last review.`,
     lessonRefs: [],
-    plan: buildPlan({ ...day, ledger }, examDate),
+    plan: buildPlan({ ...day, ledger: { ...day.ledger, marks } }, examDate, grades),
   };
 }

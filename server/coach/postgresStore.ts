@@ -4,6 +4,7 @@ import type { Queryable } from '../database/database';
 import { coachMessages } from '../database/schema';
 import { readLastSeen } from '../learners/readLastSeen';
 import { readLog } from '../learners/readLog';
+import { readRecentGrades } from '../learners/readRecentGrades';
 import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 import type { CoachStore, Conversation } from './CoachStore';
@@ -41,13 +42,12 @@ export function postgresCoachStore(services: Services, learnerId: string): Coach
   return {
     conversation: conversationIn(database, learnerId),
     lastSeen: () => readLastSeen(database, learnerId),
-    async history() {
-      const log = await readLog(database, learnerId, {
-        types: ['attempt', 'mockResult', 'regrade', 'mark'],
-      });
+    recentGrades: catalog => readRecentGrades(database, learnerId, catalog),
+    async marks() {
+      const log = await readLog(database, learnerId, { marksOnly: true });
       const history = copyHistory();
       for (const record of log) remember(history, record);
-      return history;
+      return history.marks;
     },
     change: work =>
       withJournal(services, learnerId, { mocks: 'open' }, (journal, { database: transaction }) =>

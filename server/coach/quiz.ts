@@ -11,7 +11,7 @@ async function topicOf(occasion: Occasion): Promise<QuizTopic | undefined> {
   const { catalog, track } = day;
   if (topicId) return catalog.lesson(topicId) ?? catalog.domain(topicId);
   const subject = quizSubjectOf(text);
-  if (!subject) return weakestDomain(await store.history(), catalog);
+  if (!subject) return weakestDomain(await store.recentGrades(catalog), catalog);
   const outlined = outlineTopic(catalog, subject);
   if (outlined) return outlined;
   const source = POINTS_BACK.test(subject)

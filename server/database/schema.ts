@@ -41,6 +41,10 @@ export const learners = pgTable('learners', {
   lastRecordId: text().notNull().default(''),
 });
 
+// A query finds a partial index only by quoting its condition.
+export const IS_MARK = `type = 'mark'`;
+export const LACKS_TASK_ROWS = `type = 'mockResult' and body->'tasks' is null`;
+
 /** The append-only log. The standing, the days and the seen questions all follow from it. */
 export const records = pgTable(
   'records',
@@ -58,6 +62,8 @@ export const records = pgTable(
     index('records_by_mock')
       .on(table.learnerId, table.mockId)
       .where(sql`mock_id is not null`),
+    index('marks_in_order').on(table.learnerId, table.position).where(sql.raw(IS_MARK)),
+    index('results_without_tasks').on(table.learnerId).where(sql.raw(LACKS_TASK_ROWS)),
   ],
 );
 
@@ -76,6 +82,10 @@ export const seenQuestions = pgTable(
     /** Null for a question that was served in a mock and never answered. */
     firstChoice: text(),
     firstAnsweredMs: bigint({ mode: 'number' }),
+    /** The latest few counted answers, as [time, order of arrival, option]. A mock's is under its id, so that a new score replaces it. */
+    recentAnswers: jsonb().notNull().default({}),
+    /** Their options alone, oldest first, which is all that mastery reads. */
+    recentChoices: json().notNull().default([]),
   },
   table => [primaryKey({ columns: [table.learnerId, table.questionId] })],
 );

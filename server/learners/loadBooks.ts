@@ -7,6 +7,7 @@ import type { LogRecord } from '../../core/wire/records';
 import { accountDeleted } from '../auth/tokens';
 import { batchedLookUp } from '../database/batchedLookUp';
 import type { Queryable } from '../database/database';
+import { LACKS_TASK_ROWS } from '../database/schema';
 
 export interface LoadedLearner {
   /** Changes with every write to the learner's row. */
@@ -25,7 +26,8 @@ export interface Needs {
   /** The earliest time that the change may carry. */
   since?: number;
   mockIds?: string[];
-  mocks?: 'open' | 'all';
+  /** `scoredFree` are those whose results lack the rows for each task. */
+  mocks?: 'open' | 'scoredFree' | 'all';
   /** Ids that may have been stored before. */
   recordIds?: string[];
 }
@@ -51,6 +53,8 @@ const findBooks = batchedLookUp<
     select unnest(given."mockIds")
     union select json_array_elements_text(open_mock_ids)::uuid from learners where id = given.id and given.mocks = 'open'
     union select mock_id from log where mock_id is not null and given.mocks = 'all'
+    union select mock_id from log as result where ${LACKS_TASK_ROWS} and given.mocks = 'scoredFree'
+      and position = (select max(position) filter (where type = 'mockResult') from log where mock_id = result.mock_id)
   )
   select json_build_object(
     'learner', json_build_object(

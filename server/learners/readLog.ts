@@ -1,18 +1,18 @@
-import { and, asc, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { LogRecord } from '../../core/wire/records';
 import type { Queryable } from '../database/database';
-import { records } from '../database/schema';
+import { IS_MARK, records } from '../database/schema';
 
 interface LogFilter {
   /** As for Array.slice. */
   range?: [start: number, end: number];
-  types?: LogRecord['type'][];
+  marksOnly?: true;
 }
 
 export async function readLog(
   database: Queryable,
   learnerId: string,
-  { range, types }: LogFilter = {},
+  { range, marksOnly }: LogFilter = {},
 ): Promise<LogRecord[]> {
   const rows = await database
     .select({ body: records.body })
@@ -21,7 +21,7 @@ export async function readLog(
       and(
         eq(records.learnerId, learnerId),
         range && and(gt(records.position, range[0]), lte(records.position, range[1])),
-        types && inArray(records.type, types),
+        marksOnly && sql.raw(IS_MARK),
       ),
     )
     .orderBy(asc(records.position));

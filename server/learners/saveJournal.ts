@@ -1,21 +1,27 @@
 import type { Books } from '../../core/ledger/books';
 import type { Journal } from '../../core/ledger/journal';
-import type { LogRecord } from '../../core/wire/records';
+import { ATTEMPTS_PER_QUESTION } from '../../core/readiness/mastery';
 import { COURSE_LOCK, type Queryable } from '../database/database';
 import type { LoadedLearner } from './loadBooks';
+import { seenIn } from './seenIn';
 
 /** The learner or the course changed after the books were loaded, so nothing was saved. */
 export class Overtaken extends Error {}
 
+const SEEN_COLUMNS =
+  'question_id, last_seen_ms, first_choice, first_answered_ms, recent_answers, recent_choices';
+
 // Every insert draws on the updated learner, so it saves all or nothing.
 const SAVE_JOURNAL = `
   with learner as (
-    update learners set standing = $4, device_floors = $5, open_mock_ids = $6, log_length = $10, last_record_id = $11
+    update learners set standing = $4, device_floors = $5, open_mock_ids = $6, log_length = $11, last_record_id = $12
     where id = $1 and xmin = $2 and (select hold_course(${COURSE_LOCK})) = $3
     returning id
   ), new_records as (
     insert into records (learner_id, position, id, type, mock_id, body)
-    select * from learner, json_to_recordset($7) as r(position int, id uuid, type text, "mockId" uuid, body json)
+    select learner.id, $10 + place, record.id, type, case type when 'mockStart' then record.id else mock_id end, body
+    from learner, rows from (json_to_recordset($7) as (id uuid, type text, "mockId" uuid), json_array_elements($7))
+      with ordinality as record(id, type, mock_id, body, place)
     returning learner_id, type, body
   ), new_reports as (
     insert into reports (learner_id, item_id, reason, note, created_at)
@@ -26,36 +32,20 @@ const SAVE_JOURNAL = `
     select id, key::date, value from learner, json_each($8)
     on conflict (learner_id, date) do update set tally = excluded.tally
   ), sightings as (
-    insert into seen_questions as old (learner_id, question_id, last_seen_ms, first_choice, first_answered_ms)
-    select $1, "questionId", max(at),
-      (array_agg("chosenId" order by at) filter (where "chosenId" is not null))[1],
-      min(at) filter (where "chosenId" is not null)
-    from learner, json_to_recordset($9) as s("questionId" text, "chosenId" text, at bigint) group by "questionId"
+    insert into seen_questions as old (learner_id, ${SEEN_COLUMNS})
+    select id, ${SEEN_COLUMNS} from learner, json_populate_recordset(null::seen_questions, $9)
     on conflict (learner_id, question_id) do update set
       last_seen_ms = greatest(old.last_seen_ms, excluded.last_seen_ms),
       first_answered_ms = least(old.first_answered_ms, excluded.first_answered_ms),
       first_choice = case when old.first_choice is null or excluded.first_answered_ms < old.first_answered_ms
-        then excluded.first_choice else old.first_choice end
+        then excluded.first_choice else old.first_choice end,
+      (recent_answers, recent_choices) = (
+        select coalesce(jsonb_object_agg(key, value), '{}'), coalesce(json_agg(value->>2 order by value), '[]') from (
+          select * from jsonb_each(old.recent_answers || excluded.recent_answers)
+          order by value desc limit ${ATTEMPTS_PER_QUESTION}
+        ) as latest)
   )
   select from learner`;
-
-function mockIdOf(record: LogRecord): string | undefined {
-  if (record.type === 'mockStart') return record.id;
-  return 'mockId' in record ? record.mockId : undefined;
-}
-
-function sightingsIn(record: LogRecord): { questionId: string; chosenId?: string; at: number }[] {
-  switch (record.type) {
-    case 'attempt':
-      return [{ questionId: record.questionId, chosenId: record.chosenId, at: record.at }];
-    case 'mockStart':
-      return record.questionIds.map(questionId => ({ questionId, at: record.at }));
-    case 'mockResult':
-      return record.answers;
-    default:
-      return [];
-  }
-}
 
 export async function saveJournal(
   { $client }: Queryable,
@@ -63,14 +53,6 @@ export async function saveJournal(
   { books, added }: Journal,
   daysBefore: Books['days'],
 ): Promise<void> {
-  const learnerId = books.standing.userId;
-  const rows = added.map((record, index) => ({
-    position: learner.logLength + index + 1,
-    id: record.id,
-    type: record.type,
-    mockId: mockIdOf(record),
-    body: record,
-  }));
   const changedDays = Object.fromEntries(
     [...books.days].filter(([date, tally]) => daysBefore.get(date) !== tally),
   );
@@ -81,18 +63,19 @@ export async function saveJournal(
     books.standing,
     learner.deviceFloors,
     openMockIds,
-    rows,
+    added,
     changedDays,
-    added.flatMap(sightingsIn),
+    seenIn(added, learner.logLength),
   ];
   const { rowCount } = await $client.query({
     name: 'save-journal',
     text: SAVE_JOURNAL,
     values: [
-      learnerId,
+      books.standing.userId,
       learner.version,
       learner.courseRevision,
       ...documents.map(document => JSON.stringify(document)),
+      learner.logLength,
       learner.logLength + added.length,
       added.at(-1)?.id ?? learner.lastRecordId,
     ],

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { range, sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { isoTime } from '../../core/time/dates';
+import { DAY, isoTime } from '../../core/time/dates';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
+import { withJournal } from '../../server/learners/withJournal';
 import { catalog } from '../support/course';
 import { attemptAt, wrongOptionOf } from '../support/entries';
 import { startTestServer } from '../support/testServer';
@@ -101,4 +102,15 @@ test('an editor grants a plan to the end of the learner’s day, ends it, and le
 
   await learner.call('DELETE /account');
   expect([await read(path), (await change('2031-06-30')).status]).toEqual([[], 404]);
+});
+
+test('a grant gives the mocks that were scored on the free plan their rows for each task', async () => {
+  const { userId, call } = await server.learner({ days: 8 });
+  const scoredFree = () =>
+    withJournal(server.services, userId, { mocks: 'scoredFree' }, ({ books }) => books.mocks.size);
+  expect(await scoredFree()).toBe(2);
+  const through = isoTime(server.clock.now() + DAY).slice(0, 10);
+  await editor.call(`POST /admin/api/learners/${userId}/plan-changes`, { through, note: 'Trial' });
+  const { records } = (await call('POST /sync', {})).body;
+  expect([records.filter(record => record.tasks).length, await scoredFree()]).toEqual([2, 0]);
 });

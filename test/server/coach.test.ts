@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { buildPlan } from '../../core/coach/buildPlan';
+import { emptyLedger, withRecords } from '../../core/ledger/ledger';
+import { domainTallies } from '../../core/readiness/mastery';
 import { DAY, isoTime } from '../../core/time/dates';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
+import { readLog } from '../../server/learners/readLog';
+import { readRecentGrades } from '../../server/learners/readRecentGrades';
 import { REAL_CLIENT, spendCoachMessages } from '../support/coach';
 import { catalog } from '../support/course';
 import { attemptAt, wrongOptionOf } from '../support/entries';
@@ -135,6 +140,36 @@ test('a plan needs Pro and an exam date, and reaches devices through the log', a
   const { records, counters } = await sync(learner);
   expect(records.at(-1)).toMatchObject({ type: 'studyPlan', days: { length: 31 } });
   expect(counters.coachUsed).toBe(1);
+});
+
+test('a plan is the one that the whole log gives, with its read lessons and corrected keys', async () => {
+  const learner = await server.learner({ paid: true, days: 30, practiceADay: 80, examInDays: 200 });
+  const rbt = catalog.forTrack('RBT');
+  const mark = { id: randomUUID(), kind: 'lessonRead', itemId: rbt.lessons[0].id, on: true };
+  await sync(learner, { marks: [{ ...mark, markedAt: isoTime(clock.now()) }] });
+  const [miskeyed] = rbt.questions.slice(-1);
+  const editor = await server.account(EDITOR_EMAIL);
+  await editor.call(`PUT /admin/api/questions/${miskeyed.id}`, {
+    ...miskeyed,
+    version: 1,
+    correctId: wrongOptionOf(miskeyed).id,
+    options: miskeyed.options.map(option => ({ ...option, whyWrong: 'Not so.' })),
+  });
+  await ask(learner, '', 'plan');
+
+  const { database } = server.services;
+  const ledger = withRecords(emptyLedger(learner.userId), await readLog(database, learner.userId));
+  const corrected = (await server.catalog()).forTrack('RBT');
+  expect(ledger.regrades).toHaveLength(1);
+  expect(
+    domainTallies(await readRecentGrades(database, learner.userId, corrected), corrected),
+  ).toEqual(domainTallies(ledger, corrected));
+  expect(ledger.studyPlans.get('RBT')).toMatchObject(
+    buildPlan(
+      { ledger, catalog: corrected, track: 'RBT', today: '2027-06-10' },
+      ledger.standing.preferences.examDate,
+    ),
+  );
 });
 
 test('only its owner sees or erases a message, and deleting the account erases the rest', async () => {

@@ -125,9 +125,9 @@ test(
           () => [],
         );
     const storedIds = async () =>
-      (await readLog(server.services.database, learner.userId, { types: ['attempt'] })).map(
-        record => record.id,
-      );
+      (await readLog(server.services.database, learner.userId))
+        .filter(record => record.type === 'attempt')
+        .map(record => record.id);
 
     const faults = [
       () =>

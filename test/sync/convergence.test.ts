@@ -169,6 +169,19 @@ test(
           ]);
         }
 
+        const recent = await sql(
+          'select question_id, recent_choices from seen_questions where learner_id = $1 and json_array_length(recent_choices) > 0',
+          learner.userId,
+        );
+        expect(new Map(recent.map(row => [row.question_id, row.recent_choices]))).toEqual(
+          new Map(
+            [...devices[0].ledger.answers].map(([id, answers]) => [
+              id,
+              answers.slice(-3).map(({ chosenId }) => chosenId),
+            ]),
+          ),
+        );
+
         const refusedIds = devices.flatMap(each =>
           each.replica.view.refused.map(({ entry }) => entry.item.id),
         );
