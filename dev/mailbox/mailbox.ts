@@ -17,6 +17,7 @@ export async function openMailbox() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ text = '' }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join();
