@@ -57,9 +57,24 @@ function overlapIndex<Item extends { id: string }>(
   return { add, othersLike };
 }
 
-function threeWordRuns({ vignette = '', stem, options }: Question): string[] {
-  const words = wordsOf([vignette, stem, ...options.map(option => option.text).sort()].join(' '));
-  return windowed(words, 3).map(run => run.join(' '));
+const wordingOf = ({ vignette = '', stem, options }: Question) =>
+  wordsOf([vignette, stem, ...options.map(option => option.text).sort()].join(' '));
+
+const threeWordRuns = (question: Question) =>
+  windowed(wordingOf(question), 3).map(run => run.join(' '));
+
+/** Leaves out the questions that `question` cannot repeat, at a fraction of the cost of indexing them. */
+export function mayShareWording(question: Question, others: readonly Question[]): Question[] {
+  const known = new Set(wordingOf(question));
+  return others.filter(other => {
+    const words = wordingOf(other);
+    let inARow = 0;
+    const mostShared = words.filter(
+      word => (inARow = known.has(word) ? inARow + 1 : 0) >= 3,
+    ).length;
+    const fewestRuns = Math.min(known.size, new Set(words).size) - 2;
+    return mostShared > MAX_SHARED_RUNS * fewestRuns;
+  });
 }
 
 export const wordingIndex = (questions: readonly Question[] = []) =>

@@ -9,7 +9,13 @@ import {
   type ItemProblem,
 } from '../content/itemChecks';
 import { linkChecker } from '../content/links';
-import { rationaleIndex, sharedName, termNameIndex, wordingIndex } from '../content/overlaps';
+import {
+  mayShareWording,
+  rationaleIndex,
+  sharedName,
+  termNameIndex,
+  wordingIndex,
+} from '../content/overlaps';
 import type { ContentItem, GlossaryTerm, Question } from '../content/schema';
 import type { SaveAction } from '../wire/admin';
 import { changeProblems, renameProblems } from './publishedRules';
@@ -29,10 +35,15 @@ const explains = (cause: string, field: string) =>
 /**
  * Lists what stands in the way of a save. An item that it lets through counts as part of the
  * course from then on, so the rows of one sheet are checked against each other too.
+ * It is quicker if told the `only` item that it will be shown.
  */
-export function gatekeeperOf(catalog: Catalog, outline: Catalog): Gatekeeper {
+export function gatekeeperOf(catalog: Catalog, outline: Catalog, only?: ContentItem): Gatekeeper {
   const linkProblems = linkChecker(catalog);
-  const wordings = once(() => wordingIndex(catalog.questions));
+  const wordings = once(() =>
+    wordingIndex(
+      only && 'stem' in only ? mayShareWording(only, catalog.questions) : catalog.questions,
+    ),
+  );
   const rationales = once(() => rationaleIndex(catalog.questions));
   const names = once(() => termNameIndex(catalog.glossary));
 

@@ -84,7 +84,7 @@ export function saveItem(
     if (before && !version) throw new Refusal(409, 'id_taken', `There is already an item ${id}.`);
     if (before?.version !== version) throw editConflict();
 
-    const problems = gatekeeperOf(catalog, outline)(typed, action, before?.live);
+    const problems = gatekeeperOf(catalog, outline, item)(typed, action, before?.live);
     if (!item || problems.length > 0) return failedChecks(problems);
     await save([{ kind, item, action, before }]);
     return recordOf(await rowOf(transaction, target), outline);
