@@ -93,7 +93,6 @@ export async function answerSync(
   return {
     deviceFloors: raiseDeviceFloor(subject.deviceFloors, request, journal),
     reply: {
-      ...verdicts,
       counters: countersAt(books, now),
       profile: {
         userId,
@@ -109,6 +108,7 @@ export async function answerSync(
       hasMore: end.count < logLength,
       contentCursor: String(subject.courseRevision),
       serverTime: isoTime(now),
+      ...verdicts,
     },
   };
 }
