@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { readCourse } from '../content/tools/readCourse';
 import { applePublicKeys } from './auth/apple';
@@ -40,6 +41,8 @@ export async function prepare(world: World): Promise<Services> {
 
 /** Listens until told to stop, then finishes the requests under way. */
 export async function serve(app: FastifyInstance, { settings, database }: World): Promise<void> {
+  // Losing whatever reads the log must not end the server.
+  process.stdout.on('error', noop);
   app.addHook('onClose', () => database.$client.end());
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(error => {
     throw new StartupError(`Cannot listen (${describeError(error).message}). Check PORT and HOST.`);
