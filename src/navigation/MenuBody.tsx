@@ -6,7 +6,7 @@ import { Divider } from '../components/Divider';
 import { Row, Stack } from '../components/Stack';
 import { SwitchRow } from '../components/SwitchRow';
 import { Text } from '../components/Text';
-import { brand, radius, size, space, useTheme, useThemeChoice } from '../theme';
+import { brand, radius, size, space, useLargeText, useTheme, useThemeChoice } from '../theme';
 import { MenuRow } from './MenuRow';
 import type { NavItem } from './NavItem';
 
@@ -16,12 +16,16 @@ export interface MenuProps {
   account: { name: string; detail: string };
 }
 
+/** A long address wraps before its @, and not wherever the line runs out. */
+const wrappable = (name: string) => name.replace('@', '\u200b@');
+
 /** What the rail and the drawer share. Children come above the items. */
 export function MenuBody({ items, account, children }: PropsWithChildren<MenuProps>) {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const setChoice = useThemeChoice(state => state.setChoice);
   const { top, bottom, left } = useSafeAreaInsets();
+  const large = useLargeText();
   return (
     <ScrollView
       style={{ marginTop: top, marginBottom: bottom, marginLeft: left }}
@@ -42,14 +46,16 @@ export function MenuBody({ items, account, children }: PropsWithChildren<MenuPro
         />
         <Divider />
         <Row>
-          <Stack aria-hidden align="center" justify="center" style={styles.initial}>
-            <Text variant="section" color="onGold" allowFontScaling={false}>
-              {[...account.name][0]?.toUpperCase()}
-            </Text>
-          </Stack>
+          {!large && (
+            <Stack aria-hidden align="center" justify="center" style={styles.initial}>
+              <Text variant="section" color="onGold">
+                {[...account.name][0]?.toUpperCase()}
+              </Text>
+            </Stack>
+          )}
           <Stack gap="xs" grow>
-            <Text variant="label" weight="semiBold" numberOfLines={1}>
-              {account.name}
+            <Text variant="label" weight="semiBold">
+              {wrappable(account.name)}
             </Text>
             <Text variant="caption" color="secondary">
               {account.detail}

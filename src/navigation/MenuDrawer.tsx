@@ -5,7 +5,7 @@ import { IconButton } from '../components/IconButton';
 import { Wordmark } from '../components/Logo';
 import { Overlay, type Dismissible } from '../components/Overlay';
 import { Row, Stack } from '../components/Stack';
-import { space } from '../theme';
+import { space, useLargeText } from '../theme';
 import { MenuBody, type MenuProps } from './MenuBody';
 
 /** Choosing an item closes it. */
@@ -16,6 +16,7 @@ export function MenuDrawer({
   onClose,
 }: MenuProps & Omit<Dismissible, 'children'>) {
   const { t } = useTranslation();
+  const maxWidth = useLargeText() ? 340 : 292;
   const closing = items.map(item => ({
     ...item,
     onPress() {
@@ -29,7 +30,7 @@ export function MenuDrawer({
       onClose={onClose}
       label={t('common.menu')}
       place="left"
-      style={styles.drawer}
+      style={{ maxWidth }}
     >
       <MenuBody items={closing} account={account}>
         <Row gap="xs" style={styles.head}>
@@ -44,6 +45,5 @@ export function MenuDrawer({
 }
 
 const styles = StyleSheet.create({
-  drawer: { maxWidth: 292 },
   head: { paddingLeft: space.sm, paddingVertical: space.xs },
 });

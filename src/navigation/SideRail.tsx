@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Wordmark } from '../components/Logo';
 import { Stack } from '../components/Stack';
-import { space, themedStyles } from '../theme';
+import { space, themedStyles, useLargeText } from '../theme';
 import { MenuBody, type MenuProps } from './MenuBody';
 import { MenuRow } from './MenuRow';
 import type { NavItem } from './NavItem';
@@ -11,8 +11,9 @@ import type { NavItem } from './NavItem';
 export function SideRail({ tabs, ...menu }: MenuProps & { tabs: readonly NavItem[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const width = useLargeText() ? 340 : 260;
   return (
-    <View role="navigation" aria-label={t('common.menu')} style={styles.rail}>
+    <View role="navigation" aria-label={t('common.menu')} style={[styles.rail, { width }]}>
       <MenuBody {...menu}>
         <View style={styles.brand}>
           <Wordmark />
@@ -29,7 +30,6 @@ export function SideRail({ tabs, ...menu }: MenuProps & { tabs: readonly NavItem
 
 const useStyles = themedStyles(colors => ({
   rail: {
-    width: 260,
     borderRightWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,

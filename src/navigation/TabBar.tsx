@@ -3,13 +3,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconDisc } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { radius, shadow, size, space, themedStyles } from '../theme';
+import { radius, shadow, size, space, themedStyles, useLayout, useTextScale } from '../theme';
 import type { NavItem } from './NavItem';
+
+const WIDEST_BAR = 480;
+/** The five labels need this much. With less, the icons stand alone. */
+const LABELED_BAR = 288;
 
 /** Floats over the foot of a page, which leaves room for it with `tabs`. */
 export function TabBar({ items }: { items: readonly NavItem[] }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const width = Math.min(useLayout().width - 2 * space.md, WIDEST_BAR);
+  const labeled = width >= LABELED_BAR * useTextScale();
   return (
     <View role="navigation" style={[styles.dock, { bottom: Math.max(bottom, space.md) }]}>
       <View role="tablist" style={styles.bar}>
@@ -28,15 +34,8 @@ export function TabBar({ items }: { items: readonly NavItem[] }) {
               <IconDisc icon={icon} tone="main" size={54} />
             ) : (
               <>
-                <Icon icon={icon} size={24} />
-                <Text
-                  variant="caption"
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {label}
-                </Text>
+                <Icon icon={icon} size={labeled ? 24 : 30} />
+                {labeled && <Text variant="caption">{label}</Text>}
               </>
             )}
           </Touchable>
@@ -57,7 +56,7 @@ const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 480,
+    maxWidth: WIDEST_BAR,
     height: size.tabBar,
     paddingHorizontal: space.xs,
     boxShadow: shadow.floating,

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 import type { FigureOf } from '../../../core/content/figure';
-import { radius, space, themedStyles, typeScale, useLayout } from '../../theme';
+import { radius, space, themedStyles, typeScale, useTextScale } from '../../theme';
 import { Text } from '../Text';
 import { FONT_SIZE, widest, wrap } from './labels';
 
@@ -28,13 +28,13 @@ function columnWidths(columns: string[][], width: number, fontSize: number) {
 
 export function DataSheet({ figure, width }: { figure: FigureOf<'table'>; width: number }) {
   const styles = useStyles();
-  const { fontScale } = useLayout();
+  const textScale = useTextScale();
   const lines = [figure.columns, ...figure.rows];
   const columns = figure.columns.map((_name, column) => lines.map(line => line[column] ?? ''));
   const centered = columns.map(([, ...cells]) => cells.every(cell => cell.length <= SHORT_ENTRY));
 
   const widthsIn = (size: 'small' | 'caption') =>
-    columnWidths(columns, width, typeScale[size].fontSize * fontScale);
+    columnWidths(columns, width, typeScale[size].fontSize * textScale);
   const overflows = (widths: number[]) => Math.round(sum(widths)) > width;
   const variant = overflows(widthsIn('small')) ? 'caption' : 'small';
   const widths = widthsIn(variant);

@@ -43,7 +43,7 @@ function Band({
           <View style={styles.side}>{left}</View>
           <View style={styles.middle}>
             {worded ? (
-              <Text variant="section" heading={1} center numberOfLines={2}>
+              <Text variant="section" heading={1} center>
                 {title}
               </Text>
             ) : (

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, shadow, space, themedStyles, type Fill } from '../../theme';
+import { radius, shadow, space, themedStyles, useLargeText, type Fill } from '../../theme';
 import { Icon, IconDisc } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -10,6 +10,7 @@ import { Touchable } from '../Touchable';
 interface ListRowProps {
   title: string;
   hint?: string;
+  /** Gives way to large text, so it must tell nothing that the words do not. */
   icon?: LucideIcon;
   tone?: Fill;
   /** A value or badge. It may be a control only when the row itself is not pressed. */
@@ -21,10 +22,11 @@ interface ListRowProps {
 
 export function ListRow({ title, hint, icon, tone, right, onPress, plain }: ListRowProps) {
   const styles = useStyles();
-  const look = [styles.row, !plain && styles.card];
+  const large = useLargeText();
+  const look = [styles.row, plain ? large && styles.apart : styles.card];
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} size={plain ? 36 : 48} />}
+      {icon && !large && <IconDisc icon={icon} tone={tone} size={plain ? 36 : 48} />}
       <View style={styles.words}>
         <Text weight={plain ? 'medium' : 'semiBold'}>{title}</Text>
         {!!hint && (
@@ -32,8 +34,9 @@ export function ListRow({ title, hint, icon, tone, right, onPress, plain }: List
             {hint}
           </Text>
         )}
+        {large && !!right && <View style={styles.below}>{right}</View>}
       </View>
-      {right}
+      {!large && right}
     </>
   );
   if (!onPress) return <View style={look}>{content}</View>;
@@ -56,5 +59,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: shadow.card,
   },
+  apart: { paddingVertical: space.sm },
+  below: { alignItems: 'flex-start', marginTop: space.xs },
   words: { flex: 1 },
 }));

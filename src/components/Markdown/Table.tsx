@@ -1,7 +1,7 @@
 import type { TNode } from '@native-html/render';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { radius, size, space, themedStyles, useLayout } from '../../theme';
+import { radius, size, space, themedStyles, useLayout, useTextScale } from '../../theme';
 import { Row } from '../Stack';
 import { Contents } from './Contents';
 
@@ -18,12 +18,13 @@ interface Cells {
 export function Table({ tnode }: { tnode: TNode }) {
   const styles = useStyles();
   const window = useLayout();
+  const textScale = useTextScale();
   const [measured, setMeasured] = useState(0);
   const width = measured || Math.min(window.width, size.reading) - 2 * space.md;
   const [head = [], ...rows] = tnode.children.flatMap(section =>
     section.children.map(row => row.children),
   );
-  const Layout = width >= head.length * NARROWEST_COLUMN * window.fontScale ? Grid : Blocks;
+  const Layout = width >= head.length * NARROWEST_COLUMN * textScale ? Grid : Blocks;
   return (
     <View onLayout={event => setMeasured(event.nativeEvent.layout.width)} style={styles.frame}>
       <Layout head={head} rows={rows} />
@@ -50,7 +51,7 @@ function Grid({ head, rows }: Cells) {
 
 function Blocks({ head, rows }: Cells) {
   const styles = useStyles();
-  const flexBasis = LONG_WORD * useLayout().fontScale;
+  const flexBasis = LONG_WORD * useTextScale();
   return (
     <View role="list">
       {rows.map((cells, row) => (

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { radius, themedStyles, useTextScale } from '../../theme';
 import { IconDisc } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -14,11 +14,12 @@ interface OptionCardProps extends PropsWithChildren {
   selected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
-  /** Shares a row equally with its neighbors. */
+  /** Shares a row equally with its neighbors. Let the row wrap, for large text. */
   grow?: boolean;
 }
 
 const MARK = 24;
+const NARROWEST_CARD = 120;
 
 /** Group radios in a `Row` or `Stack` that has `role="radiogroup"` and a label. */
 export function OptionCard({
@@ -32,12 +33,13 @@ export function OptionCard({
 }: OptionCardProps) {
   const frame = useChoiceStyles();
   const styles = useStyles();
+  const flexBasis = NARROWEST_CARD * useTextScale();
   return (
     <Touchable
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[frame.card, selected && frame.chosen, grow && frame.grow]}
+      style={[frame.card, selected && frame.chosen, grow && [styles.share, { flexBasis }]]}
     >
       <Stack gap="xs" grow>
         <Row gap="sm" align="flex-start">
@@ -58,6 +60,7 @@ export function OptionCard({
 }
 
 const useStyles = themedStyles(colors => ({
+  share: { flexGrow: 1, flexShrink: 1 },
   ring: {
     width: MARK,
     height: MARK,

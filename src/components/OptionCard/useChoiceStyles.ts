@@ -12,5 +12,7 @@ export const useChoiceStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
+  /** For large text: an answer's words go under its letter. */
+  stacked: { flexDirection: 'column', gap: 0 },
   grow: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { radius, useTheme, type ColorName } from '../../theme';
+import { radius, useTextScale, useTheme, type ColorName } from '../../theme';
 
 interface ProgressProps {
   /** Names it for a screen reader. */
@@ -40,15 +40,19 @@ export const ProgressBar = memo(function ProgressBar({
   );
 });
 
+/** About this much of a ring is its text, and grows with it. */
+const TEXT_SHARE = 0.65;
+
 /** Children sit in its middle, and screen readers hear `label` in their place. */
 export function ProgressRing({
-  size = 96,
+  size: usualSize = 96,
   color = 'main',
   children,
   ...progress
 }: PropsWithChildren<ProgressProps & { size?: number }>) {
   const { colors } = useTheme();
-  const strokeWidth = Math.max(4, Math.round(size / 12));
+  const size = usualSize * (1 + TEXT_SHARE * (useTextScale() - 1));
+  const strokeWidth = Math.max(4, Math.round(usualSize / 12));
   const circle = {
     cx: size / 2,
     cy: size / 2,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GRADES, type Grade } from '../../../core/review/sm2';
 import type { Shortcuts } from '../../hooks/useShortcuts';
-import { space, useLayout, useTheme } from '../../theme';
+import { space, useLayout, useTextScale, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -21,7 +21,7 @@ const RATINGS = [
   { name: 'easy', tone: 'info' },
 ] as const;
 
-const NARROWEST_BUTTON = 60;
+const NARROWEST_BUTTON = 56;
 
 /** For `useShortcuts`: 1 to 4 rate from Again to Easy. */
 export const ratingShortcuts = (onRate: RatingButtonsProps['onRate']): Shortcuts =>
@@ -36,7 +36,10 @@ function shortInterval(days: number, t: TFunction) {
 export function RatingButtons({ intervalDays, onRate }: RatingButtonsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const flexBasis = NARROWEST_BUTTON * useLayout().fontScale;
+  const room = useLayout().width - 2 * space.md;
+  const needed = RATINGS.length * (NARROWEST_BUTTON * useTextScale() + space.sm);
+  // Four abreast or two by two, never three and one.
+  const flexBasis = needed <= room ? 0 : '40%';
   return (
     <Row wrap gap="sm" align="stretch" role="group" aria-label={t('flashcard.rate')}>
       {RATINGS.map(({ name, tone }) => {

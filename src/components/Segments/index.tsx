@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useLargeText } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -18,6 +18,8 @@ export function Segments<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>) {
   const styles = useStyles();
+  // Equal shares would break large words, so each then takes what it needs.
+  const flexBasis = useLargeText() ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -28,7 +30,7 @@ export function Segments<Value extends string | number>({
             role="radio"
             aria-checked={active}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, active && styles.active]}
+            style={[styles.segment, { flexBasis }, active && styles.active]}
           >
             <Text variant="label" weight="semiBold" color={active ? 'onMain' : 'text'} center>
               {option.label}
@@ -43,12 +45,13 @@ export function Segments<Value extends string | number>({
 const useStyles = themedStyles(colors => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     backgroundColor: colors.card,
     borderColor: colors.hairline,
     borderWidth: 1,
     borderRadius: radius.row,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: space.xs },
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', padding: space.xs },
   active: { backgroundColor: colors.main },
 }));

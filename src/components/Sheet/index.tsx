@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useLayout } from '../../theme';
+import { radius, space, useLargeText, useLayout } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Overlay, type Dismissible } from '../Overlay';
 import { Row, Stack } from '../Stack';
@@ -19,6 +19,7 @@ interface SheetProps extends Dismissible {
 export function Sheet({ title, actions, children, ...overlay }: SheetProps) {
   const { t } = useTranslation();
   const { wide } = useLayout();
+  const large = useLargeText();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay
@@ -27,8 +28,8 @@ export function Sheet({ title, actions, children, ...overlay }: SheetProps) {
       place={wide ? 'center' : 'bottom'}
       style={wide ? styles.centered : [styles.risen, { paddingBottom: bottom }]}
     >
-      <Row style={styles.head}>
-        <Text variant="subtitle" weight="bold" heading={2} grow>
+      <Row gap="xs" style={styles.head}>
+        <Text variant={large ? 'section' : 'subtitle'} weight="bold" heading={2} grow>
           {title}
         </Text>
         <IconButton icon={X} label={t('common.close')} onPress={overlay.onClose} />

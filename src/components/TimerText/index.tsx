@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { typeScale, useLayout } from '../../theme';
+import { typeScale, useTextScale } from '../../theme';
 import { Text, type TextProps } from '../Text';
 
 interface TimerTextProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -20,7 +20,7 @@ function clockFace(seconds: number) {
 
 /** Metropolis has no tabular digits, so each gets a cell and the time does not jiggle. */
 export function TimerText({ seconds, label, variant = 'section', color }: TimerTextProps) {
-  const em = typeScale[variant].fontSize * useLayout().fontScale;
+  const em = typeScale[variant].fontSize * useTextScale();
   const face = clockFace(seconds);
   return (
     <View accessible role="timer" aria-label={`${label} ${face}`} style={{ flexDirection: 'row' }}>

@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useCourse } from '../../hooks/useStudyDay';
-import { radius, size, space, themedStyles } from '../../theme';
+import { radius, size, space, themedStyles, useLargeText } from '../../theme';
 
 export const LessonRow = memo(function LessonRow({
   lesson,
@@ -23,27 +23,37 @@ export const LessonRow = memo(function LessonRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const task = lesson.taskIds.map(useCourse().catalog.task).find(Boolean);
+  const stacked = useLargeText();
+  const title = (
+    <Text weight="medium" grow={!stacked} style={stacked && styles.ownLine}>
+      {lesson.title}
+    </Text>
+  );
   return (
-    <Card onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })} style={styles.row}>
-      <View style={[styles.disc, read && styles.read]}>
+    <Card
+      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+      style={[styles.row, stacked && styles.stacked]}
+    >
+      <View style={[styles.disc, stacked && styles.pill, read && styles.read]}>
         <Text variant="label" weight="bold" color={read ? 'text' : 'onGold'}>
           {task?.code}
         </Text>
       </View>
-      <Text weight="medium" grow>
-        {lesson.title}
-      </Text>
+      {!stacked && title}
       {read ? (
         <Badge tone="success" icon={Check} label={t('lessons.read')} />
       ) : (
         <Icon icon={ChevronRight} color="secondary" />
       )}
+      {stacked && title}
     </Card>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.row, borderRadius: radius.row },
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
+  ownLine: { width: '100%' },
   disc: {
     minWidth: size.control,
     minHeight: size.control,
@@ -52,5 +62,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.round,
     backgroundColor: colors.gold,
   },
+  pill: { paddingHorizontal: space.md },
   read: { backgroundColor: colors.muted },
 }));

@@ -20,7 +20,7 @@ import { useLedger } from '../../hooks/useLedger';
 import { useCourse } from '../../hooks/useStudyDay';
 import type { ScreenProps } from '../../navigation/routes';
 import { setMark } from '../../store/study';
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { TermSheet } from './TermSheet';
 
 export default function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
@@ -28,6 +28,7 @@ export default function LessonScreen({ route, navigation }: ScreenProps<'Lesson'
   const { catalog } = useCourse();
   const [term, setTerm] = useState<GlossaryTerm>();
   const findTerm = useMemo(() => termFinder(catalog.glossary), [catalog]);
+  const large = useLargeText();
   const lesson = catalog.lesson(route.params.lessonId);
   const task = lesson?.taskIds.map(catalog.task).find(Boolean);
   const header = <Header title={t('navigation.Lesson')} parent="/lessons" />;
@@ -67,7 +68,7 @@ export default function LessonScreen({ route, navigation }: ScreenProps<'Lesson'
         <Text variant="label" color="secondary">
           {t('lessons.topic', { code: task.code, domain: catalog.domain(task.domainId)?.name })}
         </Text>
-        <Text variant="title" heading={2}>
+        <Text variant={large ? 'subtitle' : 'title'} weight="bold" heading={2}>
           {lesson.title}
         </Text>
       </Stack>

@@ -95,7 +95,7 @@ function GroupTitle({ code, name, weight, read, total }: Group) {
       <Text variant="section" heading={2}>
         {t('lessons.domain', { code, name })}
       </Text>
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap gap="xs" justify="space-between" style={styles.facts}>
         <Text variant="label" color="secondary">
           {t('lessons.weight', { percent: Math.round(100 * weight) })}
         </Text>
@@ -107,4 +107,7 @@ function GroupTitle({ code, name, weight, read, total }: Group) {
   );
 }
 
-const styles = StyleSheet.create({ group: { paddingTop: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  group: { paddingTop: space.lg, paddingBottom: space.xs },
+  facts: { columnGap: space.lg },
+});

@@ -55,7 +55,7 @@ export function DetailsStep({ onDone }: { onDone: (track: Track) => void }) {
         </Text>
         <Text color="secondary">{t('setup.details.lead')}</Text>
       </Stack>
-      <Row role="radiogroup" aria-label={t('settings.exam.track')} align="stretch">
+      <Row wrap role="radiogroup" aria-label={t('settings.exam.track')} align="stretch">
         {TRACKS.map(track => (
           <OptionCard
             key={track}

@@ -57,7 +57,7 @@ export function DomainTile({ tally, isNext }: { tally: DomainTally; isNext: bool
         </Text>
       </Stack>
       <Row wrap align="baseline" justify="space-between" style={styles.figures}>
-        <Text variant="title">
+        <Text variant="title" style={styles.percent}>
           {mastery === null
             ? t('readiness.none')
             : t('readiness.percent', { value: masteryPercent(mastery) })}
@@ -83,4 +83,6 @@ const styles = StyleSheet.create({
   next: { borderWidth: 2, margin: -1 },
   name: { flexGrow: 1 },
   figures: { gap: 0 },
+  // In a narrow tile even the shortest band's name goes below, as its neighbors' do.
+  percent: { minWidth: 72 },
 });

@@ -7,7 +7,7 @@ import { Page } from '../../components/Page';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useStudyDay } from '../../hooks/useStudyDay';
-import { useLayout } from '../../theme';
+import { size, useLayout, useTextScale } from '../../theme';
 import { DomainTile } from './DomainTile';
 
 /** Room for the longest word of a domain's name, with the tile's margins. */
@@ -16,11 +16,13 @@ const MOST_COLUMNS = 3;
 
 export default function MasteryMapScreen() {
   const { t } = useTranslation();
-  const { width, fontScale } = useLayout();
+  const { width } = useLayout();
+  const textScale = useTextScale();
   const { ledger, catalog } = useStudyDay();
   const tallies = useMemo(() => domainTallies(ledger, catalog), [ledger, catalog]);
   const [next] = weakestFirst(tallies);
-  const columns = clamp(Math.floor(width / (COLUMN_WIDTH * fontScale)), 1, MOST_COLUMNS);
+  const room = Math.min(width, size.reading);
+  const columns = clamp(Math.floor(room / (COLUMN_WIDTH * textScale)), 1, MOST_COLUMNS);
   return (
     <Page header={<Header title={t('navigation.MasteryMap')} />}>
       <Text variant="small">{t('readiness.mastery.intro')}</Text>

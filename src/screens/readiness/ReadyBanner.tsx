@@ -7,10 +7,11 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/Progress';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useLayout } from '../../theme';
+import { useLargeText } from '../../theme';
 import type { Readiness } from './useReadiness';
 
 const RING = 80;
+const UNDER_RING = { flexGrow: 1, flexBasis: '80%' } as const;
 
 /** The Ready Score, never without what it rests on and the estimate that repeats cannot raise. */
 export function ReadyBanner({
@@ -23,11 +24,12 @@ export function ReadyBanner({
   const { t } = useTranslation();
   const { ready, estimate } = readiness;
   const { score } = ready;
+  const stacked = useLargeText();
   return (
     <Card onPress={onPress}>
-      <Row gap="md">
+      <Row gap="md" wrap={stacked}>
         <ScoreRing score={score} />
-        <Stack gap="xs" grow>
+        <Stack gap="xs" grow={!stacked} style={stacked && UNDER_RING}>
           <Text variant="section">{t('readiness.score.title')}</Text>
           <Text variant="small" color="secondary">
             {t('readiness.score.basis', { count: ready.basis })}
@@ -55,12 +57,11 @@ export function ReadyBanner({
 /** Spoken as a picture, since a progress bar with no score would be read as 0. */
 function ScoreRing({ score }: { score: number | null }) {
   const { t } = useTranslation();
-  const size = RING * Math.sqrt(useLayout().fontScale);
   const label = t(`readiness.score.${score === null ? 'spokenNone' : 'spoken'}`, { score });
   return (
     <Stack accessible role="img" aria-label={label}>
       <Stack aria-hidden>
-        <ProgressRing label={label} value={score ?? 0} max={100} size={size}>
+        <ProgressRing label={label} value={score ?? 0} max={100} size={RING}>
           <Text variant="title">{score ?? t('readiness.none')}</Text>
         </ProgressRing>
       </Stack>

@@ -11,6 +11,7 @@ import { Markdown } from '../../../components/Markdown';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { useCourse } from '../../../hooks/useStudyDay';
+import { useLargeText } from '../../../theme';
 import { CoachBubble, LearnerBubble } from './Bubble';
 import { LessonChip } from './LessonChip';
 
@@ -46,8 +47,9 @@ function Reply({ message: { text, mode, lessonRefs } }: { message: CoachMessage 
 export function Message({ message, onDelete }: { message: CoachMessage; onDelete(): void }) {
   const { t } = useTranslation();
   const isOwn = message.role === 'user';
+  const large = useLargeText();
   return (
-    <Row align="flex-end" style={[styles.row, isOwn && styles.own]}>
+    <Row wrap={large} align="flex-end" style={[styles.row, isOwn && styles.own]}>
       {isOwn ? <LearnerBubble words={message} /> : <Reply message={message} />}
       <Touchable
         aria-label={t(`coach.delete.${message.role}`)}

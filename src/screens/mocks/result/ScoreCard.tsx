@@ -23,9 +23,7 @@ export function ScoreCard({ result, caption }: { result: MockResult; caption: st
   return (
     <CreamCard style={styles.card}>
       <ProgressRing size={136} label={score} value={correct} max={total}>
-        <Text variant="display" maxFontSizeMultiplier={1.2}>
-          {t('mocks.percent', { percent })}
-        </Text>
+        <Text variant="display">{t('mocks.percent', { percent })}</Text>
       </ProgressRing>
       <Stack gap="xs" style={styles.words}>
         <Text variant="subtitle" weight="bold" heading={2} center>

@@ -27,7 +27,7 @@ export function DailyTenCard({ done }: { done: number }) {
           <Text variant="small">{t(`study.daily.${stage}`, { count: DAILY_GOAL - done })}</Text>
         </Stack>
         <ProgressRing size={68} label={t('run.progress', progress)} value={done} max={DAILY_GOAL}>
-          <Text variant="label" weight="bold" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" weight="bold">
             {t('study.daily.count', progress)}
           </Text>
         </ProgressRing>

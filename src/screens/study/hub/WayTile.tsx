@@ -3,10 +3,10 @@ import { Card } from '../../../components/Card';
 import { IconDisc } from '../../../components/Icon';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useLayout } from '../../../theme';
+import { space, useTextScale } from '../../../theme';
 
-/** From this text size on, two tiles no longer fit in a row. */
-const LARGE_TEXT = 1.4;
+/** Room for "Flashcards". Where two tiles would have less, they stack. */
+const NARROWEST_WORDS = 90;
 
 interface WayTileProps {
   icon: LucideIcon;
@@ -16,9 +16,9 @@ interface WayTileProps {
 }
 
 export function WayTile({ icon, title, hint, onPress }: WayTileProps) {
-  const flexBasis = useLayout().fontScale < LARGE_TEXT ? '40%' : '100%';
+  const minWidth = NARROWEST_WORDS * useTextScale() + 2 * space.md;
   return (
-    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis }}>
+    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis: '40%', minWidth }}>
       <IconDisc icon={icon} tone="ink" size={44} />
       <Stack gap="xs">
         <Text variant="strong">{title}</Text>

@@ -10,15 +10,22 @@ import { Chip } from '../../../components/Chip';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useCourse } from '../../../hooks/useStudyDay';
-import { radius, space, themedStyles, useLayout } from '../../../theme';
+import { radius, space, themedStyles, useLargeText, useTextScale } from '../../../theme';
 
-/** Below this, long terms would break mid-word, so the sides stack. */
-const NARROWEST_SIDE = 144;
+const LETTER_WIDTH = 8.5;
+const FEWEST_LETTERS = 14;
+
+/** With less than this a long term would break mid-word, so the sides stack. */
+function narrowestSide(...terms: string[]) {
+  const lengths = terms.flatMap(term => term.split(/[\s-]/)).map(word => word.length);
+  return LETTER_WIDTH * Math.max(FEWEST_LETTERS, ...lengths) + 2 * space.row;
+}
 
 export function MixUpCard({ mixUp: { sides, count, settled } }: { mixUp: MixUp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [{ term: first }, { term: second }] = sides;
+  const flexBasis = narrowestSide(first.term, second.term) * useTextScale();
   return (
     <Card style={useStyles().card}>
       <Row wrap gap="sm">
@@ -27,7 +34,7 @@ export function MixUpCard({ mixUp: { sides, count, settled } }: { mixUp: MixUp }
       </Row>
       <Row wrap gap="sm" align="stretch">
         {sides.map(side => (
-          <Side key={side.term.id} {...side} />
+          <Side key={side.term.id} {...side} flexBasis={flexBasis} />
         ))}
       </Row>
       <Button
@@ -42,14 +49,18 @@ export function MixUpCard({ mixUp: { sides, count, settled } }: { mixUp: MixUp }
   );
 }
 
-function Side({ term: { term, definition, lessonIds }, picked }: MixUpSide) {
+function Side({
+  term: { term, definition, lessonIds },
+  picked,
+  flexBasis,
+}: MixUpSide & { flexBasis: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const lessonId = lessonIds.find(useCourse().catalog.lesson);
-  const flexBasis = NARROWEST_SIDE * useLayout().fontScale;
+  const large = useLargeText();
   return (
-    <Stack gap="sm" style={[styles.side, { flexBasis }]}>
+    <Stack gap="sm" style={[styles.side, large && styles.snug, { flexBasis }]}>
       <Text variant="strong" heading={2}>
         {term}
       </Text>
@@ -80,5 +91,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.row,
     backgroundColor: colors.muted,
   },
+  snug: { paddingHorizontal: space.sm },
   definition: { flexGrow: 1 },
 }));
