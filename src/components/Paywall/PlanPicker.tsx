@@ -24,7 +24,7 @@ export function PlanPicker({ all, chosen, choose, loading, reload }: ReturnType<
     );
   }
   return (
-    <Row role="radiogroup" aria-label={t('paywall.plans')} align="stretch">
+    <Row wrap role="radiogroup" aria-label={t('paywall.plans')} align="stretch">
       {all.map(({ id, period, price }) => (
         <OptionCard
           key={id}
