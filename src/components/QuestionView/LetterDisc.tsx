@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { radius, space, themedStyles, typeScale, useTextScale } from '../../theme';
 import { Text } from '../Text';
 
 const LETTER_COLORS = { idle: 'text', chosen: 'onGold', right: 'onMain', wrong: 'onMain' } as const;
@@ -12,8 +12,9 @@ export function LetterDisc({
   state: keyof typeof LETTER_COLORS;
 }) {
   const styles = useStyles();
+  const side = typeScale.label.lineHeight * useTextScale() + space.sm;
   return (
-    <View style={[styles.disc, styles[state]]}>
+    <View style={[styles.disc, styles[state], { width: side, height: side }]}>
       <Text variant="label" weight="bold" color={LETTER_COLORS[state]}>
         {letter}
       </Text>
@@ -23,8 +24,6 @@ export function LetterDisc({
 
 const useStyles = themedStyles(colors => ({
   disc: {
-    minWidth: 28,
-    minHeight: 28,
     alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { IconButton } from '../IconButton';
 import { useChoiceStyles } from '../OptionCard/useChoiceStyles';
 import { Text } from '../Text';
@@ -31,6 +31,7 @@ export const OpenOption = memo(function OpenOption({
 }: OpenOptionProps) {
   const { t } = useTranslation();
   const frame = useChoiceStyles();
+  const stacked = useLargeText();
   return (
     <View style={styles.row}>
       <Touchable
@@ -39,11 +40,11 @@ export const OpenOption = memo(function OpenOption({
         aria-checked={chosen}
         aria-label={t(struck ? 'question.struckOption' : 'question.option', { letter, text })}
         onPress={() => onChoose(id)}
-        style={[frame.card, frame.grow, chosen && frame.chosen]}
+        style={[frame.card, frame.grow, stacked && frame.stacked, chosen && frame.chosen]}
       >
         <LetterDisc letter={letter} state={chosen ? 'chosen' : 'idle'} />
         <Text
-          grow
+          grow={!stacked}
           color={struck ? 'secondary' : 'text'}
           style={[styles.text, struck && styles.struck]}
         >
@@ -58,7 +59,7 @@ export const OpenOption = memo(function OpenOption({
           label={t('question.strike', { letter })}
           color="secondary"
           onPress={() => onStrike(id)}
-          style={styles.strike}
+          style={stacked ? styles.corner : styles.strike}
         />
       )}
     </View>
@@ -70,4 +71,5 @@ const styles = StyleSheet.create({
   text: { paddingTop: 2 },
   struck: { textDecorationLine: 'line-through' },
   strike: { marginRight: -space.sm },
+  corner: { position: 'absolute', top: space.row, right: space.xs },
 });

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Option } from '../../../core/content/schema';
-import { themedStyles } from '../../theme';
+import { themedStyles, useLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { useChoiceStyles } from '../OptionCard/useChoiceStyles';
 import { Row, Stack } from '../Stack';
@@ -21,14 +21,19 @@ export function RevealedOption({ letter, option, chosen, right }: RevealedOption
   const { t } = useTranslation();
   const frame = useChoiceStyles();
   const styles = useStyles();
+  const stacked = useLargeText();
   const marked = right || chosen;
   const [state, color, icon] = right
     ? (['right', 'success', Check] as const)
     : (['wrong', 'danger', X] as const);
   return (
-    <View accessible role="listitem" style={[frame.card, marked && styles[state]]}>
+    <View
+      accessible
+      role="listitem"
+      style={[frame.card, stacked && frame.stacked, marked && styles[state]]}
+    >
       <LetterDisc letter={letter} state={marked ? state : 'idle'} />
-      <Stack gap="xs" grow style={styles.words}>
+      <Stack gap="xs" grow={!stacked} style={styles.words}>
         <Text weight={marked ? 'medium' : 'regular'}>{option.text}</Text>
         {marked && (
           <Row gap="xs">
