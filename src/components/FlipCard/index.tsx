@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { announce } from '../../hooks/announce';
 import { useEntrance } from '../../hooks/useEntrance';
-import { radius, space } from '../../theme';
+import { radius, space, useLargeText } from '../../theme';
 import { Badge } from '../Badge';
 import { Card, CreamCard } from '../Card';
 import { Icon } from '../Icon';
@@ -47,11 +47,12 @@ export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps
 
 const Front = memo(function Front({ front }: Pick<FlipCardProps, 'front'>) {
   const { t } = useTranslation();
+  const large = useLargeText();
   return (
     <Card style={styles.face}>
       <Badge label={t('flashcard.prompt')} tone="gold" />
       <Stack justify="center" style={styles.words}>
-        <Text variant="subtitle" center>
+        <Text variant={large ? 'section' : 'subtitle'} center>
           {front}
         </Text>
       </Stack>
@@ -67,6 +68,7 @@ const Front = memo(function Front({ front }: Pick<FlipCardProps, 'front'>) {
 
 const Back = memo(function Back({ front, back }: Pick<FlipCardProps, 'front' | 'back'>) {
   const { t } = useTranslation();
+  const large = useLargeText();
   return (
     <CreamCard style={styles.face}>
       <Badge label={t('flashcard.answer')} tone="main" />
@@ -74,7 +76,7 @@ const Back = memo(function Back({ front, back }: Pick<FlipCardProps, 'front' | '
         <Text color="secondary" center>
           {front}
         </Text>
-        <Text variant="title" center>
+        <Text variant={large ? 'section' : 'title'} center>
           {back}
         </Text>
       </Stack>
@@ -85,6 +87,6 @@ const Back = memo(function Back({ front, back }: Pick<FlipCardProps, 'front' | '
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radius.card },
   face: { flexGrow: 1, minHeight: 260, alignItems: 'center' },
-  words: { flexGrow: 1, width: '100%', maxWidth: 480, padding: space.sm },
+  words: { flexGrow: 1, width: '100%', maxWidth: 480, paddingVertical: space.sm },
   answer: { paddingBottom: space.xxl },
 });
