@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-around',
     gap: space.sm,
+    paddingVertical: space.row,
     // The target's own height is room enough around one line.
     marginVertical: -space.row,
   },

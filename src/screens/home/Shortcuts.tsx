@@ -8,14 +8,14 @@ import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { radius, space, useLayout } from '../../theme';
+import { radius, space, useTextScale } from '../../theme';
 
 const NARROWEST_TILE = 80;
 
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const flexBasis = NARROWEST_TILE * useLayout().fontScale;
+  const flexBasis = NARROWEST_TILE * useTextScale();
   const tiles = [
     { name: 'MasteryMap', icon: LayoutGrid, open: () => navigation.navigate('MasteryMap') },
     { name: 'MockHub', icon: Timer, open: () => navigation.navigate('MockHub') },

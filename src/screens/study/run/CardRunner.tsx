@@ -41,9 +41,9 @@ export function CardRunner({ header, step, run }: CardRunnerProps) {
   return (
     <Page header={header} scrollKey={card.id} actions={<CardActions step={step} run={run} />}>
       <ItemFrame itemId={card.id}>
-        <Row gap="sm" justify="center">
+        <Row wrap gap="sm" justify="center">
           {!schedule && <Badge tone="main" label={t('run.newCard')} />}
-          <Text variant="label" color="secondary">
+          <Text variant="label" color="secondary" center>
             {domain?.name}
           </Text>
         </Row>

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { space, useLayout } from '../../../theme';
+import { space, useTextScale } from '../../../theme';
 
 const NARROWEST_TILE = 84;
 
 export function Figures({ figures }: { figures: { label: string; value: string | number }[] }) {
-  const flexBasis = NARROWEST_TILE * useLayout().fontScale;
+  const flexBasis = NARROWEST_TILE * useTextScale();
   return (
     <Row wrap role="list" align="stretch">
       {figures.map(({ label, value }) => (
