@@ -49,7 +49,8 @@ export const INLINES = {
 
 const useStyles = themedStyles(colors => ({
   strong: { fontFamily: fonts.semiBold },
-  stressed: { fontStyle: 'italic' },
+  // No italic face ships, and only a browser slants one by itself.
+  stressed: Platform.OS === 'web' ? { fontStyle: 'italic' } : { fontFamily: fonts.medium },
   struck: { textDecorationLine: 'line-through' },
   link: { color: colors.info, textDecorationLine: 'underline' },
   term: {
