@@ -11,6 +11,7 @@ import { learnerNavigation, useMenu, useRouteName, useTabItems } from './menu';
 import { LEARNER_PATHS, type LearnerParams, type TabParams } from './routes';
 import { ScreenFocus } from './ScreenFocus';
 import { DETAIL_SCREENS, TAB_SCREENS } from './screens';
+import { sectionOf } from './sections';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 
@@ -79,7 +80,7 @@ function Bar({ activeName }: { activeName?: string }) {
 }
 
 function Rail() {
-  const activeName = useRouteName();
+  const activeName = sectionOf(useRouteName());
   const tabs = useTabItems(activeName);
   const menu = useMenu(activeName);
   const track = useTrack();

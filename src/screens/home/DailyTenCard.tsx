@@ -8,6 +8,7 @@ import { Drawing } from '../../components/Drawing';
 import { ProgressBar } from '../../components/Progress';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { StudyNextButton } from '../readiness/StudyNextButton';
 import { useSweep } from '../readiness/useSweep';
 
 /** Home's one next step: today's set, then the exam week's sweep or the domain to study next. */
@@ -49,16 +50,7 @@ export function DailyTenCard({ done, studyNext }: { done: number; studyNext?: Do
 }
 
 function AfterDailyTen({ studyNext }: { studyNext?: Domain }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const sweep = useSweep();
   if (sweep) return <Button label={sweep.title} onPress={sweep.onPress} />;
-  return (
-    studyNext && (
-      <Button
-        label={t('readiness.studyNextIn', { domain: studyNext.name })}
-        onPress={() => navigation.navigate('Practice', { domainId: studyNext.id })}
-      />
-    )
-  );
+  return studyNext && <StudyNextButton domain={studyNext} />;
 }

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useStudyDay } from '../../hooks/useStudyDay';
 import { size, useLayout, useTextScale } from '../../theme';
 import { DomainTile } from './DomainTile';
+import { StudyNextButton } from './StudyNextButton';
 
 /** Room for the longest word of a domain's name, with the tile's margins. */
 const COLUMN_WIDTH = 160;
@@ -24,7 +25,10 @@ export default function MasteryMapScreen() {
   const room = Math.min(width, size.reading);
   const columns = clamp(Math.floor(room / (COLUMN_WIDTH * textScale)), 1, MOST_COLUMNS);
   return (
-    <Page header={<Header title={t('navigation.MasteryMap')} />}>
+    <Page
+      header={<Header title={t('navigation.MasteryMap')} />}
+      actions={next && <StudyNextButton domain={next} />}
+    >
       <Text variant="small">{t('readiness.mastery.intro')}</Text>
       {chunk(tallies, columns).map((row, index) => (
         <Row key={index} align="stretch">
