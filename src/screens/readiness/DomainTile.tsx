@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   name: { flexGrow: 1 },
   figures: { gap: 0 },
   // In a narrow tile even the shortest band's name goes below, as its neighbors' do.
-  percent: { minWidth: 72 },
+  percent: { minWidth: 74 },
 });
