@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
+import { clippedParts } from './clippedParts';
 import { axeFindings, expect } from './fixtures';
-import { clippedParts, settle, smallTargets, withDoubledText } from './layout';
+import { settle, smallTargets, withDoubledText } from './layout';
 
 /** Waits for `proof`, then holds the page to the whole access floor. The page must follow the system's theme. */
 export async function inspect(name: string, proof: Locator) {

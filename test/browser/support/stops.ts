@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { SPRINT_TIME } from '../../../core/study/sprint';
 import { button, heading, words } from './find';
 import { expect } from './fixtures';
 import { inspect } from './inspect';
+import { strike } from './study';
 
 /** By keyboard, which no double-tap guard holds back. */
 export const press = (page: Page, name: string | RegExp) =>
@@ -44,7 +46,17 @@ export const PAID_STOPS: Record<string, Stop> = {
     },
   },
   Study: { proof: 'Ways to study' },
-  DailyTen: { proof: /^1 of 10/ },
+  DailyTen: {
+    proof: /^1 of 10/,
+    async further(page) {
+      for (let place = 1; place <= 10; place++) {
+        await expect(words(page, `${place} of 10`)).toBeVisible();
+        const isCard = await button(page, 'Show answer').isVisible();
+        await strike(page, ...(isCard ? ['Space', '3'] : ['a', 'Enter']));
+      }
+      await inspect('The end of a run', heading(page, 'Daily 10 complete'));
+    },
+  },
   PracticePicker: { proof: 'By domain or topic' },
   Practice: {
     proof: 'A',
@@ -66,6 +78,15 @@ export const PAID_STOPS: Record<string, Stop> = {
     async further(page) {
       await press(page, 'Start sprint');
       await inspect('A running sprint', button(page, 'Skip'));
+      await strike(page, 'ArrowRight', 'ArrowLeft');
+      await page.evaluate(minute => {
+        const now = performance.now.bind(performance);
+        performance.now = () => now() + minute;
+      }, SPRINT_TIME);
+      await inspect(
+        'A sprint’s result',
+        page.getByRole('button', { name: /again/i, disabled: false }),
+      );
     },
   },
   ReviewHub: { proof: 'Start the sweep' },
@@ -106,7 +127,10 @@ export const PAID_STOPS: Record<string, Stop> = {
   Progress: {
     proof: 'The numbers',
     async further(page) {
+      await page.getByRole('radio', { name: 'Mocks' }).press('Enter');
+      await inspect('The mocks’ chart', heading(page, 'Mock history'));
       await page.getByRole('radio', { name: 'Fluency' }).press('Enter');
+      await press(page, 'The numbers');
       await inspect('The celeration chart', words(page, 'Corrects'));
     },
   },
