@@ -1,7 +1,7 @@
 import { startMock, submitMock } from '../../core/mocks/sitting';
 import type { MockKind } from '../../core/wire/fields';
 import type { MockSubmission } from '../../core/wire/mocks';
-import { readLastSeen } from '../learners/readLastSeen';
+import { readLastSeen } from '../learners/readSeen';
 import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 

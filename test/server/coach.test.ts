@@ -7,7 +7,7 @@ import { domainTallies } from '../../core/readiness/mastery';
 import { DAY, isoTime } from '../../core/time/dates';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
 import { readLog } from '../../server/learners/readLog';
-import { readRecentGrades } from '../../server/learners/readRecentGrades';
+import { readRecentGrades } from '../../server/learners/readSeen';
 import { REAL_CLIENT, spendCoachMessages } from '../support/coach';
 import { catalog } from '../support/course';
 import { attemptAt, wrongOptionOf } from '../support/entries';
