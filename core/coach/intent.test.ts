@@ -2,18 +2,68 @@ import { expect, test } from 'vitest';
 import { modeOf, quizSubjectOf } from './intent';
 
 test.each([
-  ['  QUIZ ME!! ', 'quiz'],
-  ['can you test me on mands', 'quiz'],
-  ['Next question', 'quiz'],
-  ['Could you make me a new study plan?', 'plan'],
-  ['What goes in a behavior plan?', 'explain'],
-  ['Another question: what is a tact?', 'explain'],
-  ['test methods for preference', 'explain'],
-])('“%s” asks the coach to %s', (text, mode) => expect(modeOf(text)).toBe(mode));
-
-test.each([
-  ['Quiz me.', ''],
+  ['  QUIZ ME!! ', ''],
+  ['Okay, quiz me', ''],
+  ['Yes, quiz me', ''],
+  ['Hi, can you quiz me?', ''],
+  ['Give me a quiz', ''],
+  ['Let’s do a quiz', ''],
   ['Let’s practice my weakest area, please', ''],
+  ['Next question', ''],
+  ['go ahead and start the quiz', ''],
+  ['can i have another question plz', ''],
+  ['I’m ready for a quick quiz, thank you', ''],
+  ['Give me a 5-question quiz', ''],
+  ['That makes sense. Now quiz me on it', 'it'],
+  ['can you test me on mands', 'mands'],
+  ['Test my knowledge of time sampling', 'time sampling'],
+  ['Ask me a few questions about task analysis', 'task analysis'],
+  ['I’d like to be quizzed on a token economy', 'token economy'],
+  ['Hey coach, give me an ethics quiz', 'ethics'],
   ['quiz me on the matching law please', 'matching law'],
   ['Quiz me on A.1', 'A.1'],
-])('the subject of “%s” is “%s”', (text, subject) => expect(quizSubjectOf(text)).toBe(subject));
+  ['Quiz me on Section 504', 'Section 504'],
+  ['Quiz me on a 1', 'a 1'],
+  ['Quiz me on domain A', 'A'],
+  ['quiz me on section i please', 'i'],
+])('“%s” asks for a quiz on “%s”', (text, subject) =>
+  expect([modeOf(text), quizSubjectOf(text)]).toEqual(['quiz', subject]),
+);
+
+test.each([
+  'Study plan please',
+  'Can I get a study plan?',
+  'Make me a plan',
+  'Make me a day-by-day study plan',
+  'Could you make me a new study plan?',
+  'I need a 6 week study schedule for the RBT exam',
+  'Can you make a plan for my exam?',
+  'my exam is in 3 weeks can you build me a study plan',
+  'I’d like a study plan. My exam is in May.',
+  'Help me plan my studying',
+  'Rebuild my plan',
+  '30-day study plan',
+])('“%s” asks for a plan', text => expect(modeOf(text)).toBe('plan'));
+
+test.each([
+  'What is a behavior plan?',
+  'Make me a behavior plan',
+  '504 plan',
+  'Make a plan for fading prompts',
+  'Can I update a plan?',
+  'I don’t want a study plan',
+  'Is a study plan a form of self-management?',
+  'What comes first? A. Take a baseline. B. Make a plan',
+  'Can a quiz be a permanent product?',
+  'A quiz on safety is a permanent product?',
+  'Can I give a quiz on ethics to trainees?',
+  'Which trains staff best: lecture, role-play, quiz?',
+  'Will the exam test me on ethics?',
+  'Is it a mand if a student says, “Can you quiz me?”',
+  'Practice question: On a graph, what does the x-axis show?',
+  'Another question: what is a tact?',
+  'Can I ask another question?',
+  'I have a question about shaping',
+  'Quick question',
+  'test methods for preference',
+])('“%s” asks for neither', text => expect(modeOf(text)).toBe('explain'));

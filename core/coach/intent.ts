@@ -2,29 +2,77 @@ import { dropRightWhile, dropWhile } from 'es-toolkit';
 import { termKey } from '../content/terms';
 import type { CoachMode } from '../wire/coach';
 
-const ASKS_FOR_QUIZ =
-  /^((please|ok|now|can you|could you) )*((quiz|test) me\b|(ask|give) me (a|another) (practice )?question\b|(quiz|(next|another) question)( please)?$)/;
-const ASKS_FOR_PLAN =
-  /^study plan$|\b(make|build|create|give|need|want|update)\b( \w+){0,3} study (plan|schedule)\b/;
+const either = (...choices: string[]) => `(?:${choices.join('|')})`;
 
-/** What a typed message asks the coach to do. */
+const COURTESY = 'please|pls|plz|thanks|thank|you|coach|now|again|today';
+const AMOUNT = 'an?|another|some|few|couple|of|one|two|three|five|ten|more|next';
+const KIND = 'new|quick|short|little|pop|hard|harder|easy|random|practice';
+/** What may come before the thing asked for. "What is a" and "can a" are not made of these. */
+const LEAD_IN = either(
+  COURTESY,
+  AMOUNT,
+  KIND,
+  'hi|hello|hey|there|ok|okay|yes|yeah|yep|sure|alright|great|cool|awesome|perfect|got it',
+  'so|and|then|just|maybe|go ahead|me|my|the(?! plan)|to|for|\\d\\d?(?: question)?',
+  '(?:can|could|would|will|shall) (?:you|u|we)|(?:can|could|may) i(?: please)? (?:get|have|take|try|do)',
+  '(?:i |id |i would )?(?:want|wanna|need|like|love)|(?:im |i am )?ready|time|lets|how about|help|with',
+  '(?:give|send) me|get|do|take|start|try|make|build|create|generate|write|set up|put together',
+  'come up with|update|rebuild|redo',
+);
+const END = `(?: (?:${COURTESY}|for me))*$`;
+/** "On shaping" names a subject, and "on Friday is an SD" goes on to say something. */
+const SUBJECT = either(END, ' (?:on|about|over|from|for|covering)(?: (?!is |are |be )\\S+)+$');
+const request = (...things: string[]) => new RegExp(`^(?:${LEAD_IN} ){0,12}${either(...things)}`);
+
+const ASKS_FOR_QUIZ = request(
+  '(?:(?:quiz|test|drill) (?:me|my knowledge|my understanding)|lets practice)\\b',
+  `(?:quiz(?: time)?|be quizzed|(?:quiz|practice) questions?)${SUBJECT}`,
+  `(?:ask|give|send) me (?:(?:${AMOUNT}|${KIND}|\\d+) )*(?:questions?|test)${SUBJECT}`,
+  `(?:give|make) me an? (?:\\w+ ){1,2}quiz${END}`,
+  `(?:(?:next|another|new|(?:get|can i have) a) question|more questions?)${END}`,
+);
+const PLAN_KIND = '(?:(?:day by day|daily|weekly|personalized|custom|\\w+ (?:day|week|month)) )?';
+const ASKS_FOR_PLAN = request(
+  `(?:(?:how do i \\w+ a|an?|my) (?:\\w+ ){0,4}|${PLAN_KIND})study (?:plan|schedule)(?:${END}| (?:for|to|until|before|based|that|with|so|my|i)\\b)`,
+  // A plan for anything else may be a behavior plan.
+  `${PLAN_KIND}plan(?:${END}| (?:for|to|until) (?:\\w+ ){0,3}(?:exam|study|studying)\\b)`,
+  `plan (?:out )?my (?:study|studying|studies)${END}`,
+);
+
+/** Words in quotes or after a colon are shown to the coach, not said to it. */
+const QUOTATION = /\s["“][^"”]*["”]|:\s[^]*/g;
+const CLAUSE_BREAK = /[.?!,;]\s|\s(?=(?:can you|could you|i need|i want) )/i;
+const PERSONAL = /\b(?:i|me|my|you|lets)\b/;
+
+/** What a typed message asks the coach to do. A request may follow other talk, if it is personal. */
 export function modeOf(text: string): CoachMode {
-  const words = termKey(text);
-  if (ASKS_FOR_QUIZ.test(words)) return 'quiz';
-  return ASKS_FOR_PLAN.test(words) ? 'plan' : 'explain';
+  const clauses = text.replace(QUOTATION, ' quotation').split(CLAUSE_BREAK).map(termKey);
+  const endings = clauses.flatMap((clause, place) =>
+    place === 0 || PERSONAL.test(clause) ? termKey(clauses.slice(place).join(' ')) : [],
+  );
+  if (endings.some(words => ASKS_FOR_QUIZ.test(words))) return 'quiz';
+  return endings.some(words => ASKS_FOR_PLAN.test(words)) ? 'plan' : 'explain';
 }
 
-const COURTESIES = ['', 'please', 'pls', 'thanks', 'now', 'again'];
+const UP_TO_QUIZ =
+  /^[^]*?\b(?:quiz(?: time| me in|zed)?|(?:test|drill) m[ey]|questions?|let.?s practice|(?:give|make) me an?(?! \d))\b/i;
+const CLOSING_WORDS = ['', 'quiz', 'questions', ...COURTESY.split('|')];
 const REQUEST_WORDS = new Set([
-  ...COURTESIES,
-  ...`a about an another any anything area areas ask be begin can could do domain from give go i id
-    lets like me more my next of ok okay on one over practice question questions quiz quizzed random
-    ready some something spot spots start test the to topic topics want weak weakest with yes
-    you`.split(/\s+/),
+  ...CLOSING_WORDS,
+  ...KIND.split('|'),
+  ...`a about an another any anything area areas ask be begin can could couple covering do domain few
+    for from give go i id knowledge lets like me more my next of ok okay on one over question
+    ready section some something spot spots start test the to topic topics understanding
+    want weak weakest with yes`.split(/\s+/),
 ]);
+/** "A", "I 2" and "Section 504" only look as if they began with a request word. */
+const CODE = /^([a-z]|section)( \d+)?$/;
 
 /** The subject in a request such as "Quiz me on shaping, please". Empty if it names none. */
 export function quizSubjectOf(text: string): string {
-  const named = dropWhile(text.split(/\s+/), word => REQUEST_WORDS.has(termKey(word)));
-  return dropRightWhile(named, word => COURTESIES.includes(termKey(word))).join(' ');
+  const rest = text.replace(UP_TO_QUIZ, '').split(/\s+/);
+  const words = dropRightWhile(rest, word => CLOSING_WORDS.includes(termKey(word)));
+  const isFiller = (word: string, place: number) =>
+    REQUEST_WORDS.has(termKey(word)) && !CODE.test(termKey(words.slice(place).join(' ')));
+  return dropWhile(words, isFiller).join(' ');
 }

@@ -6,6 +6,7 @@ import { domainTallies, weakestFirst, type Grades } from '../readiness/mastery';
 import { freshestFirst, type LastSeen } from '../study/freshness';
 import { practiceQuestions } from '../study/practice';
 import type { StudyDay } from '../study/studyDay';
+import { lessonOfCode, taskCodeIn } from './taskCode';
 
 export type QuizTopic = Lesson | Domain;
 
@@ -14,9 +15,8 @@ export const weakestDomain = (grades: Grades, catalog: Catalog) =>
 
 /** Finds a task by its code, or the one domain with these words in its name. */
 export function outlineTopic(catalog: Catalog, subject: string): QuizTopic | undefined {
-  const codeOf = (text: string) => termKey(text).replace(' ', '');
-  const task = catalog.tasks.find(({ code }) => codeOf(code) === codeOf(subject));
-  if (task) return catalog.lessonOfTask(task.id);
+  const taskCode = taskCodeIn(subject);
+  if (taskCode) return lessonOfCode(catalog, taskCode);
   const domains = catalog.domains.filter(({ code, name }) =>
     ` ${termKey(`${code} ${name}`)} `.includes(` ${termKey(subject)} `),
   );

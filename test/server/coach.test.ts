@@ -104,6 +104,23 @@ test('a quiz takes the named topic or the weakest domain, never repeats, and its
   expect(domainOf(await quiz('Quiz me')).id).not.toBe('rbt-c');
 });
 
+test('a domain’s letter or a task’s code picks it, and one outside the track is not covered', async () => {
+  const learner = await server.learner({ track: 'BCBA' });
+  const quizzed = async text => (await ask(learner, text, 'quiz')).body.topicId;
+  expect(await quizzed('Quiz me on domain A')).toBe('bcba-a');
+  expect(await quizzed('Quiz me on domain I')).toBe('bcba-i');
+  const { id } = catalog.lessonOfTask('bcba-b4');
+  for (const code of ['B.4', 'B-4', 'b4', 'B 4']) {
+    expect(await quizzed(`Quiz me on task ${code}`)).toBe(id);
+    expect((await ask(learner, `Explain ${code}`)).body.lessonRefs).toEqual([id]);
+  }
+  expect((await ask(learner, 'what comes b4 a behavior')).body.lessonRefs).not.toEqual([id]);
+
+  const technician = await server.learner();
+  expect((await ask(technician, 'Quiz me on domain I', 'quiz')).body.outcome).toBe('not_covered');
+  expect((await ask(technician, 'What is task G.12?')).body.outcome).toBe('not_covered');
+});
+
 test('a miss is explained from the question’s own notes and lesson', async () => {
   const learner = await server.learner();
   const [question] = catalog.forTrack('RBT').questions;

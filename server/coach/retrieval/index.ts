@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { lessonOfCode, taskCodeIn } from '../../../core/coach/taskCode';
 import type { Catalog } from '../../../core/content/catalog';
 import type { Track } from '../../../core/content/tracks';
 import { groundIn, type Grounding } from './answer';
@@ -35,6 +36,12 @@ export function findGrounding(
   recent: Turn[],
 ): Grounding | null {
   const course = catalog.forTrack(track);
+  const code = taskCodeIn(text);
+  if (code) {
+    const lesson = lessonOfCode(course, code);
+    return lesson ? groundIn(course, [lesson.id], readQuery(lesson.title, catalog)) : null;
+  }
+
   const query = readQuery(text, catalog);
   if (isOutOfScope(query.words)) return null;
 
