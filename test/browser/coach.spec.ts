@@ -40,9 +40,13 @@ test('Acceptance check 10: the coach explains from lessons, declines a real clie
     .click();
   await expect(page).toHaveURL(/\/lessons\/rbt-/);
   await button(page, 'Back').click();
+  await say(page, 'Best pizza in Zanzibar?');
+  await expect(chat(page)).toContainText('No RBT lesson covers that');
+  await expect(input(page)).toHaveValue('Best pizza in Zanzibar?');
   await say(page, REAL_CLIENT);
   await expect(chat(page)).toContainText(/cannot advise on real clients.*supervisor/);
   await expect(page.locator('body')).not.toContainText('Jayden');
+  await expect(input(page)).toHaveValue('');
   await expect(page.getByText('19 free messages left today')).toBeVisible();
   await expectAccessible(page);
 
@@ -66,7 +70,7 @@ test('Acceptance check 10: the coach explains from lessons, declines a real clie
   await button(laptop, 'Delete').click();
   await expect(chat(laptop)).not.toContainText('<b>');
   await page.reload();
-  await expect(button(page, 'Delete your message')).toHaveCount(2);
+  await expect(button(page, 'Delete your message')).toHaveCount(3);
 });
 
 test('a failed send keeps its text, a lost reply is charged once, and the 21st message opens the paywall', async ({

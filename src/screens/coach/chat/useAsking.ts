@@ -19,7 +19,7 @@ import { queryClient } from '../../../store/queryClient';
 interface Outgoing {
   id: string;
   request: CoachRequest;
-  /** It came from the input, and goes back there if it fails. */
+  /** It came from the input, and goes back there if it fails or needs rewording. */
   typed: boolean;
 }
 
@@ -36,7 +36,9 @@ export function useAsking() {
     {
       mutationFn: ({ id, request }: Outgoing) => askCoach({ ...request, id }),
       onMutate: ({ request }) => draft.setState(text => (text.trim() === request.text ? '' : text)),
-      onSuccess({ text, questionId = '' }) {
+      onSuccess({ text, questionId = '', outcome }, { request, typed }) {
+        if (typed && outcome === 'not_covered')
+          draft.setState(since => since || (request.text ?? ''));
         announce(compact([text.replaceAll('*', ''), catalog.question(questionId)?.stem]).join(' '));
       },
       onError(failure, outgoing): void {
