@@ -31,6 +31,17 @@ test('an abbreviation is not taken for a typo of another, and nonsense finds not
   for (const query of ['qqqq', '(*', '']) expect(search(query)).toEqual([]);
 });
 
+test('an abbreviation is found in the plural, and with its Greek letter', async () => {
+  const search = await glossarySearch(catalog);
+  expect(['SDs', 'EOs', 'mos', 'SΔ', 's∆s'].map(query => search(query)[0]?.term)).toEqual([
+    'Discriminative stimulus',
+    'Establishing operation',
+    'Motivating operation',
+    'S-delta',
+    'S-delta',
+  ]);
+});
+
 test('every term and lesson of the course comes first for its own name or code', async () => {
   const terms = await glossarySearch(catalog);
   expect(catalog.glossary.filter(entry => terms(entry.term)[0] !== entry)).toEqual([]);

@@ -15,6 +15,8 @@ interface Description {
 const CHUNK_SIZE = 40;
 /** Any shorter, and a query would match the details of nearly everything. */
 const SHORTEST_IN_DETAILS = 3;
+/** The Greek letter of "SΔ", and the math sign that keyboards offer for it. */
+const DELTA = /[Δδ∆]/g;
 
 /** "Inter-response time" and "D.R.O." meet "interresponse time" and "DRO" here. */
 const joined = (name: string) => termKey(name).replaceAll(' ', '');
@@ -45,10 +47,12 @@ async function buildSearch<Item>(
   const find = (text: string, field: string, options?: SearchOptions) =>
     index.search(text, { fields: [field], ...options }).flatMap(({ id }) => items[id] ?? []);
 
-  return query => {
+  return typed => {
+    const query = typed.replace(DELTA, ' delta');
     const whole = joined(query);
     const named = [
       ...find(whole, 'joined', { prefix: false }),
+      ...find(whole.replace(/s$/, ''), 'joined', { prefix: false }),
       ...find(whole, 'joined'),
       ...find(query, 'names'),
     ];
