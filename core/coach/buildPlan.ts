@@ -24,11 +24,10 @@ const LAST_MOCK = 4;
 const LEAST_GAP = 0.1;
 
 /** The exam date to plan for, or why there is none. */
-export function planGoal({
-  ledger,
-  today,
-}: StudyDay): { examDate: LocalDate; obstacle?: never } | { obstacle: PlanObstacle } {
-  const { examDate } = ledger.standing.preferences;
+export function planGoal(
+  { ledger, today }: StudyDay,
+  examDate = ledger.standing.preferences.examDate,
+): { examDate: LocalDate; obstacle?: never } | { obstacle: PlanObstacle } {
   if (!examDate) return { obstacle: 'unset' };
   if (examDate < today) return { obstacle: 'passed' };
   return daysBetween(today, examDate) > MAX_PLAN_DAYS ? { obstacle: 'tooFar' } : { examDate };

@@ -47,6 +47,39 @@ test('a study plan is built, ticked, shared, spread after missed days and rebuil
   await expect(laptop.getByText(/exam date has changed|missed steps/)).toHaveCount(0);
 });
 
+test('a new exam date is kept only by a rebuild that succeeds', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  server.clock.set('2027-06-10T12:00:00Z');
+  await page.clock.install({ time: server.clock.now() });
+  const learner = await server.learner({ paid: true, examInDays: 30 });
+  await learner.call('POST /coach', { mode: 'plan' });
+  await signIn(page, learner);
+  await page.goto('/plan');
+  const date = page.getByLabel('Exam date', { exact: true });
+  async function changeTheOldDate() {
+    await tap(button(page, 'Rebuild plan'));
+    await expect(date).toHaveValue('2027-07-10');
+    await date.fill('2027-08-01');
+  }
+
+  await changeTheOldDate();
+  await tap(button(page, 'Cancel'));
+
+  await changeTheOldDate();
+  await page.route('**/coach', route => route.abort());
+  await tap(button(page, 'Rebuild'));
+  await expect(page.getByText(/cannot be reached/)).toBeVisible();
+  await page.unroute('**/coach');
+  await tap(button(page, 'Cancel'));
+
+  await changeTheOldDate();
+  await tap(button(page, 'Rebuild'));
+  await expect(page.getByText('Exam on August 1, 2027')).toBeVisible();
+});
+
 test('a free learner is offered Pro for a plan', async ({ page, server, signIn }) => {
   await signIn(page, await server.learner());
   await page.goto('/plan');

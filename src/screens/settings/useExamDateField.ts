@@ -6,26 +6,36 @@ import type { DateFieldProps } from '../../components/DateField';
 import { useLearner } from '../../store/learner';
 import { changePreferences } from '../../store/study';
 
-/** Saves the exam date as it is entered. A past one stays in the field, unsaved, with its error. */
-export function useExamDateField(): DateFieldProps {
+export const useExamDate = () => useLearner(state => state.ledger.standing.preferences.examDate);
+
+/** Saves the exam date as it is entered. */
+export const useExamDateField = () =>
+  useExamDateInput(useExamDate(), examDate => changePreferences({ examDate }));
+
+/** A past date is not accepted: it stays in the field, with its error. */
+export function useExamDateInput(
+  accepted: LocalDate | null,
+  accept: DateFieldProps['onChange'],
+): DateFieldProps {
   const { t } = useTranslation();
-  const saved = useLearner(state => state.ledger.standing.preferences.examDate);
   const today = useLearner(state => state.today);
   const [refused, setRefused] = useState<LocalDate | null>(null);
-  const beforeTyping = useRef(saved);
+  const beforeTyping = useRef(accepted);
   return {
     label: t('settings.exam.date'),
-    hint: t(canEnterExamDate(saved, today) ? 'settings.exam.dateHint' : 'settings.exam.datePassed'),
+    hint: t(
+      canEnterExamDate(accepted, today) ? 'settings.exam.dateHint' : 'settings.exam.datePassed',
+    ),
     error: refused ? t('settings.exam.pastDate') : undefined,
-    value: refused ?? saved,
+    value: refused ?? accepted,
     min: today,
-    onFocus: () => void (beforeTyping.current = saved),
+    onFocus: () => void (beforeTyping.current = accepted),
     onChange(entered) {
       const allowed = canEnterExamDate(entered, today);
       setRefused(allowed ? null : entered);
       // The dates that were typed on the way to a refused one are undone.
       const examDate = allowed ? entered : beforeTyping.current;
-      if (examDate !== saved) changePreferences({ examDate });
+      if (examDate !== accepted) accept(examDate);
     },
   };
 }
