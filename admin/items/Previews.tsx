@@ -1,14 +1,12 @@
 import { FormControlLabel, Stack, Switch } from '@mui/material';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useDeferredValue, useState } from 'react';
 import { useTranslate } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { readTypedItem } from '../../core/editing/typedItem';
 import type { EditableKind } from '../../core/wire/admin';
 import { FlipCard } from '../../src/components/FlipCard';
-import { ListRow } from '../../src/components/ListRow';
 import { QuestionView } from '../../src/components/QuestionView';
+import { TermDetails } from '../../src/components/TermDetails';
 import { Text } from '../../src/components/Text';
 import { FieldProblem } from '../components/FieldProblem';
 import { isDrawable } from '../figures/FigureInputs';
@@ -68,7 +66,6 @@ export function CardPreview() {
 }
 
 export function TermPreview() {
-  const { t } = useTranslation();
   const { item } = useTypedItem('glossary');
   const { data: everyLesson } = useEvery('lessons');
   if (!item || !('term' in item)) return null;
@@ -78,22 +75,7 @@ export function TermPreview() {
       <Text variant="subtitle" weight="bold">
         {item.term}
       </Text>
-      <Text>{item.definition}</Text>
-      {item.aliases.length > 0 && (
-        <Text variant="small" color="secondary">
-          {t('lessons.glossary.aliases', { names: item.aliases.join(', ') })}
-        </Text>
-      )}
-      {lessons.length > 0 && (
-        <Stack sx={{ gap: 1 }}>
-          <Text variant="label" weight="semiBold">
-            {t('lessons.glossary.lessons')}
-          </Text>
-          {lessons.map(({ id, title }) => (
-            <ListRow key={id} plain icon={BookOpen} title={title} />
-          ))}
-        </Stack>
-      )}
+      <TermDetails term={item} lessons={lessons} />
     </Stack>
   );
 }

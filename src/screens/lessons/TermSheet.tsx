@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import type { GlossaryTerm } from '../../../core/content/schema';
-import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
+import { TermDetails } from '../../components/TermDetails';
 import { Text } from '../../components/Text';
 import { useCourse } from '../../hooks/useStudyDay';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,22 +29,7 @@ export function TermSheet({ term, openLessonId, onClose }: TermSheetProps) {
 
   return (
     <Sheet visible title={term.term} onClose={onClose}>
-      <Text>{term.definition}</Text>
-      {term.aliases.length > 0 && (
-        <Text variant="small" color="secondary">
-          {t('lessons.glossary.aliases', { names: term.aliases.join(', ') })}
-        </Text>
-      )}
-      {lessons.length > 0 && (
-        <Stack gap="sm">
-          <Text variant="label" weight="semiBold" heading={3}>
-            {t('lessons.glossary.lessons')}
-          </Text>
-          {lessons.map(({ id, title }) => (
-            <ListRow key={id} plain icon={BookOpen} title={title} onPress={() => open(id)} />
-          ))}
-        </Stack>
-      )}
+      <TermDetails term={term} lessons={lessons} onOpenLesson={open} />
       {lessons.length === 0 && !openLessonId && (
         <Text variant="small" color="secondary">
           {t('lessons.glossary.noLesson', { track })}
