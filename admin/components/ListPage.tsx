@@ -1,5 +1,5 @@
-import { Card } from '@mui/material';
-import { noop } from 'es-toolkit';
+import { Button, Card, CardContent } from '@mui/material';
+import { isEqual, noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import {
   DataTable,
@@ -23,6 +23,21 @@ interface TableProps extends Pick<DataTableProps, 'rowClick' | 'expand'> {
   children: ReactNode;
 }
 
+/** React-admin's own button shrinks to its icon on a phone, and this one has none. */
+function NoRows() {
+  const t = useTranslate();
+  const { filterValues, setFilters } = useListContext();
+  const filtered = !isEqual(filterValues, {});
+  return (
+    <CardContent sx={{ typography: 'body2' }}>
+      {t(filtered ? 'ra.navigation.no_filtered_results' : 'ra.navigation.no_results')}
+      {filtered && (
+        <Button onClick={() => setFilters({}, [])}>{t('ra.navigation.clear_filters')}</Button>
+      )}
+    </CardContent>
+  );
+}
+
 function FilteredTable({ filters, actions, ...table }: TableProps) {
   const t = useTranslate();
   const { resource, data, error, refetch } = useListContext();
@@ -36,7 +51,7 @@ function FilteredTable({ filters, actions, ...table }: TableProps) {
       <Loaded query={{ data: error ? undefined : data, error, refetch }}>
         {() => (
           <Card sx={{ overflowX: 'auto', '& > *': { minWidth: 'min-content' } }}>
-            <DataTable bulkActionButtons={false} size="medium" {...table} />
+            <DataTable bulkActionButtons={false} size="medium" empty={<NoRows />} {...table} />
             <Pagination rowsPerPageOptions={[25, 50, 100]} />
           </Card>
         )}

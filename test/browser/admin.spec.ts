@@ -261,3 +261,13 @@ test('an editor grants and ends a paid plan, with a record of both', async ({ pa
   await expect(page.getByRole('region', { name: 'Plan' })).toContainText('Free');
   await expectAccessible(page);
 });
+
+test('a list that its filters leave empty offers to clear them, on a phone too', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openAdmin(server, page, `glossary?filter=${JSON.stringify({ q: 'qqqq' })}`);
+  await page.getByText('Clear filters').click();
+  await expect(page.getByRole('row')).toHaveCount(26);
+});
