@@ -5,14 +5,14 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KeyboardProvider } from './src/components/Keyboard';
 import { NoticeHost } from './src/components/Notices';
 import { onDemand } from './src/navigation/onDemand';
-import { Opening } from './src/navigation/Opening';
 import type { Environment } from './src/services/environment';
 import { launch, useLaunch } from './src/store/launch';
 import { useSession } from './src/store/session';
 import { ThemeProvider } from './src/theme';
 
-const SignInFlow = onDemand(() => import('./src/navigation/SignInFlow'));
-const LearnerApp = onDemand(() => import('./src/navigation/LearnerApp'));
+// Nothing is drawn over the launch screen until the first real one, which any frame would delay.
+const SignInFlow = onDemand(() => import('./src/navigation/SignInFlow'), null);
+const LearnerApp = onDemand(() => import('./src/navigation/LearnerApp'), null);
 
 interface AppProps {
   environment: Environment;
@@ -38,7 +38,7 @@ function Stage({ environment }: AppProps) {
   const { ready, failure } = useLaunch();
   const { account, linkToken } = useSession();
   if (failure) throw failure;
-  if (!ready) return <Opening />;
+  if (!ready) return null;
   return account && linkToken === null ? (
     <LearnerApp key={account.userId} userId={account.userId} />
   ) : (

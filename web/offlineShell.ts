@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { MINUTE } from '../core/time/dates';
 import { useSession } from '../src/store/session';
 
@@ -12,8 +13,10 @@ function reloadIntoNewVersion(): void {
   location.reload();
 }
 
-/** The service worker caches the app. An open tab keeps its version until it needs a file of the next. */
+/** Caches the app for offline use. An open tab keeps its version until it needs a file of the next. */
 export function keepShellOffline(): void {
+  // Only a build has a service worker.
+  if (import.meta.env.PROD) navigator.serviceWorker?.register('/sw.js').catch(noop);
   window.addEventListener('vite:preloadError', reloadIntoNewVersion);
 
   // Otherwise a browser that is short of space may evict the outbox.

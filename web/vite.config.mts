@@ -30,7 +30,7 @@ const BAND = '#FFF176';
 const installable = () =>
   VitePWA({
     registerType: 'autoUpdate',
-    injectRegister: 'script-defer',
+    injectRegister: false,
     manifest: {
       name: 'Celerate',
       short_name: 'Celerate',

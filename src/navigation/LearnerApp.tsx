@@ -7,7 +7,6 @@ import { closePaywall } from '../store/paywall';
 import { watchReminders } from '../store/reminders';
 import { DeviceStatus } from './DeviceStatus';
 import { LearnerNavigator } from './LearnerNavigator';
-import { Opening } from './Opening';
 import { Prompts } from './Prompts';
 import { followReminderTaps } from './reminderTaps';
 import { watchSyncNews } from './syncNotices';
@@ -41,7 +40,7 @@ export default function LearnerApp({ userId }: { userId: string }) {
     return () => clearTimeout(timer);
   }, [started]);
 
-  if (!started) return <Opening />;
+  if (!started) return null;
   return (
     <DeviceStatus>
       <LearnerNavigator />

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Opening } from './Opening';
 
 /** Loads a screen when it is first shown. Under `lazy`, React would hold the fallback for 300 ms. */
 export function onDemand<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
+  meanwhile: ReactNode = <Opening />,
 ): ComponentType<Props> {
   const useLoaded = create<{ Screen?: ComponentType<Props> }>(() => ({}));
   return function OnDemand(props) {
@@ -14,6 +15,6 @@ export function onDemand<Props extends object>(
       if (!Screen) load().then(file => useLoaded.setState({ Screen: file.default }), setFailure);
     }, [Screen]);
     if (failure) throw failure;
-    return Screen ? <Screen {...props} /> : <Opening />;
+    return Screen ? <Screen {...props} /> : meanwhile;
   };
 }

@@ -1,11 +1,13 @@
 import { noop, throttle } from 'es-toolkit';
 import { planOf } from '../../core/account/entitlement';
+import type { Track } from '../../core/content/tracks';
 import { isRefusal } from '../../core/refusal';
 import { dateAt } from '../../core/time/calendar';
 import { SECOND } from '../../core/time/dates';
 import type { Entry } from '../../core/wire/entries';
 import type { LearnerBackend } from '../services/backend/Backend';
 import { CourseCopy } from '../services/course/CourseCopy';
+import { KEYS } from '../services/storage/keys';
 import { Replica } from '../services/sync/Replica';
 import { Retrier } from '../services/sync/Retrier';
 import { onReconnect, useConnection } from './connection';
@@ -28,7 +30,6 @@ export function learnerSession(): LearnerSession {
 
 /** Keeps the signed-in learner's replica and course in sync, and shows them in `useLearner`. */
 export class LearnerSession {
-  private course?: CourseCopy;
   private readonly retrier = new Retrier(() => this.syncOnce());
   private readonly syncSoon = throttle(() => this.syncQuietly(), GATHER_TIME, {
     edges: ['trailing'],
@@ -40,17 +41,28 @@ export class LearnerSession {
     readonly userId: string,
     readonly backend: LearnerBackend,
     private readonly replica: Replica,
+    private course: CourseCopy | null,
   ) {}
 
   /** Reads the device's storage; nothing shows until `start`, or syncs until `wake`. */
   static async load(userId: string): Promise<LearnerSession> {
     const { storage, clock } = environment();
     const backend = environment().backend.as(userId);
-    const replica = await Replica.open({ userId, backend, storage, clock });
-    const session = new LearnerSession(userId, backend, replica);
+    const [replica, likelyCourse] = await Promise.all([
+      Replica.open({ userId, backend, storage, clock }),
+      // Only the log knows the track, but the last one is a good guess to read meanwhile.
+      documents()
+        .read<Track>(KEYS.lastTrack(userId))
+        .then(track => track && LearnerSession.readCourse(track)),
+    ]);
+    const session = new LearnerSession(userId, backend, replica, likelyCourse);
     session.followTrack();
     await session.course?.loaded;
     return session;
+  }
+
+  private static readCourse(track: Track): CourseCopy {
+    return new CourseCopy(track, documents(), () => current?.publish());
   }
 
   static start(session: LearnerSession): void {
@@ -126,8 +138,10 @@ export class LearnerSession {
 
   private followTrack(): void {
     const { track } = this.replica.view.ledger.standing.preferences;
-    if (track && track !== this.course?.track)
-      this.course = new CourseCopy(track, documents(), () => this.publish());
+    if (track && track !== this.course?.track) {
+      this.course = LearnerSession.readCourse(track);
+      documents().write(KEYS.lastTrack(this.userId), track).catch(noop);
+    }
   }
 
   private publish(change: Partial<LearnerState> = {}): void {

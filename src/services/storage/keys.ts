@@ -18,6 +18,7 @@ export const KEYS = {
   course: (track: Track) => `${COURSES}${track}/`,
   log: (userId: string) => `${CACHE}log/${userId}/`,
   learner: (userId: string) => `learner/${userId}/`,
+  lastTrack: (userId: string) => `learner/${userId}/last-track`,
   outbox: (userId: string) => `learner/${userId}/outbox/v${OUTBOX_VERSION}/`,
   purchaseBegun: (userId: string) => `learner/${userId}/purchase-begun`,
   reminderDeclined: (userId: string) => `learner/${userId}/reminder-declined`,
