@@ -28,7 +28,7 @@ export function RowLink({ to, title, detail }: { to: string; title: string; deta
           // A full-size target that adds no height to the row.
           paddingBlock: `${space.row}px`,
           marginBlock: `-${space.row}px`,
-          minWidth: 180,
+          minWidth: '13em',
           overflowWrap: 'anywhere',
         }}
       >

@@ -100,7 +100,11 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
       MuiFormControl: { defaultProps: field },
       MuiAutocomplete: {
         defaultProps: { fullWidth: true },
-        ...root({ '& .MuiIconButton-root': { minWidth: 0 } }),
+        ...root({
+          '& .MuiIconButton-root': { minWidth: 0 },
+          '&& .MuiChip-root': { height: 'auto', marginTop: '0.5em' },
+          '& .MuiChip-label': { whiteSpace: 'normal', paddingBlock: space.xs },
+        }),
       },
       MuiOutlinedInput: {
         styleOverrides: {
