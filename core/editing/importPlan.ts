@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Catalog } from '../content/catalog';
 import type { ItemProblem } from '../content/itemChecks';
 import type { ContentItem } from '../content/schema';
@@ -56,6 +57,20 @@ function overwriteProblems(before: StoredItem, version: string | undefined): Ite
       );
 }
 
+/** By id, the first two rows that share it and differ. Nothing tells which of them is the copy. */
+function clashesAmong(rows: SheetRow[]) {
+  const clashes = new Map<string, [number, number]>();
+  const firsts = new Map<string, SheetRow>();
+  for (const each of rows) {
+    const id = each.cells.id?.toLowerCase();
+    if (!id || clashes.has(id)) continue;
+    const first = firsts.get(id) ?? each;
+    firsts.set(id, first);
+    if (!isEqual(first.cells, each.cells)) clashes.set(id, [first.row, each.row]);
+  }
+  return clashes;
+}
+
 /** Decides what each row of a sheet would do to the course. */
 export async function planImport<Stored extends StoredItem>(
   kind: SheetKind,
@@ -69,6 +84,7 @@ export async function planImport<Stored extends StoredItem>(
   );
   const taskIds = new Map(catalog.tasks.map(task => [keywordOf(placeOf(task, catalog)), task.id]));
   const firstRows = new Map<string, number>();
+  const clashes = clashesAmong(rows);
 
   function withTaskId(cells: Cells): Cells {
     const { task } = cells;
@@ -90,6 +106,12 @@ export async function planImport<Stored extends StoredItem>(
     if (given.task && !cells.task)
       return refuse('task', 'There is no such task. Name one as in RBT A.1');
     const id = idOf(cells);
+    const clash = cells.id && clashes.get(id);
+    if (clash)
+      return refuse(
+        'id',
+        `Rows ${clash.join(' and ')} share this id but differ. Empty the id and version of each row that is a new item, or keep only one row`,
+      );
     const before = byId.get(id);
     if (before && before.kind !== kind) return refuse('id', `${id} is another kind of item`);
     const action = ACTIONS.get(keywordOf(cells.status || (before?.draft ? 'draft' : 'published')));

@@ -205,3 +205,20 @@ test('an import never overwrites an edit made since the export, the preview or a
     refused: [{ row: 2 }],
   });
 });
+
+test('a copied row that keeps its id is refused, above or below the original', async () => {
+  const [original] = rowsOf(await cards.export('?taskId=rbt-c1'));
+  const copy = { ...original, front: 'A copied row' };
+  const problems = [{ field: 'id', message: expect.stringMatching(/Rows 2 and 3.*Empty the id/) }];
+  for (const rows of [
+    [original, copy],
+    [copy, original],
+  ])
+    expect(await cards.import(csvOf(rows))).toMatchObject({
+      ...NOTHING_NEW,
+      refused: [2, 3].map(row => ({ row, problems })),
+    });
+  expect(
+    await cards.preview(csvOf([original, original, { ...copy, id: '', version: '' }])),
+  ).toMatchObject({ ...NOTHING_NEW, added: 1, unchanged: 2 });
+});
