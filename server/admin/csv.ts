@@ -9,7 +9,8 @@ import {
   type Cells,
 } from '../../core/editing/sheetFormats';
 import { Refusal } from '../../core/refusal';
-import { SHEET_LIMITS } from '../../core/wire/admin';
+import { SHEET_LIMITS, type ImportReport } from '../../core/wire/admin';
+import { damageIn, guard, unguard } from './cellGuards';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN = { rows: 30, characters: 30_000 };
@@ -17,13 +18,13 @@ const HEADER_WITHIN = { rows: 30, characters: 30_000 };
 const MAX_ROWS_WITH_BLANKS = 4 * SHEET_LIMITS.rows;
 const LENIENT = { relax_column_count: true, relax_quotes: true, ltrim: true };
 
-/** A leading apostrophe keeps a spreadsheet from running a cell. Text that has its own gets one more. */
-const FORMULA = /^'*[=+\-@＝＋－＠]/;
-const defuse = (cell = '') => (FORMULA.test(cell) ? `'${cell}` : cell);
-const restore = (cell = '') => (FORMULA.test(cell) ? cell.replace(/^'/, '') : cell);
+const MISALIGNED = {
+  field: '',
+  message: 'Has text in a column with no heading. Is a comma or semicolon outside quotation marks?',
+};
 
 export function writeCsv(columns: string[], rows: Cells[]): string {
-  const table = [columns, ...rows.map(cells => columns.map(column => defuse(cells[column])))];
+  const table = [columns, ...rows.map(cells => columns.map(column => guard(cells[column])))];
   // Without the byte-order mark, Excel does not read the file as UTF-8.
   return stringify(table, { bom: true, quoted: true, record_delimiter: 'windows' });
 }
@@ -64,8 +65,8 @@ function findHeader(text: string, columns: string[]) {
 
 export interface Sheet {
   rows: SheetRow[];
-  /** Rows with text under no heading, whose cells may have slipped sideways. */
-  misalignedRows: number[];
+  /** Rows that hold an error value, or whose cells may have slipped sideways. */
+  damaged: ImportReport['refused'];
   ignoredColumns: string[];
 }
 
@@ -105,13 +106,15 @@ export function readCsv(bytes: Uint8Array, columns: string[]): Sheet {
 
   const sheet: Sheet = {
     rows: [],
-    misalignedRows: [],
+    damaged: [],
     ignoredColumns: headings.filter((heading, place) => heading && !names[place]),
   };
   for (const { row, cells } of filled) {
-    const named = names.flatMap((name, place) => (name ? [[name, restore(cells[place])]] : []));
-    if (cells.some((cell, place) => cell && place > 0 && !headings[place]))
-      sheet.misalignedRows.push(row);
+    const named = names.flatMap((name, place) => (name ? [[name, unguard(cells[place])]] : []));
+    const problems = cells.some((cell, place) => cell && place > 0 && !headings[place])
+      ? [MISALIGNED]
+      : names.flatMap((name, place) => (name ? damageIn(name, cells[place]) : []));
+    if (problems.length > 0) sheet.damaged.push({ row, problems });
     else sheet.rows.push({ row, cells: Object.fromEntries(named) });
   }
   return sheet;

@@ -16,11 +16,6 @@ import { readCsv, writeCsv, type Sheet } from './csv';
 import { editCourse, viewCourse } from './editCourse';
 import { findItems } from './items';
 
-const MISALIGNED = {
-  field: '',
-  message: 'Has text in a column with no heading. Is a comma or semicolon outside quotation marks?',
-};
-
 const digestOf = (text: string) => createHash('sha256').update(text).digest('hex');
 
 /** Retired items are left out. */
@@ -67,12 +62,11 @@ async function plan(
     const fields = changed.length > 0 ? changed.map(({ field }) => columnOf(field)) : ['status'];
     return { row, id: item.id, fields };
   });
-  const misaligned = sheet.misalignedRows.map(row => ({ row, problems: [MISALIGNED] }));
   const report: ImportReport = {
     added: changes.length - updated.length,
     unchanged,
     updated,
-    refused: sortBy([...refused, ...misaligned], ['row']),
+    refused: sortBy([...refused, ...sheet.damaged], ['row']),
     ignoredColumns: sheet.ignoredColumns,
     fingerprint: digestOf(
       JSON.stringify(changes.map(({ item, action, before }) => [item, action, before?.version])),

@@ -79,6 +79,39 @@ test('exported cells never run as formulas, and come back as they were', async (
   expect(await cards.preview(file)).toMatchObject({ ...NOTHING_NEW, unchanged: fronts.length });
 });
 
+test('exported text that a spreadsheet would convert is guarded, and comes back as it was', async () => {
+  const numbers = ['.15', '.80', '62.5%', '007', '1e3', '$5', '(4)', '1,000', "'1.0"];
+  const guarded = [...numbers, '3:1', '1/2', '3-5', 'May 5', '3 PM', 'True', '#N/A'];
+  const plain = ['12', '3 marks', 'May'];
+  for (const front of [...guarded, ...plain])
+    await editor.call('POST /admin/api/flashcards', {
+      taskId: 'rbt-a1',
+      front,
+      back: 'Convertible',
+    });
+  const file = await cards.export('?q=convertible');
+  expect(
+    rowsOf(file)
+      .map(({ front }) => front)
+      .sort(),
+  ).toEqual([...guarded.map(front => `'${front}`), ...plain].sort());
+  expect(await cards.preview(file)).toMatchObject(NOTHING_NEW);
+});
+
+test('a spreadsheet’s error values are refused, with their row and column', async () => {
+  const errors = ['#NAME?', '#REF!', '#DIV/0!', '#N/A', '#¡VALOR!', '#####', 'Err:509'];
+  const rows = [...errors, '#1', '# of responses?'].map(back => ({
+    task: 'rbt-a1',
+    front: `Is it ${back}`,
+    back,
+  }));
+  const preview = await cards.preview(csvOf(rows));
+  expect([preview.added, causesOf(preview)]).toEqual([
+    2,
+    errors.map((_, place) => [place + 2, 'back']),
+  ]);
+});
+
 describe('a file', () => {
   const rows = [
     { task: 'rbt-a1', front: 'Zoë says, "Wait; no".\nWhy?', back: '1,5' },
