@@ -5,9 +5,9 @@ import { Panel } from '../components/Panel';
 
 export function ImportSummary({ report }: { report: ImportReport }) {
   const t = useTranslate();
-  const { added, updated, unchanged, refused, ignoredColumns } = report;
+  const { added, updated, unchanged, drafts, refused, ignoredColumns } = report;
   const counts = { added, updated: updated.length, unchanged, refused: refused.length };
-  const newKeys = updated.filter(({ fields }) => fields.includes('key')).length;
+  const newKeys = updated.filter(({ regrades }) => regrades).length;
   return (
     <>
       <Box
@@ -34,6 +34,7 @@ export function ImportSummary({ report }: { report: ImportReport }) {
       {newKeys > 0 && (
         <Alert severity="warning">{t('sheet.newKeys', { smart_count: newKeys })}</Alert>
       )}
+      {drafts > 0 && <Alert severity="warning">{t('sheet.drafts', { smart_count: drafts })}</Alert>}
       {ignoredColumns.length > 0 && (
         <Alert severity="warning">
           {t('sheet.ignored', { columns: ignoredColumns.join(', ') })}
@@ -84,9 +85,12 @@ export function RowTables({ report: { refused, updated } }: { report: ImportRepo
       />
       <RowTable
         title={t('sheet.updatedRows')}
-        rows={updated.map(({ row, id, fields }) => ({
+        rows={updated.map(({ row, id, fields, action, regrades }) => ({
           row,
-          lines: [`${id}: ${fields.join(', ')}`],
+          lines: [
+            `${id}: ${fields.join(', ')}`,
+            t(`sheet.effects.${regrades ? 'regrade' : action}`),
+          ],
         }))}
       />
     </>

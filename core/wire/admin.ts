@@ -142,7 +142,9 @@ export interface PlanChangeRecord extends PlanChange {
 export interface ImportReport {
   added: number;
   unchanged: number;
-  updated: { row: number; id: string; fields: string[] }[];
+  updated: { row: number; id: string; fields: string[]; action: SaveAction; regrades: boolean }[];
+  /** How many of the added and updated rows are saved without being published. */
+  drafts: number;
   refused: { row: number; problems: ItemProblem[] }[];
   ignoredColumns: string[];
   /** Stands for the changes as previewed; the import must quote it. */

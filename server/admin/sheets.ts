@@ -9,6 +9,7 @@ import { cellsOf, columnOf, SHEET_COLUMNS } from '../../core/editing/sheetFormat
 import { itemIdFrom, workingCopy } from '../../core/editing/storedItem';
 import { Refusal } from '../../core/refusal';
 import type { ImportReport, ItemQuery, SheetKind } from '../../core/wire/admin';
+import { correctsKey } from '../content/saveChanges';
 import type { Queryable } from '../database/database';
 import { contentItems, contentVersions } from '../database/schema';
 import type { Services } from '../services';
@@ -56,16 +57,19 @@ async function plan(
     giveWay: setImmediate,
   });
 
-  const updated = changes.flatMap(({ row, item, before }) => {
+  const updated = changes.flatMap(change => {
+    const { row, item, action, before } = change;
     if (!before) return [];
-    const changed = changedFields(before.live ?? workingCopy(before), item);
+    const replaced = (action === 'publish' && before.live) || workingCopy(before);
+    const changed = changedFields(replaced, item);
     const fields = changed.length > 0 ? changed.map(({ field }) => columnOf(field)) : ['status'];
-    return { row, id: item.id, fields };
+    return { row, id: item.id, fields, action, regrades: correctsKey(change) };
   });
   const report: ImportReport = {
     added: changes.length - updated.length,
     unchanged,
     updated,
+    drafts: changes.filter(({ action }) => action === 'draft').length,
     refused: sortBy([...refused, ...sheet.damaged], ['row']),
     ignoredColumns: sheet.ignoredColumns,
     fingerprint: digestOf(

@@ -24,7 +24,7 @@ const TAKE_NEW_ROW = mapValues(omit(getTableColumns(contentItems), ['id']), (_, 
 
 const keyOf = (item?: ContentItem | null) =>
   item && 'correctId' in item ? item.correctId : undefined;
-const correctsKey = ({ action, before, item }: ContentChange) =>
+export const correctsKey = ({ action, before, item }: Omit<ContentChange, 'kind'>) =>
   action === 'publish' && !!before?.live && keyOf(before.live) !== keyOf(item);
 
 function stateAfter({ action, item, before }: ContentChange, revision: number) {

@@ -207,7 +207,9 @@ test('a sheet without a column leaves that field alone', async () => {
   const { updated } = await questions.import(
     csvOf([{ ...omit(row, ['figure']), rationale: 'A fresh reason.' }]),
   );
-  expect(updated).toEqual([{ row: 2, id: row.id, fields: ['rationale'] }]);
+  expect(updated).toEqual([
+    { row: 2, id: row.id, fields: ['rationale'], action: 'publish', regrades: false },
+  ]);
   expect((await server.catalog()).question(row.id).figure).toEqual(JSON.parse(row.figure));
 });
 
@@ -254,4 +256,33 @@ test('a copied row that keeps its id is refused, above or below the original', a
   expect(
     await cards.preview(csvOf([original, original, { ...copy, id: '', version: '' }])),
   ).toMatchObject({ ...NOTHING_NEW, added: 1, unchanged: 2 });
+});
+
+test('a corrected key is said to regrade only when its row is published', async () => {
+  await questions.import(csvOf(questionRows(1, 'pending')));
+  const question = (await server.catalog()).questions.at(-1);
+  await editor.call(`PUT /admin/api/questions/${question.id}`, {
+    ...question,
+    rationale: 'A pending draft.',
+    version: 1,
+    action: 'draft',
+  });
+  async function correct(change = {}) {
+    const [row] = rowsOf(await questions.export(`?q=${question.id}`));
+    const report = await questions.import(
+      csvOf([{ ...row, key: 'C', 'why wrong B': 'Miskeyed.', ...change }]),
+    );
+    return { ...report, key: (await server.catalog()).question(question.id).correctId };
+  }
+
+  expect(await correct()).toMatchObject({
+    key: 'b',
+    drafts: 1,
+    updated: [{ action: 'draft', regrades: false }],
+  });
+  expect(await correct({ status: 'published' })).toMatchObject({
+    key: 'c',
+    drafts: 0,
+    updated: [{ action: 'publish', regrades: true }],
+  });
 });
