@@ -20,6 +20,7 @@ import { contentItems } from '../database/schema';
 import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import { editConflict, editCourse, failedChecks, viewCourse } from './editCourse';
+import { versionsOf } from './history';
 
 interface Target {
   kind: EditableKind;
@@ -98,8 +99,11 @@ export function retireItem(
 ): Promise<ItemRecord> {
   return editCourse(services, editorId, async ({ transaction, catalog, outline, save }) => {
     const before = await rowOf(transaction, target);
+    const [last] = await versionsOf(transaction, [target.id]);
+    // A form takes on the version in the reply, so it may have missed nothing but the retiring.
+    const repeated = last?.action === 'retire' && before.version - 1 === target.version;
+    if (before.version !== target.version && !repeated) throw editConflict();
     if (before.retired) return recordOf(before, outline);
-    if (before.version !== target.version) throw editConflict();
     const reason = before.live && reasonToKeep(before.live, catalog);
     if (reason) throw new Refusal(409, 'still_needed', reason);
     await save([{ kind: target.kind, item: workingCopy(before), action: 'retire', before }]);

@@ -117,6 +117,17 @@ test('of two editors who save at once, one is told; a repeated save is harmless'
   expect((await edit(path, { back: 'Blind', version: undefined })).status).toBe(400);
 });
 
+test('a stale form cannot catch up by retiring what is already retired; a repeat is harmless', async () => {
+  const question = (await create('questions', newQuestion('stale'))).body;
+  const path = `questions/${question.id}`;
+  const retireAt = (version, editor) => editor.call(`POST /admin/api/${path}/retire`, { version });
+  const options = question.options.map(option => ({ ...option, whyWrong: 'No.' }));
+  await edit(path, { options, correctId: 'c' }, ben);
+  const retired = await retireAt(2, ben);
+  expect((await retireAt(1, ada)).body.code).toBe('edit_conflict');
+  expect((await retireAt(2, ben)).body).toEqual({ ...retired.body, version: 3 });
+});
+
 describe('a save is refused, naming the field, for', () => {
   const [question, other] = course.questions;
   const [lesson] = course.lessons;
