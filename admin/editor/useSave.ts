@@ -16,6 +16,7 @@ export interface Versioned {
 }
 
 export interface SaveTarget<Saved> {
+  /** The record's own or, until its first save, its list's. */
   path: string;
   record: Versioned;
   /** `typedOn` says that the form already holds newer typing. */
@@ -31,6 +32,7 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
   const [theirs, setTheirs] = useState<Saved>();
   const [combined, setCombined] = useState(record);
   const base = (combined.version ?? 0) > (record.version ?? 0) ? combined : record;
+  const ownPath = record.version ? path : `${path}/${record.id}`;
 
   function showProblems(found: ItemProblem[]): void {
     Object.entries(groupBy(found, problem => problem.field)).forEach(([field, own], place) => {
@@ -47,10 +49,13 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
     onSaved(saved, typedSince.length > 0);
   }
 
-  async function send(values: object, action: SaveAction): Promise<Saved | undefined> {
-    const { version } = base;
+  async function send(
+    values: object,
+    action: SaveAction,
+    version = base.version,
+  ): Promise<Saved | undefined> {
     try {
-      const outcome = await saveRecord<Saved>(version ? 'put' : 'post', path, {
+      const outcome = await saveRecord<Saved>(version ? 'put' : 'post', version ? ownPath : path, {
         ...values,
         version,
         action,
@@ -58,7 +63,9 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
       if (!('problems' in outcome)) return outcome;
       showProblems(outcome.problems);
     } catch (error) {
-      if (isRefusal(error, 'edit_conflict')) setTheirs(await call<Saved>(path));
+      // The id was made for this form, so version 1 is its own save, whose reply was lost.
+      if (isRefusal(error, 'id_taken')) return send(values, action, 1);
+      if (isRefusal(error, 'edit_conflict')) setTheirs(await call<Saved>(ownPath));
       throw error;
     }
   }
