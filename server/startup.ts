@@ -11,6 +11,8 @@ import { describeError } from './http/logging';
 import type { Services, World } from './services';
 import { StartupError, type Settings } from './settings';
 
+const IDLE_SWEEP_MS = 100;
+
 export function realWorld(settings: Settings): World {
   return {
     settings,
@@ -47,7 +49,12 @@ export async function serve(app: FastifyInstance, { settings, database }: World)
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(error => {
     throw new StartupError(`Cannot listen (${describeError(error).message}). Check PORT and HOST.`);
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  function stop(): Promise<void> {
+    // Closing drops only the connections that are idle at that moment, and waits for the rest.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    return app.close();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 }
 
 export function exitWith(error: unknown): never {

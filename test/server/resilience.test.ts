@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+import { setTimeout as pause } from 'node:timers/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { isoTime } from '../../core/time/dates';
 import { authenticate } from '../../server/auth/tokens';
@@ -160,3 +163,36 @@ test(
     expect(await victim.stop('SIGTERM')).toBe(0);
   },
 );
+
+test('SIGTERM finishes a request under way, and does not wait on its kept-alive connection', async () => {
+  const { url, stop } = await startServerProcess(['--import', 'tsx', 'server/main.ts'], {
+    DATABASE_URL: database.url,
+  });
+  onTestFinished(() => stop('SIGKILL'));
+  const { userId, session } = await server.learner();
+  const headers = {
+    authorization: `Bearer ${(await session()).sessionToken}`,
+    'content-type': 'application/json',
+  };
+  const isUp = () =>
+    fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+
+  let answered, exited;
+  await withJournal(server.services, userId, {}, async () => {
+    const sent = request(`${url}/mocks`, {
+      method: 'POST',
+      headers,
+      agent: new Agent({ keepAlive: true }),
+    });
+    answered = once(sent.end(JSON.stringify({ kind: 'quick' })), 'response');
+    await untilWaiting(server, 1);
+    exited = stop();
+    await expect.poll(isUp, { timeout: 10_000 }).toBe(false);
+  });
+  const [response] = await answered;
+  expect(response.resume().statusCode).toBeLessThan(300);
+  expect(await Promise.race([exited, pause(10_000, 'stalled', { ref: false })])).toBe(0);
+});
