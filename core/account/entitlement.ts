@@ -40,6 +40,10 @@ export function changePlan(
   now: number,
   next: Omit<PaidPeriod, 'from'> | null,
 ): PaidPeriod[] {
-  const past = periods.map(period => ({ ...period, until: Math.min(period.until, now) }));
+  // A bought period runs on beneath a grant, so that a later grant can still see its end.
+  const runsOn = ({ period }: PaidPeriod) => period && next?.period === null;
+  const past = periods.map(period =>
+    runsOn(period) ? period : { ...period, until: Math.min(period.until, now) },
+  );
   return next ? [...past, { from: now, ...next }] : past;
 }

@@ -10,7 +10,7 @@ const MAX_GRANT_DAYS = 3653;
 /** Makes a learner paid to the end of a day in their own zone or, with null, free from now on. */
 export function grantPlan(journal: Journal, through: LocalDate | null): void {
   const { paidPeriods, preferences, calendar } = journal.books.standing;
-  const { period, expiresAt } = entitlementOf(paidPeriods, journal.now);
+  const { expiresAt } = entitlementOf(paidPeriods, journal.now);
   if (through === null) {
     if (!expiresAt) throw new Refusal(409, 'not_paid', 'This learner has no paid plan to end.');
     setPlan(journal, null);
@@ -19,7 +19,12 @@ export function grantPlan(journal: Journal, through: LocalDate | null): void {
   const until = instantOf(addDays(through, 1), 0, preferences.timezone);
   if (until <= journal.now || daysBetween(dateAt(calendar, journal.now), through) > MAX_GRANT_DAYS)
     throw new Refusal(400, 'invalid_date', 'Pick a date from today to ten years ahead.');
-  if (period && expiresAt && Date.parse(expiresAt) > until)
-    throw new Refusal(400, 'invalid_date', 'This learner has bought a plan that runs longer.');
+  const bought = paidPeriods.findLast(each => each.period && each.until > until);
+  if (bought)
+    throw new Refusal(
+      400,
+      'invalid_date',
+      `This learner has bought a plan through ${dateAt(calendar, bought.until - 1)}. Pick that date or a later one.`,
+    );
   setPlan(journal, { until, period: null });
 }
