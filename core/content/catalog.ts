@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { Course, Domain, Flashcard, Lesson, Question, Task } from './schema';
 import type { Track } from './tracks';
 
@@ -15,6 +15,8 @@ export const CONTENT_KINDS = [
 export interface Retired {
   removed: string[];
   retiredQuestions: Question[];
+  /** A piece that a device has stored may lack it. */
+  retiredTasks?: Task[];
 }
 
 /** The course with its look-ups. The lists hold live items only. */
@@ -24,7 +26,10 @@ export interface Catalog extends Course {
   flashcard(id: string): Flashcard | undefined;
   lesson(id: string): Lesson | undefined;
   task(id: string): Task | undefined;
+  taskEvenIfRetired(id: string): Task | undefined;
+  tasksWithRetired(): Task[];
   domain(id: string): Domain | undefined;
+  /** Of a retired task too. */
   domainOfTask(taskId: string): Domain | undefined;
   lessonOfTask(taskId: string): Lesson | undefined;
   isRetired(id: string): boolean;
@@ -44,7 +49,14 @@ function inOutlineOrder<Item extends { code: string }>(items: Item[]): Item[] {
 }
 
 export function createCatalog(course: Course & Partial<Retired>): Catalog {
-  const { questions, flashcards, glossary, removed = [], retiredQuestions = [] } = course;
+  const {
+    questions,
+    flashcards,
+    glossary,
+    removed = [],
+    retiredQuestions = [],
+    retiredTasks = [],
+  } = course;
   const domains = inOutlineOrder(course.domains);
   const tasks = inOutlineOrder(course.tasks);
   const taskPlaces = new Map(tasks.map(({ id }, place) => [id, place]));
@@ -53,9 +65,9 @@ export function createCatalog(course: Course & Partial<Retired>): Catalog {
     (a, b) => placeOf(a) - placeOf(b) || (a.id < b.id ? -1 : 1),
   );
 
-  const task = finder(tasks);
+  const taskEvenIfRetired = finder([...retiredTasks, ...tasks]);
   const domain = finder(domains);
-  const domainOfTask = (taskId: string) => domain(task(taskId)?.domainId ?? '');
+  const domainOfTask = (taskId: string) => domain(taskEvenIfRetired(taskId)?.domainId ?? '');
   const retiredIds = new Set(removed);
 
   return {
@@ -65,7 +77,9 @@ export function createCatalog(course: Course & Partial<Retired>): Catalog {
     questions,
     flashcards,
     glossary,
-    task,
+    task: finder(tasks),
+    taskEvenIfRetired,
+    tasksWithRetired: once(() => inOutlineOrder([...retiredTasks, ...tasks])),
     domain,
     domainOfTask,
     question: finder([...retiredQuestions, ...questions]),
@@ -81,6 +95,7 @@ export function createCatalog(course: Course & Partial<Retired>): Catalog {
         ...course,
         domains: domains.filter(each => each.track === track),
         tasks: tasks.filter(each => onTrack(each.id)),
+        retiredTasks: retiredTasks.filter(each => onTrack(each.id)),
         lessons: lessons.filter(each => each.taskIds.some(onTrack)),
         questions: questions.filter(each => onTrack(each.taskId)),
         flashcards: flashcards.filter(each => onTrack(each.taskId)),

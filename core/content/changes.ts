@@ -3,7 +3,7 @@ import type { Course } from './schema';
 
 export type CourseChanges = Course & Retired;
 
-export const noChanges = (): CourseChanges => ({
+export const noChanges = (): Required<CourseChanges> => ({
   domains: [],
   tasks: [],
   lessons: [],
@@ -12,6 +12,7 @@ export const noChanges = (): CourseChanges => ({
   glossary: [],
   removed: [],
   retiredQuestions: [],
+  retiredTasks: [],
 });
 
 /** Joins successive replies of `GET /content`. The last word on each item stands. */
@@ -31,6 +32,7 @@ export function mergeChanges(pieces: CourseChanges[]): CourseChanges {
     flashcards: latest(piece => piece.flashcards),
     glossary: latest(piece => piece.glossary),
     retiredQuestions: latest(piece => piece.retiredQuestions),
+    retiredTasks: latest(piece => piece.retiredTasks ?? []),
     removed: pieces.flatMap(piece => piece.removed.filter(id => lastWord.get(id) === piece)),
   };
 }

@@ -18,6 +18,7 @@ export function changesOf(items: readonly PublishedItem[]): CourseChanges {
     if (retired) changes.removed.push(item.id);
     else live.push(item);
     if (retired && 'correctId' in item) changes.retiredQuestions.push(item);
+    if (retired && 'domainId' in item) changes.retiredTasks.push(item);
   }
   return changes;
 }

@@ -42,7 +42,7 @@ export function scoreMock(
   const rightIds = answers.filter(answer => answer.correct).map(answer => answer.questionId);
 
   const taskOf = (questionId: string) => catalog.question(questionId)?.taskId ?? '';
-  const domainOf = (questionId: string) => catalog.task(taskOf(questionId))?.domainId ?? '';
+  const domainOf = (questionId: string) => catalog.domainOfTask(taskOf(questionId))?.id ?? '';
   function rows(groups: { id: string }[], groupOf: (questionId: string) => string) {
     const asked = countBy(mock.questionIds, groupOf);
     const right = countBy(rightIds, groupOf);
@@ -65,7 +65,10 @@ export function scoreMock(
     answers,
     domains: rows(catalog.domains, domainOf).map(({ of, ...row }) => ({ domainId: of, ...row })),
     ...(planOf(standing.paidPeriods, now) === 'pro' && {
-      tasks: rows(catalog.tasks, taskOf).map(({ of, ...row }) => ({ taskId: of, ...row })),
+      tasks: rows(catalog.tasksWithRetired(), taskOf).map(({ of, ...row }) => ({
+        taskId: of,
+        ...row,
+      })),
     }),
   };
 }

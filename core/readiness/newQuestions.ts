@@ -33,7 +33,7 @@ const LATEST_WEIGHED = 500;
 function firstAttemptsOf({ ledger, catalog }: StudyDay) {
   const attempts: { task: Task; answer: Answer }[] = [];
   ledger.answers.forEach((answers, questionId) => {
-    const task = catalog.task(catalog.question(questionId)?.taskId ?? '');
+    const task = catalog.taskEvenIfRetired(catalog.question(questionId)?.taskId ?? '');
     if (task && answers[0]) attempts.push({ task, answer: answers[0] });
   });
   return attempts.sort((a, b) => a.answer.at - b.answer.at);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { courseSchema, questionSchema, trackSchema } from '../content/schema';
+import { courseSchema, questionSchema, taskSchema, trackSchema } from '../content/schema';
 
 export const contentQuerySchema = z.object({
   since: z
@@ -18,6 +18,7 @@ export const contentQuerySchema = z.object({
 export const contentReplySchema = courseSchema.extend({
   removed: z.array(z.string()),
   retiredQuestions: z.array(questionSchema),
+  retiredTasks: z.array(taskSchema).optional(),
   cursor: z.string(),
   /** How many changed items are left after this reply. */
   remaining: z.int(),

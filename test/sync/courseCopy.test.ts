@@ -1,0 +1,60 @@
+import { omit } from 'es-toolkit';
+import { afterAll, expect, test } from 'vitest';
+import { rescoreMocks } from '../../core/mocks/sitting';
+import { domainTallies, topicsMet } from '../../core/readiness/mastery';
+import { onNewQuestions } from '../../core/readiness/newQuestions';
+import { dateAt } from '../../core/time/calendar';
+import { loadCourse } from '../../server/content/loadCourse';
+import { withJournal } from '../../server/learners/withJournal';
+import { CourseCopy } from '../../src/services/course/CourseCopy';
+import { documentsIn } from '../../src/services/storage/documents';
+import { catalog, courseWithout } from '../support/course';
+import { memoryStorage } from '../support/memoryStorage';
+import { startTestServer } from '../support/testServer';
+import { device } from './device';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+/** Updates the stored course, and reads it back as the next open would. */
+async function catalogAfterUpdate(documents, backend, serverCursor?) {
+  await new CourseCopy('RBT', documents).update(backend, serverCursor);
+  const reopened = new CourseCopy('RBT', documents);
+  await reopened.loaded;
+  return reopened.view.catalog.forTrack('RBT');
+}
+
+test('a retired task keeps its place in mock results and mastery', async () => {
+  const learner = await server.learner({ paid: true });
+  const mock = (await learner.call('POST /mocks', { kind: 'quick' })).body;
+  const questions = mock.questionIds.map(catalog.question);
+  await learner.call(`POST /mocks/${mock.id}/submit`, {
+    answers: Object.fromEntries(questions.map(({ id, correctId }) => [id, correctId])),
+  });
+  const phone = await device(server, learner);
+  const backend = phone.backend.as(learner.userId);
+  const documents = documentsIn(memoryStorage());
+  const before = await catalogAfterUpdate(documents, {
+    content: async query => omit(await backend.content(query), ['retiredTasks']),
+  });
+
+  const [{ taskId }] = questions;
+  await loadCourse(server.services, courseWithout(taskId));
+  const rescored = await withJournal(server.services, learner.userId, { mocks: 'all' }, journal => {
+    rescoreMocks(journal);
+    return journal.added;
+  });
+  expect(rescored).toEqual([]);
+
+  const after = await catalogAfterUpdate(documents, backend);
+  expect(domainTallies(phone.ledger, after)).toEqual(domainTallies(phone.ledger, before));
+  const today = dateAt(phone.ledger.standing.calendar, server.clock.now());
+  expect(
+    onNewQuestions({ ledger: phone.ledger, catalog: after, track: 'RBT', today }).firstAttempts,
+  ).toBe(25);
+  expect(after.tasks).toEqual(before.tasks.filter(({ id }) => id !== taskId));
+  expect([before, after].map(each => topicsMet(phone.ledger, each).has(taskId))).toEqual([
+    true,
+    false,
+  ]);
+});
