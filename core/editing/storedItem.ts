@@ -9,6 +9,7 @@ export interface StoredItem {
   live: ContentItem | null;
   draft: ContentItem | null;
   retired: boolean;
+  edited: boolean;
   version: number;
 }
 

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { CONTENT_KINDS } from '../../core/content/catalog';
 import type { ContentItem, Course } from '../../core/content/schema';
+import { leavingItems } from '../../core/editing/leavingItems';
 import { transact } from '../database/database';
 import { contentItems } from '../database/schema';
 import type { World } from '../services';
@@ -16,27 +17,20 @@ export function loadCourse(
   course: Course,
 ): Promise<void> {
   return transact(database, 'editingCourse', async transaction => {
-    const unmatched = new Map(
-      (await transaction.select().from(contentItems)).map(row => [row.id, row]),
-    );
+    const rows = await transaction.select().from(contentItems);
+    const byId = new Map(rows.map(row => [row.id, row]));
     const changes: ContentChange[] = [];
     for (const kind of CONTENT_KINDS) {
       for (const item of course[kind]) {
-        const before = unmatched.get(item.id);
-        unmatched.delete(item.id);
+        const before = byId.get(item.id);
+        // Editors name and weigh the domains, but only the files say which there are.
+        if (before?.edited && !(kind === 'domains' && before.retired)) continue;
         if (!before || before.retired || !saysTheSame(item, before.live))
           changes.push({ kind, item, action: 'publish', before });
       }
     }
-    for (const before of unmatched.values()) {
-      if (before.live && !before.retired)
-        changes.push({ kind: before.kind, item: before.live, action: 'retire', before });
-    }
-    await saveChanges(
-      transaction,
-      changes.filter(({ before }) => !before?.edited),
-      null,
-      now(),
-    );
+    for (const before of leavingItems(rows, course))
+      changes.push({ kind: before.kind, item: before.live, action: 'retire', before });
+    await saveChanges(transaction, changes, null, now());
   });
 }

@@ -59,7 +59,7 @@ export async function saveChanges(
       id: change.item.id,
       kind: change.kind,
       ...stateAfter(change, ++revision),
-      edited: editorId !== null,
+      edited: editorId !== null || !!change.before?.edited,
       version: versionAfter(change),
       updatedAt: at,
     }));

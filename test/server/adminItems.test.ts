@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { linkedTermNames, termFinder } from '../../core/content/terms';
 import { EDITABLE_KINDS } from '../../core/wire/admin';
 import { loadCourse } from '../../server/content/loadCourse';
-import { course } from '../support/course';
+import { course, courseWithout } from '../support/course';
 import { wordsFor } from '../support/sheets';
 import { startTestServer } from '../support/testServer';
 
@@ -270,4 +270,39 @@ test('restarting with changed course files keeps the editors’ changes', async 
   ]);
   expect(catalog.questions.map(({ id }) => id)).toContain(added.id);
   expect(catalog.forTrack('RBT').domains).toEqual(domains);
+});
+
+test('a task that leaves the files stays while an editor’s published item is under it', async () => {
+  const taskId = 'rbt-b2';
+  const { id } = (await create('questions', { ...newQuestion('stranded'), taskId })).body;
+  await loadCourse(server.services, courseWithout(taskId));
+  const { questions } = (await server.catalog()).forTrack('RBT');
+  expect(questions.filter(each => each.taskId === taskId)).toMatchObject([{ id }]);
+  expect((await read(`tasks/${taskId}`)).status).toBe('published');
+
+  await edit(`questions/${id}`, { taskId: 'rbt-b1' });
+  await loadCourse(server.services, courseWithout(taskId));
+  expect((await read(`tasks/${taskId}`)).status).toBe('retired');
+});
+
+test('the files remove and bring back a domain whose weight was edited; editors’ items under it show as retired', async () => {
+  const card = `flashcards/${course.flashcards.find(({ taskId }) => taskId === 'rbt-e1').id}`;
+  await edit(card, { back: 'From the editor' });
+  const moved = `flashcards/${course.flashcards.find(({ taskId }) => taskId === 'rbt-d1').id}`;
+  await edit(moved, { taskId: 'rbt-e1' });
+  await edit('weights/RBT', {});
+  const codes = async () => (await read('weights/RBT')).domains.map(({ code }) => code).join('');
+
+  const files = courseWithout('rbt-e');
+  await loadCourse(server.services, files);
+  expect(await codes()).toBe('ABCDF');
+  for (const path of [card, moved, 'tasks/rbt-e1'])
+    expect((await read(path)).status).toBe('retired');
+  const domains = files.domains
+    .filter(({ track }) => track === 'RBT')
+    .map(({ id }) => ({ id, weight: 0.2 }));
+  expect((await edit('weights/RBT', { domains })).status).toBe(200);
+
+  await loadCourse(server.services, course);
+  expect([await codes(), (await read(card)).back]).toEqual(['ABCDEF', 'From the editor']);
 });
