@@ -32,15 +32,20 @@ export function tracksOf(item: ContentItem, catalog: Catalog): Track[] {
   return 'taskIds' in item ? item.taskIds.flatMap(ofTask) : [];
 }
 
-/** The reply to `GET /content`, from all published items in the order of their revisions. */
+/**
+ * The reply to `GET /content`, from all published items in the order of their revisions.
+ * `superseded` says that the cursor was an item's revision until a later one replaced it.
+ */
 export function contentSince(
   items: readonly PublishedItem[],
   catalog: Catalog,
   { since, track, limit }: ContentQuery,
+  superseded = false,
 ): ContentReply {
   const latest = items.at(-1)?.revision ?? 0;
-  // A cursor from the future means that the server was restored from a backup.
-  const after = Number(since) <= latest ? Number(since) : 0;
+  const asked = Number(since ?? 0);
+  // An unknown cursor means that the server was restored from a backup.
+  const after = superseded || items.some(({ revision }) => revision === asked) ? asked : 0;
   const onTrack = (tracks: Track[]) => !track || tracks.length === 0 || tracks.includes(track);
   const changed = items.filter(
     ({ revision, item }) => revision > after && onTrack(tracksOf(item, catalog)),
@@ -51,5 +56,6 @@ export function contentSince(
     ...changesOf(piece),
     cursor: String(remaining > 0 ? piece.at(-1)?.revision : latest),
     remaining,
+    ...(after !== asked && { startedOver: true }),
   };
 }

@@ -22,6 +22,8 @@ export const contentReplySchema = courseSchema.extend({
   cursor: z.string(),
   /** How many changed items are left after this reply. */
   remaining: z.int(),
+  /** The cursor was unknown, so this reply is from the start and replaces all that came before. */
+  startedOver: z.boolean().optional(),
 });
 
 export type ContentQuery = z.infer<typeof contentQuerySchema>;

@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { contentSince } from '../../core/content/feed';
 import { contentQuerySchema, contentReplySchema } from '../../core/wire/content';
+import { contentVersions } from '../database/schema';
 import type { Routes } from '../http/routes';
 
 export const contentRoutes: Routes = (app, { course, database }) => {
@@ -7,14 +9,18 @@ export const contentRoutes: Routes = (app, { course, database }) => {
     '/content',
     {
       schema: {
-        summary: 'The course, or what changed in it since a cursor',
+        summary: 'The course, or what changed in it since a cursor; an unknown cursor starts over',
         querystring: contentQuerySchema,
         response: { 200: contentReplySchema },
       },
     },
     async request => {
       const { items, catalog } = await course.current(database);
-      return contentSince(items, catalog, request.query);
+      const since = Number(request.query.since);
+      const superseded =
+        since > 0 &&
+        (await database.$count(contentVersions, eq(contentVersions.earlierRevision, since))) > 0;
+      return contentSince(items, catalog, request.query, superseded);
     },
   );
 };

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { chunk, mapValues, omit, snakeCase } from 'es-toolkit';
 import type { ContentItem, ContentKind } from '../../core/content/schema';
@@ -17,6 +18,8 @@ export interface ContentChange {
 
 /** Keeps a statement under PostgreSQL's limit on parameters. */
 const ROWS_A_STATEMENT = 1000;
+/** A cursor's 15 digits hold 20 million leaps. */
+const MAX_REVISION_LEAP = 100_000_000;
 
 const TAKE_NEW_ROW = mapValues(omit(getTableColumns(contentItems), ['id']), (_, name) =>
   sql.raw(`excluded.${snakeCase(name)}`),
@@ -50,8 +53,8 @@ export async function saveChanges(
   now: number,
 ): Promise<void> {
   const at = new Date(now);
-  // Starting from the clock keeps new revisions ahead of every cursor, even after a restore from backup.
-  let revision = Math.max(await latestRevision(transaction), now);
+  // After a restore from backup, a random leap keeps clear of the revisions that were lost.
+  let revision = (await latestRevision(transaction)) + randomInt(MAX_REVISION_LEAP);
   const versionAfter = ({ before }: ContentChange) => (before?.version ?? 0) + 1;
 
   for (const part of chunk(changes, ROWS_A_STATEMENT)) {
@@ -73,6 +76,7 @@ export async function saveChanges(
         version: versionAfter(change),
         action: change.action,
         item: change.item,
+        earlierRevision: change.before?.revision,
         fromFiles: editorId === null,
         editorId,
         createdAt: at,

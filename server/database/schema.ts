@@ -176,6 +176,8 @@ export const contentVersions = pgTable(
     version: integer().notNull(),
     action: text().$type<'publish' | 'draft' | 'retire'>().notNull(),
     item: jsonb().$type<ContentItem>().notNull(),
+    /** The item's revision before this save, which a device may still hold as its cursor. */
+    earlierRevision: bigint({ mode: 'number' }),
     fromFiles: boolean().notNull(),
     editorId: editorId(),
     createdAt: time().notNull(),

@@ -51,6 +51,19 @@ test('F16: an edit that commits while a device is fetching is in its next fetch'
   ]);
 });
 
+test('a cursor stays good when its item changes again, and one that was never issued starts over', async () => {
+  const card = course.flashcards.at(-1);
+  await edit('flashcards', { ...card, back: 'Once' });
+  const { cursor } = await fetchSince();
+  await edit('flashcards', card);
+  const changes = await fetchSince(cursor);
+  expect([changes.flashcards, changes.startedOver]).toEqual([[card], undefined]);
+  expect(await fetchSince(String(cursor - 1))).toEqual({
+    ...(await fetchSince()),
+    startedOver: true,
+  });
+});
+
 test('loading the same files again changes nothing', async () => {
   const { cursor } = await fetchSince();
   await loadCourse(services, {

@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { rescoreMocks } from '../../core/mocks/sitting';
 import { domainTallies, topicsMet } from '../../core/readiness/mastery';
 import { onNewQuestions } from '../../core/readiness/newQuestions';
 import { dateAt } from '../../core/time/calendar';
+import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
 import { loadCourse } from '../../server/content/loadCourse';
 import { withJournal } from '../../server/learners/withJournal';
 import { CourseCopy } from '../../src/services/course/CourseCopy';
@@ -57,4 +58,33 @@ test('a retired task keeps its place in mock results and mastery', async () => {
     true,
     false,
   ]);
+});
+
+test('after a restore from backup, a device drops what was lost, even once the edit is repeated', async () => {
+  // A clock that stands still shows that revisions do not rest on it.
+  const start = Date.now();
+  const world = { now: () => start };
+  const original = await startTestServer({ world });
+  onTestFinished(original.close);
+  const sql = text => original.services.database.$client.query(text);
+  const documents = documentsIn(memoryStorage());
+  const card = { taskId: 'rbt-a1', front: 'Added after the backup', back: 'Back' };
+
+  async function addAndSync(instance) {
+    const { call } = await instance.account(EDITOR_EMAIL);
+    const { id } = (await call('POST /admin/api/flashcards', card)).body;
+    const content = async query => (await call(`GET /content?${new URLSearchParams(query)}`)).body;
+    const { contentCursor } = (await call('POST /sync', {})).body;
+    const { flashcards } = await catalogAfterUpdate(documents, { content }, contentCursor);
+    expect(flashcards).toEqual([...catalog.forTrack('RBT').flashcards, { ...card, id }]);
+    return id;
+  }
+
+  const lostId = await addAndSync(original);
+  await sql(
+    `delete from content_versions where item_id = '${lostId}'; delete from content_items where id = '${lostId}'`,
+  );
+  const { DATABASE_URL } = original.services.settings;
+  const restored = await startTestServer({ world, settings: { DATABASE_URL } });
+  await addAndSync(restored).finally(restored.close);
 });

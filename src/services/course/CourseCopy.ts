@@ -88,8 +88,7 @@ export class CourseCopy {
 
   private extend(piece: Piece): void {
     const last = this.chain.at(-1);
-    const serverStartedOver = Number(piece.cursor) < Number(piece.since);
-    if (serverStartedOver) {
+    if (piece.startedOver) {
       this.chain = [{ ...piece, since: FIRST_CURSOR }];
     } else if (
       last?.remaining === 0 &&
