@@ -1,5 +1,6 @@
 import type { Question } from '../content/schema';
 import { isReminderFresh } from '../ledger/judge';
+import { heldBackIds } from '../mocks/mock';
 import { dailyQuestion } from '../study/dailyQuestion';
 import type { StudyDay } from '../study/studyDay';
 import type { LocalDate } from '../time/dates';
@@ -7,7 +8,8 @@ import { dateSchema } from '../wire/fields';
 
 export interface WaitingQuestion {
   date: LocalDate;
-  question: Question;
+  /** Left out while a mock holds it back. */
+  question?: Question;
   chosenId?: string;
 }
 
@@ -22,6 +24,7 @@ export function waitingQuestion(
   const date = wanted && isReminderFresh(wanted, today) ? wanted : today;
   const question = dailyQuestion(catalog, userId, track, date);
   if (!question) return undefined;
+  if (heldBackIds(ledger).has(question.id)) return notifiedDate ? { date } : undefined;
   if (!answeredReminderDates.includes(date)) return { date, question };
   // An edit to the course can give a date another question after its own was answered.
   const answer = ledger.answers.get(question.id)?.findLast(({ source }) => source === 'coach');

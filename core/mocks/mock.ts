@@ -45,6 +45,10 @@ export const openMockOf = (books: Books, kind: MockKind, track: Track) =>
     mock => !mock.result && mock.kind === kind && mock.track === track,
   );
 
+/** The questions of the mocks under way. Nothing else may serve them or show their keys. */
+export const heldBackIds = (books: Books) =>
+  new Set([...books.mocks.values()].flatMap(mock => (mock.result ? [] : mock.questionIds)));
+
 /** The mock that was asking a question at that time or, failing that, an open one that holds it. */
 export function mockServing(books: Books, questionId: string, at: number): Mock | undefined {
   const latestFirst = [...books.mocks.values()]

@@ -2,6 +2,7 @@ import { once, partition, sortBy } from 'es-toolkit';
 import { tallyOn } from '../ledger/books';
 import { dailySetOn } from '../ledger/history';
 import { DAILY_GOAL } from '../ledger/post';
+import { heldBackIds } from '../mocks/mock';
 import { shuffled } from '../random';
 import { domainTallies, topicsMet, weakestFirst } from '../readiness/mastery';
 import { dueDay, questionReview, type ReviewState } from '../review/reviewState';
@@ -103,9 +104,14 @@ export const dailyTenProgress = ({ ledger, today }: StudyDay) =>
 
 /**
  * What is left of today's set, in order. Daily answers from another device or track fill slots too.
- * A card stands in for a retired item, and for each question once the quota is used up.
+ * A spare card stands in for an item that cannot be served. Finding one ranks the whole course,
+ * so a tap sets `limit` to what it needs.
  */
-export function dailyTenRemaining(day: StudyDay, questionsLeft: number): ItemRef[] {
+export function dailyTenRemaining(
+  day: StudyDay,
+  questionsLeft: number,
+  limit = DAILY_GOAL,
+): ItemRef[] {
   const { ledger, catalog, track, today } = day;
   const done = tallyOn(ledger, today).dailyTenIds;
   const set = dailySetOn(ledger, today, track) ?? buildDailySet(day);
@@ -116,16 +122,17 @@ export function dailyTenRemaining(day: StudyDay, questionsLeft: number): ItemRef
       )
       .map(refOf),
   );
+  const heldBack = heldBackIds(ledger);
   const canServe = ({ type, id }: ItemRef) =>
     type === 'card'
       ? catalog.flashcard(id)
-      : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id);
+      : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id) && !heldBack.has(id);
   // Spares go last, since one that is played crosses nothing off the set.
   return partition(
     set.filter(ref => !done.includes(ref.id)),
     canServe,
   )
     .flat()
-    .slice(0, DAILY_GOAL - done.length)
+    .slice(0, Math.min(limit, DAILY_GOAL - done.length))
     .flatMap(ref => (canServe(ref) ? ref : (spareCards().shift() ?? [])));
 }

@@ -1,16 +1,14 @@
 import { inScope, type Scope } from '../content/catalog';
 import type { Option, Question } from '../content/schema';
 import { lastAnswerTo } from '../ledger/history';
+import { heldBackIds } from '../mocks/mock';
 import { shuffled } from '../random';
 import { freshestFirst } from './freshness';
 import type { StudyDay } from './studyDay';
 
-/** Those of a mock still under way are held back, since practice shows the key. */
 export function practiceQuestions({ ledger, catalog }: StudyDay): Question[] {
-  const inOpenMock = new Set(
-    [...ledger.mocks.values()].flatMap(mock => (mock.result ? [] : mock.questionIds)),
-  );
-  return catalog.questions.filter(({ id }) => !inOpenMock.has(id));
+  const heldBack = heldBackIds(ledger);
+  return catalog.questions.filter(({ id }) => !heldBack.has(id));
 }
 
 /** Unseen questions first. */

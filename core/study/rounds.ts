@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import { heldBackIds } from '../mocks/mock';
 import type { ItemRef } from '../wire/fields';
 import type { StudyDay } from './studyDay';
 
@@ -23,4 +24,12 @@ export function roundOf(queue: readonly ItemRef[], size: number, questionsLeft: 
   );
   const refs = [...free, ...overQuota].slice(0, size);
   return { refs, later: queue.length - refs.length };
+}
+
+/** Skips what was retired, or taken by a mock, after the round was dealt. */
+export function nextInRound({ ledger, catalog }: StudyDay, { refs }: Round, playedIds: string[]) {
+  const heldBack = heldBackIds(ledger);
+  return refs.find(
+    ({ id }) => !playedIds.includes(id) && !catalog.isRetired(id) && !heldBack.has(id),
+  );
 }

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { ALLOWANCES } from '../../../core/account/allowances';
+import { heldBackIds } from '../../../core/mocks/mock';
 import { useLedger } from '../../hooks/useLedger';
 import { useLearner } from '../../store/learner';
 
@@ -20,7 +21,9 @@ interface ReportSection {
 /** What syncing did not take as it was given, newest first. */
 export function useSyncReport(): ReportSection[] {
   const { t } = useTranslation();
-  const { notCounted, regrades } = useLedger();
+  const ledger = useLedger();
+  const { notCounted, regrades } = ledger;
+  const heldBack = heldBackIds(ledger);
   const refused = useLearner(state => state.refused);
   const catalog = useLearner(state => state.course.catalog);
   const stemOf = (id: string) => catalog?.question(id)?.stem ?? t('sync.absentQuestion');
@@ -45,7 +48,9 @@ export function useSyncReport(): ReportSection[] {
           id,
           caption: moment(at).format('LL'),
           subject: stemOf(questionId),
-          detail: key && t('sync.corrected.answer', { text: key.text }),
+          detail: heldBack.has(questionId)
+            ? t('sync.corrected.heldBack')
+            : key && t('sync.corrected.answer', { text: key.text }),
         };
       }),
     },

@@ -17,7 +17,7 @@ const isFinished = (day: StudyDay, { date }: RunProgress) =>
   dailyTenProgress({ ...day, today: date }) === DAILY_GOAL;
 
 const nextItem = (day: StudyDay, progress: RunProgress) =>
-  isFinished(day, progress) ? undefined : dailyTenRemaining(day, questionsLeftOn(day))[0];
+  isFinished(day, progress) ? undefined : dailyTenRemaining(day, questionsLeftOn(day), 1)[0];
 
 export default function DailyTenScreen() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { WaitingQuestion } from '../../../../core/coach/waitingQuestion';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
 import { useLearner } from '../../../store/learner';
 import { answerQuestion } from '../../../store/study';
 import { CoachQuestion } from './CoachQuestion';
@@ -32,6 +33,7 @@ export function DailyQuestion({
 }) {
   const { t } = useTranslation();
   const isToday = useLearner(state => state.today === date);
+  if (!question) return <Text color="secondary">{t('coach.heldBack')}</Text>;
   const label = isToday
     ? t('coach.daily.today')
     : t('coach.daily.dated', { date: moment(date).format('MMM D') });

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { quizChoice } from '../../../../core/coach/quiz';
+import { heldBackIds } from '../../../../core/mocks/mock';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -32,11 +33,12 @@ export function Quiz({ messageId, questionId, isLatest, onAsk }: QuizProps) {
   const [unfolded, setUnfolded] = useState(false);
   const question = catalog.question(questionId);
   const chosenId = quizChoice(ledger, questionId, messageId);
+  const isHeldBack = heldBackIds(ledger).has(questionId);
 
-  if (!question || (catalog.isRetired(questionId) && !chosenId)) {
+  if (!question || isHeldBack || (catalog.isRetired(questionId) && !chosenId)) {
     return (
       <Text variant="small" color="secondary">
-        {t('coach.quiz.gone')}
+        {t(isHeldBack ? 'coach.heldBack' : 'coach.quiz.gone')}
       </Text>
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Round } from '../../../../core/study/rounds';
+import { nextInRound, type Round } from '../../../../core/study/rounds';
 import { runResult } from '../../../../core/study/runResult';
 import type { LocalDate } from '../../../../core/time/dates';
 import { Button } from '../../../components/Button';
@@ -25,9 +25,7 @@ interface RoundProps {
 export function RoundPlayer(props: RoundProps) {
   const { heading, round } = props;
   const questionsLeft = useQuotas().questions;
-  const run = useRun('practice', ({ catalog }, { playedIds }) =>
-    round.refs.find(({ id }) => !playedIds.includes(id) && !catalog.isRetired(id)),
-  );
+  const run = useRun('practice', (day, { playedIds }) => nextInRound(day, round, playedIds));
   const { step, playedIds } = run;
 
   if (!step) return <RoundEnd {...props} playedIds={playedIds} />;
