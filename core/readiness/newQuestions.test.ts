@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { ledgerLearner } from '../../test/support/ledgers';
 import { setPlan } from '../account/setPlan';
 import { inScope } from '../content/catalog';
+import { startMock } from '../mocks/sitting';
 import { shuffled } from '../random';
-import { DAY, MINUTE } from '../time/dates';
+import { DAY, isoTime, MINUTE } from '../time/dates';
 import { domainTallies } from './mastery';
 import { onNewQuestions, reasonForGap } from './newQuestions';
 import { readyScore } from './readyScore';
@@ -38,6 +39,28 @@ test('repeats raise the Ready Score and leave the estimate alone', () => {
   expect(score).toBeCloseTo(100);
   expect(onNewQuestions(learner.day)).toEqual(estimate);
   expect(reasonForGap(score, basis, estimate)).toBe('repeats');
+});
+
+test('a question left blank in a scored mock is no longer new', () => {
+  const learner = ledgerLearner();
+  const mock = learner.journal(journal => startMock(journal, 'quick', () => undefined));
+  const questions = mock.questionIds.map(learner.day.catalog.question);
+  for (const question of questions.slice(0, 6)) learner.answer(question, { source: 'mock' });
+  learner.enter('mockSubmits', { mockId: mock.id, submittedAt: isoTime(learner.now) });
+  learner.now += MINUTE;
+  for (const question of questions.slice(6)) learner.answer(question);
+  expect(onNewQuestions(learner.day).firstAttempts).toBe(6);
+});
+
+test('an answer that was not counted makes a later one a repeat, but not an earlier one', () => {
+  const learner = ledgerLearner();
+  const questions = learner.day.catalog.questions.slice(0, 21);
+  for (const question of questions) learner.answer(question);
+  learner.now += MINUTE;
+  learner.answer(questions[0]);
+  learner.now += DAY;
+  learner.answer(questions[20]);
+  expect(onNewQuestions(learner.day).firstAttempts).toBe(20);
 });
 
 test('a gap is not blamed on repeats when there were none', () => {

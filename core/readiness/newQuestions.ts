@@ -1,6 +1,7 @@
-import { countBy, sumBy } from 'es-toolkit';
+import { countBy, difference, sumBy } from 'es-toolkit';
 import type { Task } from '../content/schema';
 import type { Answer } from '../ledger/history';
+import type { Ledger } from '../ledger/ledger';
 import type { StudyDay } from '../study/studyDay';
 import { daysBetween, type LocalDate } from '../time/dates';
 import { drift, logistic, logOddsOf, observe, priorBelief, varianceOf } from './belief';
@@ -30,11 +31,27 @@ const DEVIATIONS_FOR_90 = 1.645;
 /** Drift has all but erased older ones, and the cap keeps a long history cheap. */
 const LATEST_WEIGHED = 500;
 
+/** When a key first showed without a counted answer: for a mock's blank, or past the quota. */
+function keysGivenAway({ mocks, notCounted }: Ledger): Map<string, number> {
+  const shownAt = new Map<string, number>();
+  const show = (id: string, at: number) => shownAt.set(id, Math.min(at, shownAt.get(id) ?? at));
+  for (const { questionId, at } of notCounted) show(questionId, at);
+  for (const { questionIds, result } of mocks.values()) {
+    if (!result || result.answers.length === result.total) continue;
+    const answeredIds = result.answers.map(answer => answer.questionId);
+    for (const id of difference(questionIds, answeredIds)) show(id, result.at);
+  }
+  return shownAt;
+}
+
 function firstAttemptsOf({ ledger, catalog }: StudyDay) {
+  const keyShownAt = keysGivenAway(ledger);
   const attempts: { task: Task; answer: Answer }[] = [];
   ledger.answers.forEach((answers, questionId) => {
     const task = catalog.taskEvenIfRetired(catalog.question(questionId)?.taskId ?? '');
-    if (task && answers[0]) attempts.push({ task, answer: answers[0] });
+    const answer = answers[0];
+    if (task && answer && answer.at < (keyShownAt.get(questionId) ?? Infinity))
+      attempts.push({ task, answer });
   });
   return attempts.sort((a, b) => a.answer.at - b.answer.at);
 }
