@@ -100,6 +100,22 @@ test('with the quota used up, the set’s own cards are still played', () => {
   expect(played).toEqual(expect.arrayContaining(cards));
 });
 
+test('a spare stands in for a card since passed in Flashcards, but not for one since missed', () => {
+  const learner = ledgerLearner();
+  const set = fixSet(learner);
+  const [passed, missed] = set.filter(ref => ref.type === 'card');
+  learner.rate(passed.id, GRADES.good);
+  learner.rate(missed.id, GRADES.again);
+  const played = [];
+  for (let slot = 0; slot < 10; slot++) {
+    played.push(dailyTenRemaining(learner.day, 20)[0]);
+    play(learner, played.slice(-1));
+  }
+  expect(learner.ledger.cards.get(passed.id).schedule.intervalDays).toBe(1);
+  expect(played.slice(0, 9)).toEqual(set.filter(ref => ref !== passed));
+  expect([dailyTenProgress(learner.day), dailyTenRemaining(learner.day, 20)]).toEqual([10, []]);
+});
+
 test('of two devices’ sets the first wins, all answers count, and the bonus is paid once', () => {
   const learner = ledgerLearner();
   const cards = learner.day.catalog.flashcards.map(({ id }) => ({ type: 'card', id }));

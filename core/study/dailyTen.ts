@@ -123,9 +123,12 @@ export function dailyTenRemaining(
       .map(refOf),
   );
   const heldBack = heldBackIds(ledger);
+  // A second pass in one day would lengthen the card's interval again.
+  const isPassedToday = (review?: ReviewState) =>
+    review && review.date >= today && review.grade !== GRADES.again;
   const canServe = ({ type, id }: ItemRef) =>
     type === 'card'
-      ? catalog.flashcard(id)
+      ? catalog.flashcard(id) && !isPassedToday(ledger.cards.get(id))
       : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id) && !heldBack.has(id);
   // Spares go last, since one that is played crosses nothing off the set.
   return partition(
