@@ -7,6 +7,9 @@ export interface PaidPeriod {
   period: 'monthly' | 'yearly' | null;
 }
 
+/** Without `from`, the period starts when it is recorded. */
+export type PlanTerms = Omit<PaidPeriod, 'from'> & { from?: number };
+
 export type Plan = 'free' | 'pro';
 
 export interface Entitlement {
@@ -38,12 +41,14 @@ export function entitlementOf(periods: readonly PaidPeriod[], now: number): Enti
 export function changePlan(
   periods: readonly PaidPeriod[],
   now: number,
-  next: Omit<PaidPeriod, 'from'> | null,
+  next: PlanTerms | null,
 ): PaidPeriod[] {
   // A bought period runs on beneath a grant, so that a later grant can still see its end.
   const runsOn = ({ period }: PaidPeriod) => period && next?.period === null;
   const past = periods.map(period =>
     runsOn(period) ? period : { ...period, until: Math.min(period.until, now) },
   );
-  return next ? [...past, { from: now, ...next }] : past;
+  if (!next) return past;
+  const { from = now, until, period } = next;
+  return [...past, { from: Math.min(from, now), until, period }];
 }

@@ -1,11 +1,9 @@
 import { append, type Journal } from '../ledger/journal';
 import { rescoreMocks } from '../mocks/sitting';
 import { Refusal } from '../refusal';
-import { changePlan, entitlementOf, type Entitlement, type PaidPeriod } from './entitlement';
+import { changePlan, entitlementOf, type Entitlement, type PlanTerms } from './entitlement';
 
-export type PlanTerms = Omit<PaidPeriod, 'from'>;
-
-/** Starts a paid plan now or, with null, ends it. With all mocks loaded, earlier results gain their per-task rows. */
+/** Starts a paid plan or, with null, ends it. With all mocks loaded, earlier results gain their per-task rows. */
 export function setPlan(journal: Journal, terms: PlanTerms | null): Entitlement {
   const { books, now } = journal;
   const paidPeriods = changePlan(books.standing.paidPeriods, now, terms);

@@ -31,11 +31,12 @@ export function localBilling(
       const period = PLANS.find(plan => plan.id === planId)?.period;
       if (nextOutcome() === 'cancel') return null;
       if (nextOutcome() === 'fail' || !period) throw new Error('The payment was declined');
-      const until = Date.now() + DAYS[period] * DAY;
+      const from = Date.now();
+      const until = from + DAYS[period] * DAY;
       const bought = {
         planId,
         expiresAt: isoTime(until),
-        receipt: JSON.stringify({ id: newId(), period, until }),
+        receipt: JSON.stringify({ id: newId(), period, from, until }),
       };
       await documents.write(KEY, bought);
       return bought;

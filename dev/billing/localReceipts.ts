@@ -3,10 +3,12 @@ import * as z from 'zod';
 import { periodSchema } from '../../core/wire/fields';
 import type { ReceiptVerifier } from '../../server/billing/receipts';
 
+const instant = z.int().min(0).max(1e13);
 const receiptSchema = z.object({
   id: z.uuid(),
   period: periodSchema,
-  until: z.int().min(0).max(1e13),
+  from: instant.optional(),
+  until: instant,
 });
 
 /** Believes any well-formed receipt of the local store. */

@@ -62,8 +62,8 @@ export function createMemoryBackend(course: Course, now: () => number, coachMode
       );
     },
     async redeemReceipt(receipt) {
-      const { period, until } = await verifyReceipt(localReceipts, receipt);
-      return learner().withJournal(journal => honorPurchase(journal, { period, until }));
+      const purchase = await verifyReceipt(localReceipts, receipt);
+      return learner().withJournal(journal => honorPurchase(journal, purchase));
     },
     askCoach: async request =>
       askCoach(checked(coachRequestSchema, request), learner().coach, coachModel),

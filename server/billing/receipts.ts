@@ -1,10 +1,11 @@
-import type { Entitlement } from '../../core/account/entitlement';
-import { honorPurchase, type PlanTerms } from '../../core/account/setPlan';
+import type { Entitlement, PlanTerms } from '../../core/account/entitlement';
+import { honorPurchase } from '../../core/account/setPlan';
 import { Refusal } from '../../core/refusal';
 import { purchases } from '../database/schema';
 import { withJournal } from '../learners/withJournal';
 import type { Services } from '../services';
 
+/** A renewal can be redeemed days after it began, so `from` should be the store's own start. */
 export interface VerifiedPurchase extends PlanTerms {
   /** The store's id for the subscription, the same across its renewals. */
   id: string;

@@ -162,6 +162,19 @@ describe.each(Object.entries(BACKENDS))('%s', (_, { connect, mailedToken }) => {
     expect((await learner.exportData()).mocks).toHaveLength(2);
   });
 
+  test('a renewal that is redeemed days late keeps the paid freezes for those days', async () => {
+    const { learner } = await signIn();
+    const id = randomUUID();
+    const redeem = (from, until) =>
+      learner.redeemReceipt(JSON.stringify({ id, period: 'monthly', from, until }));
+    const renewedAt = clock.now() + 30 * MINUTE;
+    await redeem(clock.now(), renewedAt);
+    await learner.sync({ attempts: answers(10) });
+    clock.advance(3 * DAY);
+    await redeem(renewedAt, renewedAt + 30 * DAY);
+    expect((await learner.sync({})).profile).toMatchObject({ streak: 1, freezesLeft: 1 });
+  });
+
   test('the coach charges 20 answers a day and nothing else, and keeps a history that can be erased', async () => {
     const { learner } = await signIn();
     const ask = (more = {}) =>
