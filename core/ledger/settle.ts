@@ -1,7 +1,7 @@
 import { entitlementOf } from '../account/entitlement';
 import { countersAt } from '../account/quotas';
 import { streakAt } from '../account/streak';
-import { rescoreMocks } from '../mocks/sitting';
+import { closeMocksLeftBehind, rescoreMocks } from '../mocks/sitting';
 import { isRefusal } from '../refusal';
 import { isoTime } from '../time/dates';
 import type { LogRecord } from '../wire/records';
@@ -50,6 +50,7 @@ function settle(
     }
   }
   rescoreMocks(journal);
+  closeMocksLeftBehind(journal);
   return verdicts;
 }
 

@@ -18,6 +18,14 @@ function closeMock(journal: Journal, mockId: string): void {
   append(journal, judge({ part: 'mockSubmits', item }, journal));
 }
 
+/** A device holds only its own track's keys, so it cannot score these itself. */
+export function closeMocksLeftBehind(journal: Journal): void {
+  const { books, now } = journal;
+  for (const mock of books.mocks.values())
+    if (mock.track !== books.standing.preferences.track && isOverdue(mock, now))
+      closeMock(journal, mock.id);
+}
+
 const describeStart = ({
   id,
   kind,

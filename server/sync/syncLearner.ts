@@ -16,7 +16,7 @@ function needsOf(entries: Entry[]): Needs {
   return {
     since: Math.min(...entries.map(entry => answeredAtOf(entry) ?? Infinity)),
     mockIds: entries.flatMap(({ item }) => ('mockId' in item ? item.mockId : [])),
-    mocks: claimsMock ? 'all' : undefined,
+    mocks: claimsMock ? 'all' : 'open',
     recordIds: entries.map(({ item }) => item.id),
   };
 }

@@ -175,6 +175,25 @@ describe.each(Object.entries(BACKENDS))('%s', (_, { connect, mailedToken }) => {
     expect((await learner.sync({})).profile).toMatchObject({ streak: 1, freezesLeft: 1 });
   });
 
+  test('a sync scores an overdue mock of a track that was left, and late answers score it again', async () => {
+    const { learner } = await signIn();
+    const { id: mockId, questionIds } = await learner.startMock('quick');
+    const steps = questionIds.map(id => ({
+      ...attemptAt(clock.now(), catalog.question(id)),
+      mockId,
+    }));
+    const profileAfter = async request => (await learner.sync(request)).profile;
+    const profile = { track: 'BCBA', updatedAt: isoTime(clock.now()) };
+    expect((await profileAfter({ profile, mockSteps: steps.slice(0, 10) })).xp).toBe(0);
+    clock.advance(DAY);
+    expect(await profileAfter({})).toMatchObject({
+      xp: 100,
+      streak: 1,
+      lastStudyDate: '2027-06-10',
+    });
+    expect((await profileAfter({ mockSteps: steps.slice(10, 12) })).xp).toBe(120);
+  });
+
   test('the coach charges 20 answers a day and nothing else, and keeps a history that can be erased', async () => {
     const { learner } = await signIn();
     const ask = (more = {}) =>

@@ -6,7 +6,7 @@ import { closeOverdueMock } from './closeOverdueMock';
 
 /**
  * A sync under way may bring a submit from another device, or correct the clock, so it goes first.
- * Scoring needs the keys, so a mock on the other track waits for that track's course.
+ * Scoring needs the keys, so a mock on the other track is left to the server.
  */
 function overdueMockId({ ledger, course, syncing }: LearnerState): string | undefined {
   if (syncing || !course.catalog) return undefined;
