@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { streakAt } from '../../core/account/streak';
+import { isMarked } from '../../core/ledger/history';
 import { mockItems } from '../../core/mocks/items';
 import { isOverdue } from '../../core/mocks/mock';
 import { buildDailySet } from '../../core/study/dailyTen';
@@ -200,6 +201,49 @@ test('a slow reply does not set the clock back, so a changed mock answer stays c
   });
   choose(options[1]);
   expect(mockItems(phone.ledger.mocks.get(mock.id))[0].chosenId).toBe(options[1].id);
+});
+
+test.each(['unsent', 'synced'])(
+  'on a clock set back, later taps win over %s ones',
+  async earlier => {
+    const learner = await server.learner();
+    const { body: mock } = await learner.call('POST /mocks', { kind: 'quick' });
+    const phone = await device(server, learner);
+    const [questionId] = mock.questionIds;
+    function tap({ chosenId, grade, on, notifyHour }) {
+      phone.enter('mockSteps', { mockId: mock.id, questionId, chosenId });
+      phone.rate(flashcards[0], grade);
+      phone.enter('marks', { kind: 'bookmark', itemId: questionId, on }, 'markedAt');
+      phone.enter('profileChanges', { notifyHour }, 'updatedAt');
+    }
+    const shown = ({ ledger }) => ({
+      chosenId: mockItems(ledger.mocks.get(mock.id))[0].chosenId,
+      grade: ledger.cards.get(flashcards[0].id).grade,
+      on: isMarked(ledger, 'bookmark', questionId),
+      notifyHour: ledger.standing.preferences.notifyHour,
+    });
+    server.clock.advance(15 * MINUTE);
+    tap({ chosenId: 'a', grade: 4, on: true, notifyHour: 8 });
+    if (earlier === 'synced') await phone.sync();
+    phone.clockError = -10 * MINUTE;
+    await phone.restart();
+
+    const later = { chosenId: 'b', grade: 0, on: false, notifyHour: 9 };
+    tap(later);
+    expect(shown(phone)).toEqual(later);
+    await phone.sync();
+    expect(shown(phone)).toEqual(later);
+  },
+);
+
+test('a tap dated in the future misdates no other item, nor its own once the clock is corrected', async () => {
+  const phone = await device(server, await server.learner());
+  phone.clockError = 3 * DAY;
+  phone.rate(flashcards[0]);
+  phone.clockError = HOUR;
+  expect(phone.rate(flashcards[1]).date).toBe('2027-11-01');
+  await phone.sync();
+  expect(Math.abs(phone.rate(flashcards[0]).at - server.clock.now())).toBeLessThan(MINUTE);
 });
 
 test('a device clock that jumps ahead does not end a mock', async () => {

@@ -5,6 +5,7 @@ import { noChanges } from '../../../core/content/changes';
 import { formatCursor } from '../../../core/ledger/cursor';
 import { judge } from '../../../core/ledger/judge';
 import { withRecords, type Ledger } from '../../../core/ledger/ledger';
+import { inTapOrder } from '../../../core/ledger/tapOrder';
 import { isTimezone } from '../../../core/time/calendar';
 import { isoTime } from '../../../core/time/dates';
 import type { Entry } from '../../../core/wire/entries';
@@ -82,10 +83,11 @@ export class Replica {
   }
 
   /** Shows the entry's effect at once and saves it. Throws a Refusal if the rules forbid it. */
-  enter(entry: Entry, catalog: Catalog = NO_COURSE): LogRecord | null {
-    if ('answeredAt' in entry.item) this.reclaimZone();
+  enter(tapped: Entry, catalog: Catalog = NO_COURSE): LogRecord | null {
+    if ('answeredAt' in tapped.item) this.reclaimZone();
     const { ledger, unsent } = this.view;
-    const record = judge(entry, { books: ledger, catalog, now: this.now(), earliest: 0 });
+    const { entry, now } = inTapOrder(tapped, ledger, this.now());
+    const record = judge(entry, { books: ledger, catalog, now, earliest: 0 });
     if (!record) return null;
     this.outbox.add(entry, record);
     this.save();
