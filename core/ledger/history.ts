@@ -88,7 +88,9 @@ export function remember(history: History, record: LogRecord): void {
           record.questionId,
           answers.map(answer => ({ ...answer, correct: answer.chosenId === record.correctId })),
         );
-      history.regrades.push(record);
+      // Each late answer can bring the same correction, which is news only once.
+      const known = history.regrades.findLast(({ questionId }) => questionId === record.questionId);
+      if (known?.correctId !== record.correctId) history.regrades.push(record);
       return;
     }
     case 'rating': {

@@ -12,6 +12,7 @@ import { formatCursor, positionAfter } from './cursor';
 import { append, type Journal } from './journal';
 import { boundedTime, judge, type TimeBounds } from './judge';
 import { pageAfter, type StoredLog } from './page';
+import { noteStaleKeys } from './staleKeys';
 
 type Verdicts = Pick<SyncReply, 'accepted' | 'notCounted' | 'rejected'>;
 
@@ -42,7 +43,10 @@ function settle(
     handled.add(id);
     try {
       const record = storedById.get(id) ?? judge(entry, journal);
-      if (!storedById.has(id)) append(journal, record);
+      if (record && !storedById.has(id)) {
+        append(journal, record);
+        noteStaleKeys(journal, entry, record);
+      }
       verdicts[record?.type === 'attempt' && !record.counted ? 'notCounted' : 'accepted'].push(id);
     } catch (error) {
       if (!isRefusal(error)) throw error;

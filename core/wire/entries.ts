@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { trackSchema } from '../content/schema';
+import { contentIdSchema, optionIdSchema, trackSchema } from '../content/schema';
 import { isTimezone } from '../time/calendar';
 import * as fields from './fields';
 
@@ -18,7 +18,13 @@ export const profileChangeSchema = fields.preferencesSchema
 export const entrySchemas = {
   profileChanges: profileChangeSchema.extend({ id }),
   dailySets: z.object({ id, ...fields.dailySetFields, createdAt: time }),
-  attempts: z.object({ id, ...fields.attemptFields, answeredAt: time }),
+  attempts: z.object({
+    id,
+    ...fields.attemptFields,
+    /** The key that the device showed. It can bring a notice, and never affects the grade. */
+    shownKey: optionIdSchema.optional(),
+    answeredAt: time,
+  }),
   ratings: z.object({ id, ...fields.ratingFields, answeredAt: time }),
   sprintRuns: z
     .object({ id, ...fields.sprintFields, startedAt: time })
@@ -26,7 +32,14 @@ export const entrySchemas = {
   marks: z.object({ id, ...fields.markFields, markedAt: time }),
   reports: z.object({ id, ...fields.reportFields, reportedAt: time }),
   mockSteps: z.object({ id, ...fields.mockStepFields, answeredAt: time }),
-  mockSubmits: z.object({ id, mockId: id, timeUp: z.boolean().default(false), submittedAt: time }),
+  mockSubmits: z.object({
+    id,
+    mockId: id,
+    timeUp: z.boolean().default(false),
+    /** As `shownKey`, by question. */
+    shownKeys: z.record(contentIdSchema, optionIdSchema).optional(),
+    submittedAt: time,
+  }),
 };
 
 export type Part = keyof typeof entrySchemas;

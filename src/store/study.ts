@@ -1,5 +1,7 @@
 import { v4 as newId } from 'uuid';
+import type { Question } from '../../core/content/schema';
 import { dailySetOn, type MarkKind } from '../../core/ledger/history';
+import { mockIn } from '../../core/mocks/mock';
 import { NEW_SCHEDULE, type Grade } from '../../core/review/sm2';
 import { buildDailySet } from '../../core/study/dailyTen';
 import type { StudyDay } from '../../core/study/studyDay';
@@ -16,10 +18,15 @@ type Details<Of extends Part, Time extends keyof EntryItem<Of>> = Omit<EntryItem
 export const now = () => learnerSession().now();
 const stamp = () => isoTime(now());
 
-export function answerQuestion(answer: Details<'attempts', 'answeredAt'>, id = newId()): void {
+/** Takes the question as it is on screen, since the course may have changed under it. */
+export function answerQuestion(
+  shown: Question,
+  answer: Omit<Details<'attempts', 'answeredAt'>, 'questionId' | 'shownKey'>,
+  id = newId(),
+): void {
   learnerSession().enter({
     part: 'attempts',
-    item: { ...answer, id, answeredAt: stamp() },
+    item: { ...answer, id, questionId: shown.id, shownKey: shown.correctId, answeredAt: stamp() },
   });
 }
 
@@ -83,8 +90,13 @@ export function takeMockStep(step: Details<'mockSteps', 'answeredAt'>): void {
 
 /** Works offline, and a repeat changes nothing. */
 export function finishMock(mockId: string, { timeUp }: { timeUp: boolean }): void {
+  const { ledger, course } = useLearner.getState();
+  const questions = mockIn(ledger, mockId).questionIds.flatMap(
+    id => course.catalog?.question(id) ?? [],
+  );
+  const shownKeys = Object.fromEntries(questions.map(({ id, correctId }) => [id, correctId]));
   learnerSession().enter({
     part: 'mockSubmits',
-    item: { id: newId(), mockId, timeUp, submittedAt: stamp() },
+    item: { id: newId(), mockId, timeUp, shownKeys, submittedAt: stamp() },
   });
 }

@@ -9,7 +9,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../core/time/dates';
 import { CourseCopy } from '../../src/services/course/CourseCopy';
 import { documentsIn } from '../../src/services/storage/documents';
 import { Replica } from '../../src/services/sync/Replica';
-import { attemptAt } from '../support/entries';
+import { attemptAt, wrongOptionOf } from '../support/entries';
 import { memoryStorage } from '../support/memoryStorage';
 import { startTestServer } from '../support/testServer';
 import { device, dropReply, dropRequest } from './device';
@@ -276,6 +276,38 @@ test('a mock that expired on one device is scored again when another’s answers
   expect((await phone.sync()).profile).toMatchObject({ xp: 120, lastStudyDate: '2027-11-01' });
   await laptop.sync();
   expect(laptop.ledger.mocks.get(mock.id).result).toMatchObject({ state: 'expired', score: 48 });
+});
+
+test('answers by a key since corrected bring one notice, and are graded by the server’s key', async () => {
+  const phone = await device(server, await server.learner());
+  const [corrected, unchanged] = questions;
+  for (const question of [corrected, corrected, unchanged]) {
+    const attempt = attemptAt(phone.replica.now(), question, { right: question === unchanged });
+    phone.enter('attempts', { ...attempt, shownKey: attempt.chosenId });
+  }
+  await phone.syncOver(async send => {
+    const [first, repeat] = [await send(), await send()];
+    expect(repeat.cursor).toBe(first.cursor);
+    return repeat;
+  });
+  expect(phone.ledger).toMatchObject({
+    standing: { xp: 2 + 2 + 10 },
+    regrades: [{ questionId: corrected.id, correctId: corrected.correctId }],
+  });
+});
+
+test('a mock scored offline by keys since corrected brings a notice for those answered', async () => {
+  const learner = await server.learner();
+  const { body: mock } = await learner.call('POST /mocks', { kind: 'quick' });
+  const phone = await device(server, learner);
+  const [questionId] = mock.questionIds;
+  const shownKeys = Object.fromEntries(
+    mock.questionIds.map(id => [id, wrongOptionOf(catalog.question(id)).id]),
+  );
+  phone.enter('mockSteps', { mockId: mock.id, questionId, chosenId: shownKeys[questionId] });
+  phone.enter('mockSubmits', { mockId: mock.id, shownKeys }, 'submittedAt');
+  await phone.sync();
+  expect(phone.ledger).toMatchObject({ standing: { xp: 2 }, regrades: [{ questionId }] });
 });
 
 describe.each(['{"start":0,"reco', '{"start":0,"since":"0","remaining":0,"records":[null]}', '7'])(

@@ -38,7 +38,7 @@ export function DailyQuestion({
     ? t('coach.daily.today')
     : t('coach.daily.dated', { date: moment(date).format('MMM D') });
   const choose = (id: string) =>
-    answerQuestion({ questionId: question.id, chosenId: id, source: 'coach', reminderDate: date });
+    answerQuestion(question, { chosenId: id, source: 'coach', reminderDate: date });
   return (
     <>
       <Badge icon={Sun} tone="ink" label={label} />

@@ -49,7 +49,7 @@ export function Quiz({ messageId, questionId, isLatest, onAsk }: QuizProps) {
         optionSeed={messageId}
         chosenId={chosenId}
         takesKeys={isLatest}
-        onChoose={id => answerQuestion({ questionId, chosenId: id, source: 'coach' }, messageId)}
+        onChoose={id => answerQuestion(question, { chosenId: id, source: 'coach' }, messageId)}
         onAsk={onAsk}
       />
     );

@@ -63,7 +63,7 @@ export function useRun(source: 'daily' | 'practice', nextItem: NextItem) {
     ...state,
     choose(chosenId: string) {
       if (step?.type !== 'question' || step.chosenId) return;
-      answerQuestion({ questionId: step.item.id, chosenId, source });
+      answerQuestion(step.item, { chosenId, source });
       setState({ ...played(step.item.id), step: { ...step, chosenId } });
     },
     next: () => setState(served(state)),

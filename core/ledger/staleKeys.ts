@@ -1,0 +1,26 @@
+import type { Entry } from '../wire/entries';
+import type { LogRecord } from '../wire/records';
+import { append, type Journal } from './journal';
+
+/** The keys by which the device graded the answers in a record. */
+function keysShown({ part, item }: Entry, record: LogRecord): [questionId: string, key?: string][] {
+  if (part === 'attempts') return [[item.questionId, item.shownKey]];
+  if (part === 'mockSubmits' && record.type === 'mockResult')
+    return record.answers.map(({ questionId }) => [questionId, item.shownKeys?.[questionId]]);
+  return [];
+}
+
+/** Tells a learner of the keys that were corrected before their answers reached the server. */
+export function noteStaleKeys(journal: Journal, entry: Entry, record: LogRecord): void {
+  for (const [questionId, shownKey] of keysShown(entry, record)) {
+    const correctId = journal.catalog.question(questionId)?.correctId;
+    if (shownKey && correctId && shownKey !== correctId)
+      append(journal, {
+        type: 'regrade',
+        id: journal.newId(),
+        at: journal.now,
+        questionId,
+        correctId,
+      });
+  }
+}
