@@ -64,6 +64,16 @@ test('the Daily 10’s result is the XP that the ledger paid, whatever else was 
   });
 });
 
+test('after a switch of track, the Daily 10’s result still tells questions from cards', () => {
+  const learner = ledgerLearner({ track: 'BCBA' });
+  for (const { questions, flashcards } of [ledgerLearner().day.catalog, learner.day.catalog]) {
+    for (const question of questions.slice(0, 4)) learner.answer(question, { source: 'daily' });
+    learner.rate(flashcards[0].id, GRADES.good, 'daily');
+  }
+  const { xp } = learner.ledger.standing;
+  expect(dailyTenResult(learner.day)).toMatchObject({ xp, questions: 8, right: 8, cards: 2 });
+});
+
 test('the review lists follow the latest answer and the latest mark', () => {
   const learner = ledgerLearner();
   const { questions } = learner.day.catalog;

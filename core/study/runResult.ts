@@ -20,7 +20,8 @@ export function runResult(
   itemIds: readonly string[],
   source: Answer['source'],
 ): RunResult {
-  const [questionIds, cardIds] = partition(itemIds, id => !!catalog.question(id));
+  // The catalog lacks the items of the other track, which fill Daily 10 slots too.
+  const [cardIds, questionIds] = partition(itemIds, id => ledger.cards.has(id));
   const answers = questionIds.flatMap(
     id =>
       ledger.answers
