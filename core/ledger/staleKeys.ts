@@ -10,17 +10,22 @@ function keysShown({ part, item }: Entry, record: LogRecord): [questionId: strin
   return [];
 }
 
+export function appendRegrade(journal: Journal, questionId: string): void {
+  const correctId = journal.catalog.question(questionId)?.correctId;
+  if (correctId)
+    append(journal, {
+      type: 'regrade',
+      id: journal.newId(),
+      at: journal.now,
+      questionId,
+      correctId,
+    });
+}
+
 /** Tells a learner of the keys that were corrected before their answers reached the server. */
 export function noteStaleKeys(journal: Journal, entry: Entry, record: LogRecord): void {
   for (const [questionId, shownKey] of keysShown(entry, record)) {
-    const correctId = journal.catalog.question(questionId)?.correctId;
-    if (shownKey && correctId && shownKey !== correctId)
-      append(journal, {
-        type: 'regrade',
-        id: journal.newId(),
-        at: journal.now,
-        questionId,
-        correctId,
-      });
+    if (shownKey && shownKey !== journal.catalog.question(questionId)?.correctId)
+      appendRegrade(journal, questionId);
   }
 }

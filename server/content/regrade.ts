@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { append } from '../../core/ledger/journal';
+import { appendRegrade } from '../../core/ledger/staleKeys';
 import { rescoreMocks } from '../../core/mocks/sitting';
 import { isRefusal } from '../../core/refusal';
 import { pendingRegrades } from '../database/schema';
@@ -12,17 +12,7 @@ function regradeLearner(services: Services, learnerId: string): Promise<void> {
       .delete(pendingRegrades)
       .where(eq(pendingRegrades.learnerId, learnerId))
       .returning();
-    for (const { questionId } of claimed) {
-      const correctId = journal.catalog.question(questionId)?.correctId;
-      if (correctId)
-        append(journal, {
-          type: 'regrade',
-          id: journal.newId(),
-          at: journal.now,
-          questionId,
-          correctId,
-        });
-    }
+    for (const { questionId } of claimed) appendRegrade(journal, questionId);
     rescoreMocks(journal);
   });
 }
