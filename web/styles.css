@@ -48,6 +48,21 @@ body {
   opacity: 0.7;
 }
 
+@media (prefers-reduced-motion: no-preference) {
+  [data-turning] {
+    animation: turn 220ms ease-out;
+  }
+}
+
+@keyframes turn {
+  from {
+    transform: perspective(1600px) rotateY(-80deg);
+  }
+  to {
+    transform: perspective(1600px) rotateY(0);
+  }
+}
+
 /* A switch's own input is invisible, so its track shows the ring. */
 :root :focus-visible,
 div:has(> [role='switch']:focus-visible) {

@@ -8,6 +8,7 @@ region.setAttribute('aria-live', 'polite');
 export function announce(message: string) {
   const line = document.createElement('p');
   line.textContent = message;
-  region.replaceChildren(line);
+  // After the frame that answers the tap.
+  setTimeout(() => region.replaceChildren(line));
   setTimeout(() => line.remove(), LINGER_MS);
 }

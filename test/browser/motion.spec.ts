@@ -51,7 +51,7 @@ function entrancesOn(page: Page): Record<string, Entrance> {
       path: '/cards/review',
       taps: [button(page, 'Show answer')],
       shows: words(page, 'Answer'),
-      motion: 'transform',
+      motion: 'animationstart',
     },
     'A verdict': {
       path: '/practice/run',

@@ -1,9 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { announce } from '../../hooks/announce';
-import { useEntrance } from '../../hooks/useEntrance';
 import { radius, space, useLargeText } from '../../theme';
 import { Badge } from '../Badge';
 import { Card, CreamCard } from '../Card';
@@ -12,6 +11,7 @@ import { Offstage } from '../Offstage';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { Swipeable, type Swipes } from './Swipeable';
+import { Turning } from './Turning';
 
 interface FlipCardProps {
   front: string;
@@ -26,10 +26,6 @@ interface FlipCardProps {
 export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps) {
   const { t } = useTranslation();
   const hadSpareTime = useDeferredValue(back, '') === back;
-  const rotateY = useEntrance(flipped).interpolate({
-    inputRange: [0, 1],
-    outputRange: ['-80deg', '0deg'],
-  });
   useEffect(() => {
     if (flipped) announce(t('flashcard.announceAnswer', { answer: back }));
   }, [flipped, back, t]);
@@ -37,9 +33,9 @@ export function FlipCard({ front, back, flipped, onFlip, swipes }: FlipCardProps
     <Swipeable swipes={swipes} onTap={onFlip}>
       {!flipped && <Front front={front} />}
       <Offstage hidden={!flipped} style={styles.card}>
-        <Animated.View style={[styles.card, { transform: [{ perspective: 1600 }, { rotateY }] }]}>
+        <Turning shown={flipped} style={styles.card}>
           {(flipped || hadSpareTime) && <Back front={front} back={back} />}
-        </Animated.View>
+        </Turning>
       </Offstage>
     </Swipeable>
   );

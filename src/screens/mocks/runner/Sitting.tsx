@@ -36,7 +36,8 @@ export function Sitting({ mock }: { mock: Mock }) {
   const goTo = (wanted: number) => {
     setOverlay(null);
     if (wanted < 1 || wanted === number) return;
-    takeStep({ questionId });
+    // It holds only the time spent, so it can follow the frame that shows the new question.
+    setTimeout(() => takeStep({ questionId }));
     setNumber(wanted);
     announce(t('mocks.runner.title', { number: wanted, total }));
   };

@@ -5,7 +5,7 @@ import type { ItemRef } from '../../../../core/wire/fields';
 import { Header } from '../../../components/Header';
 import { Page } from '../../../components/Page';
 import { RoundPlayer } from './RoundPlayer';
-import type { RunHeading } from './RunPlayer';
+import type { RunHeading } from './RunHeader';
 import { questionsLeftOn, useLatestDay } from './useLatestDay';
 
 interface QueueRunProps extends RunHeading {

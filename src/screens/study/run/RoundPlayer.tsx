@@ -11,7 +11,8 @@ import { useQuotas } from '../../../hooks/useLedger';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useStudyDay } from '../../../hooks/useStudyDay';
 import { QuotaReached } from './QuotaReached';
-import { RunPlayer, type RunHeading } from './RunPlayer';
+import type { RunHeading } from './RunHeader';
+import { RunPlayer } from './RunPlayer';
 import { RunSummary } from './RunSummary';
 import { useRun } from './useRun';
 
