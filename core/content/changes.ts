@@ -1,4 +1,4 @@
-import { CONTENT_KINDS, type Retired } from './catalog';
+import { CONTENT_KINDS, createCatalog, type Retired } from './catalog';
 import type { Course } from './schema';
 
 export type CourseChanges = Course & Retired;
@@ -14,6 +14,8 @@ export const noChanges = (): Required<CourseChanges> => ({
   retiredQuestions: [],
   retiredTasks: [],
 });
+
+export const NO_COURSE = createCatalog(noChanges());
 
 /** Joins successive replies of `GET /content`. The last word on each item stands. */
 export function mergeChanges(pieces: CourseChanges[]): CourseChanges {

@@ -4,7 +4,7 @@ import { quotasAt, type Quotas } from '../../core/account/quotas';
 import { streakAt, type Streak } from '../../core/account/streak';
 import type { Ledger } from '../../core/ledger/ledger';
 import { useLearner } from '../store/learner';
-import { now } from '../store/study';
+import { now } from '../store/LearnerSession';
 
 /** A covered screen keeps the ledger that it last showed, so an answer redraws only the screen in front. */
 export function useLedger(): Ledger {

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NO_COURSE } from '../../core/content/changes';
 import { Button } from '../components/Button';
 import { EmptyState, ErrorState, NeedsConnection } from '../components/EmptyState';
 import { Page } from '../components/Page';
@@ -12,12 +13,18 @@ import { useLearner, useTrack } from '../store/learner';
 import { learnerSession } from '../store/LearnerSession';
 import { Opening } from './Opening';
 
-/** Holds a screen back until the learner's history and course are on the device. Its address stays. */
-export function CourseGate({ children }: PropsWithChildren) {
+/** These must work before the course has arrived. */
+const NEED_NO_COURSE = ['Onboarding', 'Settings', 'SyncStatus'];
+
+/** Holds a screen back until the learner's history and course are at hand. Its address stays. */
+export function CourseGate({ screen, children }: PropsWithChildren<{ screen: string }>) {
   const track = useTrack();
-  const catalog = useLearner(state => state.course.catalog);
-  const hasHistory = useLearner(state => state.lastSyncedAt !== null);
+  const onlyDigest = useLearner(state => state.digest !== null);
+  const catalog = useLearner(state => (state.digest ? NO_COURSE : state.course.catalog));
+  const hasHistory = useLearner(state => state.lastSyncedAt !== null) || onlyDigest;
   const course = useMemo(() => track && catalog && { track, catalog }, [track, catalog]);
+  if (onlyDigest && screen !== 'Home') return <Opening />;
+  if (NEED_NO_COURSE.includes(screen)) return children;
   if (hasHistory && course) return <CourseContext value={course}>{children}</CourseContext>;
   return hasHistory && !track ? <ToOnboarding /> : <Download />;
 }

@@ -19,16 +19,13 @@ const Stack = createNativeStackNavigator<LearnerParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 const paths = { initialRouteName: 'Tabs', screens: LEARNER_PATHS } as const;
 
-/** These must work before the course has arrived. */
-const UNGATED = ['Tabs', 'Onboarding', 'Settings', 'SyncStatus'];
-
 /** Each screen's props are checked against its route where the screens are listed. */
 const entriesOf = <Screens extends object>(screens: Screens) =>
   Object.entries(screens) as [keyof Screens, ComponentType][];
 
 const screenLayout = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
   <ScreenFocus>
-    {UNGATED.includes(route.name) ? children : <CourseGate>{children}</CourseGate>}
+    {route.name === 'Tabs' ? children : <CourseGate screen={route.name}>{children}</CourseGate>}
   </ScreenFocus>
 );
 

@@ -1,8 +1,6 @@
 import { noop, throttle } from 'es-toolkit';
-import { planOf } from '../../core/account/entitlement';
 import type { Track } from '../../core/content/tracks';
 import { isRefusal } from '../../core/refusal';
-import { dateAt } from '../../core/time/calendar';
 import { SECOND } from '../../core/time/dates';
 import type { Entry } from '../../core/wire/entries';
 import type { LearnerBackend } from '../services/backend/Backend';
@@ -13,7 +11,7 @@ import { Retrier } from '../services/sync/Retrier';
 import { onReconnect, useConnection } from './connection';
 import { documents, environment } from './environment';
 import { onForeground } from './foreground';
-import { useLearner, type LearnerState } from './learner';
+import { dayAndPlanAt, useLearner, type LearnerState } from './learner';
 import { endSession, type SessionEnd } from './session';
 
 /** Quick taps share one request. */
@@ -27,6 +25,9 @@ export function learnerSession(): LearnerSession {
   if (!current) throw new Error('No learner is signed in');
   return current;
 }
+
+/** The device's time, corrected by the server's once a session has started. */
+export const now = () => (current ?? environment().clock).now();
 
 /** Keeps the signed-in learner's replica and course in sync, and shows them in `useLearner`. */
 export class LearnerSession {
@@ -147,12 +148,10 @@ export class LearnerSession {
   private publish(change: Partial<LearnerState> = {}): void {
     if (this.closed || current !== this) return;
     this.followTrack();
-    const { calendar, paidPeriods } = this.replica.view.ledger.standing;
     useLearner.setState({
       ...this.replica.view,
       ...(this.course && { course: this.course.view }),
-      today: dateAt(calendar, this.now()),
-      plan: planOf(paidPeriods, this.now()),
+      ...dayAndPlanAt(this.replica.view.ledger.standing, this.now()),
       ...change,
     });
   }

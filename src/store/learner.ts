@@ -1,6 +1,9 @@
 import { create } from 'zustand';
-import type { Plan } from '../../core/account/entitlement';
+import { planOf, type Plan } from '../../core/account/entitlement';
+import type { Standing } from '../../core/ledger/books';
+import type { Digest } from '../../core/ledger/digest';
 import { emptyLedger } from '../../core/ledger/ledger';
+import { dateAt } from '../../core/time/calendar';
 import type { LocalDate } from '../../core/time/dates';
 import type { CourseView } from '../services/course/CourseCopy';
 import type { ReplicaView } from '../services/sync/Replica';
@@ -13,9 +16,11 @@ export interface LearnerState extends ReplicaView {
   syncing: boolean;
   /** Why the last sync or course download failed, if it did. */
   syncFailure: Error | null;
+  /** Set only until the session has read the device's storage. Meanwhile only Home shows. */
+  digest: Digest | null;
 }
 
-/** What screens read. Only the open `LearnerSession` writes it. */
+/** What screens read. Once the `LearnerSession` has started, it alone writes here. */
 export const useLearner = create<LearnerState>(() => ({
   ledger: emptyLedger(''),
   unsent: [],
@@ -27,7 +32,13 @@ export const useLearner = create<LearnerState>(() => ({
   course: { catalog: null, progress: null, saveFailed: false },
   syncing: false,
   syncFailure: null,
+  digest: null,
 }));
+
+export const dayAndPlanAt = ({ calendar, paidPeriods }: Standing, now: number) => ({
+  today: dateAt(calendar, now),
+  plan: planOf(paidPeriods, now),
+});
 
 /** Answers to questions, cards and mocks that the server has not yet acknowledged. */
 export const unsentAnswers = ({ unsent }: LearnerState) =>

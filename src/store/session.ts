@@ -33,7 +33,9 @@ export const dismissLink = () => useSession.setState({ linkToken: null });
 
 /** Drops the caches of older formats, and the logs of whoever used this device before. */
 export async function dropStaleCaches(account: Account | null): Promise<void> {
-  const kept = account ? [COURSES, KEYS.log(account.userId)] : [COURSES];
+  const kept = account
+    ? [COURSES, KEYS.log(account.userId), KEYS.digest(account.userId)]
+    : [COURSES];
   const keys = await documents().keysIn(ALL_CACHES);
   await documents().remove(keys.filter(key => !kept.some(folder => key.startsWith(folder))));
 }
@@ -67,6 +69,7 @@ export async function endSession(userId: string, end: SessionEnd): Promise<void>
   const successor = stored?.userId === userId ? null : stored;
   if (!successor) await documents().remove([KEYS.account]);
   await documents().removeFolder(KEYS.log(userId));
+  await documents().remove([KEYS.digest(userId)]);
   if (end !== 'expired') {
     await documents().removeFolder(KEYS.learner(userId));
     if (!successor) await documents().write(KEYS.signOutOwed, true);

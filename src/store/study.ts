@@ -8,14 +8,12 @@ import type { StudyDay } from '../../core/study/studyDay';
 import { isoTime } from '../../core/time/dates';
 import type { EntryItem, Part } from '../../core/wire/entries';
 import { useLearner } from './learner';
-import { learnerSession } from './LearnerSession';
+import { learnerSession, now } from './LearnerSession';
 
 // Each action shows its effect in `useLearner` before it returns, and waits for no request.
 
 type Details<Of extends Part, Time extends keyof EntryItem<Of>> = Omit<EntryItem<Of>, 'id' | Time>;
 
-/** The device's time, corrected by the server's. */
-export const now = () => learnerSession().now();
 const stamp = () => isoTime(now());
 
 /** Takes the question as it is on screen, since the course may have changed under it. */

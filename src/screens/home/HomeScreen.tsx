@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { dailyTenProgress } from '../../../core/study/dailyTen';
 import { notify } from '../../components/Notices/notify';
 import { Page } from '../../components/Page';
 import { useStudyDay } from '../../hooks/useStudyDay';
 import type { ScreenProps } from '../../navigation/routes';
+import { storeDigest } from '../../store/digest';
+import { useLearner } from '../../store/learner';
 import { learnerSession } from '../../store/LearnerSession';
 import { ReadyBanner } from '../readiness/ReadyBanner';
 import { useReadiness } from '../readiness/useReadiness';
@@ -16,6 +18,8 @@ import { TopBar } from './TopBar';
 function usePullToSync() {
   const [refreshing, setRefreshing] = useState(false);
   function onRefresh() {
+    // The session is about to start, with a sync of its own.
+    if (useLearner.getState().digest) return;
     setRefreshing(true);
     learnerSession()
       .sync()
@@ -28,6 +32,10 @@ function usePullToSync() {
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const day = useStudyDay();
   const readiness = useReadiness(day);
+  useEffect(() => {
+    const timer = setTimeout(storeDigest);
+    return () => clearTimeout(timer);
+  }, [day]);
   const pull = usePullToSync();
   const openMocks = [...day.ledger.mocks.values()].filter(
     mock => !mock.result && mock.track === day.track,

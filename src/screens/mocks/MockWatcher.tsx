@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { isOverdue } from '../../../core/mocks/mock';
 import { useLearner, type LearnerState } from '../../store/learner';
-import { now } from '../../store/study';
+import { now } from '../../store/LearnerSession';
 import { closeOverdueMock } from './closeOverdueMock';
 
 /**

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { SECOND } from '../../../core/time/dates';
-import { now } from '../../store/study';
+import { now } from '../../store/LearnerSession';
 
 function onTick(listener: () => void) {
   const timer = setInterval(listener, SECOND / 4);

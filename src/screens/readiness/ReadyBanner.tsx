@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import type { Readiness } from '../../../core/readiness/summary';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -8,7 +9,6 @@ import { ProgressRing } from '../../components/Progress';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLargeText } from '../../theme';
-import type { Readiness } from './useReadiness';
 
 const RING = 80;
 const UNDER_RING = { flexGrow: 1, flexBasis: '80%' } as const;

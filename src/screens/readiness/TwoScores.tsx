@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { Readiness } from '../../../core/readiness/summary';
 import { MIN_ATTEMPTS } from '../../../core/readiness/mastery';
 import { reasonForGap } from '../../../core/readiness/newQuestions';
 import { Card } from '../../components/Card';
@@ -6,7 +7,6 @@ import { Divider } from '../../components/Divider';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RangeScale } from './RangeScale';
-import type { Readiness } from './useReadiness';
 
 export function TwoScores({ ready: { score, basis }, estimate }: Readiness) {
   const { t } = useTranslation();

@@ -1,25 +1,9 @@
-import { mapValues } from 'es-toolkit';
 import { useMemo } from 'react';
-import { baselineScore, nearestUnlock } from '../../../core/readiness/baseline';
-import { domainTallies, weakestFirst } from '../../../core/readiness/mastery';
-import { onNewQuestions } from '../../../core/readiness/newQuestions';
-import { readyScore } from '../../../core/readiness/readyScore';
+import { readinessOn } from '../../../core/readiness/summary';
 import type { StudyDay } from '../../../core/study/studyDay';
+import { useLearner } from '../../store/learner';
 
-export type Readiness = ReturnType<typeof useReadiness>;
-
-/** Both scores in whole points, and what to do about them. */
 export function useReadiness(day: StudyDay) {
-  return useMemo(() => {
-    const tallies = domainTallies(day.ledger, day.catalog);
-    const ready = readyScore(tallies);
-    const estimate = onNewQuestions(day);
-    return {
-      ready: { ...ready, score: ready.score === null ? null : Math.round(ready.score) },
-      estimate: estimate && mapValues(estimate, Math.round),
-      baseline: baselineScore(day),
-      unlock: nearestUnlock(tallies),
-      studyNext: weakestFirst(tallies)[0],
-    };
-  }, [day]);
+  const saved = useLearner(state => state.digest?.readiness);
+  return useMemo(() => saved ?? readinessOn(day), [saved, day]);
 }

@@ -10,7 +10,8 @@ import {
   type SprintMark,
 } from '../../../core/study/sprint';
 import { useCourse } from '../../hooks/useStudyDay';
-import { now, recordSprint } from '../../store/study';
+import { now } from '../../store/LearnerSession';
+import { recordSprint } from '../../store/study';
 import { useLatestDay } from './run/useLatestDay';
 import { SprintRace } from './sprint/SprintRace';
 import { SprintResult } from './sprint/SprintResult';

@@ -17,6 +17,7 @@ export const KEYS = {
   theme: 'theme',
   course: (track: Track) => `${COURSES}${track}/`,
   log: (userId: string) => `${CACHE}log/${userId}/`,
+  digest: (userId: string) => `${CACHE}digest/${userId}`,
   learner: (userId: string) => `learner/${userId}/`,
   lastTrack: (userId: string) => `learner/${userId}/last-track`,
   outbox: (userId: string) => `learner/${userId}/outbox/v${OUTBOX_VERSION}/`,

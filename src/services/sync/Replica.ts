@@ -1,7 +1,7 @@
 import { groupBy, mapValues, noop } from 'es-toolkit';
 import { v4 as newId } from 'uuid';
-import { createCatalog, type Catalog } from '../../../core/content/catalog';
-import { noChanges } from '../../../core/content/changes';
+import type { Catalog } from '../../../core/content/catalog';
+import { NO_COURSE } from '../../../core/content/changes';
 import { formatCursor } from '../../../core/ledger/cursor';
 import { judge } from '../../../core/ledger/judge';
 import { withRecords, type Ledger } from '../../../core/ledger/ledger';
@@ -33,7 +33,6 @@ export interface ReplicaView extends Pick<SyncNotes, 'lastSyncedAt' | 'refused'>
 
 const BATCH_SIZE = 200;
 const REFUSALS_KEPT = 200;
-const NO_COURSE = createCatalog(noChanges());
 
 /** One learner's data on one device: the cached log, the outbox, and the exchange that settles them. */
 export class Replica {

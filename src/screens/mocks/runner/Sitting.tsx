@@ -29,8 +29,9 @@ export function Sitting({ mock }: { mock: Mock }) {
   const item = items[number - 1];
   if (!item) throw new Error(`The mock has no question ${number}`);
   const { questionId, flagged } = item;
-  // The question after this one is drawn in spare time, so that Next has only to show it.
-  const upcoming = items[useDeferredValue(number)] ?? item;
+  // In spare time the next question is drawn and the last taken down, so Next has only to swap them.
+  const settled = useDeferredValue(number);
+  const drawn = uniq([...items.slice(settled - 1, settled + 1), item]);
   const takeStep = useStepTaker(mock.id, questionId);
 
   const goTo = (wanted: number) => {
@@ -93,7 +94,7 @@ export function Sitting({ mock }: { mock: Mock }) {
       }
     >
       <Stack>
-        {uniq([item, upcoming]).map(each => (
+        {drawn.map(each => (
           <MockQuestion
             key={each.questionId}
             mockId={mock.id}

@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { applyGrade, GRADES, NEW_SCHEDULE } from '../../../../core/review/sm2';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -25,9 +26,10 @@ interface CardRunnerProps {
 export function CardRunner({ header, step, run }: CardRunnerProps) {
   const { t } = useTranslation();
   const { item: card, schedule, flipped } = step;
-  const { flip, rate } = run;
-  // Not the topic, whose name can give the answer away.
-  const domain = useCourse().catalog.domainOfTask(card.taskId);
+  const flip = useLatestCallback(run.flip);
+  const rate = useLatestCallback(run.rate);
+  // The answer is drawn first, and the ratings a frame later.
+  const offersRatings = useDeferredValue(flipped) && flipped;
   const swipe = (name: keyof typeof GRADES) => ({
     label: t(`flashcard.rating.${name}`),
     onSwipe: () => rate(GRADES[name]),
@@ -39,14 +41,15 @@ export function CardRunner({ header, step, run }: CardRunnerProps) {
   );
 
   return (
-    <Page header={header} scrollKey={card.id} actions={<CardActions step={step} run={run} />}>
+    <Page
+      header={header}
+      scrollKey={card.id}
+      actions={
+        <CardActions schedule={schedule} offersRatings={offersRatings} flip={flip} rate={rate} />
+      }
+    >
       <ItemFrame itemId={card.id}>
-        <Row wrap gap="sm" justify="center">
-          {!schedule && <Badge tone="main" label={t('run.newCard')} />}
-          <Text variant="label" color="secondary" center>
-            {domain?.name}
-          </Text>
-        </Row>
+        <Caption isNew={!schedule} taskId={card.taskId} />
         <FlipCard
           front={card.front}
           back={card.back}
@@ -62,24 +65,42 @@ export function CardRunner({ header, step, run }: CardRunnerProps) {
   );
 }
 
-function CardActions({
-  step: { schedule = NEW_SCHEDULE, flipped },
-  run,
-}: Omit<CardRunnerProps, 'header'>) {
+const Caption = memo(function Caption({ isNew, taskId }: { isNew: boolean; taskId: string }) {
   const { t } = useTranslation();
-  // The answer is drawn first, and the ratings a frame later.
-  const offersRatings = useDeferredValue(flipped) && flipped;
+  // Not the topic, whose name can give the answer away.
+  const domain = useCourse().catalog.domainOfTask(taskId);
+  return (
+    <Row wrap gap="sm" justify="center">
+      {isNew && <Badge tone="main" label={t('run.newCard')} />}
+      <Text variant="label" color="secondary" center>
+        {domain?.name}
+      </Text>
+    </Row>
+  );
+});
+
+interface CardActionsProps extends Pick<Run, 'flip' | 'rate'>, Pick<CardStep, 'schedule'> {
+  offersRatings: boolean;
+}
+
+const CardActions = memo(function CardActions({
+  schedule = NEW_SCHEDULE,
+  offersRatings,
+  flip,
+  rate,
+}: CardActionsProps) {
+  const { t } = useTranslation();
   return (
     <>
       {offersRatings ? (
         <RatingButtons
           intervalDays={grade => applyGrade(schedule, grade).intervalDays}
-          onRate={run.rate}
+          onRate={rate}
         />
       ) : (
-        <Button guarded label={t('run.showAnswer')} onPress={run.flip} />
+        <Button guarded label={t('run.showAnswer')} onPress={flip} />
       )}
       <KeyHint hint={t(offersRatings ? 'run.keys.rate' : 'run.keys.flip')} />
     </>
   );
-}
+});

@@ -7,13 +7,14 @@ import { Header } from '../../../components/Header';
 import { useGoBack } from '../../../components/Header/BackButton';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Stack';
-import { useQuotas } from '../../../hooks/useLedger';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useStudyDay } from '../../../hooks/useStudyDay';
+import { useLearner } from '../../../store/learner';
 import { QuotaReached } from './QuotaReached';
 import type { RunHeading } from './RunHeader';
 import { RunPlayer } from './RunPlayer';
 import { RunSummary } from './RunSummary';
+import { questionsLeftOn } from './useLatestDay';
 import { useRun } from './useRun';
 
 interface RoundProps {
@@ -25,7 +26,7 @@ interface RoundProps {
 
 export function RoundPlayer(props: RoundProps) {
   const { heading, round } = props;
-  const questionsLeft = useQuotas().questions;
+  const questionsLeft = useLearner(questionsLeftOn);
   const run = useRun('practice', (day, { playedIds }) => nextInRound(day, round, playedIds));
   const { step, playedIds } = run;
 

@@ -2,7 +2,7 @@ import { quotasAt } from '../../../../core/account/quotas';
 import type { StudyDay } from '../../../../core/study/studyDay';
 import { useCourse } from '../../../hooks/useStudyDay';
 import { useLearner } from '../../../store/learner';
-import { now } from '../../../store/study';
+import { now } from '../../../store/LearnerSession';
 
 /** Reads the day inside a tap, where an answer just given has not been rendered yet. */
 export function useLatestDay(): () => StudyDay {
@@ -13,4 +13,5 @@ export function useLatestDay(): () => StudyDay {
   };
 }
 
-export const questionsLeftOn = ({ ledger }: StudyDay) => quotasAt(ledger, now()).questions;
+export const questionsLeftOn = ({ ledger }: Pick<StudyDay, 'ledger'>) =>
+  quotasAt(ledger, now()).questions;
