@@ -62,7 +62,7 @@ const findBooks = batchedLookUp<
       'createdAt', extract(epoch from created_at) * 1000, 'logLength', log_length, 'lastRecordId', last_record_id,
       'courseRevision', (select coalesce(max(revision), 0) from content_items)),
     'days', (select json_object_agg(date, tally) from days where learner_id = given.id and date >= least(given."firstDate",
-      (select min((select (body->>'date')::date - 2 from log where id = wanted)) from mocks))),
+      (select min((select (body->>'date')::date - 2 from log where id = wanted and type = 'mockStart')) from mocks))),
     'mocks', array(select (select json_agg(body order by position) from log where mock_id = wanted) from mocks),
     'stored', array(select (select body from log where id = wanted) from unnest(given."recordIds") as wanted)
   ) from learners where id = given.id`,

@@ -183,3 +183,14 @@ test('past the rate limit a learner gets 429, and others carry on', async () => 
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
   expect((await learner.call('POST /sync', {})).status).toBe(200);
 });
+
+test('a mock id that names another kind of record is refused by itself', async () => {
+  const { call } = await server.learner({ days: 1 });
+  const [id, time] = [randomUUID(), isoTime(server.clock.now())];
+  const itemRefs = [{ type: 'question', id: catalog.questions[0].id }];
+  const set = { id, date: '0000-01-01', track: 'RBT', itemRefs, createdAt: time };
+  expect((await call('POST /sync', { dailySets: [set] })).body.accepted).toEqual([id]);
+  const mockSubmits = [{ id: randomUUID(), mockId: id, submittedAt: time }];
+  const { body } = await call('POST /sync', { mockSubmits });
+  expect(body.rejected).toMatchObject([{ code: 'unknown_mock' }]);
+});
