@@ -16,8 +16,11 @@ export function setPlan(journal: Journal, terms: PlanTerms | null): Entitlement 
 export function honorPurchase(journal: Journal, terms: PlanTerms): Entitlement {
   if (terms.until <= journal.now)
     throw new Refusal(400, 'receipt_expired', 'That purchase has expired.');
-  const current = entitlementOf(journal.books.standing.paidPeriods, journal.now);
-  return current.expiresAt && Date.parse(current.expiresAt) >= terms.until
-    ? current
-    : setPlan(journal, terms);
+  const { paidPeriods } = journal.books.standing;
+  const longer = paidPeriods.filter(({ until }) => until >= terms.until);
+  if (longer.some(({ period }) => period)) return entitlementOf(paidPeriods, journal.now);
+  const bought = setPlan(journal, terms);
+  // A longer grant goes back on top, and cannot later be cut below the purchase.
+  const [grant] = longer;
+  return grant ? setPlan(journal, { until: grant.until, period: null }) : bought;
 }
