@@ -12,7 +12,7 @@ import { documentsIn } from '../../src/services/storage/documents';
 import { catalog, courseWithout } from '../support/course';
 import { memoryStorage } from '../support/memoryStorage';
 import { startTestServer } from '../support/testServer';
-import { device } from './device';
+import { device, lost } from './device';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -87,4 +87,18 @@ test('after a restore from backup, a device drops what was lost, even once the e
   const { DATABASE_URL } = original.services.settings;
   const restored = await startTestServer({ world, settings: { DATABASE_URL } });
   await addAndSync(restored).finally(restored.close);
+});
+
+test('a download that starts over and is cut short leaves the stored course whole', async () => {
+  const learner = await server.learner();
+  const backend = (await device(server, learner)).backend.as(learner.userId);
+  const documents = documentsIn(memoryStorage());
+  const { questions } = await catalogAfterUpdate(documents, backend);
+
+  const replies = [{ ...(await backend.content({ track: 'RBT', limit: 50 })), startedOver: true }];
+  const content = async () => replies.pop() ?? Promise.reject(lost());
+  await expect(new CourseCopy('RBT', documents).update({ content })).rejects.toThrow('Lost');
+  const reopened = new CourseCopy('RBT', documents);
+  await reopened.loaded;
+  expect(reopened.view.catalog?.questions).toHaveLength(questions.length);
 });

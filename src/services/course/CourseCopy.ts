@@ -80,8 +80,10 @@ export class CourseCopy {
       const reply = await backend.content({ track: this.track, since, limit: PIECE_ITEMS });
       this.extend({ ...reply, since });
       behind = reply.remaining > 0;
+      // A whole course on the device gives way only to another whole one.
+      if (behind && this.view.catalog) continue;
       await this.save();
-      if (!behind || !this.view.catalog) this.showChain();
+      this.showChain();
     }
     if (this.view.saveFailed) await this.save();
   }
