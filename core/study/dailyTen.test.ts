@@ -144,3 +144,12 @@ test('a new set holds back the questions of a mock under way', () => {
   learner.answer(catalog.question(questionIds[0]), { right: false });
   expect(idsOf(buildDailySet(learner.day))).not.toContain(questionIds[0]);
 });
+
+test('a card that a wrong clock dated tomorrow is not served today', () => {
+  const learner = ledgerLearner();
+  const card = fixSet(learner).find(ref => ref.type === 'card');
+  learner.now += DAY;
+  learner.rate(card.id, GRADES.again);
+  learner.now -= DAY;
+  expect(idsOf(dailyTenRemaining(learner.day, 20))).not.toContain(card.id);
+});

@@ -7,7 +7,7 @@ import { shuffled } from '../random';
 import { domainTallies, topicsMet, weakestFirst } from '../readiness/mastery';
 import { dueDay, questionReview, type ReviewState } from '../review/reviewState';
 import { GRADES } from '../review/sm2';
-import { dayNumber } from '../time/dates';
+import { dayNumber, type LocalDate } from '../time/dates';
 import type { ItemRef } from '../wire/fields';
 import { spreadAcrossTopics } from './freshness';
 import { practiceQuestions } from './practice';
@@ -102,6 +102,10 @@ export function buildDailySet(day: StudyDay): ItemRef[] {
 export const dailyTenProgress = ({ ledger, today }: StudyDay) =>
   tallyOn(ledger, today).dailyTenIds.length;
 
+/** A second pass in one day would lengthen the interval again, and a wrong clock can leave a later date. */
+const takesRatingOn = (today: LocalDate, review?: ReviewState) =>
+  !review || review.date < today || (review.date === today && review.grade === GRADES.again);
+
 /**
  * What is left of today's set, in order. Daily answers from another device or track fill slots too.
  * A spare card stands in for an item that cannot be served. Finding one ranks the whole course,
@@ -115,21 +119,14 @@ export function dailyTenRemaining(
   const { ledger, catalog, track, today } = day;
   const done = tallyOn(ledger, today).dailyTenIds;
   const set = dailySetOn(ledger, today, track) ?? buildDailySet(day);
-  const spareCards = once(() =>
-    byNeed(day)
-      .filter(
-        ({ id, kind }) => kind === 'card' && !done.includes(id) && !set.some(ref => ref.id === id),
-      )
-      .map(refOf),
-  );
   const heldBack = heldBackIds(ledger);
-  // A second pass in one day would lengthen the card's interval again.
-  const isPassedToday = (review?: ReviewState) =>
-    review && review.date >= today && review.grade !== GRADES.again;
   const canServe = ({ type, id }: ItemRef) =>
     type === 'card'
-      ? catalog.flashcard(id) && !isPassedToday(ledger.cards.get(id))
+      ? catalog.flashcard(id) && takesRatingOn(today, ledger.cards.get(id))
       : questionsLeft > 0 && catalog.question(id) && !catalog.isRetired(id) && !heldBack.has(id);
+  const isSpare = (ref: ItemRef) =>
+    ref.type === 'card' && !done.includes(ref.id) && !set.some(({ id }) => id === ref.id);
+  const spareCards = once(() => partition(byNeed(day).map(refOf).filter(isSpare), canServe).flat());
   // Spares go last, since one that is played crosses nothing off the set.
   return partition(
     set.filter(ref => !done.includes(ref.id)),
