@@ -121,3 +121,23 @@ test('an address that names nothing on the track offers another choice', async (
     await expect(page).toHaveURL(picker);
   }
 });
+
+test('highlighting an option’s words does not choose it, and a click then does', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await signIn(page, await server.learner());
+  await page.goto('/practice/run');
+  const option = page.getByRole('radio').first();
+  const text = option.locator('[dir]').last();
+  await text.hover({ position: { x: 1, y: 12 } });
+  await page.mouse.down();
+  await text.hover({ position: { x: 60, y: 12 } });
+  await page.mouse.up();
+  expect(await page.evaluate(() => getSelection().toString())).not.toBe('');
+  await expect(option).toBeVisible();
+
+  await text.click({ position: { x: 5, y: 12 } });
+  await expect(button(page, 'Next')).toBeVisible();
+});
