@@ -9,8 +9,11 @@ import { now } from '../store/LearnerSession';
 /** A covered screen keeps the ledger that it last showed, so an answer redraws only the screen in front. */
 export function useLedger(): Ledger {
   const focused = useIsFocused();
-  const shown = useRef(useLearner.getState().ledger);
-  return useLearner(state => (focused ? (shown.current = state.ledger) : shown.current));
+  const shown = useRef(useLearner.getState());
+  return useLearner(state => {
+    if (focused || shown.current.digest) shown.current = state;
+    return shown.current.ledger;
+  });
 }
 
 function useRedrawOnNewDayOrPlan(): void {

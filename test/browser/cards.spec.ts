@@ -99,7 +99,7 @@ test.describe('a fluency sprint', () => {
     await page.getByRole('radio', { name: domain.name }).click();
     await expectAccessible(page);
     await tapQuickly(button(page, 'Start sprint'), 2);
-    expect(backs).toContain(await button(page, /Tap to flip/).textContent());
+    expect(backs).toContain((await button(page, /Tap to flip/).innerText()).replaceAll('\n', ''));
 
     await tapQuickly(button(page, 'Right'), 12);
     await strike(page, 'Space', 'ArrowLeft', 'ArrowLeft', 'ArrowDown');

@@ -60,7 +60,7 @@ export function loadPhone(os) {
       if (!tapped) await ui.screen.findByText('Daily 10');
     }
     await launch();
-    return { device, userId: account.userId, launch, changeOnWeb };
+    return { device, storage, userId: account.userId, launch, changeOnWeb };
   }
 
   const press = async text => ui.fireEventAsync.press((await ui.screen.findAllByText(text)).at(-1));
@@ -83,6 +83,7 @@ export function loadPhone(os) {
     install,
     route: () => learnerNavigation.isReady() && learnerNavigation.getCurrentRoute(),
     foreground: () => ui.act(async () => appStateListeners.forEach(each => each('active'))),
+    background: () => ui.act(async () => appStateListeners.forEach(each => each('background'))),
     toggle: () => ui.screen.findByLabelText('Daily question'),
   };
 }

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Domain } from '../../../core/content/schema';
 import { DAILY_GOAL } from '../../../core/ledger/post';
+import { isExamWeek } from '../../../core/readiness/pace';
 import { Button } from '../../components/Button';
 import { CreamCard } from '../../components/Card';
 import { Drawing } from '../../components/Drawing';
 import { ProgressBar } from '../../components/Progress';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useStudyDay } from '../../hooks/useStudyDay';
+import { useLearner } from '../../store/learner';
 import { StudyNextButton } from '../readiness/StudyNextButton';
 import { useSweep } from '../readiness/useSweep';
 
@@ -51,6 +54,9 @@ export function DailyTenCard({ done, studyNext }: { done: number; studyNext?: Do
 
 function AfterDailyTen({ studyNext }: { studyNext?: Domain }) {
   const sweep = useSweep();
+  const day = useStudyDay();
+  // The digest cannot tell of a sweep, and the button must not change under a finger.
+  if (useLearner(state => state.digest) && isExamWeek(day)) return null;
   if (sweep) return <Button label={sweep.title} onPress={sweep.onPress} />;
   return studyNext && <StudyNextButton domain={studyNext} />;
 }
