@@ -1,5 +1,3 @@
-import type { GestureResponderEvent } from 'react-native';
-
 /** Long enough for a bounced finger, and shorter than anyone needs to read what came next. */
 export const DOUBLE_TAP_MS = 250;
 const FINGER_SLIP = 24;
@@ -24,8 +22,11 @@ export function noteStroke(spot: Spot, at: number): 'fresh' | 'echo' {
   return 'fresh';
 }
 
+export interface Tap {
+  nativeEvent: { pageX: number; pageY: number; timestamp?: number };
+  timeStamp: number;
+}
+
 /** Uses the time of the touch itself, since a slow render delays the second tap's handler. */
-export const noteTap = ({
-  nativeEvent: { pageX, pageY, timestamp },
-  timeStamp,
-}: GestureResponderEvent) => noteStroke({ pageX, pageY }, timestamp ?? timeStamp);
+export const noteTap = ({ nativeEvent: { pageX, pageY, timestamp }, timeStamp }: Tap) =>
+  noteStroke({ pageX, pageY }, timestamp ?? timeStamp);
