@@ -32,13 +32,12 @@ export function Sitting({ mock }: { mock: Mock }) {
   // In spare time the next question is drawn and the last taken down, so Next has only to swap them.
   const settled = useDeferredValue(number);
   const drawn = uniq([...items.slice(settled - 1, settled + 1), item]);
-  const takeStep = useStepTaker(mock.id, questionId);
+  const { takeStep, leaveQuestion } = useStepTaker(mock.id, questionId);
 
   const goTo = (wanted: number) => {
     setOverlay(null);
     if (wanted < 1 || wanted === number) return;
-    // It holds only the time spent, so it can follow the frame that shows the new question.
-    setTimeout(() => takeStep({ questionId }));
+    leaveQuestion();
     setNumber(wanted);
     announce(t('mocks.runner.title', { number: wanted, total }));
   };

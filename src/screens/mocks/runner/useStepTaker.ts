@@ -5,29 +5,45 @@ import { isRefusal } from '../../../../core/refusal';
 import type { EntryItem } from '../../../../core/wire/entries';
 import { takeMockStep } from '../../../store/study';
 
-export type TakeStep = (
-  step: Pick<EntryItem<'mockSteps'>, 'questionId' | 'chosenId' | 'flagged' | 'struckIds'>,
-) => void;
+type Step = Pick<EntryItem<'mockSteps'>, 'questionId' | 'chosenId' | 'flagged' | 'struckIds'>;
+export type TakeStep = (step: Step) => void;
 
 /** Saves what is done to the question on show, with the time for which it was in sight since the last step. */
-export function useStepTaker(mockId: string, shownId: string): TakeStep {
+export function useStepTaker(mockId: string, shownId: string) {
   const focused = useIsFocused();
   const inSightSince = useRef<number | null>(null);
+  /** A busy device takes the next tap before a timer, so steps wait in line. */
+  const waiting = useRef<(Step & { spentMs: number })[]>([]);
+
+  const joinLine = useCallback<TakeStep>(step => {
+    const since = inSightSince.current;
+    const spentMs = since === null ? 0 : Math.round(performance.now() - since);
+    if (since !== null) inSightSince.current = performance.now();
+    waiting.current.push({ ...step, spentMs });
+  }, []);
+
+  const saveWaiting = useCallback(() => {
+    try {
+      for (const step of waiting.current.splice(0)) takeMockStep({ mockId, ...step });
+    } catch (error) {
+      // The mock ended in this same instant, and the screen is about to say so.
+      if (!isRefusal(error, 'past_deadline', 'mock_submitted', 'unknown_mock')) throw error;
+    }
+  }, [mockId]);
 
   const takeStep = useCallback<TakeStep>(
     step => {
-      const since = inSightSince.current;
-      const spentMs = since === null ? 0 : Math.round(performance.now() - since);
-      if (since !== null) inSightSince.current = performance.now();
-      try {
-        takeMockStep({ mockId, spentMs, ...step });
-      } catch (error) {
-        // The mock ended in this same instant, and the screen is about to say so.
-        if (!isRefusal(error, 'past_deadline', 'mock_submitted', 'unknown_mock')) throw error;
-      }
+      joinLine(step);
+      saveWaiting();
     },
-    [mockId],
+    [joinLine, saveWaiting],
   );
+
+  /** Its step holds only the time spent, so it is saved after the frame that shows the next question. */
+  const leaveQuestion = () => {
+    joinLine({ questionId: shownId });
+    setTimeout(saveWaiting);
+  };
 
   const setInSight = useEffectEvent((inSight: boolean) => {
     if (inSight) {
@@ -50,5 +66,5 @@ export function useStepTaker(mockId: string, shownId: string): TakeStep {
     };
   }, [focused]);
 
-  return takeStep;
+  return { takeStep, leaveQuestion };
 }
