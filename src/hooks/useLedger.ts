@@ -11,7 +11,8 @@ export function useLedger(): Ledger {
   const focused = useIsFocused();
   const shown = useRef(useLearner.getState());
   return useLearner(state => {
-    if (focused || shown.current.digest) shown.current = state;
+    // What it showed before the log was read is not worth keeping.
+    if (focused || !shown.current.lastSyncedAt) shown.current = state;
     return shown.current.ledger;
   });
 }

@@ -5,13 +5,16 @@ import { course } from './smallCourse';
 const phone = loadPhone('ios');
 const { ui } = phone;
 const { answerQuestion } = jest.requireActual('../../src/store/study');
+const { learnerSession } = jest.requireActual('../../src/store/LearnerSession');
 
 afterEach(() => ui.cleanupAsync());
 
+/** It syncs at once, since a sync that came later would erase the digest in mid-test. */
 const answerRight = count =>
   ui.act(async () => {
     for (const question of course.questions.slice(0, count))
       answerQuestion(question, { chosenId: question.correctId, source: 'practice' });
+    await learnerSession().sync();
   });
 
 async function install() {
@@ -49,6 +52,7 @@ test('Home shows the next day before the log is read, and other screens wait for
 
   await release();
   await ui.screen.findByText('Sign out');
+  expect(ui.screen.getByText('100 XP', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('study away from Home erases the digest, and leaving the app writes a true one', async () => {
