@@ -30,6 +30,7 @@ export function CardRunner({ header, step, run }: CardRunnerProps) {
   const rate = useLatestCallback(run.rate);
   // The answer is drawn first, and the ratings a frame later.
   const offersRatings = useDeferredValue(flipped) && flipped;
+  const showAnswer = useLatestCallback(() => flipped || run.flip());
   const swipe = (name: keyof typeof GRADES) => ({
     label: t(`flashcard.rating.${name}`),
     onSwipe: () => rate(GRADES[name]),
@@ -45,7 +46,12 @@ export function CardRunner({ header, step, run }: CardRunnerProps) {
       header={header}
       scrollKey={card.id}
       actions={
-        <CardActions schedule={schedule} offersRatings={offersRatings} flip={flip} rate={rate} />
+        <CardActions
+          schedule={schedule}
+          offersRatings={offersRatings}
+          showAnswer={showAnswer}
+          rate={rate}
+        />
       }
     >
       <ItemFrame itemId={card.id}>
@@ -79,14 +85,15 @@ const Caption = memo(function Caption({ isNew, taskId }: { isNew: boolean; taskI
   );
 });
 
-interface CardActionsProps extends Pick<Run, 'flip' | 'rate'>, Pick<CardStep, 'schedule'> {
+interface CardActionsProps extends Pick<Run, 'rate'>, Pick<CardStep, 'schedule'> {
   offersRatings: boolean;
+  showAnswer: () => void;
 }
 
 const CardActions = memo(function CardActions({
   schedule = NEW_SCHEDULE,
   offersRatings,
-  flip,
+  showAnswer,
   rate,
 }: CardActionsProps) {
   const { t } = useTranslation();
@@ -98,7 +105,7 @@ const CardActions = memo(function CardActions({
           onRate={rate}
         />
       ) : (
-        <Button guarded label={t('run.showAnswer')} onPress={flip} />
+        <Button guarded label={t('run.showAnswer')} onPress={showAnswer} />
       )}
       <KeyHint hint={t(offersRatings ? 'run.keys.rate' : 'run.keys.flip')} />
     </>
