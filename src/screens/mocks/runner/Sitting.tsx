@@ -41,7 +41,10 @@ export function Sitting({ mock }: { mock: Mock }) {
     setNumber(wanted);
     announce(t('mocks.runner.title', { number: wanted, total }));
   };
-  const askToSubmit = () => setOverlay('submit');
+  const askToSubmit = () => {
+    takeStep({ questionId });
+    setOverlay('submit');
+  };
   const closeOverlay = () => setOverlay(null);
   // The same handlers for good, so that a new question does not redraw the bar.
   const showGrid = useCallback(() => setOverlay('grid'), []);

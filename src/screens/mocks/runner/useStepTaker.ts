@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { isRefusal } from '../../../../core/refusal';
 import type { EntryItem } from '../../../../core/wire/entries';
 import { takeMockStep } from '../../../store/study';
@@ -15,29 +16,28 @@ export function useStepTaker(mockId: string, shownId: string) {
   /** A busy device takes the next tap before a timer, so steps wait in line. */
   const waiting = useRef<(Step & { spentMs: number })[]>([]);
 
-  const joinLine = useCallback<TakeStep>(step => {
+  const joinLine: TakeStep = step => {
     const since = inSightSince.current;
     const spentMs = since === null ? 0 : Math.round(performance.now() - since);
     if (since !== null) inSightSince.current = performance.now();
     waiting.current.push({ ...step, spentMs });
-  }, []);
+  };
 
-  const saveWaiting = useCallback(() => {
+  const saveWaiting = () => {
     try {
       for (const step of waiting.current.splice(0)) takeMockStep({ mockId, ...step });
     } catch (error) {
       // The mock ended in this same instant, and the screen is about to say so.
       if (!isRefusal(error, 'past_deadline', 'mock_submitted', 'unknown_mock')) throw error;
     }
-  }, [mockId]);
+  };
 
-  const takeStep = useCallback<TakeStep>(
-    step => {
-      joinLine(step);
-      saveWaiting();
-    },
-    [joinLine, saveWaiting],
-  );
+  const takeStep = useLatestCallback<TakeStep>(step => {
+    // A question just left stays mounted for a moment, and may still have the focus.
+    if (step.questionId !== shownId) return;
+    joinLine(step);
+    saveWaiting();
+  });
 
   /** Its step holds only the time spent, so it is saved after the frame that shows the next question. */
   const leaveQuestion = () => {
