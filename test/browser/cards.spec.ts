@@ -2,7 +2,7 @@ import { dueDay } from '../../core/review/reviewState';
 import { DAY, SECOND } from '../../core/time/dates';
 import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { serverLedger, setToNoon, strike, tap, tapQuickly } from './support/study';
+import { expectSwipeable, serverLedger, setToNoon, strike, tap, tapQuickly } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));
 
@@ -43,8 +43,7 @@ test('F12: two taps 80 ms apart flip a card once and rate nothing; swipes and ke
 }) => {
   const learner = await server.learner();
   const swipe = async (from: number, to: number) => {
-    // The card's swipe labels arrive with its gesture, a frame after the flip.
-    await expect(page.getByRole('main').getByText('Again', { exact: true })).toBeAttached();
+    await expectSwipeable(page);
     await page.mouse.move(from, 420);
     await page.mouse.down();
     await page.mouse.move(to, 420, { steps: 8 });
@@ -70,6 +69,19 @@ test('F12: two taps 80 ms apart flip a card once and rate nothing; swipes and ke
   await expect
     .poll(async () => [...(await serverLedger(learner)).cards.values()].map(({ grade }) => grade))
     .toEqual([4, 0, ...Array(18).fill(5)]);
+});
+
+// On the real clock, since an installed one replaces the times that taps carry.
+test('F12: two taps 80 ms apart start a sprint and mark nothing', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await signIn(page, await server.learner());
+  await page.goto('/sprint');
+  await tapQuickly(button(page, 'Start sprint'), 2);
+  await tap(button(page, 'Right'));
+  await expect(words(page, '1 right · 0 wrong · 0 skipped')).toBeVisible();
 });
 
 test.describe('a fluency sprint', () => {
@@ -98,7 +110,7 @@ test.describe('a fluency sprint', () => {
     await page.getByRole('radio', { name: 'Term first' }).click();
     await page.getByRole('radio', { name: domain.name }).click();
     await expectAccessible(page);
-    await tapQuickly(button(page, 'Start sprint'), 2);
+    await tap(button(page, 'Start sprint'));
     expect(backs).toContain((await button(page, /Tap to flip/).innerText()).replaceAll('\n', ''));
 
     await tapQuickly(button(page, 'Right'), 12);

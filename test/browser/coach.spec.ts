@@ -5,6 +5,7 @@ import { REAL_CLIENT, spendCoachMessages } from '../support/coach';
 import { wrongOptionOf } from '../support/entries';
 import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressEscape } from './support/layout';
 
 const input = (page: Page) => page.getByRole('textbox', { name: 'Message to the coach' });
 const chat = (page: Page) => page.getByRole('list', { name: 'Conversation' });
@@ -106,7 +107,7 @@ test('a failed send keeps its text, a lost reply is charged once, and the 21st m
   await expect(page.getByText('A message can hold 2,000 characters.')).toBeVisible();
   await say(page, 'What is chaining?');
   await expect(page.getByRole('dialog')).toContainText('20 free coach messages');
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(input(page)).toHaveValue('What is chaining?');
 });
 

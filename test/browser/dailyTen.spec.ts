@@ -4,6 +4,7 @@ import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import {
   answerShown,
+  expectSwipeable,
   playItem,
   serverLedger,
   setToNoon,
@@ -28,14 +29,14 @@ test('the Daily 10 resumes after a reload, finishes offline with its XP and stre
   await tap(button(page, 'Start'));
   for (const place of range(1, 4)) await playItem(page, catalog, `${place} of 10`);
   await expect(words(page, '4 of 10')).toBeVisible();
-  const fourth = await page.getByRole('main').textContent();
+  const fourth = await page.getByRole('main').innerText();
   await tap(button(page, 'Back'));
   await expect(words(page, /^7 to go/)).toBeVisible();
   await expectAccessible(page);
   await tap(button(page, 'Continue'));
   await expect(page).toHaveURL('/daily');
-  await page.reload();
-  await expect(page.getByRole('main')).toHaveText(fourth);
+  await page.reload({ waitUntil: 'networkidle' });
+  await expect(page.getByRole('main')).toHaveText(fourth, { useInnerText: true });
 
   await context.setOffline(true);
   for (const place of range(4, 11)) await playItem(page, catalog, `${place} of 10`);
@@ -80,6 +81,7 @@ test('neither a sync from another device nor midnight swaps the item on screen',
   // With the quota gone, a card takes the next slot.
   await tap(button(page, 'Next'));
   await tap(button(page, 'Show answer'));
+  await expectSwipeable(page);
   const card = await page.getByRole('main').textContent();
   const pastMidnight = DAY - (server.clock.now() % DAY) + MINUTE;
   server.clock.advance(pastMidnight);

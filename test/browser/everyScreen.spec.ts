@@ -10,6 +10,7 @@ import { openAdmin } from './support/admin';
 import { button, heading, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { inspect } from './support/inspect';
+import { pressEscape } from './support/layout';
 import { logged, openMock } from './support/mocks';
 import { inspectDialog, PAID_STOPS, press } from './support/stops';
 import { setToNoon, spendQuota } from './support/study';
@@ -99,7 +100,7 @@ test('the free plan’s limits are accessible and fit', async ({ page, server, s
   await followSystemTheme(page);
   await page.goto('/practice/run');
   await inspect('The paywall', button(page, /^Get Pro for/));
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(page.getByRole('dialog')).toBeHidden();
   await inspect('The quota', button(page, 'Upgrade to Pro'));
   await page.goto('/progress');

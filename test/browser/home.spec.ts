@@ -58,7 +58,8 @@ test('Acceptance check 8: an exam date of yesterday asks to be updated', async (
     await expect(words(page, countdown)).toBeVisible();
     server.clock.advance(DAY);
     await page.clock.setSystemTime(server.clock.now());
-    await page.reload();
+    // A reply lost to the next reload would leave a cookie that is a day out of date.
+    await Promise.all([page.waitForResponse('**/auth/refresh'), page.reload()]);
   }
   await words(page, 'Exam date passed — update it?').click();
   await expect(page).toHaveURL('/settings');

@@ -1,5 +1,6 @@
 import { linkedTermNames, termFinder } from '../../core/content/terms';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressEscape } from './support/layout';
 import { logged } from './support/mocks';
 
 test('a lesson opens its terms in place, leads on, and its read mark syncs', async ({
@@ -22,7 +23,7 @@ test('a lesson opens its terms in place, leads on, and its read mark syncs', asy
   await keyTerm.press('Enter');
   const term = termFinder(glossary)(linkedTermNames(first.body)[0]);
   await expect(page.getByRole('dialog')).toContainText(String(term?.definition));
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(keyTerm).toBeFocused();
   await expectAccessible(page);
 
@@ -85,7 +86,7 @@ test('the glossary forgives case, hyphens, abbreviations and a typo', async ({
   await search.fill(analystsOnly.term);
   await best.click();
   await expect(page.getByRole('dialog')).toContainText('No RBT lesson covers this term');
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
 
   const meant = { 'd.r.o.': 'DRO', 'INTER-RESPONSE time': 'IRT', extintcion: 'extinction' };
   for (const [typed, name] of Object.entries(meant)) {

@@ -3,7 +3,8 @@ import { MINUTE } from '../../core/time/dates';
 import type { TestServer } from '../support/testServer';
 import { button, heading, rowsOf } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { letPass, logged, openMock } from './support/mocks';
+import { pressEscape } from './support/layout';
+import { letPass, logged, openMock, submit } from './support/mocks';
 
 async function hideFor(page: Page, server: TestServer, time: number) {
   const become = (state: string) =>
@@ -28,9 +29,9 @@ test('Acceptance check 6: a mock whose time ran out while the app was closed is 
   await signIn(page, learner);
   await page.goto(mock.url);
   await mock.answer(page, 1, 5, number => number < 5);
+  await expect.poll(async () => (await logged(learner, 'mockStep')).length).toBe(10);
   await letPass(page, server, 25 * MINUTE);
   await expect(page.getByRole('timer')).toHaveText(/^[34]:\d\d$/);
-  await expect.poll(async () => (await logged(learner, 'mockStep')).length).toBe(10);
   await page.close();
 
   const reopened = await context.newPage();
@@ -85,7 +86,7 @@ test('F15: Submit mock asks in a dialog that works by keyboard, and leads to the
   );
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await expectAccessible(page);
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   const asAnswered = await page.getByRole('radio').allTextContents();
   await mock.answer(page, 3, 3, () => false);
 
@@ -102,7 +103,7 @@ test('F15: Submit mock asks in a dialog that works by keyboard, and leads to the
   const dialog = page.getByRole('dialog', { name: 'Submit your mock?' });
   await expect(dialog).toContainText('22 questions are blank');
   await expect(button(page, 'Keep going')).toBeFocused();
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(dialog).toBeHidden();
   await page.keyboard.press('s');
   await expect(button(page, 'Keep going')).toBeFocused();
@@ -177,6 +178,37 @@ test('a key struck right after Next keeps its turn, so time and place stay with 
   await mock.expectOn(page, 2);
 });
 
+test('a question just left takes no answer, and the last one on show keeps its time', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const learner = await server.learner();
+  const mock = await openMock(server, learner, 'quick');
+  await page.clock.install();
+  await signIn(page, learner);
+  await page.goto(mock.url);
+  await mock.expectOn(page, 1);
+
+  // Both in one task, so that the first question is hidden but not yet taken down.
+  await page
+    .getByRole('radio')
+    .first()
+    .evaluate(async (option: HTMLElement) => {
+      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'n' }));
+      await Promise.resolve();
+      option.click();
+    });
+  await mock.expectOn(page, 2);
+  await letPass(page, server, 2 * MINUTE);
+  await submit(page);
+
+  await expect.poll(() => logged(learner, 'mockResult')).toMatchObject([{ answers: [] }]);
+  const last = (await logged(learner, 'mockStep')).at(-1);
+  expect(last.questionId).toBe(mock.questions[1].id);
+  expect(last.spentMs).toBeGreaterThan(MINUTE);
+});
+
 test('a starter mock continues in a second browser, and finishes there offline', async ({
   page,
   server,
@@ -196,6 +228,8 @@ test('a starter mock continues in a second browser, and finishes there offline',
   await laptop.goto('/exams');
   await button(laptop, 'Resume starter mock').click();
   await expect(laptop.getByRole('checkbox', { name: 'Strike out B' })).toBeChecked();
+  await laptop.reload({ waitUntil: 'networkidle' });
+  await mock.expectOn(laptop, 11);
   await laptop.context().setOffline(true);
   await mock.answer(laptop, 11, 25, number => number <= 20);
   await button(laptop, 'Submit').click();

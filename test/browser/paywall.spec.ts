@@ -4,6 +4,8 @@ import { attemptAt } from '../support/entries';
 import { expectHome, expectWelcome, foreground } from './support/account';
 import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressEscape } from './support/layout';
+import { tap } from './support/study';
 
 const paywall = page => page.getByRole('dialog', { name: 'Celerate Pro' });
 /** By keyboard, since a second click this soon on the same spot would count as a double tap. */
@@ -45,7 +47,7 @@ test('a learner hits the quota, buys, lands on the blocked question and is paid 
   await page.goto('/practice/run');
   const options = page.getByRole('radiogroup', { name: 'Answer options' }).getByRole('radio');
   await options.first().click();
-  await button(page, 'Next').click();
+  await tap(button(page, 'Next'));
 
   await expect(paywall(page)).toContainText('You’ve used today’s 20 free questions.');
   await expect(options).toHaveCount(0);
@@ -105,7 +107,7 @@ test('canceled, failed, empty and offline tries each say so, and leave the plan 
   await expect(paywall(page)).toContainText('This needs a connection');
   await page.context().setOffline(false);
   await expect(paywall(page).getByRole('radio')).toHaveCount(2);
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(paywall(page)).toBeHidden();
   expect((await planOf(learner)).plan).toBe('free');
 });

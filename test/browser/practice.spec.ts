@@ -1,5 +1,6 @@
 import { button, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressEscape } from './support/layout';
 import { answerShown, serverLedger, setToNoon, spendQuota, tap, tapQuickly } from './support/study';
 
 test.beforeEach(({ server, page: _ }) => setToNoon(server));
@@ -49,7 +50,7 @@ test('Acceptance check 5: a wrong answer shows the rationale and a note on every
     await tap(button(page, 'Send report'));
     await expect(words(page, 'Choose what is wrong.')).toBeVisible();
     await expectAccessible(page);
-    await page.keyboard.press('Escape');
+    await pressEscape(page);
     await tap(button(page, 'Report a problem'));
     await tap(page.getByRole('radio', { name: 'Unclear wording' }));
     await tap(button(page, 'Send report'));

@@ -3,6 +3,8 @@ import { DAY, isoTime } from '../../core/time/dates';
 import { expectHome, expectWelcome, foreground, storedAmong } from './support/account';
 import { button } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressEscape } from './support/layout';
+import { tap } from './support/study';
 
 // Wide, so that the side rail leads to Settings with no page load.
 test.use({ viewport: { width: 1280, height: 800 } });
@@ -83,8 +85,8 @@ test('F10: A signs out with 3 unsent answers and a sync under way, and B gets no
   );
   await page.goto('/practice/run');
   for (let answered = 0; answered < 3; answered++) {
-    await page.getByRole('radio').first().click();
-    await button(page, 'Next').click();
+    await tap(page.getByRole('radio').first());
+    await tap(button(page, 'Next'));
   }
   await page.getByRole('navigation').getByText('Settings').click();
   await button(page, 'Sign out').click();
@@ -169,7 +171,7 @@ test('F15: Delete account works by keyboard, needs a connection, and another bro
   await expect(button(dialog, 'Cancel')).toBeFocused();
   await expect(dialog).toContainText('doesn’t cancel your subscription');
   await expectAccessible(page);
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(button(page, 'Delete account')).toBeFocused();
 
   await page.context().setOffline(true);

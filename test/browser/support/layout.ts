@@ -9,6 +9,12 @@ export const settle = (page: Page) =>
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
   });
 
+/** A dialog starts to listen a moment after it shows. */
+export async function pressEscape(page: Page) {
+  await settle(page);
+  await page.keyboard.press('Escape');
+}
+
 /** Doubles font sizes and line heights alone, as a text-only zoom does. Drawings keep their size. */
 export async function withDoubledText(page: Page, look: () => Promise<void>) {
   const stop = await page.evaluateHandle(() => {

@@ -3,9 +3,9 @@ import { SPRINT_TIME } from '../../../core/study/sprint';
 import { button, heading, words } from './find';
 import { expect } from './fixtures';
 import { inspect } from './inspect';
+import { pressEscape } from './layout';
 import { strike } from './study';
 
-/** By keyboard, which no double-tap guard holds back. */
 export const press = (page: Page, name: string | RegExp) =>
   button(page, name).first().press('Enter');
 
@@ -13,7 +13,7 @@ export async function inspectDialog(page: Page, opener: string | RegExp, proof?:
   const dialog = page.getByRole('dialog');
   await press(page, opener);
   await inspect(`The dialog behind ${opener}`, proof ?? dialog);
-  await page.keyboard.press('Escape');
+  await pressEscape(page);
   await expect(dialog).toBeHidden();
 }
 

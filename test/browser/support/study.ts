@@ -24,7 +24,8 @@ export async function strike(page: Page, ...keys: string[]) {
 export async function tapQuickly(target: Locator, times: number) {
   const page = target.page();
   const { x, y, width, height } = await target.boundingBox();
-  const spot = { x: x + width / 3, y: y + height / 2, button: 'left', clickCount: 1 } as const;
+  // Well to the left, so that a row of buttons in its place is hit, and not a gap in the row.
+  const spot = { x: x + width / 8, y: y + height / 2, button: 'left', clickCount: 1 } as const;
   const input = await page.context().newCDPSession(page);
   await page.waitForTimeout(DOUBLE_TAP_MS + 80 * times);
   const start = Date.now() - 80 * times;
@@ -34,6 +35,10 @@ export async function tapQuickly(target: Locator, times: number) {
       await input.send('Input.dispatchMouseEvent', { type, timestamp, ...spot });
   }
 }
+
+/** A card's swipe labels arrive with its gesture, a frame after the flip. */
+export const expectSwipeable = (page: Page) =>
+  expect(page.getByRole('main').getByText('Again', { exact: true })).toBeAttached();
 
 /** The open question, and its options in the order shown. */
 export async function shownQuestion(page: Page, catalog: Catalog) {
