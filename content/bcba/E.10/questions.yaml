@@ -68,14 +68,14 @@
   rationale: "The purpose, showing interest to an interviewer, can be met by other responses. Inclusive practice keeps the client’s goal and changes the form."
 - id: bcba-e10-q08
   level: apply
-  vignette: "A BCBA holds group supervision on Saturday mornings, and it is the one place where trainees practice presenting cases. A new trainee observes the Sabbath on Saturdays and cannot work or use devices then."
-  stem: "Which response is most inclusive?"
+  vignette: "A BCBA runs supervision groups on Tuesdays and Saturdays, in which each trainee presents three cases and fields questions. A trainee placed in the Saturday group explains that she cannot work or use devices on the Sabbath."
+  stem: "Which response best reflects responsive supervision?"
   options:
-    - {text: "Offer her recordings to watch during the week", whyWrong: "Watching gives her neither practice nor feedback."}
-    - {text: "Excuse her from the case presentation requirement", whyWrong: "A waiver leaves her without a skill that the others will have."}
-    - {text: "Let her submit written case reports in its place", whyWrong: "Writing does not build the skill of presenting and keeps her apart from peers."}
-    - {text: "Find a meeting time that the whole group can attend", correct: true}
-  rationale: "Inclusion removes the barrier to full participation while keeping the same learning opportunity and standard."
+    - {text: "Invite her to record three talks for her group to watch", whyWrong: "A recording respects the Sabbath, but she would never field questions or take part in a group."}
+    - {text: "Let her choose a project that draws on her own strengths", whyWrong: "The obstacle is the day and not the task, and a different project leaves presenting untaught."}
+    - {text: "Design a written equivalent with her, on the same rubric", whyWrong: "A shared rubric does not make writing the same skill as presenting a case aloud."}
+    - {text: "Reassign her and hold her to the three live presentations", correct: true}
+  rationale: "Responsive supervision adjusts the route and keeps the standard. The Tuesday group removes the conflict with her observance and gives her the same practice as everyone else."
 - id: bcba-e10-q09
   level: analyze
   vignette: "A BCBA adapted a sleep plan so that a child could stay in the parents’ room, as the family wished. After six weeks the parents rate the plan highly and carry it out on 95% of nights. Night wakings are unchanged from baseline."

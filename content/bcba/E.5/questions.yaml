@@ -96,13 +96,13 @@
   rationale: "A former client’s testimonial is identified as solicited or unsolicited and carries an accurate statement of the relationship."
 - id: bcba-e5-q11
   level: apply
-  stem: "For a paid workshop, a BCBA wants each attendee to have a copy of the scoring grids from a commercially published assessment. What should she do?"
+  stem: "A BCBA is preparing handouts for a paid workshop, and each cites its source in full. Which one still calls for the owner’s permission?"
   options:
-    - {text: "Obtain the publisher’s permission", correct: true}
-    - {text: "Print a full citation on each page", whyWrong: "A citation gives credit but does not grant the right to reproduce the material."}
-    - {text: "Retype the grids in her own layout", whyWrong: "Reformatting protected content is still copying it."}
-    - {text: "Mark the copies as for educational use", whyWrong: "A label does not create a right to distribute a commercial product at a paid event."}
-  rationale: "Copyrighted materials are reproduced with the owner’s permission; attribution alone is not enough."
+    - {text: "Scoring criteria retyped from an assessment kit that she bought", correct: true}
+    - {text: "A critique that names a trademarked curriculum and its publisher", whyWrong: "Naming a product in order to discuss it reproduces none of its content."}
+    - {text: "A procedure from a paywalled article, summarized in her words", whyWrong: "Copyright covers the article’s wording and not the method, so a cited summary is enough."}
+    - {text: "A chart that she made of a rival clinic’s published success rates", whyWrong: "Published figures are facts that anyone may cite, and the chart is her own work."}
+  rationale: "A citation prevents plagiarism but gives no right to reproduce copyrighted material. Retyping is still copying, and buying a kit does not buy the right to hand out its pages."
 - id: bcba-e5-q12
   level: apply
   stem: "In a members-only online group of 9,000 analysts, a BCBA asks for tips and describes the repeated errors of “my only trainee.” His profile shows his name and workplace. What is the main problem?"

@@ -96,13 +96,13 @@
   rationale: "Restating the speaker’s content in one’s own words checks understanding and shows attention."
 - id: bcba-e8-q11
   level: apply
-  stem: "A BCBA forgot a meeting for which a parent had taken unpaid time off. Which apology follows recommended practice?"
+  stem: "A BCBA drafts an apology to a parent: “I’m sorry. I forgot our meeting. I can come on any day that suits you, and I now check my calendar each morning.” Which addition would complete it?"
   options:
-    - {text: "“I’m sorry that the mix-up cost you pay. I’ll gladly come on your day off.”", whyWrong: "This has the effect and a repair, but “the mix-up” hides whose error it was."}
-    - {text: "“I’m sorry. I forgot, as I was covering for a sick colleague. Let me come on your day off.”", whyWrong: "The reason works as an excuse, and the parent’s lost pay goes unmentioned."}
-    - {text: "“I’m so sorry. I forgot, and it cost you pay. Your family deserves better from me.”", whyWrong: "This owns the error and its effect but offers nothing to put it right."}
-    - {text: "“I’m sorry. I forgot, and you lost wages. Next time I’ll work around your shifts.”", correct: true}
-  rationale: "An effective apology names the error, acknowledges its effect and states the repair, with no excuse attached."
+    - {text: "Context on the pressures behind the error", whyWrong: "An account of her workload would attach an excuse to an error that she has plainly owned."}
+    - {text: "Reassurance about the child’s progress", whyWrong: "Saying that all will be well passes over what the missed meeting was like for the parent."}
+    - {text: "A reaffirmation of their therapeutic alliance", whyWrong: "The alliance is rebuilt by what she does next, and declaring it is not a part of an apology."}
+    - {text: "A mention of what followed from the error", correct: true}
+  rationale: "An apology names the mistake, acknowledges its effect and states the repair, with no excuse. The draft has the mistake and the repair but omits the effect, such as the parent’s wasted time."
 - id: bcba-e8-q12
   level: analyze
   vignette: "At a team meeting, a respected therapist proposes a deep-pressure routine. When agitated, the client would lie on his stomach under a weighted mat, which an aide would hold in place until he relaxes. His guardian likes the idea, and the team plans to start tomorrow."

@@ -86,14 +86,14 @@
   rationale: "Good correction describes the behavior, gives the reason, shows the alternative and ends in practice. She stopped before the practice."
 - id: bcba-i2-q10
   level: analyze
-  vignette: "In September, a supervisor notices that a trainee interrupts parents. Not wanting to harm their new relationship, he says nothing and keeps notes. In December he rates her unsatisfactory in professionalism and lists eleven dated examples."
-  stem: "What was his main error?"
+  vignette: "In a trainee’s second week, her supervisor sees her interrupt a parent several times, although letting parents finish is one of their written expectations. The two are still building rapport. Her first progress review is in three weeks."
+  stem: "What should the supervisor do?"
   options:
-    - {text: "Basing a formal rating on informal observations", whyWrong: "Dated, direct observations are a sound basis for a rating."}
-    - {text: "Withholding feedback while she could have used it", correct: true}
-    - {text: "Evaluating an interpersonal skill along with clinical ones", whyWrong: "Interpersonal skills are a proper part of supervision."}
-    - {text: "Giving more examples than she could take in at once", whyWrong: "The list is long because of the three-month silence, which is the real problem."}
-  rationale: "Feedback must be timely. A formal evaluation should hold no surprises."
+    - {text: "Praise her strengths for now, then raise it once trust has grown", whyWrong: "Rapport is built alongside honest feedback, and she would go on interrupting parents in the meantime."}
+    - {text: "Correct her once the parent has left, then have her redo it", correct: true}
+    - {text: "Model good listening at later visits, then invite her to reflect", whyWrong: "Unless she is told what she did, she may not notice what the model is meant to change."}
+    - {text: "Track it for a pattern, then share the data at her review", whyWrong: "It has already happened several times, and three more weeks would let it become a habit."}
+  rationale: "The expectation was stated, so correction is due now: prompt, private and ending in practice. A new relationship is no reason to hold back feedback that she could be using."
 - id: bcba-i2-q11
   level: apply
   vignette: "Whenever a trainee is corrected, he explains at length why he did it his way, and the error often recurs. The supervisor’s feedback has been specific, private and mostly positive. They have never discussed how to respond to correction."

@@ -110,14 +110,14 @@
   rationale: "Skills that leave a product are assessed most directly through work samples."
 - id: bcba-i4-q12
   level: apply
-  vignette: "A trainee’s programs and graphs are excellent. She has also missed three deadlines, double-booked two families and arrived at meetings without her materials. She asks to spend next quarter on advanced verbal behavior programming."
-  stem: "Which goal does the assessment most clearly call for?"
+  vignette: "A trainee’s programs and graphs are excellent, but she has missed three deadlines and double-booked two families. She reported each lapse herself. The same thing happened last term, when she had half as many cases."
+  stem: "What should go into her supervision plan?"
   options:
-    - {text: "Designing advanced language programs", whyWrong: "Her interest can be included, but it is not what is hurting families now."}
-    - {text: "Using a system to plan her tasks", correct: true}
-    - {text: "Stating the code’s rules on timeliness", whyWrong: "Nothing suggests that she is unaware that deadlines matter."}
-    - {text: "Building rapport with caregivers", whyWrong: "The trouble with families comes from scheduling, not her manner."}
-  rationale: "Organization and time management are professional skills that supervisors assess and teach like any others."
+    - {text: "A time management course, with a completion date", whyWrong: "Finishing a course is an activity, and she could do it without scheduling any better."}
+    - {text: "Scored practice at planning, with a passing mark", correct: true}
+    - {text: "A lighter caseload, with a date for reviewing it", whyWrong: "She had the same lapses with half the cases, so the workload does not explain them."}
+    - {text: "Weekly self-assessment, with guided reflection", whyWrong: "Self-evaluation is a goal for someone who misjudges her work, and she already notices every lapse."}
+  rationale: "Lapses at both workloads point to a gap in organization. That is a professional skill, so it gets a goal like any clinical one, with an observable performance and a mastery criterion."
 - id: bcba-i4-q13
   level: analyze
   vignette: "A technician completes about 20% of her session notes on the day of service. The standard is 95%. Her last supervisor set 95% as a weekly goal, with praise for meeting it; she never did, and she stopped trying."

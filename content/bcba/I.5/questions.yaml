@@ -167,13 +167,13 @@
   rationale: "Work that avoids a penalty tends to settle at the minimum and to occur just before the deadline."
 - id: bcba-i5-q18
   level: apply
-  stem: "A director plans to reward accurate data entry with coffee shop cards, which she herself loves. What should the BCBA suggest doing first?"
+  stem: "For two years, everyone who meets a data entry goal has earned a coffee card that day. Accuracy was high but has slid, though the job is unchanged and staff can state the standard and meet it when tested. What is most needed?"
   options:
-    - {text: "Ask the shift managers what their staff would like", whyWrong: "Managers are often poor at predicting employees’ preferences."}
-    - {text: "Give everyone a card to build goodwill", whyWrong: "A free card neither identifies preferences nor depends on accuracy."}
-    - {text: "Choose a larger reward to be given annually", whyWrong: "A long delay would weaken even a preferred reward."}
-    - {text: "Have staff rank several affordable rewards", correct: true}
-  rationale: "Staff preferences vary and should be assessed directly."
+    - {text: "Renewed task clarification", whyWrong: "Staff can state the standard, so they already know what is expected."}
+    - {text: "Competency-based training", whyWrong: "They meet the standard when tested, which leaves no skill to teach."}
+    - {text: "A top-performer award", whyWrong: "This guesses at what staff would value, and a single winner leaves most accurate work unreinforced."}
+    - {text: "A preference assessment", correct: true}
+  rationale: "The skill, the expectation and a prompt, certain consequence are all in place, so the card has probably lost its value. Staff preferences shift and should be reassessed instead of guessed."
 - id: bcba-i5-q19
   level: apply
   stem: "Staff in a day program each assume that someone else is setting up the afternoon activities. The supervisor meets with them once to specify who sets up what, and by when. What is this intervention?"

@@ -70,14 +70,14 @@
   rationale: "She cannot perform under ideal conditions, which marks a skill deficit whatever her file says."
 - id: bcba-i6-q08
   level: apply
-  vignette: "A technician is supposed to probe maintenance targets on Fridays. She runs them well when asked, has the materials and is praised when she does them. Nothing in the session binder mentions the probes, and she says that they slip her mind."
+  vignette: "A technician omits most of her Friday maintenance probes. The materials are at hand, the session has time to spare, and her supervisor goes over the probe record with her weekly. On Fridays when she happens to see a coworker probing, she runs her own quickly and accurately."
   stem: "Which intervention best matches the cause?"
   options:
-    - {text: "A cue on Friday’s data sheet", correct: true}
-    - {text: "A bonus for each completed probe", whyWrong: "Reinforcement is already in place; nothing evokes the behavior at the right time."}
-    - {text: "A refresher on running the probes", whyWrong: "She runs them well when asked."}
-    - {text: "A shorter list of maintenance targets", whyWrong: "She has not found the task too effortful; she forgets it."}
-  rationale: "The skill, materials and consequences are present. The missing piece is a prompt."
+    - {text: "A job aid for the session binder", correct: true}
+    - {text: "Graphic feedback on completion", whyWrong: "Her probes are already monitored and reviewed weekly, and a graph would not be there when they are due."}
+    - {text: "Peer modeling with rehearsal", whyWrong: "Her probes are quick and accurate, so the coworker serves as a reminder and not as a teacher."}
+    - {text: "A lower-effort probe procedure", whyWrong: "She has spare time and finishes the present version quickly once something cues it."}
+  rationale: "The skill, materials and monitoring are present, and she probes whenever a chance cue occurs. That points to task clarification and prompting, so the match is a prompt placed where she works."
 - id: bcba-i6-q09
   level: analyze
   vignette: "A supervisor tried two interventions in turn to increase an employee’s cleaning of therapy rooms."

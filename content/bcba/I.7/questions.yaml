@@ -41,14 +41,14 @@
   rationale: "If experience were responsible, the longer baselines would have risen before the intervention reached them."
 - id: bcba-i7-q05
   level: analyze
-  vignette: "Six weeks ago, a busy supervisor wrote a plan to give an aide feedback twice a week. Her only data are the aide’s integrity scores and the client’s progress, and both are still low. She is inclined to conclude that feedback does not work for this aide."
+  vignette: "A supervisor’s plan for an aide calls for feedback twice a week. After six weeks, her only data are the aide’s integrity scores from scheduled visits and the client’s progress. Both are still low, and she is inclined to conclude that feedback does not work for this aide."
   stem: "What does she most need before drawing that conclusion?"
   options:
-    - {text: "A social validity measure", whyWrong: "The aide’s opinion of the feedback would not show how much of it was given."}
-    - {text: "A further outcome measure", whyWrong: "Two outcomes already agree that nothing changed, and a third would not say why."}
-    - {text: "A generalization probe", whyWrong: "There is no gain yet whose spread to other clients could be tested."}
-    - {text: "A supervision process measure", correct: true}
-  rationale: "Flat outcomes count against a plan only if it was delivered. A process measure, such as the number of feedback meetings held, shows her own supervisory integrity."
+    - {text: "The aide’s ratings of the feedback", whyWrong: "These would show whether the aide finds feedback acceptable, not whether the planned amount was given."}
+    - {text: "Scores from unannounced visits", whyWrong: "Reactivity inflates scores at scheduled visits, and these are low even with that help."}
+    - {text: "Probes with a different client", whyWrong: "There is no gain yet whose spread to other clients could be tested."}
+    - {text: "A tally of the feedback meetings", correct: true}
+  rationale: "She has two outcome measures and no process measure. Flat outcomes count against a plan only if it was delivered, so she checks her own supervisory integrity first."
 - id: bcba-i7-q06
   level: analyze
   vignette: "A BCBA reports that her team’s mean integrity is 86%, above the agency’s goal of 85% for each technician. The individual scores are shown."

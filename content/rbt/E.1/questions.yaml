@@ -67,14 +67,14 @@
   rationale: "Information that affects treatment goes to the supervisor, and the RBT should be honest that it will."
 - id: rbt-e1-q08
   level: apply
-  vignette: "On Monday, a teacher tells the RBT that she will propose dropping Kasimir’s break card at a school meeting on Wednesday morning. The RBT’s regular supervision is on Thursday."
-  stem: "When should the supervisor hear about this?"
+  vignette: "During Monday’s session, Kasimir’s teacher tells the RBT, “I no longer agree with his break card. I’ll ask the school team to drop it on Wednesday morning.” The RBT’s regular supervision is on Thursday."
+  stem: "How should this reach the supervisor?"
   options:
-    - {text: "On Monday, by message", correct: true}
-    - {text: "On Wednesday, once it is decided", whyWrong: "By then the supervisor has lost the chance to take part."}
-    - {text: "On Thursday, in supervision", whyWrong: "The regular meeting falls a day after the school’s decision."}
-    - {text: "When the data show an effect", whyWrong: "That waits for Kasimir to be set back before anyone acts."}
-  rationale: "A report is timely when it arrives early enough for the supervisor to act on it."
+    - {text: "Later on Monday, as a quotation with no assessment added", correct: true}
+    - {text: "Right away by phone, as a stakeholder’s withdrawal of consent", whyWrong: "Consent is the guardian’s to withdraw. The teacher is proposing a change, and nobody is in danger."}
+    - {text: "Later on Monday, as an alert that school buy-in is slipping", whyWrong: "The timing is right, but this swaps one teacher’s words and the meeting date for the RBT’s interpretation."}
+    - {text: "In Thursday’s supervision, as a review of the card’s data", whyWrong: "However good the data, they would be discussed a day after the school team has met."}
+  rationale: "A team member’s objection is relayed that day and in her own words. This one has a date attached, so it must arrive while the supervisor can still act before Wednesday."
 - id: rbt-e1-q09
   level: apply
   stem: "A mother asks for shoe tying to be added to her son’s goals. Which reply from the RBT is best?"

@@ -134,13 +134,13 @@
   rationale: "A signed electronic note stays as it was. An addendum shows what was corrected, when and by whom."
 - id: rbt-e4-q15
   level: recall
-  stem: "When is the best time to write a session note?"
+  stem: "An employer allows 24 hours for session notes. Within that limit, which way of writing them is best practice?"
   options:
-    - {text: "At the end of that same session", correct: true}
-    - {text: "At the start, to be edited if anything differs", whyWrong: "A note written in advance describes events that have not happened."}
-    - {text: "After the day’s last client, in one sitting", whyWrong: "By then, several sessions have blurred together."}
-    - {text: "Once its data have been graphed and reviewed", whyWrong: "The account does not depend on anyone’s review, and details fade."}
-  rationale: "Notes are most accurate when they are written while the events are fresh."
+    - {text: "At the visit’s close, from the ungraphed data sheet", correct: true}
+    - {text: "After the supervisor’s check, from the verified totals", whyWrong: "The note is the RBT’s own account and needs no prior check. Details fade while she waits for one."}
+    - {text: "At the day’s close, from the text of the last approved note", whyWrong: "By then her sessions have blurred together, and reusing earlier text produces a cloned note."}
+    - {text: "After the day’s graphing, from each program’s trend", whyWrong: "A trend spans many sessions, while a note reports the events of one and need not wait for a graph."}
+  rationale: "A deadline is only the latest acceptable time. A note is most accurate at the end of the session, when memory is fresh and the raw data sheet supplies the numbers."
 - id: rbt-e4-q16
   level: apply
   vignette: "Yevgenia’s plan lists five programs for each session. Today the RBT ran four. The toothbrushing program was not run, as no toothbrush could be found."

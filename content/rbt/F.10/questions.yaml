@@ -29,14 +29,14 @@
   rationale: "A difference in one’s own behavior that follows group lines is a signal to check for bias and correct it."
 - id: rbt-f10-q04
   level: apply
-  vignette: "A client’s mother speaks mainly Q’anjob’al. She is trying to tell the RBT something detailed about a recent doctor’s visit. It is not an emergency. Her 9-year-old daughter speaks both languages."
-  stem: "What is the best way to get the full message?"
+  vignette: "A client’s mother speaks mainly Q’anjob’al and wants to give the RBT the details of a routine doctor’s visit. Nothing is urgent. She waves over her 13-year-old daughter, who is fluent in both languages and often interprets for the family."
+  stem: "Which response is the most culturally responsive?"
   options:
-    - {text: "Request an interpreter through the agency", correct: true}
-    - {text: "Invite the daughter to translate for her", whyWrong: "A child may get medical details wrong and should not carry that burden."}
-    - {text: "Use a free app on the RBT’s own phone", whyWrong: "An unapproved app is neither private nor dependable for health information."}
-    - {text: "Ask simple yes-or-no questions slowly", whyWrong: "The mother could convey just what the RBT thinks to ask."}
-  rationale: "Important information calls for a qualified interpreter."
+    - {text: "Postpone the talk, and send for an outside interpreter", correct: true}
+    - {text: "Honor her choice of interpreter, and address the mother", whyWrong: "Addressing the mother is right, but even a fluent child should not be responsible for medical details."}
+    - {text: "Use a phone’s interpreting app, and confirm each point", whyWrong: "An app is not dependable for health information, and each confirmation would pass through the same app."}
+    - {text: "Use plain English with pictures, and let her set the pace", whyWrong: "However patient the RBT is, the mother could convey only what her English and the pictures allow."}
+  rationale: "Following a family’s customs does not extend to relying on a child to translate. The information is detailed and can wait, so the RBT asks her agency for a qualified interpreter."
 - id: rbt-f10-q05
   level: apply
   vignette: "Hamza’s plan lets the RBT choose among gummy candy, crackers and bubbles as reinforcers. His father mentions that the gummies contain pork gelatin, which the family does not eat."

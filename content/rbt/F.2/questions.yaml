@@ -48,13 +48,13 @@
   rationale: "Plan design is outside the role, whoever signs. She declines and lets her supervisor know about the request."
 - id: rbt-f2-q06
   level: apply
-  stem: "At a weekend workshop, an RBT earns a certificate in a teaching method that is not in her client’s plan. What does this allow her to do on Monday?"
+  stem: "An RBT earns a workshop certificate in video modeling, and her BCBA scores her role-play of it at 100%. She now teaches Dario handwashing with gestural prompts. Which step remains before she may use the videos with him?"
   options:
-    - {text: "Use it once the parents have given written consent", whyWrong: "Parents consent to a plan that the supervisor designs. They cannot authorize an RBT to add to it."}
-    - {text: "Use it once a senior RBT has checked her technique", whyWrong: "Doing it well would not put it in the plan, and another technician cannot approve it."}
-    - {text: "Run a brief probe with it, to bring her BCBA data", whyWrong: "Even a short tryout is a procedure that the supervisor has not chosen."}
-    - {text: "Talk about it at work, but run sessions just as before", correct: true}
-  rationale: "A workshop adds to what she knows. She may tell her supervisor about the method, but it reaches the client only if the supervisor puts it in the plan."
+    - {text: "Having it added to her scope of practice", whyWrong: "Scope of practice changes only with a different credential, and hers already covers running teaching procedures."}
+    - {text: "Shadowing a coworker who uses the method", whyWrong: "Watching someone else shows less than the role-play that she has already passed."}
+    - {text: "Logging her professional development", whyWrong: "A record of the workshop documents her learning and has no bearing on how Dario is taught."}
+    - {text: "Having the teaching protocol rewritten", correct: true}
+  rationale: "The role-play showed her competence, but Dario’s program still calls for gestural prompts. A method from a workshop reaches a client only when the supervisor writes it into his plan."
 - id: rbt-f2-q07
   level: recall
   stem: "Which term means the procedures and populations that one particular person has been trained to handle well?"

@@ -77,13 +77,13 @@
   rationale: "What matters is the role and not the place. Delivering planned services at an event is still the technician’s job."
 - id: rbt-f7-q09
   level: apply
-  stem: "A current client’s father sends a friend request to an RBT’s personal social media account. What should she do?"
+  stem: "A current client’s father, who has no business or favor in mind, sends a friend request to an RBT’s personal account so that they can chat about hiking. How should she handle it?"
   options:
-    - {text: "Accept it and disclose it to her supervisor", whyWrong: "Reporting an avoidable overlap does not make it acceptable."}
-    - {text: "Turn it down and tell him the reason", correct: true}
-    - {text: "Leave it unanswered to preserve rapport", whyWrong: "Silence sets no boundary and leaves him guessing."}
-    - {text: "Decline it and offer her personal number", whyWrong: "That swaps one private channel for another."}
-  rationale: "Personal online connections blur roles. A brief explanation keeps the refusal from feeling like a snub."
+    - {text: "Decline it, as a conflict of interest", whyWrong: "That needs something that she stands to gain, such as a sale or a referral fee, and he offers only conversation."}
+    - {text: "Decline it, as a multiple relationship", correct: true}
+    - {text: "Defer it, until limits are put in writing", whyWrong: "Written limits manage an overlap that cannot be avoided, and she can avoid this one by saying no."}
+    - {text: "Report it, as a confidentiality breach", whyWrong: "His request has disclosed nothing about the client to anyone."}
+  rationale: "An online friendship adds a personal role to her professional one, even with no money involved and no talk of therapy. The second role is avoidable, so she says no early and kindly."
 - id: rbt-f7-q10
   level: apply
   stem: "Which action is the clearest early sign that an RBT’s boundaries with a family are slipping?"
