@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import type { LocalApple } from './apple/localApple';
+import type { LocalAppleServer } from './apple/localAppleServer';
 import { EDITOR_EMAIL, TEST_LOGINS } from './logins/testLogins';
 import type { Mailbox, ReceivedMail } from './mailbox/mailbox';
 
@@ -48,12 +48,10 @@ ${choice('dev-apple', 'Sign in with Apple', 'Signs in apple@celerate.test', ['of
   }
 </script></html>`;
 
-export function addDevPage(app: FastifyInstance, mailbox: Mailbox, apple: LocalApple): void {
+export function addDevPage(app: FastifyInstance, mailbox: Mailbox, apple: LocalAppleServer): void {
   app.get('/dev', (_, reply) => {
     reply.raw.removeHeader('content-security-policy');
     return reply.type('text/html').send(page(mailbox.received));
   });
-  app.post<{ Params: { nonce: string } }>('/dev/apple-token/:nonce', ({ params }) =>
-    apple.identityToken(params.nonce),
-  );
+  app.post('/dev/apple-credential', () => apple.authorize());
 }

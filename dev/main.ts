@@ -1,7 +1,9 @@
+import { appleApiAt } from '../server/auth/appleApi';
 import { buildServer } from '../server/buildServer';
 import { readSettings } from '../server/settings';
 import { exitWith, prepare, realWorld, serve } from '../server/startup';
-import { createLocalApple, LOCAL_APPLE_CLIENT } from './apple/localApple';
+import { LOCAL_APPLE_CLIENT } from './apple/localApple';
+import { openLocalApple } from './apple/localAppleServer';
 import { localReceipts } from './billing/localReceipts';
 import { createDatabaseIfAbsent, DATABASE_URL } from './databases';
 import { addDevPage } from './devPage';
@@ -12,12 +14,13 @@ import { openMailbox } from './mailbox/mailbox';
 async function main(): Promise<void> {
   const { PORT, PUBLIC_URL, EDITOR_EMAILS } = process.env;
   const mailbox = await openMailbox();
-  const apple = await createLocalApple(Date.now);
+  const apple = await openLocalApple(Date.now);
   const settings = readSettings({
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Celerate <hello@celerate.test>',
     APPLE_CLIENT_IDS: LOCAL_APPLE_CLIENT,
     ...process.env,
+    ...apple.settings,
     DATABASE_URL,
     PUBLIC_URL: PUBLIC_URL || `http://localhost:${PORT || 3000}`,
     EDITOR_EMAILS: [EDITOR_EMAIL, EDITOR_EMAILS].join(),
@@ -28,10 +31,12 @@ async function main(): Promise<void> {
     ...realWorld(settings),
     receipts: localReceipts,
     appleKeys: apple.keys,
+    appleApi: appleApiAt(apple.url, settings),
   });
   await seedTestLogins(services);
 
   const app = buildServer(services, { level: 'warn' });
+  app.addHook('onClose', apple.close);
   addDevPage(app, mailbox, apple);
   await serveLivePages(app);
   await serve(app, services);

@@ -1,6 +1,7 @@
 import { lt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { MINUTE } from '../core/time/dates';
+import { revokeQueuedGrants } from './auth/appleGrants';
 import { LINK_MEMORY } from './auth/links';
 import { regradePending } from './content/regrade';
 import { signInLinks, spentNonces, tokens } from './database/schema';
@@ -8,7 +9,7 @@ import type { Services } from './services';
 
 const INTERVAL = 15 * MINUTE;
 
-/** Sweeps what has expired, and finishes any regrade that was cut short. Any instance may run it. */
+/** Sweeps what has expired, and finishes pending regrades and revocations. Any instance may run it. */
 export async function tidy(services: Services): Promise<void> {
   const { database } = services;
   const now = services.now();
@@ -16,6 +17,7 @@ export async function tidy(services: Services): Promise<void> {
   await database.delete(spentNonces).where(lt(spentNonces.expiresAt, new Date(now)));
   await database.delete(signInLinks).where(lt(signInLinks.createdAt, new Date(now - LINK_MEMORY)));
   await regradePending(services);
+  await revokeQueuedGrants(services);
 }
 
 export function keepHouse(app: FastifyInstance, services: Services): void {

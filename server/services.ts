@@ -1,4 +1,5 @@
 import type { JWTVerifyGetKey } from 'jose';
+import type { AppleApi } from './auth/appleApi';
 import type { Mailer } from './auth/mailer';
 import type { ReceiptVerifier } from './billing/receipts';
 import type { CoachModel } from './coach/model';
@@ -13,6 +14,7 @@ export interface World {
   mailer: Mailer;
   now(): number;
   appleKeys: JWTVerifyGetKey;
+  appleApi?: AppleApi;
   receipts?: ReceiptVerifier;
   coachModel?: CoachModel;
 }

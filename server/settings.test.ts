@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { readSettings } from './settings';
 
@@ -51,5 +52,32 @@ test('a coach model needs both its address and its name', () => {
   );
   expect(() => readSettings({ ...REQUIRED, COACH_MODEL_KEY: 'key' })).toThrow(
     /COACH_MODEL_URL: Required/,
+  );
+});
+
+const keyOn = (namedCurve: string) =>
+  String(
+    generateKeyPairSync('ec', { namedCurve }).privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  );
+const APPLE = {
+  APPLE_TEAM_ID: 'ABCDE12345',
+  APPLE_KEY_ID: 'FGHIJ67890',
+  APPLE_PRIVATE_KEY: keyOn('P-256'),
+};
+const withApple = (changes: Record<string, string>) =>
+  readSettings({ ...REQUIRED, ...APPLE, ...changes });
+
+test.each(Object.keys(APPLE))('Apple’s other two settings need a valid %s', name => {
+  expect(() => withApple({ [name]: '' })).toThrow(`${name}: Set all of`);
+  expect(() => withApple({ [name]: 'AuthKey.p8' })).toThrow(`${name}: Give the`);
+});
+
+test('Apple’s key may be on one line, and must suit ES256', () => {
+  const oneLine = withApple({ APPLE_PRIVATE_KEY: APPLE.APPLE_PRIVATE_KEY.replaceAll('\n', '\\n') });
+  expect(oneLine.APPLE_PRIVATE_KEY?.export({ type: 'pkcs8', format: 'pem' })).toBe(
+    APPLE.APPLE_PRIVATE_KEY,
+  );
+  expect(() => withApple({ APPLE_PRIVATE_KEY: keyOn('P-384') })).toThrow(
+    /attention:\n {2}APPLE_PRIVATE_KEY: Give the whole text of the .p8 file from Apple$/,
   );
 });

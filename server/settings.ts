@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { attempt } from 'es-toolkit';
 import * as z from 'zod';
 import { emailSchema } from '../core/wire/auth';
 
@@ -17,6 +19,19 @@ const trustProxy = z.union(
   'Give true, false or a list of proxy addresses',
 );
 
+const appleId = z
+  .string()
+  .trim()
+  .regex(/^[A-Z0-9]{10}$/, 'Give the 10 capitals and digits that Apple shows');
+
+/** Many hosts keep a setting on one line, so `\n` may stand for a line break. */
+const applePrivateKey = z.string().transform((pem, context) => {
+  const [, key] = attempt(() => createPrivateKey(pem.trim().replaceAll('\\n', '\n')));
+  if (key?.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
+  context.addIssue('Give the whole text of the .p8 file from Apple');
+  return z.NEVER;
+});
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string('Required')
@@ -33,6 +48,9 @@ const settingsSchema = z.object({
     .includes('@', 'Give a sender such as Celerate <hello@celerate.example>'),
   EDITOR_EMAILS: list(emailSchema),
   APPLE_CLIENT_IDS: list(z.string()),
+  APPLE_TEAM_ID: appleId.optional(),
+  APPLE_KEY_ID: appleId.optional(),
+  APPLE_PRIVATE_KEY: applePrivateKey.optional(),
   TERMS_URL: address(/^https?$/, 'https://example.com/terms').optional(),
   PRIVACY_URL: address(/^https?$/, 'https://example.com/privacy').optional(),
   COACH_MODEL_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
@@ -41,13 +59,18 @@ const settingsSchema = z.object({
   TRUST_PROXY: trustProxy.default(false),
 });
 
-/** Half a model's settings would leave the coach without its model, and say nothing. */
+const APPLE_KEY_SETTINGS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+
+/** Half of a group of settings would leave its feature off, and say nothing. */
 const checkedSettings = settingsSchema.superRefine((settings, context) => {
-  if (!(settings.COACH_MODEL_URL ?? settings.COACH_MODEL_NAME ?? settings.COACH_MODEL_KEY)) return;
-  for (const name of ['COACH_MODEL_URL', 'COACH_MODEL_NAME'] as const) {
-    if (!settings[name])
-      context.addIssue({ code: 'custom', path: [name], message: 'Required to use a coach model' });
+  function demand(names: readonly (keyof Settings)[], message: string): void {
+    for (const name of names)
+      if (!settings[name]) context.addIssue({ code: 'custom', path: [name], message });
   }
+  if (settings.COACH_MODEL_URL ?? settings.COACH_MODEL_NAME ?? settings.COACH_MODEL_KEY)
+    demand(['COACH_MODEL_URL', 'COACH_MODEL_NAME'], 'Required to use a coach model');
+  if (APPLE_KEY_SETTINGS.some(name => settings[name]))
+    demand(APPLE_KEY_SETTINGS, `Set all of ${APPLE_KEY_SETTINGS.join(', ')}, or none`);
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,5 +1,6 @@
 /// <reference types="apple-signin-api" />
 import { isPlainObject } from 'es-toolkit';
+import { APPLE_RETURN_PATH } from '../core/wire/paths';
 import type { Backend } from '../src/services/backend/Backend';
 import type { AppleSignIn } from '../src/services/environment';
 
@@ -31,7 +32,7 @@ export function appleWebSignIn(backend: Pick<Backend, 'signInOptions'>): AppleSi
       config = {
         clientId,
         scope: 'email',
-        redirectURI: `${location.origin}/welcome`,
+        redirectURI: location.origin + APPLE_RETURN_PATH,
         usePopup: true,
       };
       return true;
@@ -42,7 +43,11 @@ export function appleWebSignIn(backend: Pick<Backend, 'signInOptions'>): AppleSi
       AppleID.auth.init({ ...config, nonce: await sha256(nonce) });
       try {
         const { authorization } = await AppleID.auth.signIn();
-        return { identityToken: authorization.id_token, nonce };
+        return {
+          identityToken: authorization.id_token,
+          nonce,
+          authorizationCode: authorization.code,
+        };
       } catch (failure) {
         if (isPlainObject(failure) && CANCELLATIONS.includes(failure.error)) return null;
         throw failure;

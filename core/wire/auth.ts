@@ -37,6 +37,7 @@ export const codeRequestSchema = z.object({ email: emailSchema, code: codeSchema
 export const appleRequestSchema = z.object({
   identityToken: z.string().min(1).max(8000),
   nonce: token,
+  authorizationCode: z.string().min(1).max(2000).optional(),
   ...delivery,
 });
 export const refreshRequestSchema = z.object({ refreshToken: token.optional(), ...delivery });

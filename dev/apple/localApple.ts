@@ -5,8 +5,6 @@ import { hashOf } from '../../server/auth/secrets';
 
 export const LOCAL_APPLE_CLIENT = 'app.celerate';
 
-export type LocalApple = Awaited<ReturnType<typeof createLocalApple>>;
-
 /** Signs identity tokens as Apple does, with a key of its own. */
 export async function createLocalApple(now: () => number) {
   const { publicKey, privateKey } = await generateKeyPair('RS256');

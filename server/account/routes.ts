@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { exportData } from '../../core/account/exportData';
+import { grantsOf, revokeGrants } from '../auth/appleGrants';
 import { clearRefreshCookie } from '../auth/refreshCookie';
 import { allMessages } from '../coach/conversation';
 import { postgresCoachStore } from '../coach/postgresStore';
@@ -26,13 +27,21 @@ export const accountRoutes: Routes = (app, services) => {
 
   app.delete(
     '/account',
-    { schema: { summary: 'Erase the account and all its records; 204' } },
-    async ({ account }, reply) => {
+    {
+      schema: {
+        summary: 'Erase the account and all its records, and revoke its Apple grants; 204',
+      },
+    },
+    async ({ account, log }, reply) => {
+      const grants = await grantsOf(database, account.userId);
       await transact(database, 'plain', async transaction => {
         if (account.email)
           await transaction.delete(signInLinks).where(eq(signInLinks.email, account.email));
         await transaction.delete(learners).where(eq(learners.id, account.userId));
       });
+      await revokeGrants(services, grants).catch(err =>
+        log.error({ err }, 'An Apple grant was not revoked, and stays queued'),
+      );
       return clearRefreshCookie(reply).status(204).send();
     },
   );

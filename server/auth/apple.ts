@@ -10,7 +10,7 @@ import { hashOf } from './secrets';
 import type { Identity } from './tokens';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
-const BUNDLE_ID = 'app.celerate';
+export const BUNDLE_ID = 'app.celerate';
 
 export const applePublicKeys = () => createRemoteJWKSet(new URL('/auth/keys', APPLE_ISSUER));
 
@@ -20,6 +20,7 @@ export const appleWebClientId = ({ settings }: World) =>
 
 const claimsSchema = z.object({
   sub: z.string().min(1),
+  aud: z.string(),
   exp: z.number(),
   nonce: z.string(),
   email: emailSchema.optional(),
@@ -53,11 +54,17 @@ async function verifiedClaims({ settings, appleKeys, now }: World, identityToken
   }
 }
 
+export interface ConfirmedSignIn {
+  learner: Identity;
+  subject: string;
+  clientId: string;
+}
+
 export async function signInWithApple(
   world: World,
   identityToken: string,
   nonce: string,
-): Promise<Identity> {
+): Promise<ConfirmedSignIn> {
   if (world.settings.APPLE_CLIENT_IDS.length === 0) {
     throw new Refusal(
       403,
@@ -75,10 +82,11 @@ export async function signInWithApple(
   if (firstUse.length === 0) throw notConfirmed();
 
   const appleSubject = claims.sub;
-  return findOrCreateLearner(
+  const learner = await findOrCreateLearner(
     world,
     claims.email && claims.email_verified
       ? { appleSubject, email: claims.email }
       : { appleSubject },
   );
+  return { learner, subject: appleSubject, clientId: claims.aud };
 }

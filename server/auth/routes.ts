@@ -5,6 +5,7 @@ import { bearerTokenOf, PUBLIC } from '../http/access';
 import { describeError } from '../http/logging';
 import type { Routes } from '../http/routes';
 import { appleWebClientId, signInWithApple } from './apple';
+import { keepGrant } from './appleGrants';
 import { findOrCreateLearner } from './identities';
 import { issueLink, spendCode, spendLink, withdrawLink } from './links';
 import { clearRefreshCookie, refreshCookieOf, setRefreshCookie } from './refreshCookie';
@@ -105,11 +106,19 @@ export const authRoutes: Routes = (app, services) => {
     '/auth/apple',
     {
       ...PUBLIC,
-      schema: { summary: 'Sign in with Apple', body: wire.appleRequestSchema, response },
+      schema: {
+        summary: 'Sign in with Apple; the code lets deletion revoke the grant',
+        body: wire.appleRequestSchema,
+        response,
+      },
     },
-    async ({ body }, reply) => {
-      const learner = await signInWithApple(services, body.identityToken, body.nonce);
-      return deliver(await openSession(services, learner), body.cookie, reply);
+    async ({ body, log }, reply) => {
+      const signIn = await signInWithApple(services, body.identityToken, body.nonce);
+      const session = await openSession(services, signIn.learner);
+      await keepGrant(services, signIn, body.authorizationCode).catch(err =>
+        log.error({ err }, 'The Apple grant was not kept'),
+      );
+      return deliver(session, body.cookie, reply);
     },
   );
 

@@ -144,6 +144,18 @@ export const spentNonces = pgTable('spent_nonces', {
   expiresAt: time().notNull(),
 });
 
+/** Apple's refresh tokens, one for each sign-in, kept only to be revoked. */
+export const appleGrants = pgTable(
+  'apple_grants',
+  {
+    refreshToken: text().primaryKey(),
+    clientId: text().notNull(),
+    /** Null once the account is deleted: the grant then waits to be revoked. */
+    learnerId: uuid().references(() => learners.id, { onDelete: 'set null' }),
+  },
+  table => [index('apple_grants_by_learner').on(table.learnerId)],
+);
+
 /** A store purchase unlocks one account. */
 export const purchases = pgTable('purchases', { id: text().primaryKey(), learnerId: learnerId() });
 

@@ -10,12 +10,12 @@ export const nativeAppleSignIn: AppleSignIn = {
   async signIn() {
     try {
       // The library draws a random nonce, gives Apple its SHA-256 and returns the raw value.
-      const { identityToken, nonce } = await appleAuth.performRequest({
+      const { identityToken, nonce, authorizationCode } = await appleAuth.performRequest({
         requestedOperation: appleAuth.Operation.LOGIN,
         requestedScopes: [appleAuth.Scope.EMAIL],
       });
       if (!identityToken) throw new Error('Apple returned no identity token.');
-      return { identityToken, nonce };
+      return { identityToken, nonce, authorizationCode: authorizationCode ?? undefined };
     } catch (error) {
       if (wasCanceled(error)) return null;
       throw error;

@@ -7,6 +7,8 @@ export interface AppleCredential {
   identityToken: string;
   /** The raw value; the token carries its SHA-256 in hex. */
   nonce: string;
+  /** The server trades it for the token that it revokes when the account is deleted. */
+  authorizationCode?: string;
 }
 
 export interface AppleSignIn {

@@ -175,9 +175,10 @@ test('Apple’s web flow can be canceled, can fail, and signs in', async ({ page
     await page.exposeFunction('appleReply', async config => {
       const error = errors[configs.push(config) - 1];
       const claims = { aud: config.clientId, nonce: config.nonce };
+      const granted = await server.apple.authorize(claims, config.redirectURI);
       return error
         ? { error }
-        : { authorization: { id_token: await server.apple.identityToken('', claims) } };
+        : { authorization: { id_token: granted.identityToken, code: granted.authorizationCode } };
     });
     await page.goto(server.url);
     const apple = button(page, 'Sign in with Apple');
@@ -192,6 +193,7 @@ test('Apple’s web flow can be canceled, can fail, and signs in', async ({ page
     await apple.click();
     await expect(page).toHaveURL(`${server.url}/start`);
     expect(new Set(configs.map(({ nonce }) => nonce)).size).toBe(3);
+    expect([...server.apple.grants.values()]).toEqual([clientId]);
   } finally {
     await page.close();
     await server.close();

@@ -45,13 +45,9 @@ async function busyLearner() {
   const learner = await server.learner({ days: 8, examInDays: 30 });
   const { userId, email } = learner;
   const now = server.clock.now();
-  const nonce = randomUUID();
   const replies = [
     await server.call('POST /auth/magic-link', { email }),
-    await server.call('POST /auth/apple', {
-      nonce,
-      identityToken: await server.apple.identityToken(nonce, { sub: userId, email }),
-    }),
+    await server.call('POST /auth/apple', await server.apple.authorize({ sub: userId, email })),
     await (
       await server.account(EDITOR_EMAIL)
     ).call(`POST /admin/api/learners/${userId}/plan-changes`, {

@@ -27,6 +27,10 @@ export async function startServerProcess(
     PUBLIC_URL: url,
     SMTP_URL: 'smtp://127.0.0.1:1',
     MAIL_FROM: 'hello@celerate.test',
+    // A key in the shell must not let a test reach Apple.
+    APPLE_TEAM_ID: '',
+    APPLE_KEY_ID: '',
+    APPLE_PRIVATE_KEY: '',
     ...settings,
   };
   const child = spawn(process.execPath, nodeArguments, {

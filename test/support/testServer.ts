@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createLocalApple, LOCAL_APPLE_CLIENT } from '../../dev/apple/localApple';
+import { LOCAL_APPLE_CLIENT } from '../../dev/apple/localApple';
+import { openLocalApple } from '../../dev/apple/localAppleServer';
 import { localReceipts } from '../../dev/billing/localReceipts';
 import { onServer, siblingUrl } from '../../dev/databases';
 import { addDevPage } from '../../dev/devPage';
 import { seedLearner, type LearnerSeed } from '../../dev/logins/seedLearner';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
 import { openMailbox } from '../../dev/mailbox/mailbox';
+import { appleApiAt } from '../../server/auth/appleApi';
 import { findOrCreateLearner } from '../../server/auth/identities';
 import { openSession } from '../../server/auth/tokens';
 import { buildServer } from '../../server/buildServer';
@@ -48,7 +50,7 @@ export async function startTestServer({ settings: given = {}, world, pages }: Op
   const database = given.DATABASE_URL ? undefined : await createTestDatabase();
   const clock = testClock();
   const mailbox = await openMailbox();
-  const apple = await createLocalApple(clock.now);
+  const apple = await openLocalApple(clock.now);
   const settings = readSettings({
     DATABASE_URL: database?.url,
     PUBLIC_URL: 'http://127.0.0.1',
@@ -56,6 +58,7 @@ export async function startTestServer({ settings: given = {}, world, pages }: Op
     MAIL_FROM: 'hello@celerate.test',
     EDITOR_EMAILS: EDITOR_EMAIL,
     APPLE_CLIENT_IDS: LOCAL_APPLE_CLIENT,
+    ...apple.settings,
     ...given,
   });
   const services = await prepare({
@@ -63,6 +66,7 @@ export async function startTestServer({ settings: given = {}, world, pages }: Op
     now: clock.now,
     receipts: localReceipts,
     appleKeys: apple.keys,
+    appleApi: appleApiAt(apple.url, settings),
     ...world,
   });
 
@@ -125,7 +129,7 @@ export async function startTestServer({ settings: given = {}, world, pages }: Op
       const closing = app.close();
       app.server.closeAllConnections();
       await closing;
-      await Promise.all([services.database.$client.end(), mailbox.close()]);
+      await Promise.all([services.database.$client.end(), mailbox.close(), apple.close()]);
       await database?.drop();
     },
   };

@@ -10,7 +10,7 @@ import type { SyncRequest } from '../../../core/wire/syncRequest';
 export type SignInProof =
   | { by: 'link'; token: string }
   | { by: 'code'; email: string; code: string }
-  | { by: 'apple'; identityToken: string; nonce: string };
+  | { by: 'apple'; identityToken: string; nonce: string; authorizationCode?: string };
 
 /** Every call fails with a Refusal: the server's own, or status 0 and the code `unreachable`. */
 export interface Backend {
