@@ -39,6 +39,8 @@ const coachMessageSchema = z.object({
   lessonRefs: z.array(z.string()),
   /** The question that the learner asked about, or that the coach asks. */
   questionId: z.string().optional(),
+  /** The question whose key this exchange may give away. */
+  explainedId: z.string().optional(),
   /** The lesson or domain of a quiz. */
   topicId: z.string().optional(),
   createdAt: timeSchema,

@@ -7,7 +7,7 @@ import { isoTime } from '../../core/time/dates';
 import type { CoachMessage, CoachReply, CoachRequest } from '../../core/wire/coach';
 import { charge, demandPro, demandQuota } from './charge';
 import type { CoachStore } from './CoachStore';
-import { earlierReply, recentTurns } from './conversation';
+import { earlierReply, followedUpId, recentTurns } from './conversation';
 import { REAL_PERSON, type Draft } from './drafts';
 import { draftExplanation } from './explain';
 import { coachUnavailable, type CoachModel } from './model';
@@ -43,7 +43,7 @@ async function draftReply(
 ): Promise<Draft> {
   if (request.text && isAboutRealPerson(request.text, snapshot.catalog)) return REAL_PERSON;
   if (request.mode === 'plan') demandPro(snapshot);
-  const recent = await recentTurns(store.conversation, snapshot.catalog);
+  const recent = await recentTurns(store.conversation, snapshot);
   const draft = await MODES[request.mode].draft({
     request,
     day: studyDayOf(snapshot),
@@ -56,12 +56,14 @@ async function draftReply(
   if (draft.outcome === 'answer') demandQuota(snapshot);
   if (!model || !draft.passages) return draft;
   const prompt = { passages: draft.passages, recent, text: wordsOf(request) };
-  return { ...draft, text: await model.reply(prompt).catch(coachUnavailable) };
+  const explainedId = draft.explainedId ?? followedUpId(recent, draft.lessonRefs);
+  return { ...draft, explainedId, text: await model.reply(prompt).catch(coachUnavailable) };
 }
 
 function exchangeOf(request: CoachRequest, draft: Draft, journal: Journal): CoachReply {
   const { passages, plan, ...said } = draft;
-  const shared = { mode: request.mode, outcome: draft.outcome, createdAt: isoTime(journal.now) };
+  const { outcome, explainedId } = draft;
+  const shared = { mode: request.mode, outcome, explainedId, createdAt: isoTime(journal.now) };
   const asked: CoachMessage = {
     id: journal.newId(),
     role: 'user',

@@ -1,5 +1,6 @@
-import { compact } from 'es-toolkit';
-import type { Catalog } from '../../core/content/catalog';
+import { compact, isEqual } from 'es-toolkit';
+import type { Context } from '../../core/ledger/judge';
+import { heldBackIds } from '../../core/mocks/mock';
 import { COACH_LIMITS, type CoachPage, type CoachReply } from '../../core/wire/coach';
 import type { Conversation, StoredMessage } from './CoachStore';
 import type { Turn } from './retrieval';
@@ -21,15 +22,26 @@ export async function pageBefore(conversation: Conversation, before?: number): P
   };
 }
 
-/** Leaves out the exchanges that hold only a placeholder, and spells out the bank's questions. */
-export async function recentTurns(conversation: Conversation, catalog: Catalog): Promise<Turn[]> {
-  return messagesOf(await conversation.read({ last: RECENT_MESSAGES }))
-    .filter(({ outcome }) => outcome === 'answer')
-    .map(({ role, text, lessonRefs, questionId = '' }) => ({
-      role,
-      text: compact([text, catalog.question(questionId)?.stem]).join('\n'),
-      lessonRefs,
-    }));
+/** Leaves out placeholders and talk about an open mock's questions, and spells out the bank's others. */
+export async function recentTurns(
+  conversation: Conversation,
+  { books, catalog }: Context,
+): Promise<Turn[]> {
+  const heldBack = heldBackIds(books);
+  return messagesOf(await conversation.read({ last: RECENT_MESSAGES })).flatMap(
+    ({ outcome, role, text, lessonRefs, questionId = '', explainedId }) => {
+      const aboutId = questionId || explainedId;
+      if (outcome !== 'answer' || (aboutId && heldBack.has(aboutId))) return [];
+      const spelledOut = compact([text, catalog.question(questionId)?.stem]).join('\n');
+      return { role, text: spelledOut, lessonRefs, questionId: aboutId };
+    },
+  );
+}
+
+/** A model that is asked "Why?" after a question may give its key again. */
+export function followedUpId(recent: Turn[], lessonRefs: string[]): string | undefined {
+  const last = recent.at(-1);
+  return last && isEqual(last.lessonRefs, lessonRefs) ? last.questionId : undefined;
 }
 
 export async function earlierReply(

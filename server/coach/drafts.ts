@@ -8,7 +8,7 @@ import type { Passage, Turn } from './retrieval';
 /** A reply that is not yet charged or stored. Only an `answer` costs a message. */
 export interface Draft extends Pick<
   CoachMessage,
-  'outcome' | 'text' | 'lessonRefs' | 'questionId' | 'topicId'
+  'outcome' | 'text' | 'lessonRefs' | 'questionId' | 'explainedId' | 'topicId'
 > {
   /** What a model may word the reply from. */
   passages?: Passage[];
@@ -33,6 +33,10 @@ export const REAL_PERSON: Draft = {
 };
 
 export const declined = (text: string): Draft => ({ outcome: 'not_covered', text, lessonRefs: [] });
+
+export const HELD_BACK = declined(
+  'This question is in a mock you have open. I can explain it once you finish the mock.',
+);
 
 export const notCovered = ({ track }: StudyDay) =>
   declined(

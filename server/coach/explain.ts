@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
 import type { Catalog } from '../../core/content/catalog';
+import { termKey } from '../../core/content/terms';
+import { heldBackIds } from '../../core/mocks/mock';
 import { Refusal } from '../../core/refusal';
-import { notCovered, type Draft, type Occasion } from './drafts';
+import { HELD_BACK, notCovered, type Draft, type Occasion } from './drafts';
 import { findGrounding, type Grounding } from './retrieval';
 import { passagesOf } from './retrieval/courseText';
 
@@ -38,12 +40,22 @@ function groundQuestion(catalog: Catalog, questionId: string, chosenId?: string)
   };
 }
 
-export function draftExplanation({ request, day, recent, course }: Occasion): Draft {
+/** By its id, or pasted. A stem that follows a story can be too common to tell a question by. */
+function asksAboutOpenMock({ request: { text = '', questionId }, day }: Occasion): boolean {
+  const words = termKey(text);
+  return compact([...heldBackIds(day.ledger)].map(day.catalog.question)).some(
+    ({ id, vignette, stem }) => id === questionId || words.includes(termKey(vignette || stem)),
+  );
+}
+
+export function draftExplanation(occasion: Occasion): Draft {
+  if (asksAboutOpenMock(occasion)) return HELD_BACK;
+  const { request, day, recent, course } = occasion;
   const { text = '', questionId, chosenId } = request;
   const grounding = questionId
     ? groundQuestion(day.catalog, questionId, chosenId)
     : findGrounding(course, day.track, text, recent);
   if (!grounding) return notCovered(day);
   const { answer, lessonRefs, passages } = grounding;
-  return { outcome: 'answer', text: answer, lessonRefs, passages };
+  return { outcome: 'answer', text: answer, lessonRefs, passages, explainedId: questionId };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countBy, range } from 'es-toolkit';
+import { countBy, partition, range } from 'es-toolkit';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { buildPlan } from '../../core/coach/buildPlan';
 import { emptyLedger, withRecords } from '../../core/ledger/ledger';
@@ -8,7 +8,7 @@ import { DAY, isoTime } from '../../core/time/dates';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
 import { readLog } from '../../server/learners/readLog';
 import { readRecentGrades } from '../../server/learners/readSeen';
-import { REAL_CLIENT, spendCoachMessages } from '../support/coach';
+import { REAL_CLIENT, spendCoachMessages, startMockWith } from '../support/coach';
 import { catalog } from '../support/course';
 import { attemptAt, wrongOptionOf } from '../support/entries';
 import { startTestServer } from '../support/testServer';
@@ -130,6 +130,30 @@ test('a miss is explained from the question’s own notes and lesson', async () 
   expect(body.text).toContain(whyWrong);
   expect(body.text).toContain(question.rationale);
   expect(body.lessonRefs).toEqual([catalog.lessonOfTask(question.taskId).id]);
+});
+
+test('a question of an open mock, named or pasted, is declined for free until the mock is scored', async () => {
+  const learner = await server.learner();
+  const { questions } = catalog.forTrack('RBT');
+  const [[story], [question]] = partition(questions, ({ vignette }) => !!vignette);
+  const mock = await startMockWith(server, learner, [story.id, question.id]);
+  const askById = () => ask(learner, '', 'explain', { questionId: question.id });
+  for (const { body } of [
+    await askById(),
+    await ask(learner, `Help! ${question.stem.toLowerCase()}`),
+    await ask(learner, `${story.vignette}\n${story.stem}`),
+  ]) {
+    expect(body).toMatchObject({
+      outcome: 'not_covered',
+      text: expect.stringContaining('in a mock you have open'),
+      lessonRefs: [],
+    });
+  }
+  expect(await used(learner)).toBe(0);
+  expect((await ask(learner)).body.outcome).toBe('answer');
+
+  await learner.call(`POST /mocks/${mock.id}/submit`, { answers: {} });
+  expect((await askById()).body.text).toContain(question.rationale);
 });
 
 test('bad input gets a 400 and costs nothing', async () => {

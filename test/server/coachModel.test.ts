@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { chatCompletionsModel } from '../../server/coach/chatCompletions';
-import { REAL_CLIENT } from '../support/coach';
+import { REAL_CLIENT, startMockWith } from '../support/coach';
 import { catalog } from '../support/course';
 import { startTestServer } from '../support/testServer';
 
@@ -59,6 +59,22 @@ test('the model gets the lesson text and the conversation, but nothing that was 
     { role: 'assistant', content: 'Small steps.' },
     { role: 'user', content: 'What is chaining?' },
   ]);
+});
+
+test('the model gets no earlier talk about a question that a mock has since taken', async () => {
+  const learner = await server.learner();
+  const [{ id: questionId }] = catalog.forTrack('RBT').questions;
+  respond = saying('The key is the second option.');
+  await learner.call('POST /coach', { questionId });
+  await ask(learner, 'Why?');
+  respond = saying('Small steps.');
+  await ask(learner);
+  await startMockWith(server, learner, [questionId]);
+  await ask(learner, 'What is chaining?');
+
+  expect(received).toHaveLength(4);
+  const [, ...turns] = received[3].body.messages.map(({ content }) => content);
+  expect(turns).toEqual(['What is shaping?', 'Small steps.', 'What is chaining?']);
 });
 
 test('the learner can sync while the model writes', async () => {

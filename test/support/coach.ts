@@ -1,3 +1,4 @@
+import { startMock } from '../../core/mocks/sitting';
 import { charge } from '../../server/coach/charge';
 import { withJournal } from '../../server/learners/withJournal';
 import type { TestLearner, TestServer } from './testServer';
@@ -9,3 +10,9 @@ export const spendCoachMessages = (server: TestServer, { userId }: TestLearner, 
   withJournal(server.services, userId, {}, journal => {
     for (let spent = 0; spent < count; spent++) charge(journal, {});
   });
+
+/** A mock takes these questions, as the only ones never seen. */
+export const startMockWith = (server: TestServer, { userId }: TestLearner, ids: string[]) =>
+  withJournal(server.services, userId, { mocks: 'open' }, journal =>
+    startMock(journal, 'quick', id => (ids.includes(id) ? undefined : journal.now)),
+  );

@@ -6,6 +6,8 @@ export interface Turn {
   role: 'user' | 'assistant';
   text: string;
   lessonRefs: string[];
+  /** The question from the bank that it is about. */
+  questionId?: string;
 }
 
 /** What the conversation was last about. */
