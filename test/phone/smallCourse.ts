@@ -21,7 +21,7 @@ export const course = {
     text: 'Count behavior',
     covers: [],
   })),
-  questions: perTrack(12, (prefix, number, track) => ({
+  questions: perTrack(25, (prefix, number, track) => ({
     id: `${prefix}-a1-q${number}`,
     taskId: `${prefix}-a1`,
     kind: 'standard',

@@ -77,7 +77,7 @@ export default function CoachScreen({ route, navigation }: ScreenProps<'Coach'>)
       <Page key={daily.date} tabs header={header}>
         <DailyQuestion waiting={daily} onAsk={explainInChat} />
         <Button
-          variant={daily.chosenId ? 'main' : 'quiet'}
+          variant={daily.question && !daily.chosenId ? 'quiet' : 'main'}
           label={t('coach.daily.back')}
           onPress={showChat}
         />

@@ -3,11 +3,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ITEM_FILTERS, mockItems, type ItemFilter } from '../../../core/mocks/items';
-import type { Mock } from '../../../core/mocks/mock';
+import { heldBackIds, type Mock } from '../../../core/mocks/mock';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Page } from '../../components/Page';
 import { usePageColumn } from '../../components/Page/usePageColumn';
+import { useLedger } from '../../hooks/useLedger';
 import { ItemFilters } from './ItemFilters';
 import { MockGate } from './MockGate';
 import { ReviewItem } from './ReviewItem';
@@ -20,6 +21,7 @@ function Review({ mock }: { mock: Mock }) {
   const { t } = useTranslation();
   const column = usePageColumn();
   const items = useMemo(() => mockItems(mock), [mock]);
+  const heldBack = heldBackIds(useLedger());
   const [filter, setFilter] = useState<ItemFilter>('all');
   // Kept here, since the list unmounts the rows that are far out of sight.
   const [expanded, setExpanded] = useState<number[]>([]);
@@ -46,6 +48,7 @@ function Review({ mock }: { mock: Mock }) {
           <ReviewItem
             mockId={mock.id}
             item={item}
+            heldBack={heldBack.has(item.questionId)}
             expanded={expanded.includes(item.number)}
             onToggle={toggle}
           />

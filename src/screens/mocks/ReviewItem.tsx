@@ -16,6 +16,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ExplanationLinks } from '../../components/ExplanationLinks';
 import { FigureView } from '../../components/FigureView';
+import { HeldBackNote } from '../../components/HeldBackNote';
 import { QuestionView } from '../../components/QuestionView';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -33,6 +34,8 @@ const OUTCOMES = {
 interface ReviewItemProps {
   mockId: string;
   item: MockItem;
+  /** Its wording is hidden too, so that the verdict tells nothing about the open mock. */
+  heldBack: boolean;
   expanded: boolean;
   onToggle: (number: number) => void;
 }
@@ -40,6 +43,7 @@ interface ReviewItemProps {
 export const ReviewItem = memo(function ReviewItem({
   mockId,
   item,
+  heldBack,
   expanded,
   onToggle,
 }: ReviewItemProps) {
@@ -60,7 +64,9 @@ export const ReviewItem = memo(function ReviewItem({
         {flagged && <Badge tone="warning" icon={Flag} label={t('mocks.runner.flagged')} />}
         <Badge {...OUTCOMES[outcome]} label={t(`question.verdict.${outcome}`)} />
       </Row>
-      {question ? (
+      {heldBack && <HeldBackNote />}
+      {!heldBack && !question && <Text color="secondary">{t('mocks.questionPending.title')}</Text>}
+      {!heldBack && question && (
         <>
           {expanded ? (
             <QuestionView
@@ -83,8 +89,6 @@ export const ReviewItem = memo(function ReviewItem({
             onPress={() => onToggle(number)}
           />
         </>
-      ) : (
-        <Text color="secondary">{t('mocks.questionPending.title')}</Text>
       )}
     </Card>
   );

@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { heldBackIds } from '../../../../core/mocks/mock';
 import type { CoachRequest } from '../../../../core/wire/coach';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -10,7 +11,7 @@ import { EmptyState, ErrorState, NeedsConnection } from '../../../components/Emp
 import { Bone, Skeleton } from '../../../components/Skeleton';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useCourse } from '../../../hooks/useStudyDay';
+import { useStudyDay } from '../../../hooks/useStudyDay';
 import { conversationQuery } from '../../../store/coach';
 import { useOnline } from '../../../store/connection';
 import { queryClient } from '../../../store/queryClient';
@@ -55,7 +56,7 @@ const Loading = () => (
 /** `links` are chips that lead out of the chat. They follow the suggestions. */
 export function Conversation({ asking, links }: { asking: Asking; links: ReactNode }) {
   const { t } = useTranslation();
-  const { track } = useCourse();
+  const { track, ledger } = useStudyDay();
   const online = useOnline();
   const enabled = useIsFocused() && online;
   const history = useInfiniteQuery({ ...conversationQuery(), enabled }, queryClient);
@@ -66,6 +67,7 @@ export function Conversation({ asking, links }: { asking: Asking; links: ReactNo
   const { pending, failure } = asking;
   const messages = [...(history.data?.pages ?? [])].reverse().flatMap(page => page.messages);
   const latest = messages.at(-1);
+  const heldBack = heldBackIds(ledger);
   const suggestions = (
     <Suggestions latest={latest} asking={asking}>
       {links}
@@ -104,7 +106,11 @@ export function Conversation({ asking, links }: { asking: Asking; links: ReactNo
         {messages.map(message => (
           <Stack key={message.id} gap="md" role="listitem">
             {(message === latest || message.id === placeId) && <ScrollHere />}
-            <Message message={message} onDelete={() => setDeletingId(message.id)} />
+            <Message
+              message={message}
+              heldBack={heldBack.has(message.explainedId ?? '')}
+              onDelete={() => setDeletingId(message.id)}
+            />
             {message.role === 'assistant' && !!message.questionId && (
               <Quiz
                 messageId={message.id}

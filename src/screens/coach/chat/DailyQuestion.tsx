@@ -3,8 +3,9 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import type { WaitingQuestion } from '../../../../core/coach/waitingQuestion';
 import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { HeldBackNote } from '../../../components/HeldBackNote';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { useLearner } from '../../../store/learner';
 import { answerQuestion } from '../../../store/study';
 import { CoachQuestion } from './CoachQuestion';
@@ -33,23 +34,28 @@ export function DailyQuestion({
 }) {
   const { t } = useTranslation();
   const isToday = useLearner(state => state.today === date);
-  if (!question) return <Text color="secondary">{t('coach.heldBack')}</Text>;
   const label = isToday
     ? t('coach.daily.today')
     : t('coach.daily.dated', { date: moment(date).format('MMM D') });
-  const choose = (id: string) =>
-    answerQuestion(question, { chosenId: id, source: 'coach', reminderDate: date });
   return (
     <>
       <Badge icon={Sun} tone="ink" label={label} />
-      <CoachQuestion
-        takesKeys
-        question={question}
-        optionSeed={date}
-        chosenId={chosenId}
-        onChoose={choose}
-        onAsk={onAsk}
-      />
+      {question ? (
+        <CoachQuestion
+          takesKeys
+          question={question}
+          optionSeed={date}
+          chosenId={chosenId}
+          onChoose={id =>
+            answerQuestion(question, { chosenId: id, source: 'coach', reminderDate: date })
+          }
+          onAsk={onAsk}
+        />
+      ) : (
+        <Card>
+          <HeldBackNote />
+        </Card>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CoachMessage } from '../../../../core/wire/coach';
 import { Button } from '../../../components/Button';
+import { HeldBackNote } from '../../../components/HeldBackNote';
 import { Icon } from '../../../components/Icon';
 import { Markdown } from '../../../components/Markdown';
 import { Row } from '../../../components/Stack';
@@ -22,7 +23,7 @@ function Reply({ message: { text, mode, lessonRefs } }: { message: CoachMessage 
   // A quiz's lesson comes with its explanation, since the title could give the answer away.
   const lessons = mode === 'quiz' ? [] : compact(lessonRefs.map(catalog.lesson));
   return (
-    <CoachBubble>
+    <>
       <Markdown inertLinks source={text} />
       {lessons.length > 0 && (
         <Row wrap gap="sm">
@@ -40,17 +41,34 @@ function Reply({ message: { text, mode, lessonRefs } }: { message: CoachMessage 
           onPress={() => navigation.navigate('StudyPlan')}
         />
       )}
-    </CoachBubble>
+    </>
   );
 }
 
-export function Message({ message, onDelete }: { message: CoachMessage; onDelete(): void }) {
+interface MessageProps {
+  message: CoachMessage;
+  /** It explains a question of an open mock. */
+  heldBack: boolean;
+  onDelete(): void;
+}
+
+export function Message({ message, heldBack, onDelete }: MessageProps) {
   const { t } = useTranslation();
   const isOwn = message.role === 'user';
   const large = useLargeText();
   return (
     <Row wrap={large} align="flex-end" style={[styles.row, isOwn && styles.own]}>
-      {isOwn ? <LearnerBubble words={message} /> : <Reply message={message} />}
+      {isOwn ? (
+        <LearnerBubble words={message} />
+      ) : (
+        <CoachBubble>
+          {heldBack ? (
+            <HeldBackNote message={t('coach.replyHeldBack')} />
+          ) : (
+            <Reply message={message} />
+          )}
+        </CoachBubble>
+      )}
       <Touchable
         aria-label={t(`coach.delete.${message.role}`)}
         onPress={onDelete}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { quizChoice } from '../../../../core/coach/quiz';
 import { heldBackIds } from '../../../../core/mocks/mock';
 import { Card } from '../../../components/Card';
+import { HeldBackNote } from '../../../components/HeldBackNote';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useStudyDay } from '../../../hooks/useStudyDay';
@@ -33,12 +34,17 @@ export function Quiz({ messageId, questionId, isLatest, onAsk }: QuizProps) {
   const [unfolded, setUnfolded] = useState(false);
   const question = catalog.question(questionId);
   const chosenId = quizChoice(ledger, questionId, messageId);
-  const isHeldBack = heldBackIds(ledger).has(questionId);
 
-  if (!question || isHeldBack || (catalog.isRetired(questionId) && !chosenId)) {
+  if (heldBackIds(ledger).has(questionId))
+    return (
+      <Card>
+        <HeldBackNote />
+      </Card>
+    );
+  if (!question || (catalog.isRetired(questionId) && !chosenId)) {
     return (
       <Text variant="small" color="secondary">
-        {t(isHeldBack ? 'coach.heldBack' : 'coach.quiz.gone')}
+        {t('coach.quiz.gone')}
       </Text>
     );
   }
