@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, union } from 'es-toolkit';
 import { planOf } from '../account/entitlement';
 import { xpForAnswer } from '../account/xp';
 import type { Context } from '../ledger/judge';
@@ -42,13 +42,16 @@ export function scoreMock(
   const rightIds = answers.filter(answer => answer.correct).map(answer => answer.questionId);
 
   const taskOf = (questionId: string) => catalog.question(questionId)?.taskId ?? '';
-  const domainOf = (questionId: string) => catalog.domainOfTask(taskOf(questionId))?.id ?? '';
+  const domainOf = (questionId: string) =>
+    catalog.taskEvenIfRetired(taskOf(questionId))?.domainId ?? '';
+  /** In the outline's order, and then any group that has left the course. */
   function rows(groups: { id: string }[], groupOf: (questionId: string) => string) {
     const asked = countBy(mock.questionIds, groupOf);
     const right = countBy(rightIds, groupOf);
-    return groups
-      .map(group => ({ of: group.id, correct: right[group.id] ?? 0, total: asked[group.id] ?? 0 }))
-      .filter(row => row.total > 0);
+    const outline = groups.map(group => group.id);
+    return union(outline, Object.keys(asked))
+      .map(of => ({ of, correct: right[of] ?? 0, total: asked[of] ?? 0 }))
+      .filter(row => row.of && row.total > 0);
   }
 
   const total = mock.questionIds.length;

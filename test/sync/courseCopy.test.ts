@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, sortBy, sumBy } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { rescoreMocks } from '../../core/mocks/sitting';
 import { domainTallies, topicsMet } from '../../core/readiness/mastery';
@@ -9,7 +9,7 @@ import { loadCourse } from '../../server/content/loadCourse';
 import { withJournal } from '../../server/learners/withJournal';
 import { CourseCopy } from '../../src/services/course/CourseCopy';
 import { documentsIn } from '../../src/services/storage/documents';
-import { catalog, courseWithout } from '../support/course';
+import { catalog, course, courseWithout } from '../support/course';
 import { memoryStorage } from '../support/memoryStorage';
 import { startTestServer } from '../support/testServer';
 import { device, lost } from './device';
@@ -25,13 +25,24 @@ async function catalogAfterUpdate(documents, backend, serverCursor?) {
   return reopened.view.catalog.forTrack('RBT');
 }
 
-test('a retired task keeps its place in mock results and mastery', async () => {
-  const learner = await server.learner({ paid: true });
+async function startQuickMock(learner) {
   const mock = (await learner.call('POST /mocks', { kind: 'quick' })).body;
   const questions = mock.questionIds.map(catalog.question);
-  await learner.call(`POST /mocks/${mock.id}/submit`, {
-    answers: Object.fromEntries(questions.map(({ id, correctId }) => [id, correctId])),
-  });
+  const answers = Object.fromEntries(questions.map(({ id, correctId }) => [id, correctId]));
+  const submit = async () =>
+    (await learner.call(`POST /mocks/${mock.id}/submit`, { answers })).body;
+  return { questions, submit };
+}
+
+const contentFor =
+  ({ call }) =>
+  async query =>
+    (await call(`GET /content?${new URLSearchParams(query)}`)).body;
+
+test('a retired task keeps its place in mock results and mastery', async () => {
+  const learner = await server.learner({ paid: true });
+  const { questions, submit } = await startQuickMock(learner);
+  await submit();
   const phone = await device(server, learner);
   const backend = phone.backend.as(learner.userId);
   const documents = documentsIn(memoryStorage());
@@ -60,6 +71,19 @@ test('a retired task keeps its place in mock results and mastery', async () => {
   ]);
 });
 
+test('a removed domain keeps its row in a mock, whether scored before or after', async () => {
+  const start = async () => startQuickMock(await server.learner({ paid: true }));
+  const [scored, open] = [await start(), await start()];
+  const before = await scored.submit();
+
+  await loadCourse(server.services, courseWithout(before.domains[0].domainId));
+  onTestFinished(() => loadCourse(server.services, course));
+  // A repeated submit scores the mock again.
+  expect(sortBy((await scored.submit()).domains, ['domainId'])).toEqual(before.domains);
+  const { domains, correct } = await open.submit();
+  expect([sumBy(domains, row => row.correct), correct]).toEqual([25, 25]);
+});
+
 test('after a restore from backup, a device drops what was lost, even once the edit is repeated', async () => {
   // A clock that stands still shows that revisions do not rest on it.
   const start = Date.now();
@@ -73,7 +97,7 @@ test('after a restore from backup, a device drops what was lost, even once the e
   async function addAndSync(instance) {
     const { call } = await instance.account(EDITOR_EMAIL);
     const { id } = (await call('POST /admin/api/flashcards', card)).body;
-    const content = async query => (await call(`GET /content?${new URLSearchParams(query)}`)).body;
+    const content = contentFor({ call });
     const { contentCursor } = (await call('POST /sync', {})).body;
     const { flashcards } = await catalogAfterUpdate(documents, { content }, contentCursor);
     expect(flashcards).toEqual([...catalog.forTrack('RBT').flashcards, { ...card, id }]);
