@@ -33,8 +33,17 @@ export function tracksOf(item: ContentItem, catalog: Catalog): Track[] {
 }
 
 /**
+ * A cursor is the last revision sent. In mid-download it adds the course's latest, as in `200-950`,
+ * since the pieces so far left out every item that had changed again by then.
+ */
+export function readCursor(cursor = '') {
+  const [sent = 0, asOf = sent] = cursor.split('-').map(Number);
+  return { sent, asOf };
+}
+
+/**
  * The reply to `GET /content`, from all published items in the order of their revisions.
- * `superseded` says that the cursor was an item's revision until a later one replaced it.
+ * `superseded` says that the cursor's `asOf` was an item's revision until a later one replaced it.
  */
 export function contentSince(
   items: readonly PublishedItem[],
@@ -43,9 +52,9 @@ export function contentSince(
   superseded = false,
 ): ContentReply {
   const latest = items.at(-1)?.revision ?? 0;
-  const asked = Number(since ?? 0);
+  const { sent, asOf } = readCursor(since);
   // An unknown cursor means that the server was restored from a backup.
-  const after = superseded || items.some(({ revision }) => revision === asked) ? asked : 0;
+  const after = superseded || items.some(({ revision }) => revision === asOf) ? sent : 0;
   const onTrack = (tracks: Track[]) => !track || tracks.length === 0 || tracks.includes(track);
   const changed = items.filter(
     ({ revision, item }) => revision > after && onTrack(tracksOf(item, catalog)),
@@ -54,8 +63,8 @@ export function contentSince(
   const remaining = changed.length - piece.length;
   return {
     ...changesOf(piece),
-    cursor: String(remaining > 0 ? piece.at(-1)?.revision : latest),
+    cursor: remaining > 0 ? `${piece.at(-1)?.revision}-${latest}` : String(latest),
     remaining,
-    ...(after !== asked && { startedOver: true }),
+    ...(after !== sent && { startedOver: true }),
   };
 }

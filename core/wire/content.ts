@@ -4,7 +4,7 @@ import { courseSchema, questionSchema, taskSchema, trackSchema } from '../conten
 export const contentQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^\d{0,15}$/, 'Not a cursor from this server')
+    .regex(/^(\d{1,15}(-\d{1,15})?)?$/, 'Not a cursor from this server')
     .optional(),
   track: z
     .string()

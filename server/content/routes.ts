@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { contentSince } from '../../core/content/feed';
+import { contentSince, readCursor } from '../../core/content/feed';
 import { contentQuerySchema, contentReplySchema } from '../../core/wire/content';
 import { contentVersions } from '../database/schema';
 import type { Routes } from '../http/routes';
@@ -16,10 +16,10 @@ export const contentRoutes: Routes = (app, { course, database }) => {
     },
     async request => {
       const { items, catalog } = await course.current(database);
-      const since = Number(request.query.since);
+      const { asOf } = readCursor(request.query.since);
       const superseded =
-        since > 0 &&
-        (await database.$count(contentVersions, eq(contentVersions.earlierRevision, since))) > 0;
+        asOf > 0 &&
+        (await database.$count(contentVersions, eq(contentVersions.earlierRevision, asOf))) > 0;
       return contentSince(items, catalog, request.query, superseded);
     },
   );

@@ -64,6 +64,16 @@ test('a cursor stays good when its item changes again, and one that was never is
   });
 });
 
+test('edits in the middle of a download do not start it over', async () => {
+  const card = course.flashcards.at(-1);
+  await edit('flashcards', { ...card, back: 'Before the first piece' });
+  const first = (await learner.call('GET /content?limit=200')).body;
+  await edit('flashcards', card);
+  const rest = await fetchSince(first.cursor);
+  expect(rest.startedOver).toBeUndefined();
+  expect(mergeChanges([first, rest])).toEqual(mergeChanges([await fetchSince()]));
+});
+
 test('loading the same files again changes nothing', async () => {
   const { cursor } = await fetchSince();
   await loadCourse(services, {

@@ -113,6 +113,33 @@ test('after a restore from backup, a device drops what was lost, even once the e
   await addAndSync(restored).finally(restored.close);
 });
 
+test('a download that straddles a restore gets the item whose edit was lost', async () => {
+  const original = await startTestServer();
+  onTestFinished(original.close);
+  const sql = text => original.services.database.$client.query(text);
+  await sql('create table backup as table content_items');
+  // The edit moves a task from the download's first piece to its last.
+  const editor = await original.account(EDITOR_EMAIL);
+  const task = catalog.task('rbt-a1');
+  await editor.call(`PUT /admin/api/tasks/${task.id}`, { ...task, text: 'Lost', version: 1 });
+
+  const documents = documentsIn(memoryStorage());
+  const firstPieceOnly = query =>
+    query.since === '0' ? contentFor(editor)(query) : Promise.reject(lost());
+  await expect(catalogAfterUpdate(documents, { content: firstPieceOnly })).rejects.toThrow('Lost');
+
+  await sql(`
+    delete from content_versions where version > 1;
+    update content_items set (live, revision, version, edited) =
+      (select live, revision, version, edited from backup where id = '${task.id}')
+    where id = '${task.id}'`);
+  const { DATABASE_URL } = original.services.settings;
+  const restored = await startTestServer({ settings: { DATABASE_URL } });
+  const content = contentFor(await restored.account());
+  const after = await catalogAfterUpdate(documents, { content }).finally(restored.close);
+  expect(after.task(task.id)).toEqual(task);
+});
+
 test('a download that starts over and is cut short leaves the stored course whole', async () => {
   const learner = await server.learner();
   const backend = (await device(server, learner)).backend.as(learner.userId);
