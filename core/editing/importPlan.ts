@@ -5,12 +5,14 @@ import type { ContentItem } from '../content/schema';
 import type { ImportReport, SaveAction, SheetKind } from '../wire/admin';
 import { gatekeeperOf } from './gatekeeper';
 import { columnOf, identityOf, keywordOf, typedFrom, type Cells } from './sheetFormats';
-import { placeOf, saysTheSame, workingCopy, type StoredItem } from './storedItem';
+import { changesNothing, placeOf, saysTheSame, workingCopy, type StoredItem } from './storedItem';
 import { readTypedItem } from './typedItem';
 
 export interface SheetRow {
   row: number;
   cells: Cells;
+  /** An error value, or a sign that the cells have slipped sideways. */
+  damage: ItemProblem[];
 }
 
 interface RowChange<Stored> {
@@ -101,7 +103,9 @@ export async function planImport<Stored extends StoredItem>(
   function judgeRow({
     row,
     cells: given,
+    damage,
   }: SheetRow): RowChange<Stored> | ItemProblem[] | 'unchanged' {
+    if (damage.length > 0) return damage;
     const cells = withTaskId(given);
     if (given.task && !cells.task)
       return refuse('task', 'There is no such task. Name one as in RBT A.1');
@@ -127,10 +131,10 @@ export async function planImport<Stored extends StoredItem>(
       return refuse('key', 'Use A, B, C or D');
     if (firstRows.has(id)) return refuse('id', `The same item as row ${firstRows.get(id)}`);
     if (before) {
-      const known = action === 'draft' ? [before.live, before.draft] : [before.live];
-      if (known.some(each => saysTheSame(item, each))) return 'unchanged';
+      if (changesNothing(before, item, action)) return 'unchanged';
       const overwrites = overwriteProblems(before, cells.version);
-      if (overwrites.length > 0) return overwrites;
+      // A row from before a draft repeats what is published. Only a current one takes the draft back.
+      if (overwrites.length > 0) return saysTheSame(item, before.live) ? 'unchanged' : overwrites;
     }
     const problems = problemsWith(typed, action, before?.live);
     if (problems.length > 0) return problems;

@@ -9,7 +9,7 @@ import {
   type Cells,
 } from '../../core/editing/sheetFormats';
 import { Refusal } from '../../core/refusal';
-import { SHEET_LIMITS, type ImportReport } from '../../core/wire/admin';
+import { SHEET_LIMITS } from '../../core/wire/admin';
 import { damageIn, guard, unguard } from './cellGuards';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -65,8 +65,6 @@ function findHeader(text: string, columns: string[]) {
 
 export interface Sheet {
   rows: SheetRow[];
-  /** Rows that hold an error value, or whose cells may have slipped sideways. */
-  damaged: ImportReport['refused'];
   ignoredColumns: string[];
 }
 
@@ -104,18 +102,12 @@ export function readCsv(bytes: Uint8Array, columns: string[]): Sheet {
       `A sheet may hold at most ${SHEET_LIMITS.rows} rows. Split it up.`,
     );
 
-  const sheet: Sheet = {
-    rows: [],
-    damaged: [],
-    ignoredColumns: headings.filter((heading, place) => heading && !names[place]),
-  };
-  for (const { row, cells } of filled) {
+  const rows = filled.map(({ row, cells }) => {
     const named = names.flatMap((name, place) => (name ? [[name, unguard(cells[place])]] : []));
-    const problems = cells.some((cell, place) => cell && place > 0 && !headings[place])
+    const damage = cells.some((cell, place) => cell && place > 0 && !headings[place])
       ? [MISALIGNED]
       : names.flatMap((name, place) => (name ? damageIn(name, cells[place]) : []));
-    if (problems.length > 0) sheet.damaged.push({ row, problems });
-    else sheet.rows.push({ row, cells: Object.fromEntries(named) });
-  }
-  return sheet;
+    return { row, cells: Object.fromEntries(named), damage };
+  });
+  return { rows, ignoredColumns: headings.filter((heading, place) => heading && !names[place]) };
 }

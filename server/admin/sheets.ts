@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { eq, inArray, or } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
 import { changedFields } from '../../core/editing/differences';
 import { planImport } from '../../core/editing/importPlan';
 import { pageOf } from '../../core/editing/listing';
@@ -70,7 +69,7 @@ async function plan(
     unchanged,
     updated,
     drafts: changes.filter(({ action }) => action === 'draft').length,
-    refused: sortBy([...refused, ...sheet.damaged], ['row']),
+    refused,
     ignoredColumns: sheet.ignoredColumns,
     fingerprint: digestOf(
       JSON.stringify(changes.map(({ item, action, before }) => [item, action, before?.version])),

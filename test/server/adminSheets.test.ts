@@ -258,6 +258,39 @@ test('a copied row that keeps its id is refused, above or below the original', a
   ).toMatchObject({ ...NOTHING_NEW, added: 1, unchanged: 2 });
 });
 
+test('a copied row does not replace an original whose own row is damaged', async () => {
+  const [original] = rowsOf(await cards.export('?taskId=rbt-c2'));
+  const file = csvOf([
+    { ...original, back: '#NAME?' },
+    { ...original, front: 'A copied row' },
+  ]);
+  const preview = await cards.preview(file);
+  expect(preview.updated).toEqual([]);
+  expect(causesOf(preview)).toEqual([
+    [2, 'back'],
+    [3, 'id'],
+  ]);
+});
+
+test.each([
+  ['draft', 'rbt-c3'],
+  ['published', 'rbt-c4'],
+])(
+  'a %s row can take back a draft’s change, but only from a current export',
+  async (status, task) => {
+    const exported = async () => rowsOf(await cards.export(`?taskId=${task}`));
+    const [old] = await exported();
+    const current = async () => (await exported()).find(({ id }) => id === old.id);
+    await editCard(old.id, { back: 'Second thoughts', action: 'draft' });
+    expect(await cards.import(csvOf([{ ...old, status }]))).toMatchObject(NOTHING_NEW);
+
+    const file = csvOf([{ ...(await current()), back: old.back, status }]);
+    await cards.import(file);
+    expect(await current()).toMatchObject({ back: old.back, status });
+    expect(await cards.preview(file)).toMatchObject(NOTHING_NEW);
+  },
+);
+
 test('a corrected key is said to regrade only when its row is published', async () => {
   await questions.import(csvOf(questionRows(1, 'pending')));
   const question = (await server.catalog()).questions.at(-1);
