@@ -34,7 +34,7 @@ export function QuestionFields() {
             choices={LEVELS}
             isRequired
             helperText={false}
-            sx={{ flexBasis: { sm: 160 } }}
+            sx={{ flex: { sm: '0 0 7.5em' } }}
           />
         </FieldRow>
         <WordsInput source="vignette" rows={2} />

@@ -31,6 +31,7 @@ const GROUPS = [
 
 const ROW = {
   justifyContent: 'flex-start',
+  textAlign: 'start',
   gap: 0.5,
   borderRadius: 1.5,
   '&.active': { bgcolor: 'primary.main', color: 'primary.contrastText' },

@@ -116,7 +116,8 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
         '&[data-shrink=false]': { top: 2 },
         '& span[aria-hidden]': { display: 'none' },
       }),
-      MuiFormHelperText: root({ marginInline: space.xs }),
+      MuiFormHelperText: root({ marginInline: space.xs, whiteSpace: 'pre-line' }),
+      MuiPaginationItem: root({ borderRadius: radius.control }),
       MuiTableCell: {
         styleOverrides: {
           root: { borderBottom: hairline, padding: `${space.row}px ${space.md}px` },
@@ -125,7 +126,7 @@ export function adminTheme(mode: keyof typeof palettes): RaThemeOptions {
       },
       RaFilterForm: root({ minHeight: 0, columnGap: space.md, marginBottom: space.row }),
       RaFilterFormInput: root({
-        '& .MuiFormControl-root': { minWidth: 150 },
+        '& .MuiFormControl-root': { minWidth: '9.5em' },
         '& .RaFilterFormInput-spacer': { display: 'none' },
       }),
       RaNotification: {

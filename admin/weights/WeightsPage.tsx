@@ -35,7 +35,7 @@ function WeightInput({ place }: { place: number }) {
       value={field.value}
       onChange={field.onChange}
       problem={fieldState.error?.message}
-      sx={{ flexBasis: { sm: 150 } }}
+      sx={{ flex: { sm: '0 0 7.5em' } }}
       slotProps={{
         htmlInput: { inputMode: 'decimal' },
         input: { endAdornment: <InputAdornment position="end">%</InputAdornment> },

@@ -6,11 +6,12 @@ import { LEARNER_PATHS, SIGN_IN_PATHS } from '../../src/navigation/routes';
 import { attemptAt } from '../support/entries';
 import { confusablePair } from '../support/mixUps';
 import { newEmail, type TestServer } from '../support/testServer';
-import { openAdmin } from './support/admin';
+import { DESK, openAdmin } from './support/admin';
+import { clippedParts } from './support/clippedParts';
 import { button, heading, words } from './support/find';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { inspect } from './support/inspect';
-import { pressEscape } from './support/layout';
+import { pressEscape, withDoubledText } from './support/layout';
 import { logged, openMock } from './support/mocks';
 import { inspectDialog, PAID_STOPS, press } from './support/stops';
 import { setToNoon, spendQuota } from './support/study';
@@ -137,6 +138,11 @@ test('the admin’s pages are accessible and fit', async ({ page, server }) => {
     await page.goto('about:blank');
     await openAdmin(server, page, path);
     await inspect(`Admin ${path}`, proof);
+    // Only a wide window sets fields side by side.
+    await page.setViewportSize(DESK.viewport);
+    await withDoubledText(page, () =>
+      expect.poll(() => clippedParts(page), `Admin ${path}, wide with 200% text`).toEqual([]),
+    );
   }
   await inspectDialog(page, 'Grant a paid plan');
 });
