@@ -3,6 +3,9 @@ import { useTranslate } from 'react-admin';
 import type { ImportReport } from '../../core/wire/admin';
 import { Panel } from '../components/Panel';
 
+const listOf = (names: string[]) =>
+  new Intl.ListFormat('en').format(names.map(name => `“${name}”`));
+
 export function ImportSummary({ report }: { report: ImportReport }) {
   const t = useTranslate();
   const { added, updated, unchanged, drafts, refused, ignoredColumns } = report;
@@ -52,16 +55,14 @@ function RowTable({ title, rows }: { title: string; rows: { row: number; lines: 
       <Table aria-label={title}>
         <TableBody>
           {rows.map(({ row, lines }) => (
-            <TableRow key={row} sx={{ verticalAlign: 'top', '&:last-child > *': { border: 0 } }}>
-              <TableCell
-                component="th"
-                scope="row"
-                variant="head"
-                sx={{ pl: 0, width: 100, lineHeight: 'inherit' }}
-              >
+            <TableRow
+              key={row}
+              sx={{ verticalAlign: 'baseline', '&:last-child > *': { border: 0 } }}
+            >
+              <TableCell component="th" scope="row" variant="head" sx={{ pl: 0, width: 80 }}>
                 {t('sheet.row', { row })}
               </TableCell>
-              <TableCell sx={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
+              <TableCell sx={{ px: 0, whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
                 {lines.join('\n')}
               </TableCell>
             </TableRow>
@@ -88,7 +89,7 @@ export function RowTables({ report: { refused, updated } }: { report: ImportRepo
         rows={updated.map(({ row, id, fields, action, regrades }) => ({
           row,
           lines: [
-            `${id}: ${fields.join(', ')}`,
+            t('sheet.changes', { id, columns: listOf(fields) }),
             t(`sheet.effects.${regrades ? 'regrade' : action}`),
           ],
         }))}

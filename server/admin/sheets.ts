@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { eq, inArray, or } from 'drizzle-orm';
+import { intersection } from 'es-toolkit';
 import { changedFields } from '../../core/editing/differences';
 import { planImport } from '../../core/editing/importPlan';
 import { pageOf } from '../../core/editing/listing';
@@ -60,8 +61,8 @@ async function plan(
     const { row, item, action, before } = change;
     if (!before) return [];
     const replaced = (action === 'publish' && before.live) || workingCopy(before);
-    const changed = changedFields(replaced, item);
-    const fields = changed.length > 0 ? changed.map(({ field }) => columnOf(field)) : ['status'];
+    const changed = changedFields(replaced, item).map(({ field }) => columnOf(field));
+    const fields = changed.length > 0 ? intersection(SHEET_COLUMNS[kind], changed) : ['status'];
     return { row, id: item.id, fields, action, regrades: correctsKey(change) };
   });
   const report: ImportReport = {

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
 import { DAY, isoTime } from '../../core/time/dates';
 import { EDITOR_EMAIL } from '../../dev/logins/testLogins';
 import { csvOf, questionRows } from '../support/sheets';
@@ -226,6 +227,12 @@ test('F14: the import page names row 57, a repeat adds nothing, and an export im
   await choose('export.csv', exported);
   await expect(page.getByRole('region', { name: 'export.csv' })).toContainText(
     /0left out.*nothing new/,
+  );
+
+  const [card] = parse(exported, { columns: true, bom: true });
+  await choose('edited.csv', Buffer.from(csvOf([{ ...card, front: 'Edited', back: 'Too' }])));
+  await expect(page.getByRole('cell')).toHaveText(
+    `Changes “front” and “back” in ${card.id}. Goes to learners.`,
   );
 });
 
