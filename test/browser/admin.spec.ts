@@ -229,7 +229,8 @@ test('F14: the import page names row 57, a repeat adds nothing, and an export im
     /0left out.*nothing new/,
   );
 
-  const [card] = parse(exported, { columns: true, bom: true });
+  const cards = parse(exported, { columns: true, bom: true });
+  const card = cards.find(({ status }) => status === 'published');
   await choose('edited.csv', Buffer.from(csvOf([{ ...card, front: 'Edited', back: 'Too' }])));
   await expect(page.getByRole('cell')).toHaveText(
     `Changes “front” and “back” in ${card.id}. Goes to learners.`,
