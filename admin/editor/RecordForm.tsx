@@ -6,7 +6,7 @@ import type { Versioned } from './useSave';
 export function RecordForm({ record, children }: PropsWithChildren<{ record: Versioned }>) {
   const [opened] = useState(record);
   return (
-    <Form record={opened} warnWhenUnsavedChanges disableInvalidFormNotification noValidate>
+    <Form record={opened} disableInvalidFormNotification noValidate>
       <RecordContextProvider value={record}>{children}</RecordContextProvider>
     </Form>
   );

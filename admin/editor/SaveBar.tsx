@@ -5,6 +5,7 @@ import type { ItemProblem } from '../../core/content/itemChecks';
 import { shadow } from '../../src/theme';
 import { ConflictDialog } from './ConflictDialog';
 import { useFieldName } from './useFieldName';
+import { useLeaveWarning } from './useLeaveWarning';
 import { useSave, type SaveTarget, type Versioned } from './useSave';
 
 /** The form keeps its errors in a tree shaped like its values. */
@@ -26,6 +27,7 @@ export function SaveBar<Saved extends Versioned>({
     isSubmitting,
   } = useFormState();
   const unsaved = Object.keys(dirtyFields).length > 0;
+  useLeaveWarning(unsaved);
   const { save, conflict } = useSave(target);
   const problems = problemsIn(fieldErrors);
   const [first] = problems;

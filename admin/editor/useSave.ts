@@ -82,7 +82,7 @@ export function useSave<Saved extends Versioned>({ path, record, onSaved }: Save
         );
       })();
       if (!saved) return;
-      // Only now, or the form would count as submitted, and stop warning before it is left.
+      // Only now, or the form would go on counting as submitted.
       startFrom(saved, sent);
       notify(`editor.saved.${action}`);
       refresh();

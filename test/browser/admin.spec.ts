@@ -198,6 +198,34 @@ test('what is typed while a save is under way stays in the form, for a new item 
   await expect(field('Back')).toHaveValue('Hops! Smiles!');
 });
 
+test('Back and closing the tab ask about unsaved typing, and a yes leaves', async ({
+  page,
+  server,
+}) => {
+  const { field } = controlsOf(page);
+  const replyTo = async (leave, reply) => {
+    const [type] = await Promise.all([
+      page.waitForEvent('dialog').then(dialog => dialog[reply]().then(() => dialog.type())),
+      leave(),
+    ]);
+    return type;
+  };
+  await openAdmin(server, page, 'flashcards');
+  await page.locator('tbody').getByRole('link').first().click();
+  await field('Front').fill('Not saved yet');
+  await expect(page.getByText('Unsaved changes')).toBeVisible();
+  const address = page.url();
+
+  expect(await replyTo(() => page.evaluate(() => history.back()), 'dismiss')).toBe('confirm');
+  await page.waitForFunction(wanted => location.href === wanted, address);
+  expect(await replyTo(() => page.close({ runBeforeUnload: true }), 'dismiss')).toBe(
+    'beforeunload',
+  );
+  await expect(field('Front')).toHaveValue('Not saved yet');
+  await replyTo(() => page.getByRole('link', { name: 'Coverage' }).click(), 'accept');
+  await expect(page.getByRole('heading', { name: 'Coverage' })).toBeVisible();
+});
+
 test('F14: the import page names row 57, a repeat adds nothing, and an export imports back', async ({
   page,
   server,
