@@ -145,8 +145,10 @@ test('a link opened while signed in can be dismissed, or switches the account', 
   await page.goto('/settings');
   await expect(page.getByText(second.email)).toBeVisible();
 
+  // With the app open, a refresh under way could be dated after the jump.
+  await page.goto('about:blank');
   server.clock.advance(200 * DAY);
-  await page.reload();
+  await page.goto('/settings');
   await expect(page.getByRole('alert')).toContainText('Your session has expired.');
 });
 
