@@ -150,63 +150,60 @@ test('a whole 185-question mock by keyboard loses nothing to a reload midway', a
     .toMatchObject([{ state: 'submitted', score: 80 }]);
 });
 
-test('a key struck right after Next keeps its turn, so time and place stay with the right question', async ({
-  page,
-  server,
-  signIn,
-}) => {
-  const learner = await server.learner();
-  const mock = await openMock(server, learner, 'quick');
-  await page.clock.install();
-  await signIn(page, learner);
-  await page.goto(mock.url);
-  await mock.expectOn(page, 1);
+test.describe('leaving the first question', () => {
+  let learner, mock;
 
-  // A busy browser takes keys before timers. A paused clock makes that certain.
-  server.clock.advance(2 * MINUTE);
-  await page.clock.pauseAt(Date.now() + 2 * MINUTE);
-  await page.keyboard.press('n');
-  await page.keyboard.press('f');
-  await page.clock.resume();
+  test.beforeEach(async ({ page, server, signIn }) => {
+    learner = await server.learner();
+    mock = await openMock(server, learner, 'quick');
+    await page.clock.install();
+    await signIn(page, learner);
+    await page.goto(mock.url);
+    await mock.expectOn(page, 1);
+  });
 
-  await expect.poll(() => logged(learner, 'mockStep')).toHaveLength(2);
-  const [left, flagged] = await logged(learner, 'mockStep');
-  expect(left.questionId).toBe(mock.questions[0].id);
-  expect(left.spentMs).toBeGreaterThan(MINUTE);
-  expect(flagged).toMatchObject({ questionId: mock.questions[1].id, flagged: true, spentMs: 0 });
-  await page.reload();
-  await mock.expectOn(page, 2);
-});
+  test('a key struck right after Next keeps its turn, so time and place stay with the right question', async ({
+    page,
+    server,
+  }) => {
+    // A busy browser takes keys before timers. A paused clock makes that certain.
+    server.clock.advance(2 * MINUTE);
+    await page.clock.pauseAt(Date.now() + 2 * MINUTE);
+    await page.keyboard.press('n');
+    await page.keyboard.press('f');
+    await page.clock.resume();
 
-test('a question just left takes no answer, and the last one on show keeps its time', async ({
-  page,
-  server,
-  signIn,
-}) => {
-  const learner = await server.learner();
-  const mock = await openMock(server, learner, 'quick');
-  await page.clock.install();
-  await signIn(page, learner);
-  await page.goto(mock.url);
-  await mock.expectOn(page, 1);
+    await expect.poll(() => logged(learner, 'mockStep')).toHaveLength(2);
+    const [left, flagged] = await logged(learner, 'mockStep');
+    expect(left.questionId).toBe(mock.questions[0].id);
+    expect(left.spentMs).toBeGreaterThan(MINUTE);
+    expect(flagged).toMatchObject({ questionId: mock.questions[1].id, flagged: true, spentMs: 0 });
+    await page.reload();
+    await mock.expectOn(page, 2);
+  });
 
-  // Both in one task, so that the first question is hidden but not yet taken down.
-  await page
-    .getByRole('radio')
-    .first()
-    .evaluate(async (option: HTMLElement) => {
-      document.dispatchEvent(new KeyboardEvent('keydown', { key: 'n' }));
-      await Promise.resolve();
-      option.click();
-    });
-  await mock.expectOn(page, 2);
-  await letPass(page, server, 2 * MINUTE);
-  await submit(page);
+  test('a question just left takes no answer, and the last one on show keeps its time', async ({
+    page,
+    server,
+  }) => {
+    // Both in one task, so that the first question is hidden but not yet taken down.
+    await page
+      .getByRole('radio')
+      .first()
+      .evaluate(async (option: HTMLElement) => {
+        document.dispatchEvent(new KeyboardEvent('keydown', { key: 'n' }));
+        await Promise.resolve();
+        option.click();
+      });
+    await mock.expectOn(page, 2);
+    await letPass(page, server, 2 * MINUTE);
+    await submit(page);
 
-  await expect.poll(() => logged(learner, 'mockResult')).toMatchObject([{ answers: [] }]);
-  const last = (await logged(learner, 'mockStep')).at(-1);
-  expect(last.questionId).toBe(mock.questions[1].id);
-  expect(last.spentMs).toBeGreaterThan(MINUTE);
+    await expect.poll(() => logged(learner, 'mockResult')).toMatchObject([{ answers: [] }]);
+    const last = (await logged(learner, 'mockStep')).at(-1);
+    expect(last.questionId).toBe(mock.questions[1].id);
+    expect(last.spentMs).toBeGreaterThan(MINUTE);
+  });
 });
 
 test('a starter mock continues in a second browser, and finishes there offline', async ({
